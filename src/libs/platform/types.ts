@@ -1,0 +1,66 @@
+import type { SQLiteBindValue, SQLiteRunResult } from 'expo-sqlite';
+import type { ByteSource } from '@/src/utils/byteSource';
+
+export interface OpenFile extends ByteSource {
+  /** Waits for the reads under way. Closing twice is harmless. */
+  close(): Promise<void>;
+}
+
+export interface StoreOptions {
+  signal: AbortSignal;
+  onProgress(fraction: number): void;
+}
+
+/** A file that the user chose. The user's original is only ever read. */
+export interface PickedFile {
+  name: string;
+  size: number;
+  /** Ranged reads of the original, for looking at its headers before copying it. */
+  open(): Promise<OpenFile>;
+  /**
+   * Puts a whole copy at a path of the `FileStore`. On failure nothing is left there, and it rejects with an
+   * `OutOfSpaceError`, with the read error, or, once `signal` is aborted, with a cancellation.
+   * Close what `open` gave first, and read the stored copy afterwards: the picked file may have been moved.
+   */
+  storeAt(path: string, options: StoreOptions): Promise<void>;
+  /** Drops any temporary copy. Call it when done with the file, whether or not it was stored. */
+  discard(): Promise<void>;
+}
+
+export type FileContent = Uint8Array | string | AsyncIterable<string>;
+
+/** Paths are relative to the app's own folder, such as "files/<id>.sgy". Parent folders are created. */
+export interface FileStore {
+  open(path: string): Promise<OpenFile>;
+  /** Replaces the file; text is UTF-8. On failure no file is left at the path. */
+  write(path: string, content: FileContent): Promise<void>;
+  /** Removes a file or a folder. One that is absent is fine. */
+  remove(path: string): Promise<void>;
+  /** The names, not the paths, of a folder's entries; none when it is absent. */
+  list(folder: string): Promise<string[]>;
+  exists(path: string): Promise<boolean>;
+  freeBytes(): Promise<number>;
+  /** Measured from disk, the database included. */
+  usedBytes(): Promise<number>;
+}
+
+/** The part of expo-sqlite's async API that the app uses. */
+export interface SqlDatabase {
+  execAsync(source: string): Promise<void>;
+  runAsync(source: string, params: SQLiteBindValue[]): Promise<SQLiteRunResult>;
+  getAllAsync<T>(source: string, params: SQLiteBindValue[]): Promise<T[]>;
+  getFirstAsync<T>(source: string, params: SQLiteBindValue[]): Promise<T | null>;
+  withTransactionAsync(task: () => Promise<void>): Promise<void>;
+  closeAsync(): Promise<void>;
+}
+
+export interface Platform {
+  files: FileStore;
+  /** Resolves to null when the user closes the picker. */
+  pickFile(): Promise<PickedFile | null>;
+  /** A bundled asset, given as `require('….sgy')`, as if the user had picked it. */
+  pickAsset(assetModule: number, name: string): Promise<PickedFile>;
+  openDatabase(): Promise<SqlDatabase>;
+  newId(): string;
+  copyText(text: string): Promise<void>;
+}
