@@ -1,0 +1,9 @@
+import { EmptyState, Screen } from '@/components';
+
+export default function Library() {
+  return (
+    <Screen>
+      <EmptyState title="No files yet" />
+    </Screen>
+  );
+}

@@ -1,0 +1,19 @@
+import { Stack } from 'expo-router';
+import { Providers } from '@/src/app/Providers';
+import { useStackOptions } from '@/src/app/stackOptions';
+
+export { CrashScreen as ErrorBoundary } from '@/src/app/CrashScreen';
+
+/** A screen opened by a link still has the tabs to go back to. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout() {
+  return (
+    <Providers>
+      <Stack screenOptions={useStackOptions()}>
+        <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Library' }} />
+        <Stack.Screen name="+not-found" options={{ title: 'Not found' }} />
+      </Stack>
+    </Providers>
+  );
+}
