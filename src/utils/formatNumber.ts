@@ -1,0 +1,28 @@
+import { formatLocale } from 'd3-format';
+
+// Not Intl: reports must read the same on every device, and with a minus that can be pasted into other tools.
+const { format } = formatLocale({
+  decimal: '.',
+  thousands: ',',
+  grouping: [3],
+  currency: ['', ''],
+  minus: '-',
+});
+
+/** A count or size, with thousands grouped. */
+export const formatCount: (value: number) => string = format(',d');
+
+/** A measured value, with thousands grouped and at most `decimals` places. */
+export function formatMeasure(value: number, decimals: number = 2): string {
+  return format(`,.${decimals}~f`)(value);
+}
+
+/** A header value or coordinate: ungrouped, and without the noise of binary fractions. */
+export function formatValue(value: number): string {
+  return String(Number.isInteger(value) ? value : Number(value.toPrecision(12)));
+}
+
+/** "1 trace", "2,400 traces". */
+export function countOf(count: number, singular: string, plural: string = `${singular}s`): string {
+  return `${formatCount(count)} ${count === 1 ? singular : plural}`;
+}
