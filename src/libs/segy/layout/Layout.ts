@@ -1,0 +1,56 @@
+import type { ByteOrder, Revision } from '../revision';
+import { TRACE_HEADER_BYTES } from '../sizes';
+import type { TextEncoding } from '../text/characterSets';
+
+/** One way of cutting a file into traces. */
+export interface Framing {
+  byteOrder: ByteOrder;
+  extTextHeaders: number;
+  firstTraceOffset: number;
+  /** Additional 240-byte headers on each trace. */
+  extraHeaders: number;
+  /** The first additional header is the standard extension 1. */
+  hasExtension: boolean;
+  bytesPerSample: number;
+  /** For traces of varying length, the length of those that do not state their own. */
+  samplesPerTrace: number;
+  trailerRecords: number;
+  /** Where the traces should end: the file's end, less any trailer. */
+  dataEnd: number;
+}
+
+/** How a file is read: the values in use, after any inference. Plain data, so it can be stored. */
+export interface Layout extends Framing {
+  fileSize: number;
+  /** 128 behind a tape label, otherwise 0. */
+  textOffset: number;
+  textEncoding: TextEncoding;
+  revision: Revision;
+  revisionMinor: number;
+  formatCode: number;
+  /** 0 when no header gives one. */
+  sampleIntervalUs: number;
+  /** From bytes 3255-3256. */
+  lengthUnit: 'm' | 'ft' | null;
+  traceCount: number;
+  /** The walk over traces of varying length stopped at the inventory bound. */
+  traceCountIsLowerBound: boolean;
+  variableLength: boolean;
+  /** The longest trace, which is `samplesPerTrace` unless lengths vary. */
+  maxSamples: number;
+  /** Bytes after the last whole trace that belong to no trace and no trailer. */
+  trailingBytes: number;
+  /** What the binary header claims, 0 where it is silent. */
+  declared: { samplesPerTrace: number; sampleIntervalUs: number; traceCount: number };
+  /** Everything that was inferred, in words for the user. */
+  notes: string[];
+}
+
+export function traceStride({ extraHeaders, samplesPerTrace, bytesPerSample }: Framing): number {
+  return TRACE_HEADER_BYTES * (1 + extraHeaders) + samplesPerTrace * bytesPerSample;
+}
+
+/** The bytes at the start of a trace that hold fields we know. */
+export function knownHeaderBytes({ hasExtension }: Pick<Framing, 'hasExtension'>): number {
+  return TRACE_HEADER_BYTES * (hasExtension ? 2 : 1);
+}

@@ -1,0 +1,70 @@
+import { type ByteSource, viewOf } from '@/src/utils/byteSource';
+import { extentOf } from '@/src/utils/extentOf';
+
+import { TEXT_BYTES } from '../sizes';
+import { decodeDetected, detectEncoding } from '../text/detectEncoding';
+import { readTextRecord } from '../text/readTextRecord';
+import { recordingDelayMs, statedInterval, timeScalarOf } from '../traceTiming';
+import type { Cut } from './cutIntoTraces';
+import { explainLayout } from './explainLayout';
+import { knownHeaderBytes, type Layout, traceStride } from './Layout';
+import { declaredValue } from './readFileHeader';
+
+const LENGTH_UNITS: Record<number, Layout['lengthUnit'] | undefined> = { 1: 'm', 2: 'ft' };
+const LAYOUT_STANZA = /\(\(\s*SEG\s*:\s*Layout/i;
+const RECORDS_SEARCHED_FOR_STANZA = 16;
+
+async function hasLayoutStanza(source: ByteSource, { header, framing }: Cut): Promise<boolean> {
+  for (let page = 1; page <= Math.min(framing.extTextHeaders, RECORDS_SEARCHED_FOR_STANZA); page++) {
+    if (LAYOUT_STANZA.test(decodeDetected(await readTextRecord(source, header, page)))) return true;
+  }
+  return false;
+}
+
+/** The first, middle and last trace headers: more than one, since a dead first trace may state nothing. */
+async function someHeaders(source: ByteSource, { framing, traceCount, traces }: Cut): Promise<DataView[]> {
+  const indexes = traceCount === 0 ? [] : [0, traceCount >> 1, traceCount - 1];
+  const offsets = indexes.map(
+    (index) => traces?.starts[index] ?? framing.firstTraceOffset + index * traceStride(framing),
+  );
+  return Promise.all(
+    offsets.map(async (offset) => viewOf(await source.read(offset, knownHeaderBytes(framing)))),
+  );
+}
+
+export async function completeLayout(source: ByteSource, cut: Cut): Promise<Layout> {
+  const { header, framing, traces } = cut;
+  const declared = {
+    samplesPerTrace: declaredValue(header, 'samplesPerTrace', 'extendedSamples'),
+    sampleIntervalUs: declaredValue(header, 'sampleInterval', 'extendedInterval'),
+    traceCount: header.revision === 2 ? header.value('traceCount') : 0,
+  };
+  const traceHeaders = await someHeaders(source, cut);
+  const tracesInterval = traceHeaders.map((view) => statedInterval(view, 0, framing)).find(Boolean);
+  const delayed = traceHeaders.find((view) => recordingDelayMs(view, 0, framing) !== 0);
+
+  const layout = {
+    ...framing,
+    fileSize: source.size,
+    textOffset: header.textOffset,
+    textEncoding: detectEncoding(header.bytes.subarray(0, TEXT_BYTES)),
+    revision: header.revision,
+    revisionMinor: header.revisionMinor,
+    formatCode: header.value('formatCode'),
+    sampleIntervalUs: declared.sampleIntervalUs || (tracesInterval ?? 0),
+    lengthUnit: LENGTH_UNITS[header.value('measurementSystem')] ?? null,
+    traceCount: cut.traceCount,
+    traceCountIsLowerBound: cut.stoppedAtBound,
+    variableLength: traces !== null,
+    maxSamples: traces ? extentOf(traces.sampleCounts).max : framing.samplesPerTrace,
+    trailingBytes: cut.stoppedAtBound ? 0 : framing.dataEnd - cut.end,
+    declared,
+  };
+  const notes = explainLayout({
+    layout,
+    header,
+    delayScalar: delayed ? timeScalarOf(delayed, 0, framing) : 0,
+    hasLayoutStanza: await hasLayoutStanza(source, cut),
+  });
+  return { ...layout, notes };
+}

@@ -1,0 +1,91 @@
+import { type ByteSource, viewOf } from '@/src/utils/byteSource';
+import { isConstant } from '@/src/utils/isConstant';
+import type { Job } from '@/src/utils/job';
+
+import { NotSegyError } from '../NotSegyError';
+import { INVENTORY_BOUND } from '../sizes';
+import { statedSamples } from '../traceTiming';
+import { type WeighedFraming, whyNothingFits } from './chooseFraming';
+import { knownHeaderBytes, traceStride } from './Layout';
+import { firstTraces, type TraceTable, walkTraces } from './walkTraces';
+import { countSoundTraces, likenessAt } from './weighFraming';
+
+/** A framing with the traces that it really holds. */
+export interface Cut extends WeighedFraming {
+  traceCount: number;
+  /** Where the last trace ends. */
+  end: number;
+  /** Null for traces of one length. */
+  traces: TraceTable | null;
+  stoppedAtBound: boolean;
+}
+
+async function fixedCut(source: ByteSource, weighed: WeighedFraming): Promise<Cut> {
+  const { framing, evidence } = weighed;
+  const startOf = (index: number): number => framing.firstTraceOffset + index * traceStride(framing);
+  const traceCount = evidence.dividesExactly
+    ? evidence.wholeTraces
+    : await countSoundTraces(source, evidence.wholeTraces, startOf);
+  return { ...weighed, traceCount, end: startOf(traceCount), traces: null, stoppedAtBound: false };
+}
+
+/** The best framing under which the first trace's own length leads to a second header. */
+async function walkable(
+  source: ByteSource,
+  ranked: WeighedFraming[],
+  job: Job,
+): Promise<WeighedFraming | null> {
+  for (const weighed of ranked) {
+    const { starts } = await walkTraces(source, weighed.framing, job.part(0, 0), 1);
+    if (starts.length > 1 && (await likenessAt(source, starts[0], starts[1])) !== 'unlike') return weighed;
+  }
+  return null;
+}
+
+async function walkedCut(source: ByteSource, ranked: WeighedFraming[], job: Job): Promise<Cut | null> {
+  const weighed = await walkable(source, ranked, job);
+  if (!weighed) return null;
+  const walked = await walkTraces(source, weighed.framing, job);
+  const steps = walked.sampleCounts.length;
+  const reachedEnd = walked.starts[steps] === weighed.framing.dataEnd;
+  const traceCount = reachedEnd
+    ? steps
+    : await countSoundTraces(source, steps, (index) => walked.starts[index]);
+  const traces = firstTraces(walked, traceCount);
+  const stoppedAtBound = !reachedEnd && traceCount === INVENTORY_BOUND;
+  return { ...weighed, traceCount, end: traces.starts[traceCount], traces, stoppedAtBound };
+}
+
+function isBetter(walked: Cut, fixed: Cut): boolean {
+  const { framing, traces, traceCount, end } = walked;
+  const isFixedAfterAll =
+    end - framing.firstTraceOffset === traceCount * traceStride(fixed.framing) &&
+    isConstant(traces!.sampleCounts);
+  if (isFixedAfterAll) return false;
+  if (walked.stoppedAtBound || end === framing.dataEnd) return true;
+  return !fixed.evidence.dividesExactly && traceCount >= fixed.traceCount && end > fixed.end;
+}
+
+/** With nothing after it to vouch for it, a lone trace must at least agree with the binary header. */
+async function isOnlyNoise(source: ByteSource, { framing, evidence, traceCount }: Cut): Promise<boolean> {
+  if (traceCount > 1 || evidence.headers !== 'contradict' || evidence.dividesExactly) return false;
+  const first = await source.read(framing.firstTraceOffset, knownHeaderBytes(framing));
+  return statedSamples(viewOf(first), 0, framing) !== framing.samplesPerTrace;
+}
+
+/**
+ * Cuts the file by its best framing, or by walking from trace to trace where the stated lengths vary and
+ * that explains more of the file. `lengthsVary` is for a caller that has seen more headers than the few probed.
+ */
+export async function cutIntoTraces(
+  source: ByteSource,
+  ranked: WeighedFraming[],
+  job: Job,
+  lengthsVary: boolean = ranked[0].evidence.lengthsVary || ranked[0].evidence.headers === 'contradict',
+): Promise<Cut> {
+  const fixed = await fixedCut(source, ranked[0]);
+  const walked = lengthsVary ? await walkedCut(source, ranked, job) : null;
+  if (walked && isBetter(walked, fixed)) return walked;
+  if (await isOnlyNoise(source, fixed)) throw new NotSegyError(whyNothingFits(fixed.header));
+  return fixed;
+}

@@ -1,0 +1,66 @@
+import { type ByteSource, viewOf } from '@/src/utils/byteSource';
+import type { Job } from '@/src/utils/job';
+
+import { afterStandardHeader, EXTENSION_FIELDS } from '../fields/extensionFields';
+import { INVENTORY_BOUND, TRACE_HEADER_BYTES } from '../sizes';
+import { statedSamples } from '../traceTiming';
+import { type Framing, knownHeaderBytes } from './Layout';
+
+/** Where each trace lies in a file whose traces differ in length. */
+export interface TraceTable {
+  /** One more than there are traces: the last entry is where the last trace ends. */
+  starts: Float64Array;
+  sampleCounts: Float64Array;
+}
+
+export const BLOCK_BYTES = 4 * 2 ** 20;
+/** From this trace length up, one read for each header is quicker than reading the samples between them. */
+export const LONG_TRACE_BYTES = 256 * 2 ** 10;
+
+const OWN_EXTRA_HEADERS = afterStandardHeader(EXTENSION_FIELDS.extraHeaders).start - 1;
+
+/** Steps from trace to trace by the length that each states, up to `most` whole traces. */
+export async function walkTraces(
+  source: ByteSource,
+  framing: Framing,
+  job: Job,
+  most: number = INVENTORY_BOUND,
+): Promise<TraceTable> {
+  const { dataEnd, hasExtension, bytesPerSample } = framing;
+  const little = framing.byteOrder === 'little';
+  const headerBytes = knownHeaderBytes(framing);
+  const capacity = Math.min(most, Math.floor((dataEnd - framing.firstTraceOffset) / TRACE_HEADER_BYTES));
+  const starts = new Float64Array(capacity + 1);
+  const sampleCounts = new Float64Array(capacity);
+  let count = 0;
+  let position = framing.firstTraceOffset;
+  let length = Infinity;
+  let end = dataEnd;
+
+  while (count < capacity && position + headerBytes <= end) {
+    const blockStart = position;
+    const view = viewOf(await source.read(blockStart, length < LONG_TRACE_BYTES ? BLOCK_BYTES : headerBytes));
+    if (view.byteLength < headerBytes) throw new Error('The file is shorter than its stated size.');
+    const lastHeaderAt = Math.min(view.byteLength, end - blockStart) - headerBytes;
+    for (let at = 0; at <= lastHeaderAt && count < capacity; at = position - blockStart) {
+      const samples = statedSamples(view, at, framing) || framing.samplesPerTrace;
+      const extraHeaders =
+        (hasExtension && view.getUint16(at + OWN_EXTRA_HEADERS, little)) || framing.extraHeaders;
+      length = TRACE_HEADER_BYTES * (1 + extraHeaders) + samples * bytesPerSample;
+      if (position + length > end) {
+        end = position;
+        break;
+      }
+      starts[count] = position;
+      sampleCounts[count++] = samples;
+      position += length;
+    }
+    await job.checkpoint(Math.max(count / most, position / dataEnd));
+  }
+  starts[count] = position;
+  return firstTraces({ starts, sampleCounts }, count);
+}
+
+export function firstTraces({ starts, sampleCounts }: TraceTable, count: number): TraceTable {
+  return { starts: starts.slice(0, count + 1), sampleCounts: sampleCounts.slice(0, count) };
+}
