@@ -1,0 +1,51 @@
+export type DisplayMode = 'wiggle' | 'wiggleFill' | 'density';
+export type GainType = 'none' | 'constant' | 'agc';
+export type ColorMap = 'grey' | 'rwb';
+
+export interface DisplaySettings {
+  mode: DisplayMode;
+  gainType: GainType;
+  /** Applies only with constant gain. */
+  gainValue: number;
+  agcWindowMs: number;
+  clipPct: number;
+  reversed: boolean;
+  traceSpacingPx: number;
+  /** The window of traces that is loaded, in file order and counted from 0. */
+  firstTrace: number;
+  traceWindow: number;
+  colorMap: ColorMap;
+}
+
+/** The most that is drawn at once. */
+export const MAX_TRACES = 2000;
+export const MAX_SAMPLES = 8000;
+
+export const SETTING_RANGES = {
+  gainValue: { min: 0.01, max: 1000 },
+  agcWindowMs: { min: 20, max: 2000 },
+  clipPct: { min: 90, max: 100 },
+  traceSpacingPx: { min: 1, max: 40 },
+  traceWindow: { min: 1, max: MAX_TRACES },
+} as const;
+
+export const DEFAULT_DISPLAY_SETTINGS: DisplaySettings = {
+  mode: 'density',
+  gainType: 'none',
+  gainValue: 1,
+  agcWindowMs: 500,
+  clipPct: 98,
+  reversed: false,
+  traceSpacingPx: 8,
+  firstTrace: 0,
+  traceWindow: MAX_TRACES,
+  colorMap: 'grey',
+};
+
+export const MODE_NAMES: Record<DisplayMode, string> = {
+  wiggle: 'Wiggle',
+  wiggleFill: 'Wiggle with fill',
+  density: 'Variable density',
+};
+
+export const COLOR_MAP_NAMES: Record<ColorMap, string> = { grey: 'Greyscale', rwb: 'Red-white-blue' };
