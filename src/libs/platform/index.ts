@@ -1,3 +1,3 @@
-// Nothing here loads a native module, so workflows that import it run in Node. The real adapters are in ./device.
+// Nothing here loads a native module, so workflows run in Node. The real adapters come from ./createPlatform.
 export { OutOfSpaceError } from './OutOfSpaceError';
 export type { FileStore, OpenFile, PickedFile, Platform, SqlDatabase } from './types';

@@ -1,3 +1,4 @@
+import type { DocumentPickerAsset } from 'expo-document-picker';
 import type { SQLiteBindValue, SQLiteRunResult } from 'expo-sqlite';
 import type { ByteSource } from '@/src/utils/byteSource';
 
@@ -27,7 +28,7 @@ export interface PickedFile {
   discard(): Promise<void>;
 }
 
-export type FileContent = Uint8Array | string | AsyncIterable<string>;
+export type FileContent = Uint8Array | string | AsyncIterable<string | Uint8Array>;
 
 /** Paths are relative to the app's own folder, such as "files/<id>.sgy". Parent folders are created. */
 export interface FileStore {
@@ -63,4 +64,11 @@ export interface Platform {
   openDatabase(): Promise<SqlDatabase>;
   newId(): string;
   copyText(text: string): Promise<void>;
+}
+
+/** The part of a `Platform` that differs between the phones and the browser. */
+export interface Storage {
+  files: FileStore;
+  pickedDocument(document: DocumentPickerAsset): Promise<PickedFile>;
+  pickedAsset(uri: string, name: string): Promise<PickedFile>;
 }

@@ -1,0 +1,30 @@
+import { Asset } from 'expo-asset';
+import { setStringAsync } from 'expo-clipboard';
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { createStorage } from './createStorage';
+import type { Platform } from './types';
+
+/** The real system, on a phone or in a browser. Call it once, at start-up. */
+export function createPlatform(): Platform {
+  const { files, pickedDocument, pickedAsset } = createStorage();
+  return {
+    files,
+    async pickFile() {
+      // SEG-Y has no MIME type. Either default would duplicate the whole file: in the cache, or as a string.
+      const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false, base64: false });
+      return assets?.[0] ? pickedDocument(assets[0]) : null;
+    },
+    async pickAsset(assetModule, name) {
+      // In a release build this only unpacks the asset from the app itself.
+      const { localUri, uri } = await Asset.fromModule(assetModule).downloadAsync();
+      return pickedAsset(localUri ?? uri, name);
+    },
+    openDatabase: () => openDatabaseAsync('library.db'),
+    newId: randomUUID,
+    async copyText(text) {
+      if (!(await setStringAsync(text))) throw new Error('The clipboard did not take the text.');
+    },
+  };
+}

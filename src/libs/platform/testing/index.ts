@@ -1,0 +1,2 @@
+export { memoryPlatform, type MemoryPlatform } from './memoryPlatform';
+export { openMemoryDatabase, type MemoryDatabase } from './openMemoryDatabase';
