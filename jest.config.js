@@ -5,6 +5,8 @@ const esmOnly =
 /** React-free code: only types and module syntax are compiled, so it starts at once. */
 const node = {
   displayName: 'node',
+  // Jest's sandbox makes each look-up of a global slow, which numeric loops feel.
+  sandboxInjectedGlobals: ['Math'],
   testMatch: ['**/*.test.ts'],
   testPathIgnorePatterns: [...ignored, '\\.native\\.test\\.ts$'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
