@@ -6,7 +6,13 @@ export { EXTENSION_FIELDS } from './fields/extensionFields';
 export { byteRange, type FieldPosition, type HeaderField } from './fields/HeaderField';
 export { TRACE_FIELDS } from './fields/traceFields';
 export * from './inventory/byteMapping';
-export { type HeaderBlock, readHeaderBlock, readHeaders, scannedCount } from './inventory/headerBlocks';
+export {
+  type HeaderBlock,
+  isInventoryTruncated,
+  readHeaderBlock,
+  readHeaders,
+  scannedCount,
+} from './inventory/headerBlocks';
 export { type HeaderRange, headerRanges, scanField } from './inventory/headerRanges';
 export * from './inventory/Inventory';
 export { readColumn } from './inventory/readColumn';
@@ -19,7 +25,7 @@ export { isDecoded, SAMPLE_FORMATS, sampleFormatName } from './sampleFormats';
 export { applyScalar, isLegalScalar } from './scalars';
 export { type ScannedSegy, scanSegy } from './scanSegy';
 export * from './Segy';
-export { INVENTORY_BOUND } from './sizes';
+export { INVENTORY_BOUND, TRACE_HEADER_BYTES } from './sizes';
 export { decodeText, type TextEncoding } from './text/characterSets';
 export { detectEncoding } from './text/detectEncoding';
 export { readTextRecord } from './text/readTextRecord';

@@ -1,6 +1,6 @@
 import type { Job } from '@/src/utils/job';
 
-import { knownHeaderBytes, traceStride } from '../layout/Layout';
+import { knownHeaderBytes, type Layout, traceStride } from '../layout/Layout';
 import { BLOCK_BYTES, LONG_TRACE_BYTES } from '../layout/walkTraces';
 import { readTraceHeader, type Segy, traceStart } from '../Segy';
 import { INVENTORY_BOUND } from '../sizes';
@@ -19,6 +19,10 @@ const LONG_TRACES_PER_BLOCK = 64;
 
 export function scannedCount({ layout }: Pick<Segy, 'layout'>): number {
   return Math.min(layout.traceCount, INVENTORY_BOUND);
+}
+
+export function isInventoryTruncated({ traceCount, traceCountIsLowerBound }: Layout): boolean {
+  return traceCountIsLowerBound || traceCount > INVENTORY_BOUND;
 }
 
 function blockOf({ layout }: Segy, bytes: Uint8Array, stride: number, count: number): HeaderBlock {

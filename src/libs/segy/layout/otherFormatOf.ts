@@ -1,9 +1,9 @@
 import { type ByteSource, viewOf } from '@/src/utils/byteSource';
 
-import { readField } from '../fields/HeaderField';
+import { type HeaderField, readField } from '../fields/HeaderField';
 import { TRACE_FIELDS } from '../fields/traceFields';
 import { FILE_HEADER_BYTES, TRACE_HEADER_BYTES } from '../sizes';
-import { looksLikeText } from '../text/detectEncoding';
+import { decodeDetected, looksLikeText } from '../text/detectEncoding';
 
 const UNPACK = 'Unpack it, then open the SEG-Y file inside.';
 const CONVERT = 'Convert it to SEG-Y first.';
@@ -24,23 +24,13 @@ const SIGNATURES: [magic: string, verdict: string][] = [
   ['version https://git-lfs', 'It is a Git LFS pointer to a file, not the file itself.'],
 ];
 
-/** Seismic Unix files are float traces with no file header, in either byte order. */
-async function isSeismicUnix(source: ByteSource, start: Uint8Array): Promise<boolean> {
-  if (start.length < TRACE_HEADER_BYTES || looksLikeText(start.subarray(0, TRACE_HEADER_BYTES))) return false;
-  for (const little of [true, false]) {
-    const samples = readField(viewOf(start), TRACE_FIELDS.samples, little);
-    const stride = TRACE_HEADER_BYTES + 4 * samples;
-    if (samples === 0) return false;
-    if (source.size === stride) return true;
-    const second = await source.read(stride, TRACE_HEADER_BYTES);
-    if (
-      second.length === TRACE_HEADER_BYTES &&
-      readField(viewOf(second), TRACE_FIELDS.samples, little) === samples
-    ) {
-      return true;
-    }
-  }
-  return false;
+/** A Seismic Unix file opens with a trace header: mostly zeros, no words, and a sample count and interval. */
+function isSeismicUnix(start: Uint8Array): boolean {
+  const header = start.subarray(0, TRACE_HEADER_BYTES);
+  if (header.length < TRACE_HEADER_BYTES || /[a-z]{4}/i.test(decodeDetected(header))) return false;
+  const isSet = (field: HeaderField): boolean => readField(viewOf(header), field, true) !== 0;
+  const zeros = header.filter((byte) => byte === 0).length;
+  return zeros > TRACE_HEADER_BYTES / 2 && isSet(TRACE_FIELDS.samples) && isSet(TRACE_FIELDS.sampleInterval);
 }
 
 /** Says what the file looks like, if that is something other than SEG-Y. */
@@ -49,7 +39,7 @@ export async function otherFormatOf(source: ByteSource): Promise<string | null> 
   const opening = String.fromCharCode(...start.subarray(0, 32));
   const signature = SIGNATURES.find(([magic]) => opening.startsWith(magic));
   if (signature) return signature[1];
-  if (await isSeismicUnix(source, start)) {
+  if (isSeismicUnix(start)) {
     return `It looks like a Seismic Unix file: traces with no file header. ${CONVERT}`;
   }
   // A SEG-Y file opens with text too, but its binary header is mostly zero bytes.

@@ -1,0 +1,56 @@
+import type { CoordinateSystem, Point } from './coordinateSystem';
+import type { FoldStatistics } from './foldStatistics';
+import type { GridTransform } from './gridTransform';
+import type { LineRange } from './lineRange';
+import type { LineMeasure } from './measureLine';
+import type { Layer } from './positions';
+
+export interface Corner {
+  inline: number;
+  crossline: number;
+  /** X and Y, or longitude and latitude in degrees. */
+  position: Point;
+}
+
+export interface FittedGrid {
+  transform: GridTransform;
+  /** The distance between neighbouring inlines, and between neighbouring crosslines, one step apart. */
+  inlineSpacing: number;
+  crosslineSpacing: number;
+  /** The direction of rising crossline number, clockwise from grid north. */
+  azimuthDeg: number;
+  /** The angle between inlines and crosslines, from 0 to 90. */
+  angleDeg: number;
+  /** Of the bins that hold a trace. */
+  area: number;
+  /** In order around the grid, from the first inline and crossline. */
+  corners: Corner[];
+}
+
+export interface Numbering {
+  /** `sparse` numbers fill under 1% of their grid, and are probably something else. */
+  shape: 'grid' | 'line' | 'sparse';
+  inlines: LineRange;
+  crosslines: LineRange;
+  binCount: number;
+  /** Null when it could not be told. */
+  missing: { holes: number; outside: number } | null;
+  isGathers: boolean;
+  fold: FoldStatistics;
+}
+
+/** What the scanned headers say of the geometry. Plain data, so it can be stored. */
+export interface Survey {
+  /** The scanned traces, without the auxiliary ones. */
+  dataTraces: number;
+  auxiliaryTraces: number;
+  /** Null when the file has no line numbers at the mapped bytes. */
+  numbering: Numbering | null;
+  grid: FittedGrid | null;
+  line: (LineMeasure & { layer: Layer }) | null;
+  coordinates: CoordinateSystem;
+  /** The kinds of position that at least one trace has. */
+  layers: Layer[];
+  /** Revision 0 leaves the default bytes free for a vendor's own use. */
+  possiblyUnassigned: { inline: boolean; crossline: boolean; coordinates: boolean };
+}

@@ -1,0 +1,158 @@
+import { median } from 'd3-array';
+
+import type { Job } from '@/src/utils/job';
+import { selectIndexes } from '@/src/utils/selectIndexes';
+import { spreadIndexes } from '@/src/utils/spreadIndexes';
+
+import type { Bins, LineNumbers } from './binTraces';
+import { type GridTransform, signedCellArea } from './gridTransform';
+import { type Positions, samplePositioned } from './positions';
+
+/** Traces with their line numbers and their positions on the plane. */
+export type PlacedTraces = LineNumbers & Positions;
+type Steps = Pick<Bins, 'inlines' | 'crosslines'>;
+
+const MOST_FITTED = 1024;
+const MOST_JUDGED = 128;
+const TRIALS = 64;
+// Half a bin, and a little more for rounded coordinates and for midpoints that lie on a bin's edge.
+const BIN_EDGE = 0.55;
+// Below this sine of the angle between the two directions, the positions lie along a line and not on a grid.
+const LEAST_SINE = 0.05;
+
+function leastSquares({ inline, crossline, x, y }: PlacedTraces, traces: number[]): GridTransform | null {
+  const mean = (column: Float64Array): number => {
+    let sum = 0;
+    for (let at = 0; at < traces.length; at++) sum += column[traces[at]];
+    return sum / traces.length;
+  };
+  const [meanRow, meanColumn, meanX, meanY] = [inline, crossline, x, y].map(mean);
+  let [rr, rc, cc, rx, ry, cx, cy] = [0, 0, 0, 0, 0, 0, 0];
+  for (let at = 0; at < traces.length; at++) {
+    const trace = traces[at];
+    const row = inline[trace] - meanRow;
+    const column = crossline[trace] - meanColumn;
+    rr += row * row;
+    rc += row * column;
+    cc += column * column;
+    rx += row * (x[trace] - meanX);
+    ry += row * (y[trace] - meanY);
+    cx += column * (x[trace] - meanX);
+    cy += column * (y[trace] - meanY);
+  }
+  const determinant = rr * cc - rc * rc;
+  if (!(determinant > 1e-9 * rr * cc)) return null;
+  const transform: GridTransform = {
+    inline: meanRow,
+    crossline: meanColumn,
+    position: [meanX, meanY],
+    perInline: [(rx * cc - cx * rc) / determinant, (ry * cc - cy * rc) / determinant],
+    perCrossline: [(cx * rr - rx * rc) / determinant, (cy * rr - ry * rc) / determinant],
+  };
+  const sides = [Math.hypot(...transform.perInline), Math.hypot(...transform.perCrossline)];
+  const hasArea = Math.abs(signedCellArea(transform)) > LEAST_SINE * sides[0] * sides[1];
+  return hasArea && Math.min(...sides) > 1e-6 * Math.max(...sides) ? transform : null;
+}
+
+/** Writes how far each trace lies from its bin's centre, in bins, along whichever direction is further. */
+function measureMisses(
+  placed: PlacedTraces,
+  steps: Steps,
+  fit: GridTransform,
+  from: number,
+  to: number,
+  into: Float64Array,
+): void {
+  const { inline, crossline, x, y } = placed;
+  const area = signedCellArea(fit);
+  const [rowPerX, rowPerY] = [fit.perCrossline[1] / area, -fit.perCrossline[0] / area];
+  const [columnPerX, columnPerY] = [-fit.perInline[1] / area, fit.perInline[0] / area];
+  const [centreX, centreY] = fit.position;
+  const { inline: centreRow, crossline: centreColumn } = fit;
+  const [rowStep, columnStep] = [steps.inlines.step, steps.crosslines.step];
+  for (let trace = from; trace < to; trace++) {
+    const east = x[trace] - centreX;
+    const north = y[trace] - centreY;
+    let rows = (east * rowPerX + north * rowPerY + centreRow - inline[trace]) / rowStep;
+    let columns = (east * columnPerX + north * columnPerY + centreColumn - crossline[trace]) / columnStep;
+    if (rows < 0) rows = -rows;
+    if (columns < 0) columns = -columns;
+    into[trace - from] = rows > columns ? rows : columns;
+  }
+}
+
+function missesOf(placed: PlacedTraces, steps: Steps, fit: GridTransform): Float64Array {
+  const misses = new Float64Array(placed.x.length);
+  measureMisses(placed, steps, fit, 0, misses.length, misses);
+  return misses;
+}
+
+function pick(placed: PlacedTraces, traces: number[]): PlacedTraces {
+  const of = (column: Float64Array): Float64Array => new Float64Array(traces.map((trace) => column[trace]));
+  return { inline: of(placed.inline), crossline: of(placed.crossline), x: of(placed.x), y: of(placed.y) };
+}
+
+/** Of many grids through three traces each, the one that puts the most traces nearest their own bins. */
+function bestOfTrials(sample: PlacedTraces, steps: Steps): GridTransform | null {
+  const count = sample.x.length;
+  const judges = pick(sample, spreadIndexes(count, MOST_JUDGED));
+  // Stepping by unrelated irrational fractions scatters the trials, the same way on every run.
+  const choose = (trial: number, fraction: number): number => Math.floor(((trial * fraction) % 1) * count);
+  let best = null;
+  let bestCost = Infinity;
+  for (let trial = 0; trial <= TRIALS; trial++) {
+    // Trial 0 takes every trace, for the survey whose second line is too short for three picks to find.
+    const traces =
+      trial === 0
+        ? spreadIndexes(count, count)
+        : [Math.SQRT2, Math.E, Math.sqrt(7)].map((by) => choose(trial, by));
+    const fit = leastSquares(sample, traces);
+    if (!fit) continue;
+    const cost = missesOf(judges, steps, fit).reduce(
+      (sum, miss) => sum + (miss < BIN_EDGE ? miss : BIN_EDGE),
+      0,
+    );
+    if (cost < bestCost) [best, bestCost] = [fit, cost];
+    if (bestCost < 0.02 * judges.x.length) break;
+  }
+  return best;
+}
+
+/** The regular grid that most traces lie on, unbent by the rest; null if there is none. */
+export function fitGrid(placed: PlacedTraces, steps: Steps): GridTransform | null {
+  const sample = pick(placed, samplePositioned(placed, MOST_FITTED));
+  const all = spreadIndexes(sample.x.length, MOST_FITTED);
+  let fit = bestOfTrials(sample, steps);
+  if (!fit) return null;
+  for (let round = 0; round < 3; round++) {
+    const misses: Float64Array = missesOf(sample, steps, fit);
+    const limit = Math.max(
+      0.1,
+      3 * (median(spreadIndexes(all.length, MOST_JUDGED), (trace) => misses[trace]) ?? 0),
+    );
+    fit =
+      leastSquares(
+        sample,
+        all.filter((trace) => misses[trace] <= limit),
+      ) ?? fit;
+  }
+  const inOwnBin = missesOf(sample, steps, fit).filter((miss) => miss <= BIN_EDGE).length;
+  return inOwnBin >= all.length / 2 ? fit : null;
+}
+
+/** The traces that have a position, and one outside their own bin. */
+export function findStrays(
+  placed: PlacedTraces,
+  steps: Steps,
+  fit: GridTransform,
+  job: Job,
+): Promise<number[]> {
+  return selectIndexes(job, placed.x.length, (from, to, strays) => {
+    const { x, y } = placed;
+    const misses = new Float64Array(to - from);
+    measureMisses(placed, steps, fit, from, to, misses);
+    for (let trace = from, edge = BIN_EDGE; trace < to; trace++) {
+      if (misses[trace - from] > edge && (x[trace] !== 0 || y[trace] !== 0)) strays.push(trace);
+    }
+  });
+}

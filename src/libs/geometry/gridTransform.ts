@@ -1,0 +1,26 @@
+import type { Point } from './coordinateSystem';
+
+/** Maps line numbers onto the plane. */
+export interface GridTransform {
+  /** A pair of line numbers near the survey's middle, and where it lies. */
+  inline: number;
+  crossline: number;
+  position: Point;
+  /** How far the position moves when the inline number, or the crossline number, rises by one. */
+  perInline: Point;
+  perCrossline: Point;
+}
+
+export function cellPosition(transform: GridTransform, inline: number, crossline: number): Point {
+  const { position, perInline, perCrossline } = transform;
+  const [rows, columns] = [inline - transform.inline, crossline - transform.crossline];
+  return [
+    position[0] + rows * perInline[0] + columns * perCrossline[0],
+    position[1] + rows * perInline[1] + columns * perCrossline[1],
+  ];
+}
+
+/** The area of a cell one line number wide each way; negative when the crosslines rise to the right of the inlines. */
+export function signedCellArea({ perInline, perCrossline }: GridTransform): number {
+  return perInline[0] * perCrossline[1] - perInline[1] * perCrossline[0];
+}

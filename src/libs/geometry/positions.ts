@@ -1,0 +1,31 @@
+import type { Inventory } from '@/src/libs/segy';
+import { spreadIndexes } from '@/src/utils/spreadIndexes';
+
+export const LAYERS = ['cdp', 'source', 'receiver'] as const;
+export type Layer = (typeof LAYERS)[number];
+
+/** A position for each trace. One that is not set has both X and Y zero. */
+export interface Positions {
+  x: Float64Array;
+  y: Float64Array;
+}
+
+export function positionsOf(traces: Inventory, layer: Layer): Positions {
+  return layer === 'cdp' ? { x: traces.x, y: traces.y } : { x: traces[`${layer}X`], y: traces[`${layer}Y`] };
+}
+
+function nextSet({ x, y }: Positions, from: number, to: number): number {
+  let index = from;
+  while (index < to && x[index] === 0 && y[index] === 0) index++;
+  return index;
+}
+
+/** Up to `most` traces that have a position, spread through the file. Empty only if none has. */
+export function samplePositioned(positions: Positions, most: number): number[] {
+  const count = positions.x.length;
+  return spreadIndexes(count, most).flatMap((start, part, starts) => {
+    const end = starts[part + 1] ?? count;
+    const index = nextSet(positions, start, end);
+    return index < end ? [index] : [];
+  });
+}
