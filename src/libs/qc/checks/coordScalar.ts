@@ -1,0 +1,28 @@
+import { isLegalScalar } from '@/src/libs/segy';
+import { formatCount, formatValue } from '@/src/utils/formatNumber';
+import { selectByValue } from '@/src/utils/selectIndexes';
+import { commonest, tally } from '@/src/utils/tally';
+
+import { affecting, type Check, NO_TRACES, verdict } from '../Check';
+import { agreeing, extentAt, span, whereAre } from '../whereAre';
+
+function effectOf(scalar: number): string {
+  if (Math.abs(scalar) <= 1) return 'coordinates are used as stored';
+  return `coordinates are ${scalar < 0 ? 'divided' : 'multiplied'} by ${formatCount(Math.abs(scalar))}`;
+}
+
+export const coordScalar: Check = async ({ survey, traces }, job) => {
+  if (traces.count === 0) return NO_TRACES;
+  const counts = await tally(job, traces.scalar);
+  const usual = commonest(counts);
+  if (counts.size === 1 && isLegalScalar(usual)) {
+    return verdict('pass', `Every trace has scalar ${usual}: ${effectOf(usual)}.`);
+  }
+
+  const odd = await selectByValue(job, traces.scalar, (scalar) => scalar !== usual || !isLegalScalar(scalar));
+  const found = `${whereAre(odd, traces, survey)} ${agreeing(odd, 'has', 'have')} ${span('scalar', ...extentAt(traces.scalar, odd))}`;
+  const why = isLegalScalar(usual)
+    ? `, where the rest have ${usual}. Each trace is scaled by its own, but a loader that takes one for the file would misplace these.`
+    : `. ${formatValue(usual)} is not a power of ten, so it is probably not a scalar, and ${effectOf(usual)} in error.`;
+  return verdict('warn', found + why, affecting(odd, traces));
+};

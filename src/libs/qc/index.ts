@@ -1,0 +1,10 @@
+export { analyse, type AnalysedSegy, type Analysis, ANALYSIS_VERSION } from './analyse';
+export {
+  CHECK_TITLES,
+  type CheckId,
+  type Finding,
+  type QcStatus,
+  qcStatusOf,
+  type Severity,
+  SEVERITY_NAMES,
+} from './Finding';
