@@ -2,6 +2,11 @@ export type DisplayMode = 'wiggle' | 'wiggleFill' | 'density';
 export type GainType = 'none' | 'constant' | 'agc';
 export type ColorMap = 'grey' | 'rwb';
 
+export interface Line {
+  axis: 'inline' | 'crossline';
+  number: number;
+}
+
 export interface DisplaySettings {
   mode: DisplayMode;
   gainType: GainType;
@@ -10,10 +15,15 @@ export interface DisplaySettings {
   agcWindowMs: number;
   clipPct: number;
   reversed: boolean;
-  traceSpacingPx: number;
-  /** The window of traces that is loaded, in file order and counted from 0. */
+  /** Null fits the traces to the width. */
+  traceSpacingPx: number | null;
+  /** Null shows the traces in file order. */
+  line: Line | null;
+  /** The window that is loaded, counted from 0 through the file or along the line. */
   firstTrace: number;
   traceWindow: number;
+  /** Where the window starts in traces too long to draw at once. Null is their top. */
+  firstTime: number | null;
   colorMap: ColorMap;
 }
 
@@ -36,9 +46,11 @@ export const DEFAULT_DISPLAY_SETTINGS: DisplaySettings = {
   agcWindowMs: 500,
   clipPct: 98,
   reversed: false,
-  traceSpacingPx: 8,
+  traceSpacingPx: null,
+  line: null,
   firstTrace: 0,
   traceWindow: MAX_TRACES,
+  firstTime: null,
   colorMap: 'grey',
 };
 
@@ -49,3 +61,11 @@ export const MODE_NAMES: Record<DisplayMode, string> = {
 };
 
 export const COLOR_MAP_NAMES: Record<ColorMap, string> = { grey: 'Greyscale', rwb: 'Red-white-blue' };
+
+export function constantGainOf({ gainType, gainValue }: DisplaySettings): number {
+  return gainType === 'constant' ? gainValue : 1;
+}
+
+export function agcWindowOf({ gainType, agcWindowMs }: DisplaySettings): number | null {
+  return gainType === 'agc' ? agcWindowMs : null;
+}

@@ -1,1 +1,14 @@
+export type { Amplitudes } from './Amplitudes';
+export type { Tile } from './buildTile';
+export * from './captions';
 export * from './displaySettings';
+export { fitSettings, settingsAtTrace } from './fitSettings';
+export { GAP, neighboursOf } from './lines';
+export { loadPicture, type Patch, type SectionPicture, type Textures } from './loadPicture';
+export { openSection, type Section } from './openSection';
+export { type ProbedSample, probeSample } from './probeSample';
+export type { SectionFile } from './SectionFile';
+export { type Placement, SECTION_SHADER, uniformsOf } from './sectionShader';
+export { type Shading, shadingOf } from './shadingOf';
+export { columnTicks, timeTicks } from './ticks';
+export * from './viewport';

@@ -17,7 +17,7 @@ export { type HeaderRange, headerRanges, scanField } from './inventory/headerRan
 export * from './inventory/Inventory';
 export { readColumn } from './inventory/readColumn';
 export { readInventory, scanInventory } from './inventory/scanInventory';
-export { type Layout, traceStride } from './layout/Layout';
+export { knownHeaderBytes, type Layout, traceStride } from './layout/Layout';
 export type { TraceTable } from './layout/walkTraces';
 export { NotSegyError } from './NotSegyError';
 export { type ByteOrder, type Revision, revisionLabel } from './revision';

@@ -1,0 +1,75 @@
+import type { SkFont, SkImage, SkRect, SkRuntimeEffect } from '@shopify/react-native-skia';
+import type { Colors } from '@/components';
+import {
+  formatAmplitude,
+  type Patch,
+  type Section,
+  type SectionPicture,
+  type Shading,
+} from '@/src/libs/display';
+
+export const FONT_SIZE = 11;
+export const LABEL_ROW_HEIGHT = 14;
+const MARGINS = { left: 50, right: 12, top: 12, bottom: 34 };
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+export interface DrawingTools {
+  effect: SkRuntimeEffect;
+  font: SkFont;
+}
+
+/** A trace that is pointed out, and perhaps one of its samples. */
+export interface Mark {
+  column: number;
+  time?: number;
+}
+
+export interface Stage extends DrawingTools {
+  plot: SkRect;
+  pixelRatio: number;
+  /** For the axes. The section itself looks the same in every theme. */
+  colors: Colors;
+  shading: Shading;
+  mark?: Mark;
+}
+
+/** All that a frame needs besides the viewport, as data that the UI thread can hold. */
+export interface Scene
+  extends Stage, Pick<Section, 'labels' | 'breaks' | 'topTime' | 'interval' | 'timeUnit'> {
+  patches: Patch<SkImage>[];
+  isSharp: boolean;
+  /** The most characters in any column's label. */
+  labelLength: number;
+  endLabels: string[];
+}
+
+export function plotWidthIn(width: number): number {
+  return width - MARGINS.left - MARGINS.right;
+}
+
+/** The room inside the axes. A low canvas gives up rows of labels first. */
+export function plotIn({ width, height }: Size, labelRows: number): SkRect {
+  const y = MARGINS.top + LABEL_ROW_HEIGHT * Math.min(labelRows, Math.max(1, Math.floor(height / 110)));
+  return { x: MARGINS.left, y, width: plotWidthIn(width), height: Math.max(1, height - y - MARGINS.bottom) };
+}
+
+export function sceneOf(picture: SectionPicture<SkImage>, stage: Stage): Scene {
+  const { breaks, topTime, interval, timeUnit } = picture.section;
+  const labels = picture.section.labels.slice(0, (stage.plot.y - MARGINS.top) / LABEL_ROW_HEIGHT);
+  return {
+    ...stage,
+    labels,
+    breaks,
+    topTime,
+    interval,
+    timeUnit,
+    patches: picture.patches(),
+    isSharp: picture.isSharp(),
+    labelLength: Math.max(...labels.map(({ longest }) => longest)),
+    endLabels: stage.shading.ends.map(formatAmplitude),
+  };
+}

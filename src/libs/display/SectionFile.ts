@@ -1,0 +1,8 @@
+import type { ByteMapping, Inventory, Segy } from '@/src/libs/segy';
+
+/** What the display needs of an opened file. */
+export interface SectionFile {
+  segy: Segy;
+  inventory: Inventory;
+  mapping: ByteMapping;
+}

@@ -1,0 +1,62 @@
+import { formatCount, formatValue } from '@/src/utils/formatNumber';
+
+import { type DisplaySettings, type Line, MODE_NAMES } from './displaySettings';
+import { alongAxis, GAP } from './lines';
+import type { Section } from './openSection';
+
+export const AXIS_NAMES: Record<Line['axis'], string> = { inline: 'Inline', crossline: 'Crossline' };
+
+/** Three significant figures, at any size. */
+export function formatAmplitude(value: number): string {
+  const rounded = Number(value.toPrecision(3));
+  const isPlain = rounded === 0 || (Math.abs(rounded) >= 0.001 && Math.abs(rounded) < 1e6);
+  return isPlain ? String(rounded) : rounded.toExponential().replace('e+', 'e');
+}
+
+function partOf(name: string, first: number, count: number, total: string): string {
+  if (count === 1) return `${name} ${formatCount(first + 1)} of ${total}`;
+  return `${name}s ${formatCount(first + 1)}–${formatCount(first + count)} of ${total}`;
+}
+
+/** "Traces 1–2,000 of 250,000". Along a line, empty bins are counted too. */
+export function describeColumns({ segy, line, traces, firstColumn, totalColumns }: Section): string {
+  const total = `${!line && segy.layout.traceCountIsLowerBound ? 'at least ' : ''}${formatCount(totalColumns)}`;
+  return partOf(line ? 'Position' : 'Trace', firstColumn, traces.length, total);
+}
+
+export function describeRows({ firstRow, rows, totalRows }: Section): string {
+  return partOf('Sample', firstRow, rows, formatCount(totalRows));
+}
+
+export function describeLine({ axis, number }: Line): string {
+  return `${AXIS_NAMES[axis]} ${formatValue(number)}`;
+}
+
+/** Which traces and samples a section holds, naming every cut. */
+export function describeSection(section: Section): string {
+  const { line, traces, labels, totalColumns, rows, totalRows } = section;
+  const parts: string[] = [];
+  if (line) {
+    const numbers = labels[0].values.filter((_, column) => traces[column] !== GAP);
+    parts.push(
+      `${describeLine(line)}, ${alongAxis(line.axis)}s ${numbers[0]} to ${numbers[numbers.length - 1]}`,
+    );
+  }
+  if (!line || traces.length < totalColumns) parts.push(describeColumns(section));
+  if (rows < totalRows) parts.push(describeRows(section));
+  return parts.join(' · ');
+}
+
+export function describeSettings(settings: DisplaySettings): string {
+  const gains = {
+    none: 'No gain',
+    constant: `Gain ×${formatValue(settings.gainValue)}`,
+    agc: `AGC ${formatCount(settings.agcWindowMs)} ms`,
+  };
+  return [
+    MODE_NAMES[settings.mode],
+    gains[settings.gainType],
+    `Clip ${formatValue(settings.clipPct)}%`,
+    `${settings.reversed ? 'Reversed' : 'Normal'} polarity`,
+  ].join(' · ');
+}

@@ -1,0 +1,79 @@
+import { type ByteMapping, type HeaderBlock, readColumn, readInventory, TRACE_FIELDS } from '@/src/libs/segy';
+import { extentOf } from '@/src/utils/extentOf';
+
+import type { Line } from './displaySettings';
+import { alongAxis, GAP } from './lines';
+
+/** A row of numbers above the traces: a value for each column, NaN in a gap. */
+export interface LabelRow {
+  name: string;
+  values: number[];
+  /** The most characters that a value takes. */
+  longest: number;
+}
+
+export interface ColumnLabels {
+  /** The first row is the one whose round numbers get the ticks. */
+  labels: LabelRow[];
+  /** The columns at which a new gather or line begins. */
+  breaks: number[];
+}
+
+const SHORT_NAMES = { inline: 'IL', crossline: 'XL' };
+const MOST_LABEL_ROWS = 3;
+
+/** Picks the header fields that tell these traces apart, and finds where their gathers or lines begin. */
+export function labelColumns(
+  headers: HeaderBlock,
+  traces: number[],
+  mapping: ByteMapping,
+  line: Line | null,
+): ColumnLabels {
+  const filled = traces.flatMap((trace, column) => (trace === GAP ? [] : column));
+  const inventory = readInventory(headers, mapping);
+  const [record, cdp] = [TRACE_FIELDS.record, TRACE_FIELDS.cdp].map((field) => {
+    const values = new Float64Array(headers.count);
+    readColumn(headers, field, values);
+    return values;
+  });
+  const { inline, crossline, offset } = inventory;
+
+  const changesOf = (a: Float64Array, b: Float64Array = a): number[] =>
+    filled.filter((column, index) => {
+      const before = filled[index - 1];
+      return index > 0 && (a[column] !== a[before] || b[column] !== b[before]);
+    });
+  const varies = (values: Float64Array): boolean =>
+    filled.some((column) => values[column] !== values[filled[0]]);
+  const isSet = (values: Float64Array): boolean => filled.some((column) => values[column] !== 0);
+  const makesRuns = (changes: number[]): boolean => changes.length > 0 && changes.length < filled.length / 2;
+  function row(name: string, source: ArrayLike<number>): LabelRow {
+    const values = traces.map((trace, column) => (trace === GAP ? NaN : source[column]));
+    const { min, max } = extentOf(values);
+    return { name, values, longest: Math.max(String(min).length, String(max).length) };
+  }
+
+  // Stacked traces often keep a shot's record number, so only varying offsets make records and CDPs gathers.
+  const hasOffsets = varies(offset);
+  const keys: [Float64Array, Float64Array?][] = [[inline, crossline]];
+  if (hasOffsets) keys.push([record], [cdp]);
+  keys.push([inline], [crossline]);
+  const breaks = keys.map((key) => changesOf(...key)).find(makesRuns) ?? [];
+
+  const labels = [
+    row(
+      'Trace',
+      traces.map((trace) => trace + 1),
+    ),
+  ];
+  if (line) {
+    const along = alongAxis(line.axis);
+    labels.unshift(row(SHORT_NAMES[along], inventory[along]));
+  } else if (varies(inline) || varies(crossline)) {
+    if (isSet(inline)) labels.push(row(SHORT_NAMES.inline, inline));
+    if (isSet(crossline)) labels.push(row(SHORT_NAMES.crossline, crossline));
+  } else if (hasOffsets && makesRuns(changesOf(record))) labels.push(row('Rec', record));
+  else if (varies(cdp)) labels.push(row('CDP', cdp));
+  if (hasOffsets) labels.push(row('Offset', offset));
+  return { labels: labels.slice(0, MOST_LABEL_ROWS), breaks };
+}

@@ -1,0 +1,143 @@
+import { LRUCache } from 'lru-cache';
+
+import type { Job } from '@/src/utils/job';
+
+import { type Amplitudes, createTally } from './Amplitudes';
+import { buildTile, type Tile, type TileGeometry } from './buildTile';
+import { type GainedSection, runFormat } from './readRuns';
+import {
+  type Area,
+  bucketFor,
+  cellsOf,
+  overlaps,
+  previewRegion,
+  regionOf,
+  SMALLEST_BUCKET,
+} from './tileGrid';
+
+export interface Textures<Texture> {
+  upload(tile: Tile): Texture;
+  release(texture: Texture): void;
+}
+
+/** A cell of the section and the best texture for it so far. */
+export interface Patch<Texture> extends Area {
+  tile: TileGeometry;
+  texture: Texture;
+}
+
+/** What is on the screen, and how many rows share one of its physical pixels. */
+export interface Sight extends Area {
+  rowsPerPixel: number;
+}
+
+export interface SectionPicture<Texture> extends GainedSection {
+  /** Null while the section may yet turn out to be all zeros. It is replaced once if its peak was missed. */
+  amplitudes(): Amplitudes | null;
+  patches(): Patch<Texture>[];
+  /** Whether everything in sight is drawn in full detail. */
+  isSharp(): boolean;
+  /**
+   * Loads what is in sight, calling `onChange` after each tile, and then looks at any samples not yet seen.
+   * A later call redirects the same work, and both resolve when it is done.
+   */
+  refine(sight: Sight, onChange: () => void): Promise<void>;
+  /** Releases every texture. Cancel the job first. */
+  dispose(): void;
+}
+
+/** Holds every tile of the largest window in full detail, so nothing in sight is ever evicted. */
+export const TILE_CEILING_BYTES = 70_000_000;
+
+/** Reads a first, coarse picture of a section and its amplitudes. The job also serves all later refining. */
+export async function loadPicture<Texture>(
+  gained: GainedSection,
+  textures: Textures<Texture>,
+  job: Job,
+): Promise<SectionPicture<Texture>> {
+  type Stored = Pick<Patch<Texture>, 'tile' | 'texture'>;
+  function store(built: Tile): Stored {
+    const { texels, range, ...tile } = built;
+    return { tile, texture: textures.upload(built) };
+  }
+
+  const { section } = gained;
+  const cells = cellsOf(section);
+  const whole = previewRegion(section);
+  const tally = createTally(runFormat(gained, whole.rowStep));
+  const coarse = await buildTile(gained, whole, 1, job, tally.add);
+  let amplitudes = tally.amplitudes();
+  const preview = store(coarse);
+  const isPreviewWhole = whole.rowStep === 1 && whole.columnStep === 1;
+
+  const cache = new LRUCache<string, Stored>({
+    maxSize: TILE_CEILING_BYTES,
+    sizeCalculation: ({ tile }) => 4 * tile.width * tile.height,
+    dispose: ({ texture }) => evicted.push(texture),
+  });
+  const evicted: Texture[] = [];
+  const releaseEvicted = (): void => evicted.splice(0).forEach((texture) => textures.release(texture));
+  const keyOf = (cell: Area, size: number): string =>
+    `${cell.fromColumn} ${size > 1 ? 0 : cell.fromRow} ${size}`;
+  const tileOf = (cell: Area, size: number): Stored | undefined =>
+    size === 1 && isPreviewWhole ? preview : cache.peek(keyOf(cell, size));
+
+  /** The columns of cells whose peak is not known, by their first column. */
+  const unseen = new Map(isPreviewWhole ? [] : cells.map((cell) => [cell.fromColumn, cell]));
+  const buckets = new Set([1]);
+  let { peak, hasNegative } = amplitudes;
+  let bucket = 1;
+  let inSight = cells;
+  let notify = (): void => {};
+  let working: Promise<void> | null = null;
+  const missing = (): Area | undefined => inSight.find((cell) => !tileOf(cell, bucket));
+
+  async function build(cell: Area, size: number): Promise<Tile> {
+    const tile = await buildTile(gained, regionOf(section, cell, size), size, job);
+    if (size === 1 || !unseen.delete(cell.fromColumn)) return tile;
+    peak = Math.max(peak, tile.range.max, -tile.range.min);
+    hasNegative ||= tile.range.min < 0;
+    if (unseen.size === 0) amplitudes = { ...amplitudes, peak, hasNegative };
+    return tile;
+  }
+
+  async function work(): Promise<void> {
+    for (;;) {
+      const size = bucket;
+      const cell = missing();
+      if (cell) cache.set(keyOf(cell, size), store(await build(cell, size)));
+      else if (unseen.size > 0) await build([...unseen.values()][0], SMALLEST_BUCKET);
+      else return;
+      if (cell || unseen.size === 0) notify();
+      // Only now has the screen been given patches without them.
+      releaseEvicted();
+    }
+  }
+
+  return {
+    ...gained,
+    amplitudes: () => (amplitudes.peak === 0 && unseen.size > 0 ? null : amplitudes),
+    isSharp: () => !missing(),
+    patches() {
+      const distance = (size: number): number => Math.abs(Math.log2(size / bucket));
+      const nearestFirst = [...buckets].sort((a, b) => distance(a) - distance(b));
+      return cells.map((cell) => ({
+        ...cell,
+        ...(nearestFirst.map((size) => tileOf(cell, size)).find(Boolean) ?? preview),
+      }));
+    },
+    refine(sight, onChange) {
+      bucket = bucketFor(sight.rowsPerPixel);
+      buckets.add(bucket);
+      inSight = cells.filter((cell) => overlaps(cell, sight));
+      for (const cell of inSight) cache.get(keyOf(cell, bucket));
+      notify = onChange;
+      return (working ??= work().finally(() => (working = null)));
+    },
+    dispose() {
+      cache.clear();
+      evicted.push(preview.texture);
+      releaseEvicted();
+    },
+  };
+}

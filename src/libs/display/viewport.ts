@@ -1,0 +1,109 @@
+import { type DisplayMode, SETTING_RANGES } from './displaySettings';
+import type { Section } from './openSection';
+import type { Sight } from './loadPicture';
+
+/** What the plot shows. Across, a trace stands at its column's number; down is time. */
+export interface Viewport {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+export interface ViewLimits {
+  bounds: Viewport;
+  plotWidth: number;
+  shortestTime: number;
+}
+
+const WIDEST_SPACING = SETTING_RANGES.traceSpacingPx.max;
+const TIGHTEST_WIGGLES = 3;
+const FEWEST_ROWS = 12;
+
+/** The limits of sections that are seen in step. Wiggles need room for the outer traces to swing. */
+export function limitsOf(sections: Section[], mode: DisplayMode, plotWidth: number): ViewLimits {
+  const margin = mode === 'density' ? 0.5 : 1;
+  const bounds = {
+    left: -margin,
+    right: Math.max(...sections.map(({ traces }) => traces.length)) - 1 + margin,
+    top: Math.min(...sections.map(({ topTime, interval }) => topTime - interval / 2)),
+    bottom: Math.max(...sections.map(({ topTime, interval, rows }) => topTime + (rows - 0.5) * interval)),
+  };
+  const finest = Math.min(...sections.map(({ interval }) => interval));
+  return { bounds, plotWidth, shortestTime: Math.min(FEWEST_ROWS * finest, bounds.bottom - bounds.top) };
+}
+
+function clamp(value: number, least: number, most: number): number {
+  'worklet';
+  return Math.max(least, Math.min(most, value));
+}
+
+/** Slides a view back inside the bounds. One that is wider than they are is centred on them. */
+export function constrain(
+  { left, right, top, bottom }: Viewport,
+  { bounds, shortestTime }: ViewLimits,
+): Viewport {
+  'worklet';
+  const width = right - left;
+  const spare = bounds.right - bounds.left - width;
+  const height = clamp(bottom - top, shortestTime, bounds.bottom - bounds.top);
+  const x = spare < 0 ? bounds.left + spare / 2 : clamp(left, bounds.left, bounds.left + spare);
+  const y = clamp(top, bounds.top, bounds.bottom - height);
+  return { left: x, right: x + width, top: y, bottom: y + height };
+}
+
+/** Moves the picture by shares of the plot's width and height. */
+export function pan(view: Viewport, limits: ViewLimits, byX: number, byY: number): Viewport {
+  'worklet';
+  const x = byX * (view.right - view.left);
+  const y = byY * (view.bottom - view.top);
+  return constrain(
+    { left: view.left - x, right: view.right - x, top: view.top - y, bottom: view.bottom - y },
+    limits,
+  );
+}
+
+type Pair = { x: number; y: number };
+
+/** Magnifies traces and time, each by its own factor, about a point given in shares of the plot. */
+export function zoom(view: Viewport, limits: ViewLimits, factor: Pair, about: Pair): Viewport {
+  'worklet';
+  const { bounds, plotWidth, shortestTime } = limits;
+  const oldWidth = view.right - view.left;
+  const oldHeight = view.bottom - view.top;
+  const widest = Math.max(oldWidth, bounds.right - bounds.left);
+  const width = clamp(oldWidth / factor.x, plotWidth / WIDEST_SPACING, widest);
+  const height = clamp(oldHeight / factor.y, shortestTime, bounds.bottom - bounds.top);
+  const left = view.left + about.x * (oldWidth - width);
+  const top = view.top + about.y * (oldHeight - height);
+  return constrain({ left, right: left + width, top, bottom: top + height }, limits);
+}
+
+/** The whole window. */
+export function fit(limits: ViewLimits): Viewport {
+  'worklet';
+  const { bounds, plotWidth } = limits;
+  const right = Math.max(bounds.right, bounds.left + plotWidth / WIDEST_SPACING);
+  return constrain({ ...bounds, right }, limits);
+}
+
+export function spacingOf({ left, right }: Viewport, { plotWidth }: ViewLimits): number {
+  return plotWidth / (right - left);
+}
+
+/** The spacing when none is set: the traces fill the width, unless that is too tight to read wiggles. */
+export function automaticSpacing(limits: ViewLimits, mode: DisplayMode): number {
+  return Math.max(spacingOf(fit(limits), limits), mode === 'density' ? 0 : TIGHTEST_WIGGLES);
+}
+
+export function rowAt({ topTime, interval }: Pick<Section, 'topTime' | 'interval'>, time: number): number {
+  'worklet';
+  return (time - topTime) / interval;
+}
+
+export function sightOf(section: Section, view: Viewport, plotPixels: number): Sight {
+  const fromRow = rowAt(section, view.top) + 0.5;
+  const toRow = rowAt(section, view.bottom) + 0.5;
+  const rowsPerPixel = (toRow - fromRow) / plotPixels;
+  return { fromColumn: view.left + 0.5, toColumn: view.right + 0.5, fromRow, toRow, rowsPerPixel };
+}
