@@ -6,3 +6,9 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+// expo-sqlite has no mock, and expo-crypto's gives no ids. Each opening is a new, empty database.
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: () => require('@/src/libs/platform/testing').openMemoryDatabase(),
+}));
+jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));

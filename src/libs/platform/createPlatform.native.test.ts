@@ -6,10 +6,8 @@ import { Platform } from 'react-native';
 import { createPlatform } from './createPlatform';
 import { patterned, platformContract, storedBytes, unwatched } from './testing/platformContract';
 
-jest.mock('expo-sqlite', () => ({}));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 
 const android = Platform.OS === 'android';
 const pickedUri = android
@@ -90,6 +88,11 @@ test('a bundled asset is copied, never moved, and every handle is closed', async
   expect(handles.map((handle) => handle.offset)).toEqual([null, null]);
   expect([picked.size, new File(localUri).size]).toEqual([99, 99]);
   expect([...(await storedBytes(platform.files, 'files/s.sgy'))]).toEqual([...patterned(99)]);
+});
+
+test('the database opens and answers', async () => {
+  const database = await platform.openDatabase();
+  expect(await database.getFirstAsync('SELECT ? + 1 AS sum', [2])).toEqual({ sum: 3 });
 });
 
 test('a copy that the clipboard refuses is an error', async () => {

@@ -1,0 +1,15 @@
+import { expect, test } from './support/test';
+
+test('each tab opens its screen', async ({ page }) => {
+  await page.goto('/');
+  for (const name of ['Compare', 'Reference', 'Settings', 'Library']) {
+    await page.getByRole('tab', { name }).click();
+    await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+  }
+});
+
+test('a link to no page leads back to the Library', async ({ page }) => {
+  await page.goto('/no/such/page');
+  await page.getByRole('button', { name: 'Go to Library' }).click();
+  await expect(page.getByText('No files yet')).toBeVisible();
+});
