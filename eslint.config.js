@@ -41,7 +41,7 @@ const policies = [
 
 const react = { regex: '^react(-dom|-redux)?(/|$)', message: 'Libraries and utils hold no React.' };
 const system = {
-  regex: 'react-native|^@?expo|^@gorhom/|^node:',
+  regex: 'react-native|^@?expo|^node:',
   message: 'Among the libraries only db and platform touch the system.',
 };
 const everyIcon = {
