@@ -71,6 +71,8 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(sgy|png|ttf)$'] }] },
   },
+  // Outside React, `use` is an ordinary name.
+  { files: ['{bench,e2e,scripts,src/libs,src/utils}/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: tests, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['{app,components,src}/**/*.{ts,tsx}'],
