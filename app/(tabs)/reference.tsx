@@ -1,9 +1,1 @@
-import { EmptyState, Screen } from '@/components';
-
-export default function Reference() {
-  return (
-    <Screen>
-      <EmptyState title="No articles yet" />
-    </Screen>
-  );
-}
+export { ReferenceScreen as default } from '@/src/components/reference';

@@ -3,7 +3,7 @@ export { type BinaryHeaderRow, describeBinaryHeader } from './describeBinaryHead
 export { describeTraceHeader, type TraceHeaderValue } from './describeTraceHeader';
 export { BINARY_FIELDS } from './fields/binaryFields';
 export { EXTENSION_FIELDS } from './fields/extensionFields';
-export { byteRange, type FieldPosition, type HeaderField } from './fields/HeaderField';
+export { byteRange, type FieldPosition, type HeaderField, sizeOf } from './fields/HeaderField';
 export { TRACE_FIELDS } from './fields/traceFields';
 export * from './inventory/byteMapping';
 export {

@@ -1,0 +1,2 @@
+export { ArticleScreen } from './ArticleScreen';
+export { ReferenceScreen } from './ReferenceScreen';

@@ -1,0 +1,121 @@
+import { MAX_SAMPLES, MAX_TRACES, SETTING_RANGES } from '@/src/libs/display';
+import { formatCount, formatValue } from '@/src/utils/formatNumber';
+
+import type { ArticleText } from '../Article';
+
+function rangeOf(setting: keyof typeof SETTING_RANGES): string {
+  const { min, max } = SETTING_RANGES[setting];
+  return `${formatValue(min)} to ${formatValue(max)}`;
+}
+
+export const DISPLAY_ARTICLES: ArticleText[] = [
+  {
+    id: 'display-modes',
+    title: 'Display modes',
+    summary: 'Wiggle, wiggle with fill and variable density, and when to use each.',
+    tags: ['wiggle', 'variable area', 'density', 'colour map', 'color', 'greyscale', 'spacing', 'section'],
+    body: `
+A section shows traces side by side, with time running down from each trace’s recording delay.
+
+## Wiggle
+
+Each trace is a line that swings right for a positive sample and left for a negative one. It shows the shape
+of the wavelet, and suits a few dozen traces.
+
+## Wiggle with fill
+
+The same line with its right lobes filled, also called variable area. The filled peaks join up across traces,
+so an event is easier to follow.
+
+## Variable density
+
+Each sample is a patch of colour. It suits many traces, and shows structure and faults best.
+
+| Colour map | Negative | Positive |
+| --- | --- | --- |
+| Greyscale | White | Black |
+| Red-white-blue | Red | Blue |
+
+Data with no negative values, such as velocities, uses the whole range of colours.
+
+## Reading the picture
+
+- A wiggle at the [clip level](gain-and-clip) swings by one trace spacing.
+- Traces are not blended into each other, so a dead one shows as a stripe.
+- Zoomed out, several samples share a pixel, and a spike among them still shows.
+- At most ${formatCount(MAX_TRACES)} traces of ${formatCount(MAX_SAMPLES)} samples are drawn at once.
+- No standard field says whether the samples are in time or in depth. The [text header](text-header) should.
+`,
+  },
+  {
+    id: 'gain-and-clip',
+    title: 'Gain and clip',
+    summary: 'Bringing out weak events, and what that hides.',
+    tags: ['AGC', 'automatic gain control', 'RMS', 'amplitude', 'percentile', 'scaling', 'contrast'],
+    body: `
+Amplitudes in SEG-Y have no fixed scale, and they fade with time. Gain and clip fit them to the screen.
+Neither changes the file.
+
+## Clip
+
+The clip level is the amplitude that gets the full colour or the full swing. Anything larger is drawn as if
+it were that level.
+
+It is set as a percentile, ${rangeOf('clipPct')}%, of the sizes of the section’s samples, leaving out zeros. At
+98%, the largest 2% are clipped. At 100% none is, and one spike can make the rest look blank.
+
+## Constant gain
+
+Multiplies every sample by one value, ${rangeOf('gainValue')}. Strong events stay stronger than weak ones, until they
+reach the clip level.
+
+## Automatic gain control
+
+AGC divides each sample by the root mean square (RMS) of a window centred on it, ${rangeOf('agcWindowMs')} ms long. Weak
+and strong parts of a trace come out alike, and the shorter the window, the more so.
+
+AGC destroys relative amplitude. It dims a bright spot, lifts the noise in the water column and leaves a
+quiet band beside a strong event. Turn it off before you judge or compare amplitudes.
+
+## The order
+
+1. Samples that are not finite numbers become zero.
+2. AGC is applied, if it is on.
+3. The clip level is found.
+4. Constant gain and [polarity](polarity) are applied.
+5. The result is clipped and drawn.
+
+Compare uses one clip level for both files, so that a change in amplitude shows.
+`,
+  },
+  {
+    id: 'polarity',
+    title: 'Polarity',
+    summary: 'What a peak means, and how to check it.',
+    tags: ['reversed', 'normal', 'peak', 'trough', 'phase', 'impedance', 'sign'],
+    body: `
+With **normal** polarity the app draws the numbers as they are stored. A positive sample is a peak: it swings
+right, and is black or blue. **Reversed** multiplies every sample by −1, so that each peak becomes a trough.
+
+“Normal” here says nothing about the rocks. That depends on how the data was recorded and processed.
+
+## Two conventions
+
+A reflection comes from a change in acoustic impedance, which is density times velocity. In zero-phase data,
+one convention stores a downward rise in impedance as a peak, and the other as a trough. Both are common, and
+their names vary, so a good [text header](text-header) spells it out.
+
+Bytes 3257–3258 say whether a rise in pressure was recorded as a negative number (1) or a positive one (2).
+The field is often unset, and processing may have changed the sign since.
+
+## Checking it
+
+In marine data, look at the seabed, which is nearly always a rise in impedance. Turn
+[AGC](gain-and-clip) off, set the clip to 100% and zoom in with [wiggles](display-modes). A zero-phase seabed
+is one strong lobe between two smaller ones of the other sign. If it is lopsided, the data is probably not
+zero-phase.
+
+In the sample stack the seabed is a peak, and the top of the bright spot, a drop in impedance, is a trough.
+`,
+  },
+];
