@@ -1,3 +1,4 @@
+import { CHECK_TITLES } from '@/src/libs/qc';
 import { BINARY_FIELDS, EXTENSION_FIELDS, TRACE_FIELDS } from '@/src/libs/segy';
 
 import { ARTICLES, findArticle, linkedArticles } from '.';
@@ -16,6 +17,10 @@ test.each(ARTICLES)('every link in $id leads to another article', (article) => {
     .map((rest) => rest.slice(0, rest.indexOf(')')));
   expect(targets).not.toContain(article.id);
   expect(linkedArticles(article).map(({ id }) => id)).toEqual([...new Set(targets)]);
+});
+
+test.each(Object.keys(CHECK_TITLES))('the %s check has its article', (check) => {
+  expect(bodyOf(`check-${check}`)).toMatch(/What it tests\s+\w.+Likely causes\s+- \w.+What to do\s+\w/s);
 });
 
 test.each([

@@ -1,4 +1,7 @@
+import { CHECK_TITLES, type CheckId } from '@/src/libs/qc';
+
 import type { ArticleText } from '../Article';
+import type { CheckNote } from './CheckNote';
 import { GEOMETRY_CHECK_NOTES } from './geometryCheckNotes';
 import { HEADER_CHECK_NOTES } from './headerCheckNotes';
 import { POSITION_CHECK_NOTES } from './positionCheckNotes';
@@ -15,6 +18,7 @@ const QC_RESULTS: ArticleText = {
 - **Not checked:** the file lacks what the check needs. This is not a pass.
 
 A file’s status is its worst result. It is marked “partial” when the file has more traces than the app scans.
+Auxiliary traces, such as time breaks and sweeps, are left out of the geometry checks.
 
 ## Where to start
 
@@ -31,22 +35,22 @@ rest against the delivery papers.
 `,
 };
 
-const NOTES = { ...HEADER_CHECK_NOTES, ...GEOMETRY_CHECK_NOTES, ...POSITION_CHECK_NOTES };
+const NOTES: Record<CheckId, CheckNote> = {
+  ...HEADER_CHECK_NOTES,
+  ...GEOMETRY_CHECK_NOTES,
+  ...POSITION_CHECK_NOTES,
+};
 
-export const CHECK_ARTICLES: ArticleText[] = [
-  QC_RESULTS,
-  ...Object.entries(NOTES).map(([check, { title, summary, tags, tests, causes, remedy }]) => ({
+function checkArticle(check: CheckId): ArticleText {
+  const { summary, tags, tests, causes, remedy } = NOTES[check];
+  const causeList = causes.map((cause) => `- ${cause}`).join('\n');
+  return {
     id: `check-${check}`,
-    title,
+    title: CHECK_TITLES[check],
     summary,
     tags: ['QC', 'check', ...tags],
-    body: [
-      '## What it tests',
-      tests,
-      '## Likely causes',
-      causes.map((cause) => `- ${cause}`).join('\n'),
-      '## What to do',
-      remedy,
-    ].join('\n\n'),
-  })),
-];
+    body: ['## What it tests', tests, '## Likely causes', causeList, '## What to do', remedy].join('\n\n'),
+  };
+}
+
+export const CHECK_ARTICLES = [QC_RESULTS, ...(Object.keys(CHECK_TITLES) as CheckId[]).map(checkArticle)];

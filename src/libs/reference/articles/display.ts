@@ -1,11 +1,11 @@
 import { MAX_SAMPLES, MAX_TRACES, SETTING_RANGES } from '@/src/libs/display';
-import { formatCount, formatValue } from '@/src/utils/formatNumber';
+import { formatCount, formatMeasure } from '@/src/utils/formatNumber';
 
 import type { ArticleText } from '../Article';
 
 function rangeOf(setting: keyof typeof SETTING_RANGES): string {
   const { min, max } = SETTING_RANGES[setting];
-  return `${formatValue(min)} to ${formatValue(max)}`;
+  return `${formatMeasure(min)} to ${formatMeasure(max)}`;
 }
 
 export const DISPLAY_ARTICLES: ArticleText[] = [
@@ -36,12 +36,13 @@ Each sample is a patch of colour. It suits many traces, and shows structure and 
 | Greyscale | White | Black |
 | Red-white-blue | Red | Blue |
 
-Data with no negative values, such as velocities, uses the whole range of colours.
+Data with no negative values, such as velocities, uses the whole range of colours. Where there is no
+trace, the section is a pale blue-grey.
 
 ## Reading the picture
 
 - A wiggle at the [clip level](gain-and-clip) swings by one trace spacing.
-- Traces are not blended into each other, so a dead one shows as a stripe.
+- Traces are not blended into each other, so an empty one shows as a stripe.
 - Zoomed out, several samples share a pixel, and a spike among them still shows.
 - At most ${formatCount(MAX_TRACES)} traces of ${formatCount(MAX_SAMPLES)} samples are drawn at once.
 - No standard field says whether the samples are in time or in depth. The [text header](text-header) should.
@@ -85,7 +86,7 @@ quiet band beside a strong event. Turn it off before you judge or compare amplit
 4. Constant gain and [polarity](polarity) are applied.
 5. The result is clipped and drawn.
 
-Compare uses one clip level for both files, so that a change in amplitude shows.
+Compare uses one clip level for both files, the greater of the two, so that a change in amplitude shows.
 `,
   },
   {

@@ -52,8 +52,8 @@ sometimes wrong: a “degree” value beyond 360 is a length.
 ## The reference system
 
 No binary or trace header field names the projection or the datum. Look in the [text header](text-header) or
-the delivery papers, and confirm it yourself. The app plots the numbers as they are, and its north is the
-grid’s north.
+the delivery papers, and confirm it yourself. The app plots lengths as they are, so its north is the grid’s
+north. It draws angles on a flat map in metres.
 `,
   },
   {
@@ -118,8 +118,8 @@ file is read, never the file.
 
 ${defaultMappingTable}
 
-These positions date from [revision 1](revisions). In a revision 0 file they are “possibly unassigned”, and
-later files do not always follow them either.
+All but the scalar date from [revision 1](revisions). In a revision 0 file they are “possibly unassigned”,
+and later files do not always follow them either.
 
 ## Signs of a wrong mapping
 

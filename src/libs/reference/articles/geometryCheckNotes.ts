@@ -2,7 +2,6 @@ import type { CheckNote } from './CheckNote';
 
 export const GEOMETRY_CHECK_NOTES = {
   lineNumbers: {
-    title: 'Line numbers',
     summary: 'Whether the mapped bytes hold inline and crossline numbers at all.',
     tags: ['not a 3D volume', 'numbered elsewhere', '2D'],
     tests: `
@@ -24,7 +23,6 @@ the CDP number (byte 21) as the crossline. For shots, map the field record (9) a
 (13) as the crossline.`,
   },
   duplicateIlXl: {
-    title: 'Duplicate inline/crossline',
     summary: 'Traces that claim the same place in the grid.',
     tags: ['duplicates', 'repeated'],
     tests: `
@@ -45,15 +43,14 @@ them in the display and query the delivery: a program that loads it may keep eit
 file.`,
   },
   ilXlGaps: {
-    title: 'Missing grid cells',
     summary: 'Bins within the line ranges that have no trace.',
     tags: ['gaps', 'holes', 'missing lines', 'coverage', 'ragged outline'],
     tests: `
 Warns for cells of the [grid](inline-crossline-fold) that hold no trace, and counts cells, not traces. It
 uses the file’s own line steps, so a file of every second inline has no gaps.
 
-The finding tells holes (enclosed cells and absent lines) from cells outside a ragged outline. Cells that are
-empty only because the scan stopped at its bound do not count.`,
+The finding tells holes (enclosed cells and absent lines) from cells outside a ragged outline. Where the scan
+stopped at its bound, cells beyond it do not count, and a file that is not sorted by line is not checked.`,
     causes: [
       'The survey is not a rectangle. This is normal.',
       'An obstacle, such as a platform or a village, left a hole.',
@@ -65,12 +62,11 @@ Compare the grid plot with the coverage map that came with the delivery. Query h
 and any whole line that is absent.`,
   },
   foldSpread: {
-    title: 'Fold spread',
     summary: 'Bins with far more traces than is usual in the file.',
     tags: ['uneven fold', 'median', 'coverage'],
     tests: `
 Warns when the largest [fold](inline-crossline-fold) is more than twice the median fold of the bins that hold
-traces. Low fold at the edges is not reported in itself.`,
+traces, and lists the traces in such bins. Low fold at the edges is not reported in itself.`,
     causes: [
       'Infill or reshot lines overlap the first pass.',
       'Traces with no geometry all fell into one bin.',

@@ -2,7 +2,6 @@ import type { CheckNote } from './CheckNote';
 
 export const HEADER_CHECK_NOTES = {
   formatSupport: {
-    title: 'Sample format',
     summary: 'Whether the app can decode the file’s samples.',
     tags: ['not decoded', 'IBM', 'display disabled'],
     tests: `
@@ -18,14 +17,14 @@ To see the traces here, ask for a copy in IEEE float (code 5). Changing the code
 gives wrong amplitudes.`,
   },
   sampleInterval: {
-    title: 'Sample interval',
     summary: 'Whether each trace agrees with the binary header on the time step.',
     tags: ['sample rate', 'dt', 'microseconds'],
     tests: `
 Warns for traces whose interval at bytes 117–118 differs from the [binary header](binary-header)’s at bytes
 3217–3218. Both are in microseconds, so 4,000 is 4 ms.
 
-The time axis uses the binary header’s value, or the traces’ if that is 0.`,
+The time axis uses the binary header’s value, or the traces’ if that is 0. The check also warns when no
+header gives an interval.`,
     causes: [
       'The writer left the trace field at 0. The finding then says that it is not set.',
       'The data was resampled and only one of the headers was updated.',
@@ -37,7 +36,6 @@ Work out the record length, (samples − 1) × interval, with each value, and se
 query, since the wrong one stretches every time in the file.`,
   },
   sampleCount: {
-    title: 'Sample count',
     summary: 'Whether the traces are as long as stated, and fill the file exactly.',
     tags: ['trailing bytes', 'variable trace length', 'truncated', 'samples per trace', 'ns'],
     tests: `
@@ -45,7 +43,8 @@ Warns for traces whose sample count at bytes 115–116 differs from the [binary 
 bytes 3221–3222.
 
 It also warns “Trailing bytes or variable trace length” when traces of one length do not
-[fill the file](file-structure), and says which of the two it is.`,
+[fill the file](file-structure), and says which of the two it is. It warns too for a file with no traces,
+or with another number than a revision 2 binary header counts.`,
     causes: [
       'A copy or download stopped part of the way through a trace.',
       'The traces were shortened or resampled, and one header kept the old count.',
@@ -56,10 +55,10 @@ It also warns “Trailing bytes or variable trace length” when traces of one l
 For trailing bytes, compare the file’s size or checksum with the sender’s, and copy it again if they differ.
 For a stale count, check in the display that events line up from trace to trace.
 
-A file that was cut exactly between two traces passes, so compare the trace count with the load sheet too.`,
+Unless its header counts the traces, a file that was cut exactly between two of them passes. So compare the
+trace count with the load sheet too.`,
   },
   deadTraces: {
-    title: 'Dead traces',
     summary: 'Traces that their own header marks as holding no data.',
     tags: ['killed', 'dummy', 'padding', 'trace identification'],
     tests: `

@@ -2,7 +2,6 @@ import type { CheckNote } from './CheckNote';
 
 export const POSITION_CHECK_NOTES = {
   coordZero: {
-    title: 'Zero coordinates',
     summary: 'Traces that have no position.',
     tags: ['missing coordinates', 'navigation', 'origin'],
     tests: `
@@ -17,12 +16,11 @@ If every trace is listed, try 73 and 77 (source) or 81 and 85 (receiver) in the 
 If a few are, see whether they are also [dead](check-deadTraces). Query live traces with no position.`,
   },
   coordScalar: {
-    title: 'Coordinate scalar',
     summary: 'Whether the scalar is valid, and the same throughout.',
     tags: ['scalco', 'power of ten'],
     tests: `
-Warns for traces whose [scalar](coordinates), at bytes 71–72 by default, is neither 0 nor a power of ten, or
-is not the one that most of the file’s traces have.`,
+Warns for traces whose [scalar](coordinates), at bytes 71–72 by default, is neither 0 nor a power of ten up to
+10,000, of either sign. It also warns for those whose scalar is not the file’s commonest.`,
     causes: [
       'Files written with different precision were merged.',
       'Padding traces were left with a scalar of 0.',
@@ -34,7 +32,6 @@ harm if each trace’s coordinates match its own, which the [grid fit](check-gri
 apply the first trace’s scalar to all. Query a scalar that is not a power of ten.`,
   },
   gridFit: {
-    title: 'Grid fit',
     summary: 'Whether each trace lies in the bin that its line numbers name.',
     tags: ['stray coordinate', 'outlier', 'misplaced', 'bin size', 'azimuth'],
     tests: `
@@ -42,10 +39,12 @@ Fits one regular [grid](inline-crossline-fold) to the traces’ line numbers and
 stray traces do not bend. It warns for traces that lie outside their own bin. The same fit gives the survey
 card its bin size, azimuth and corners.
 
-Traces with [zero coordinates](check-coordZero) are left to that check.`,
+If no grid fits, it warns for every trace. A single line is not checked, nor are shot records or “possibly
+unassigned” coordinates that fit no grid. Traces with [zero coordinates](check-coordZero) are left to that
+check.`,
     causes: [
       'A coordinate, a scalar or a line number is wrong in those traces.',
-      'Surveys on different grids were merged.',
+      'Surveys on different grids were merged, or the file holds separate 2D lines.',
       'X and Y are mapped to source or receiver positions, which in gathers are not in the bin.',
       'The coordinates were rounded to a step that is coarse for the size of the bins.',
     ],
@@ -57,7 +56,6 @@ A pass shows that the grid is regular, not that it is in the right place. Compar
 sheet.`,
   },
   offsets: {
-    title: 'Offsets',
     summary: 'Whether each offset matches the distance from source to receiver.',
     tags: ['source', 'receiver', 'distance'],
     tests: `

@@ -1,5 +1,10 @@
 import { readFileSync } from 'node:fs';
 
+import { analyse } from '@/src/libs/qc';
+import { DEFAULT_MAPPING } from '@/src/libs/segy';
+import { memorySource } from '@/src/utils/byteSource';
+import { createJob } from '@/src/utils/job';
+
 import { SAMPLE_WRITERS } from '.';
 
 const committed = (name: string) => readFileSync(`assets/samples/${name}`);
@@ -27,4 +32,44 @@ describe.each(Object.keys(SAMPLE_WRITERS))('%s', (name) => {
     // Engines differ in the last bit of Math.exp, which can round a sample the other way. Peaks are in thousands.
     expect(largestDifference).toBeLessThanOrEqual(1);
   });
+});
+
+async function check(name: string) {
+  const { analysis, inventory, segy } = await analyse(
+    memorySource(committed(name)),
+    DEFAULT_MAPPING,
+    createJob(),
+  );
+  expect(segy.layout.notes).toEqual([]);
+  expect(analysis.suggestion).toBeNull();
+  const remarks = analysis.findings
+    .filter(({ severity }) => severity !== 'pass')
+    .map(({ check, severity, count, traceIndexes }) => [
+      check,
+      severity,
+      count,
+      traceIndexes.map((trace) => `${inventory.inline[trace]}/${inventory.crossline[trace]}`).join(' '),
+    ]);
+  return { remarks, survey: analysis.survey };
+}
+
+test('the stack passes every check but offsets, of which a stack has none', async () => {
+  expect((await check('stack.sgy')).remarks).toEqual([['offsets', 'skipped', 0, '']]);
+});
+
+test('the reprocessed stack has the errors that its text header lists, and no others', async () => {
+  expect((await check('reprocessed.sgy')).remarks).toEqual([
+    ['duplicateIlXl', 'fail', 2, '1004/2030 1004/2030'],
+    ['ilXlGaps', 'warn', 12, ''],
+    ['coordZero', 'warn', 4, '1006/2110 1006/2111 1006/2112 1006/2113'],
+    ['gridFit', 'warn', 1, '1014/2040'],
+    ['deadTraces', 'warn', 3, '1001/2100 1001/2101 1001/2102'],
+    ['offsets', 'skipped', 0, ''],
+  ]);
+});
+
+test('the gathers pass every check, with a fold that tapers', async () => {
+  const { remarks, survey } = await check('gathers.sgy');
+  expect(remarks).toEqual([]);
+  expect(survey.numbering).toMatchObject({ isGathers: true, fold: { min: 12, median: 18, max: 24 } });
 });
