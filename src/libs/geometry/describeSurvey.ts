@@ -55,12 +55,12 @@ function unitsName({ kind, lengthUnit, isMislabelled }: CoordinateSystem): strin
   return isMislabelled ? `${name} (too large for the angles that bytes 89–90 claim)` : name;
 }
 
-function kindName({ numbering, line }: Survey): string {
-  if (!numbering) return line ? 'Line, no line numbers' : 'No line numbers';
+function kindName({ numbering }: Survey): string {
+  if (!numbering) return 'No line numbers';
   if (numbering.shape === 'sparse') return 'Line numbers form no grid';
   if (numbering.binCount === 1) return numbering.isGathers ? 'One gather' : 'One bin';
   if (numbering.shape === 'line') return numbering.isGathers ? 'Gathers along one line' : 'Single line';
-  return numbering.isGathers ? '3D gathers' : 'Grid of single traces';
+  return numbering.isGathers ? '3D gathers' : '3D volume';
 }
 
 function coverageRows({ binCount, missing, fold }: Numbering): SurveyRow[] {
@@ -89,9 +89,7 @@ function gridRows(grid: FittedGrid, system: CoordinateSystem): SurveyRow[] {
 /** The survey card, as the QC screen, Compare and the report all show it. */
 export function describeSurvey(survey: Survey): SurveyRow[] {
   const { numbering, grid, line, coordinates, layers, auxiliaryTraces } = survey;
-  const rows: SurveyRow[] = [
-    { label: 'Geometry', value: survey.grid && !numbering?.isGathers ? '3D volume' : kindName(survey) },
-  ];
+  const rows: SurveyRow[] = [{ label: 'Geometry', value: kindName(survey) }];
   const add = (label: string, value: string): number => rows.push({ label, value });
 
   if (numbering) {

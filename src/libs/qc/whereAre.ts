@@ -27,7 +27,8 @@ export function extentAt(column: Float64Array, indexes: number[]): [min: number,
 /** Names some traces and where they are: "3 traces (inline 101, crosslines 202 to 206)". Indexes rise. */
 export function whereAre(indexes: number[], traces: Inventory | DataTraces, { numbering }: Survey): string {
   const count = indexes.length;
-  if (count === traces.count && count > 1) return `All ${countOf(count, 'trace')}`;
+  if (count === traces.count)
+    return ['The only trace', 'Both traces'][count - 1] ?? `All ${countOf(count, 'trace')}`;
   if (numbering && numbering.shape !== 'sparse') {
     const inlines = span('inline', ...extentAt(traces.inline, indexes));
     return `${countOf(count, 'trace')} (${inlines}, ${span('crossline', ...extentAt(traces.crossline, indexes))})`;

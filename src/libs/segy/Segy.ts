@@ -22,6 +22,11 @@ export interface TraceLocation {
   sampleCount: number;
 }
 
+/** Throws `NotSegyError` after a few small reads if the file is to be refused. */
+export async function refuseUnlessSegy(source: ByteSource, job: Job): Promise<void> {
+  await chooseFraming(source, job);
+}
+
 /** Works out the file's layout, or throws `NotSegyError`. */
 export async function openSegy(source: ByteSource, job: Job, lengthsVary?: boolean): Promise<Segy> {
   const cut = await cutIntoTraces(source, await chooseFraming(source, job), job, lengthsVary);

@@ -70,7 +70,9 @@ export function coordinateChoices(
 function agree({ positions: a }: CoordinateChoice, { positions: b }: CoordinateChoice): boolean {
   const traces = samplePositioned(b, SAMPLE);
   const size = Math.max(...traces.map((trace) => Math.hypot(b.x[trace], b.y[trace])));
-  const near = traces.filter((trace) => Math.hypot(a.x[trace] - b.x[trace], a.y[trace] - b.y[trace]) <= size);
+  const near = traces.filter(
+    (trace) => Math.hypot(a.x[trace] - b.x[trace], a.y[trace] - b.y[trace]) <= size / 2,
+  );
   const isAxisLost = traces.every((trace) => (a.x[trace] === 0) !== (b.x[trace] === 0));
   return near.length > traces.length / 2 && !isAxisLost;
 }

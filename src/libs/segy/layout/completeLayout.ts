@@ -64,6 +64,7 @@ export async function completeLayout(source: ByteSource, cut: Cut): Promise<Layo
     layout,
     header,
     delayScalar: delayed ? timeScalarOf(delayed, 0, framing) : 0,
+    isDoubtful: !traces && cut.evidence.dividesExactly && cut.evidence.headers === 'contradict',
     hasLayoutStanza: await hasLayoutStanza(source, cut),
   });
   return { ...layout, notes };

@@ -8,15 +8,17 @@ import { FILE_HEADER_BYTES, TEXT_BYTES } from '../sizes';
 import type { Layout } from './Layout';
 import type { FileHeader } from './readFileHeader';
 
-export interface Findings {
+export interface Reading {
   layout: Omit<Layout, 'notes'>;
   header: FileHeader;
   /** The time scalar that is applied to the first trace's recording delay, 0 if none is. */
   delayScalar: number;
   hasLayoutStanza: boolean;
+  /** The layout was kept for fitting the file's size, against the look of its trace headers. */
+  isDoubtful: boolean;
 }
 
-type Explanation = (findings: Findings) => string | false;
+type Explanation = (reading: Reading) => string | false;
 
 const byteOrder: Explanation = ({ header }) => {
   if (header.byteOrder === 'big') return false;
@@ -117,6 +119,10 @@ const layoutStanza: Explanation = ({ hasLayoutStanza }) =>
   hasLayoutStanza &&
   'An extended textual header redefines the trace header layout. It is not applied: use Byte Mapping to follow it.';
 
+const doubt: Explanation = ({ isDoubtful }) =>
+  isDoubtful &&
+  'The file’s size fits these traces, but later trace headers are unlike the first and may be damaged. Check them in Trace Inventory.';
+
 const EXPLANATIONS = [
   tapeLabel,
   byteOrder,
@@ -129,11 +135,12 @@ const EXPLANATIONS = [
   sampleInterval,
   trailer,
   trailingBytes,
+  doubt,
   timeScalar,
   layoutStanza,
 ];
 
 /** Says in plain words where the file was not read by the basic arithmetic, and why. */
-export function explainLayout(findings: Findings): string[] {
-  return EXPLANATIONS.map((explain) => explain(findings)).filter((note) => note !== false);
+export function explainLayout(reading: Reading): string[] {
+  return EXPLANATIONS.map((explain) => explain(reading)).filter((note) => note !== false);
 }
