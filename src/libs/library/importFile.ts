@@ -1,0 +1,97 @@
+import prettyBytes from 'pretty-bytes';
+
+import type { FileRepository } from '@/src/libs/db';
+import { OutOfSpaceError, type PickedFile, type Platform } from '@/src/libs/platform';
+import { analyse } from '@/src/libs/qc';
+import { DEFAULT_MAPPING, refuseUnlessSegy } from '@/src/libs/segy';
+import { CancelledError, createJob } from '@/src/utils/job';
+import { uniqueName } from '@/src/utils/uniqueName';
+
+import { failureOf, LibraryError, NO_SPACE } from './failures';
+import { folderOf, type StoredCopies } from './storedCopies';
+
+export interface ImportProgress {
+  stage: 'copying' | 'scanning';
+  /** Of the whole import. */
+  fraction: number;
+}
+
+export interface ImportOptions {
+  signal: AbortSignal;
+  onProgress?(progress: ImportProgress): void;
+  isSample?: boolean;
+}
+
+interface Parts {
+  platform: Platform;
+  repository: FileRepository;
+  copies: StoredCopies;
+}
+
+const COPY_SHARE = 0.6;
+const FREE_UP = 'Delete files from the Library or from the device, then try again.';
+
+async function lookAtHeaders(picked: PickedFile, signal: AbortSignal): Promise<void> {
+  const original = await picked.open();
+  try {
+    await refuseUnlessSegy(original, createJob({ signal }));
+  } finally {
+    await original.close();
+  }
+}
+
+async function requireSpace({ files }: Platform, picked: PickedFile): Promise<void> {
+  const free = await files.freeBytes();
+  if (free >= picked.size) return;
+  const reason = `It needs ${prettyBytes(picked.size)} and ${prettyBytes(Math.max(0, free))} is free. ${FREE_UP}`;
+  throw new LibraryError({ title: NO_SPACE, reason });
+}
+
+async function store(
+  { platform, repository, copies }: Parts,
+  id: string,
+  picked: PickedFile,
+  options: ImportOptions,
+): Promise<void> {
+  const { signal, onProgress, isSample = false } = options;
+  await lookAtHeaders(picked, signal);
+  await requireSpace(platform, picked);
+
+  const copy = { id, localPath: `${folderOf(id)}/data.sgy`, sizeBytes: picked.size };
+  await picked.storeAt(copy.localPath, {
+    signal,
+    onProgress: (done) => onProgress?.({ stage: 'copying', fraction: done * COPY_SHARE }),
+  });
+
+  onProgress?.({ stage: 'scanning', fraction: COPY_SHARE });
+  const job = createJob({ signal, onProgress: (fraction) => onProgress?.({ stage: 'scanning', fraction }) });
+  const analysed = await analyse(await copies.sourceOf(copy), DEFAULT_MAPPING, job.part(COPY_SHARE, 1));
+  const name = uniqueName(
+    picked.name,
+    (await repository.list()).map((file) => file.name),
+  );
+  await job.checkpoint();
+
+  // The rows come last, so a copy without rows is always a leftover that can be swept away.
+  const file = { ...copy, name, importedAt: new Date().toISOString(), isSample, mapping: DEFAULT_MAPPING };
+  await repository.add(file, analysed).catch((cause: unknown) => {
+    throw new OutOfSpaceError(undefined, { cause });
+  });
+}
+
+/** Resolves to the new file's id. On a `LibraryError` or a `CancelledError`, nothing is kept. */
+export async function importFile(parts: Parts, picked: PickedFile, options: ImportOptions): Promise<string> {
+  const id = parts.platform.newId();
+  try {
+    await store(parts, id, picked, options);
+    return id;
+  } catch (error) {
+    // What cannot be removed now is swept at the next start, and must not hide the first failure.
+    await parts.copies.remove(id).catch(() => {});
+    if (options.signal.aborted) throw new CancelledError();
+    const ranOut = { title: NO_SPACE, reason: `The file could not be saved on the device. ${FREE_UP}` };
+    throw new LibraryError(error instanceof OutOfSpaceError ? ranOut : failureOf(error));
+  } finally {
+    await picked.discard().catch(() => {});
+  }
+}

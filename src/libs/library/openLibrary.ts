@@ -1,0 +1,60 @@
+import pLimit from 'p-limit';
+
+import {
+  connect,
+  type FileRepository,
+  fileRepository,
+  type NoteRepository,
+  noteRepository,
+} from '@/src/libs/db';
+import type { PickedFile, Platform } from '@/src/libs/platform';
+
+import { type ContentsStore, contentsStore } from './fileContents';
+import { importFile, type ImportOptions } from './importFile';
+import { storedCopies } from './storedCopies';
+
+type Preferences = Pick<
+  FileRepository,
+  'rename' | 'setTextEncoding' | 'loadDisplaySettings' | 'saveDisplaySettings'
+>;
+
+/** Everything that the app does to its stored files. */
+export interface Library extends Preferences {
+  listFiles: FileRepository['list'];
+  importFile(picked: PickedFile, options: ImportOptions): Promise<string>;
+  openFile: ContentsStore['open'];
+  remap: ContentsStore['remap'];
+  /** Removes the rows in one transaction, then the copies and their reports. */
+  deleteFiles(ids: string[]): Promise<void>;
+  notes: NoteRepository;
+}
+
+export async function openLibrary(platform: Platform): Promise<Library> {
+  const connection = await connect(await platform.openDatabase());
+  const repository = fileRepository(connection);
+  const copies = storedCopies(platform.files);
+  const contents = contentsStore(repository, copies);
+  const stored = await repository.list();
+  // Leftovers only take space, so failing to remove one neither stops the start nor fails a delete.
+  await copies.removeAllBut(stored.map(({ id }) => id)).catch(() => {});
+
+  // One import at a time, so that each sees the space and the names that the last one took.
+  const inTurn = pLimit(1);
+  const { rename, setTextEncoding, loadDisplaySettings, saveDisplaySettings } = repository;
+  return {
+    listFiles: repository.list,
+    importFile: (picked, options) => inTurn(importFile, { platform, repository, copies }, picked, options),
+    openFile: contents.open,
+    remap: contents.remap,
+    async deleteFiles(ids) {
+      await repository.remove(ids);
+      ids.forEach(contents.forget);
+      await Promise.allSettled(ids.map(copies.remove));
+    },
+    rename,
+    setTextEncoding,
+    loadDisplaySettings,
+    saveDisplaySettings,
+    notes: noteRepository(connection),
+  };
+}

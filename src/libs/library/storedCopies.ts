@@ -1,0 +1,73 @@
+import { LRUCache } from 'lru-cache';
+
+import type { FileRecord } from '@/src/libs/db';
+import type { FileStore, OpenFile } from '@/src/libs/platform';
+import type { ByteSource } from '@/src/utils/byteSource';
+
+import { LibraryError, UNREADABLE } from './failures';
+
+type Copy = Pick<FileRecord, 'id' | 'localPath' | 'sizeBytes'>;
+
+/** The app's copies of imported files. Each has a folder of its own, which also holds its reports. */
+export interface StoredCopies {
+  /** A source that needs no closing: it opens the copy when it reads. Throws if the copy is not whole. */
+  sourceOf(copy: Copy): Promise<ByteSource>;
+  remove(id: string): Promise<void>;
+  /** Removes what a failed or killed import or delete left behind. */
+  removeAllBut(ids: string[]): Promise<void>;
+}
+
+const ROOT = 'files';
+const MOST_OPEN = 4;
+
+export function folderOf(id: string): string {
+  return `${ROOT}/${id}`;
+}
+
+export function storedCopies(files: FileStore): StoredCopies {
+  const close = (opening?: Promise<OpenFile>): Promise<void> | undefined =>
+    opening?.then((file) => file.close()).catch(() => {});
+  const handles = new LRUCache<string, Promise<OpenFile>>({ max: MOST_OPEN, dispose: close });
+
+  async function open({ localPath, sizeBytes }: Copy): Promise<OpenFile> {
+    const advice = 'Delete it from the Library and import the original again.';
+    if (!(await files.exists(localPath))) {
+      throw new LibraryError({ title: UNREADABLE, reason: `The app’s copy of it is missing. ${advice}` });
+    }
+    const file = await files.open(localPath);
+    if (file.size === sizeBytes) return file;
+    await file.close();
+    throw new LibraryError({ title: UNREADABLE, reason: `The app’s copy of it has changed size. ${advice}` });
+  }
+
+  async function read(copy: Copy, offset: number, length: number): Promise<Uint8Array> {
+    const opening = handles.get(copy.id) ?? open(copy);
+    handles.set(copy.id, opening);
+    try {
+      return await (await opening).read(offset, length);
+    } catch (error) {
+      // A retry gets a fresh handle.
+      if (handles.peek(copy.id) === opening) handles.delete(copy.id);
+      throw error;
+    }
+  }
+
+  async function remove(id: string): Promise<void> {
+    const opening = handles.peek(id);
+    handles.delete(id);
+    await close(opening);
+    await files.remove(folderOf(id));
+  }
+
+  return {
+    async sourceOf(copy) {
+      await read(copy, 0, 0);
+      return { size: copy.sizeBytes, read: (offset, length) => read(copy, offset, length) };
+    },
+    remove,
+    async removeAllBut(ids) {
+      const kept = new Set(ids);
+      for (const id of await files.list(ROOT)) if (!kept.has(id)) await remove(id);
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import {
+  INVENTORY_BOUND,
+  isInventoryTruncated,
+  type Layout,
+  revisionLabel,
+  sampleFormatName,
+} from '@/src/libs/segy';
+import { formatCount, formatMeasure } from '@/src/utils/formatNumber';
+
+export interface SummaryRow {
+  label: string;
+  value: string;
+}
+
+export function formatTraceCount({
+  traceCount,
+  traceCountIsLowerBound,
+}: Pick<Layout, 'traceCount' | 'traceCountIsLowerBound'>): string {
+  return `${traceCountIsLowerBound ? 'at least ' : ''}${formatCount(traceCount)}`;
+}
+
+export const BOUND_NOTICE = `The inventory stops at ${formatCount(INVENTORY_BOUND)} traces, and QC covers only those.`;
+
+/** The summary card, as the Overview and the report show it. */
+export function describeFile(layout: Layout): SummaryRow[] {
+  const { formatCode, sampleIntervalUs, variableLength, maxSamples } = layout;
+  const upTo = variableLength ? 'up to ' : '';
+  const recordMs = ((maxSamples - 1) * sampleIntervalUs) / 1000;
+  return [
+    { label: 'Revision', value: revisionLabel(layout) },
+    { label: 'Byte order', value: `${layout.byteOrder}-endian` },
+    { label: 'Sample format', value: `${formatCode}, ${sampleFormatName(formatCode)}` },
+    {
+      label: 'Sample interval',
+      value: sampleIntervalUs > 0 ? `${formatMeasure(sampleIntervalUs, 4)} µs` : 'not set',
+    },
+    { label: 'Samples per trace', value: upTo + formatCount(maxSamples) },
+    {
+      label: 'Record length',
+      value: sampleIntervalUs > 0 ? `${upTo}${formatMeasure(recordMs, 3)} ms` : 'unknown',
+    },
+    { label: 'Trace count', value: formatTraceCount(layout) },
+    { label: 'Extended textual headers', value: formatCount(layout.extTextHeaders) },
+    { label: 'Inventory bound reached', value: isInventoryTruncated(layout) ? 'yes' : 'no' },
+  ];
+}
