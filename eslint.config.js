@@ -65,7 +65,7 @@ module.exports = defineConfig([
   },
   {
     files: ['*.js', 'plugins/**/*.js', '**/testing/**/*.js'],
-    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly' } },
+    languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly', beforeAll: 'readonly' } },
   },
   {
     files: ['**/*.{ts,tsx}'],

@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { Providers } from '@/src/app/Providers';
+import { ServicesProvider } from '@/src/app/ServicesProvider';
 import { useStackOptions } from '@/src/app/stackOptions';
 
 export { CrashScreen as ErrorBoundary } from '@/src/app/CrashScreen';
@@ -10,10 +11,14 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function RootLayout() {
   return (
     <Providers>
-      <Stack screenOptions={useStackOptions()}>
-        <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Library' }} />
-        <Stack.Screen name="+not-found" options={{ title: 'Not found' }} />
-      </Stack>
+      <ServicesProvider>
+        <Stack screenOptions={useStackOptions()}>
+          <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Library' }} />
+          <Stack.Screen name="file/[id]/index" options={{ title: 'File Overview' }} />
+          <Stack.Screen name="file/[id]/binary" options={{ title: 'Binary Header' }} />
+          <Stack.Screen name="+not-found" options={{ title: 'Not found' }} />
+        </Stack>
+      </ServicesProvider>
     </Providers>
   );
 }

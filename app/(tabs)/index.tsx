@@ -1,9 +1,1 @@
-import { EmptyState, Screen } from '@/components';
-
-export default function Library() {
-  return (
-    <Screen>
-      <EmptyState title="No files yet" />
-    </Screen>
-  );
-}
+export { LibraryScreen as default } from '@/src/components/library';

@@ -1,0 +1,1 @@
+export { BinaryHeaderScreen as default } from '@/src/components/headers';

@@ -1,0 +1,45 @@
+import type { Page } from '@playwright/test';
+
+import { binHeader, type SegySpec, surveyBins, writeSegy } from '../../src/libs/synthetic';
+import { expect } from './test';
+
+/** A sound stack of 6 inlines from 100 by 8 crosslines from 200, unless `spec` says otherwise. */
+export function stackFile(spec: Partial<SegySpec> = {}): Uint8Array {
+  const samples = Array.from({ length: spec.samplesPerTrace ?? 50 }, (_, index) => Math.sin(index / 2) * 100);
+  const traces = surveyBins().map((bin) => ({ header: binHeader(bin), samples }));
+  return writeSegy({ samplesPerTrace: samples.length, traces, ...spec });
+}
+
+/** Chooses a file in the picker of the Library, which must be showing. */
+export async function pickFile(page: Page, name: string, bytes: Uint8Array) {
+  const choosing = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Open a SEG-Y file' }).click();
+  await (await choosing).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
+}
+
+export function libraryRow(page: Page, name: string) {
+  return page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) });
+}
+
+export async function importFile(page: Page, name: string, bytes: Uint8Array) {
+  await pickFile(page, name, bytes);
+  await expect(libraryRow(page, name)).toBeVisible();
+}
+
+/** From the File Overview, opens the screen whose button starts with `title`. */
+export async function openScreen(page: Page, title: string) {
+  await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+}
+
+/** Starts the app, imports a file and opens its Overview, or the screen named `title`. */
+export async function openFile(page: Page, bytes: Uint8Array, title?: string, name = 'survey.sgy') {
+  await page.goto('/');
+  await importFile(page, name, bytes);
+  await libraryRow(page, name).click();
+  if (title) await openScreen(page, title);
+}
+
+/** Screens under the top one stay mounted, so text is looked for among what can be seen. */
+export function shown(page: Page, text: string | RegExp) {
+  return page.getByText(text).filter({ visible: true });
+}

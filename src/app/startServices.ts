@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Store } from '@reduxjs/toolkit';
+
+import type { Services } from '@/src/components/shared';
+import { settingsRepository } from '@/src/libs/db';
+import { openLibrary } from '@/src/libs/library';
+import { createPlatform } from '@/src/libs/platform/createPlatform';
+
+import { createStore } from './createStore';
+
+export interface Started {
+  services: Services;
+  store: Store;
+}
+
+async function start(): Promise<Started> {
+  const platform = createPlatform();
+  const services = {
+    platform,
+    library: await openLibrary(platform),
+    settings: settingsRepository(AsyncStorage),
+  };
+  return { services, store: createStore(services, await services.settings.load()) };
+}
+
+let starting: Promise<Started> | undefined;
+
+/** Starts once, however often the root is mounted: a second Library would sweep away an import under way. */
+export function startServices(): Promise<Started> {
+  return (starting ??= start().catch((error: unknown) => {
+    starting = undefined;
+    throw error;
+  }));
+}

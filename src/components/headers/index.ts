@@ -1,0 +1,2 @@
+export { BinaryHeaderScreen } from './BinaryHeaderScreen';
+export { TraceHeaderSheet } from './TraceHeaderSheet';

@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
+import prettyBytes from 'pretty-bytes';
+import { memo, useRef } from 'react';
+import { View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import { IconButton, ListRow, makeStyles, Row, space, Text, Touchable, useTheme } from '@/components';
+import { QcBadge } from '@/src/components/shared';
+import type { FileRecord } from '@/src/libs/db';
+import { formatTraceCount } from '@/src/libs/report';
+import { formatDate } from '@/src/utils/formatDate';
+
+export type FileAction = 'menu' | 'rename' | 'delete';
+
+interface Props {
+  file: FileRecord;
+  onAction(file: FileRecord, action: FileAction): void;
+}
+
+const SWIPE_ACTIONS = [
+  { action: 'rename', label: 'Rename', fill: 'accent' },
+  { action: 'delete', label: 'Delete', fill: 'fail' },
+] as const;
+
+export const FileRow = memo(function FileRow({ file, onAction }: Props) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // In a browser, the release that ends a drag also counts as a click on the row.
+  const isSwiped = useRef(false);
+  const traces = `${formatTraceCount(file)} ${file.traceCount === 1 ? 'trace' : 'traces'}`;
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      containerStyle={styles.card}
+      onSwipeableOpenStartDrag={() => (isSwiped.current = true)}
+      onSwipeableClose={() => (isSwiped.current = false)}
+      renderRightActions={() => (
+        // Hidden from screen readers, which get the same actions from the row's menu.
+        <View aria-hidden style={styles.actions}>
+          {SWIPE_ACTIONS.map(({ action, label, fill }) => (
+            <Touchable
+              key={action}
+              tabIndex={-1}
+              style={[styles.action, { backgroundColor: colors[fill] }]}
+              onPress={() => {
+                swipeable.current?.close();
+                onAction(file, action);
+              }}
+            >
+              <Text variant="strong" color="onFill">
+                {label}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      )}
+    >
+      <ListRow
+        title={file.name}
+        onPress={() => isSwiped.current || router.navigate(`/file/${file.id}`)}
+        action={
+          <IconButton
+            icon={Ellipsis}
+            color="inkMuted"
+            label={`Rename or delete ${file.name}`}
+            onPress={() => onAction(file, 'menu')}
+          />
+        }
+        detail={
+          <View style={styles.detail}>
+            <Text variant="monoSmall" color="inkMuted">
+              {[prettyBytes(file.sizeBytes), `Rev ${file.revision}`, traces].join(' · ')}
+            </Text>
+            <Row wrap>
+              <QcBadge status={file.qcStatus} partial={file.inventoryTruncated} />
+              <Text variant="caption" color="inkMuted">
+                Imported {formatDate(file.importedAt)}
+              </Text>
+            </Row>
+          </View>
+        }
+      />
+    </Swipeable>
+  );
+});
+
+const useStyles = makeStyles(({ colors }) => ({
+  card: { borderBottomWidth: 1, borderColor: colors.rule },
+  detail: { gap: space.sm, marginTop: 2 },
+  actions: { flexDirection: 'row', marginVertical: 1 },
+  action: { justifyContent: 'center', paddingHorizontal: space.lg },
+}));

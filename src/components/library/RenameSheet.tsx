@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import { Button, Sheet, TextField } from '@/components';
+import { FailureNotice, storedApi } from '@/src/components/shared';
+import type { FileRecord } from '@/src/libs/db';
+
+const { useRenameFileMutation } = storedApi.injectEndpoints({
+  endpoints: (build) => ({
+    renameFile: build.mutation<null, { id: string; name: string }>({
+      query: ({ id, name }) => ({
+        run: ({ library }) => library.rename(id, name),
+        failure: 'The name was not saved',
+      }),
+      invalidatesTags: ['Files'],
+    }),
+  }),
+});
+
+const LONGEST_NAME = 255;
+
+export function RenameSheet({ file, onClose }: { file: FileRecord; onClose(): void }) {
+  const [text, setText] = useState(file.name);
+  const [rename, { error, isLoading }] = useRenameFileMutation();
+  const name = text.trim();
+  const save = async (): Promise<void> => {
+    if (name && !(await rename({ id: file.id, name })).error) onClose();
+  };
+
+  return (
+    <Sheet
+      open
+      title="Rename"
+      onClose={onClose}
+      footer={<Button label="Save" disabled={!name} busy={isLoading} onPress={save} />}
+    >
+      <TextField
+        autoFocus
+        label="Name"
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={save}
+        maxLength={LONGEST_NAME}
+        autoCapitalize="none"
+        autoCorrect={false}
+        error={name ? undefined : 'Enter a name.'}
+        hint="Only the name in the Library changes."
+      />
+      <FailureNotice error={error} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { importSlice } from './importSlice';
+export { LibraryScreen } from './LibraryScreen';

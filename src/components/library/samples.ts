@@ -1,0 +1,28 @@
+export interface Sample {
+  name: string;
+  title: string;
+  description: string;
+  asset: number;
+}
+
+/** The first is "the bundled sample". */
+export const SAMPLES: Sample[] = [
+  {
+    name: 'Sample 3D stack.sgy',
+    title: '3D stack',
+    description: 'A sound marine survey that passes every check.',
+    asset: require('@/assets/samples/stack.sgy'),
+  },
+  {
+    name: 'Sample reprocessed.sgy',
+    title: 'Reprocessed stack',
+    description: 'The same survey with planted faults, for QC and Compare.',
+    asset: require('@/assets/samples/reprocessed.sgy'),
+  },
+  {
+    name: 'Sample gathers.sgy',
+    title: 'CDP gathers',
+    description: 'Traces before stack, with offsets and fold.',
+    asset: require('@/assets/samples/gathers.sgy'),
+  },
+];

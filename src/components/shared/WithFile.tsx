@@ -1,0 +1,76 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useCallback, useMemo } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { Button, ErrorState, Screen } from '@/components';
+import type { FileRecord } from '@/src/libs/db';
+import { FILE_GONE, type FileContents } from '@/src/libs/library';
+
+import { useServices } from './services';
+import { failureIn, filesChanged, useFilesQuery } from './storedApi';
+import { TaskPending } from './TaskPending';
+import { useTask } from './useTask';
+
+export interface OpenedFile extends FileContents {
+  record: FileRecord;
+}
+
+interface Props<Value> {
+  /** The route's `id` when left out. */
+  id?: string;
+  children(value: Value): ReactNode;
+}
+
+/** Finds a file's Library entry, and shows why if it cannot. */
+export function WithRecord({ id, children }: Props<FileRecord>) {
+  const params = useLocalSearchParams<{ id: string }>();
+  const { data: files, error, refetch } = useFilesQuery();
+  const record = files?.find((file) => file.id === (id ?? params.id));
+  if (record) return children(record);
+  return (
+    <Screen>
+      {files ? (
+        <ErrorState title={FILE_GONE.title} message={FILE_GONE.reason}>
+          <Button label="Go to Library" onPress={() => router.dismissTo('/')} />
+        </ErrorState>
+      ) : (
+        <TaskPending
+          title="Opening the file"
+          task={{ failure: failureIn(error), progress: 0, retry: refetch }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function WithContents({ record, children }: { record: FileRecord; children(file: OpenedFile): ReactNode }) {
+  const { library } = useServices();
+  const dispatch = useDispatch();
+  const { id, qcStatus } = record;
+  // Saving a mapping replaces the contents, so it is part of what is opened.
+  const version = JSON.stringify(record.mapping);
+  const task = useTask(
+    useCallback(async () => {
+      const contents = await library.openFile(id);
+      if (qcStatus === 'pending') dispatch(filesChanged());
+      return { contents, version };
+    }, [library, dispatch, id, qcStatus, version]),
+  );
+  const contents = task.result?.contents;
+  const file = useMemo(() => contents && { ...contents, record }, [contents, record]);
+  if (file) return children(file);
+  return (
+    <Screen>
+      <TaskPending title="Opening the file" task={task}>
+        <Button variant="secondary" label="Open its notes" onPress={() => router.push(`/file/${id}/notes`)} />
+      </TaskPending>
+    </Screen>
+  );
+}
+
+/** Opens a file for a screen, with the loading and error states that every such screen needs. */
+export function WithFile({ id, children }: Props<OpenedFile>) {
+  return (
+    <WithRecord id={id}>{(record) => <WithContents record={record}>{children}</WithContents>}</WithRecord>
+  );
+}
