@@ -1,5 +1,6 @@
 import type { NativeStackNavigationOptions } from 'expo-router';
 import { typography, useTheme } from '@/components';
+import { backArrow } from './backArrow';
 
 export function useStackOptions(): NativeStackNavigationOptions {
   const { colors } = useTheme();
@@ -11,6 +12,7 @@ export function useStackOptions(): NativeStackNavigationOptions {
     headerTintColor: colors.accent,
     headerTitleStyle: { fontFamily, fontSize, color: colors.ink },
     headerBackButtonDisplayMode: 'minimal',
+    headerBackIcon: backArrow,
   };
 }
 
