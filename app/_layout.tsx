@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import { Providers } from '@/src/app/Providers';
 import { ServicesProvider } from '@/src/app/ServicesProvider';
-import { useStackOptions } from '@/src/app/stackOptions';
+import { sheetRouteOptions, useStackOptions } from '@/src/app/stackOptions';
 
 export { CrashScreen as ErrorBoundary } from '@/src/app/CrashScreen';
 
@@ -15,7 +15,11 @@ export default function RootLayout() {
         <Stack screenOptions={useStackOptions()}>
           <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Library' }} />
           <Stack.Screen name="file/[id]/index" options={{ title: 'File Overview' }} />
+          <Stack.Screen name="file/[id]/text" options={{ title: 'Text Header' }} />
           <Stack.Screen name="file/[id]/binary" options={{ title: 'Binary Header' }} />
+          <Stack.Screen name="file/[id]/inventory" options={{ title: 'Trace Inventory' }} />
+          <Stack.Screen name="file/[id]/mapping" options={sheetRouteOptions} />
+          <Stack.Screen name="file/[id]/ranges" options={{ title: 'Header Ranges' }} />
           <Stack.Screen name="+not-found" options={{ title: 'Not found' }} />
         </Stack>
       </ServicesProvider>

@@ -13,6 +13,7 @@ export { ProgressBar } from './ProgressBar';
 export { Row } from './Row';
 export { Screen } from './Screen';
 export { SegmentedControl } from './SegmentedControl';
+export { SeriesPlot } from './SeriesPlot';
 export { Sheet } from './Sheet';
 export { SheetFrame } from './SheetFrame';
 export { Slider } from './Slider';

@@ -26,7 +26,7 @@ function BinaryHeader({ file: { segy } }: { file: OpenedFile }) {
         note="Each row gives the byte range, the field, its raw value and what that means."
       >
         {task.result.map(({ key, raw, ...row }) => (
-          <FieldRow key={key} bytesChars={9} value={raw} {...row} />
+          <FieldRow key={key} bytesChars={9} value={raw} isUnset={raw === '0' && !row.problem} {...row} />
         ))}
       </Panel>
     </>

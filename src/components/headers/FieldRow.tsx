@@ -13,11 +13,23 @@ interface Props {
   meaning?: string;
   /** Why the value is out of range. It highlights the row. */
   problem?: string | null;
+  /** Recedes, so that the fields in use stand out. */
+  isUnset?: boolean;
   ruled?: boolean;
 }
 
 /** One header field. Two lines rather than four columns, so that nothing scrolls sideways on a phone. */
-export function FieldRow({ bytes, bytesChars = 7, name, detail, value, meaning, problem, ruled }: Props) {
+export function FieldRow({
+  bytes,
+  bytesChars = 7,
+  name,
+  detail,
+  value,
+  meaning,
+  problem,
+  isUnset,
+  ruled,
+}: Props) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const width = Math.ceil(bytesChars * typography.monoSmall.fontSize * monoAdvance * fontScale) + 1;
@@ -28,7 +40,9 @@ export function FieldRow({ bytes, bytesChars = 7, name, detail, value, meaning, 
           {bytes}
         </Text>
         <View style={styles.name}>
-          <Text>{name}</Text>
+          <Text variant={isUnset ? 'body' : 'strong'} color={isUnset ? 'inkMuted' : 'ink'}>
+            {name}
+          </Text>
           {detail ? (
             <Text variant="monoSmall" color="inkMuted">
               {detail}
@@ -36,7 +50,7 @@ export function FieldRow({ bytes, bytesChars = 7, name, detail, value, meaning, 
           ) : null}
         </View>
         <View style={styles.value}>
-          <Text selectable variant="mono" align="right">
+          <Text selectable variant="mono" color={isUnset ? 'inkMuted' : 'ink'} align="right">
             {value}
           </Text>
           {meaning ? (

@@ -45,6 +45,7 @@ function HeaderValues({ file: { segy }, trace }: { file: OpenedFile; trace: numb
         <FieldRow
           key={`${inExtension} ${bytes}`}
           ruled
+          isUnset={raw === 0}
           bytes={bytes}
           name={inExtension ? `${field.name} (extension 1)` : field.name}
           detail={possiblyUnassigned && raw !== 0 ? `${hex} · possibly unassigned` : hex}

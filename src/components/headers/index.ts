@@ -1,2 +1,4 @@
 export { BinaryHeaderScreen } from './BinaryHeaderScreen';
+export { HeaderRangesScreen } from './HeaderRangesScreen';
+export { TextHeaderScreen } from './TextHeaderScreen';
 export { TraceHeaderSheet } from './TraceHeaderSheet';

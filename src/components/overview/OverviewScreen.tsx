@@ -2,6 +2,7 @@ import prettyBytes from 'pretty-bytes';
 import { View } from 'react-native';
 
 import { KeyValue, Notice, Panel, Screen, Text } from '@/components';
+import { MappingSuggestion } from '@/src/components/inventory';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
 import { formatLineRange } from '@/src/libs/geometry';
 import { BOUND_NOTICE, describeFile, DISCLAIMER } from '@/src/libs/report';
@@ -50,6 +51,7 @@ function Overview({ file }: { file: OpenedFile }) {
           ))}
         </Panel>
       )}
+      <MappingSuggestion file={file} />
       <DetailLinks file={file} />
       <Text variant="caption" color="inkMuted">
         {DISCLAIMER}

@@ -13,7 +13,7 @@ export {
   readHeaders,
   scannedCount,
 } from './inventory/headerBlocks';
-export { type HeaderRange, headerRanges, scanField } from './inventory/headerRanges';
+export { type HeaderRange, headerRanges } from './inventory/headerRanges';
 export * from './inventory/Inventory';
 export { readColumn } from './inventory/readColumn';
 export { readInventory, scanInventory } from './inventory/scanInventory';
@@ -26,7 +26,7 @@ export { applyScalar, isLegalScalar } from './scalars';
 export { type ScannedSegy, scanSegy } from './scanSegy';
 export * from './Segy';
 export { INVENTORY_BOUND, TRACE_HEADER_BYTES } from './sizes';
-export { decodeText, type TextEncoding } from './text/characterSets';
+export { decodeText, ENCODING_NAMES, type TextEncoding } from './text/characterSets';
 export { detectEncoding } from './text/detectEncoding';
 export { readTextRecord } from './text/readTextRecord';
 export { TEXT_COLUMNS, TEXT_ROWS, textLines } from './text/textLines';

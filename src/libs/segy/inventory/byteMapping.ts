@@ -51,3 +51,8 @@ export function mappingProblem({ startByte, length, type }: FieldMapping): strin
   }
   return type === 'float' && length !== 4 ? 'An IEEE float is 4 bytes long.' : null;
 }
+
+/** "189/4", or "181/4 float" where the type is not the usual one. */
+export function describeMapping({ startByte, length, type }: FieldMapping): string {
+  return `${startByte}/${length}${type === 'signed' ? '' : ` ${type}`}`;
+}

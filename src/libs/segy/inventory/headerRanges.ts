@@ -2,7 +2,7 @@ import { extentOf } from '@/src/utils/extentOf';
 import type { Job } from '@/src/utils/job';
 
 import { afterStandardHeader, EXTENSION_FIELDS } from '../fields/extensionFields';
-import type { FieldPosition, HeaderField } from '../fields/HeaderField';
+import type { HeaderField } from '../fields/HeaderField';
 import { TRACE_FIELDS } from '../fields/traceFields';
 import type { Segy } from '../Segy';
 import { forEachHeaderBlock, scannedCount } from './headerBlocks';
@@ -15,7 +15,11 @@ export interface HeaderRange {
   max: number;
   first: number;
   last: number;
+  /** The least and greatest value in each of equal stretches of traces: enough to plot without a second scan. */
+  profile: { lows: Float64Array; highs: Float64Array };
 }
+
+const MOST_STRETCHES = 500;
 
 function fieldsOf({ layout }: Segy): HeaderField[] {
   const extension = Object.values(EXTENSION_FIELDS).map((field) => ({
@@ -28,27 +32,47 @@ function fieldsOf({ layout }: Segy): HeaderField[] {
 
 /** The range of each trace header field that is not zero throughout. */
 export async function headerRanges(segy: Segy, job: Job): Promise<HeaderRange[]> {
-  const ranges = fieldsOf(segy).map((field) => ({ field, min: Infinity, max: -Infinity, first: 0, last: 0 }));
+  const count = scannedCount(segy);
+  const stretches = Math.min(count, MOST_STRETCHES);
+  const ranges = fieldsOf(segy).map((field) => ({
+    field,
+    first: 0,
+    last: 0,
+    profile: {
+      lows: new Float64Array(stretches).fill(Infinity),
+      highs: new Float64Array(stretches).fill(-Infinity),
+    },
+  }));
+
   await forEachHeaderBlock(segy, job, async (block, firstIndex) => {
     const values = new Float64Array(block.count);
+    const parts: { stretch: number; values: Float64Array }[] = [];
+    for (let from = 0; from < block.count;) {
+      const stretch = Math.floor(((firstIndex + from) * stretches) / count);
+      const to = Math.ceil(((stretch + 1) * count) / stretches) - firstIndex;
+      parts.push({ stretch, values: values.subarray(from, to) });
+      from = to;
+    }
+
     for (const range of ranges) {
-      const isConstant = readColumn(block, range.field, values);
-      const { min, max } = extentOf(isConstant ? values.subarray(0, 1) : values);
-      range.min = Math.min(range.min, min);
-      range.max = Math.max(range.max, max);
+      const { lows, highs } = range.profile;
+      const constant = readColumn(block, range.field, values) && { min: values[0], max: values[0] };
+      for (const part of parts) {
+        const { min, max } = constant || extentOf(part.values);
+        if (min < lows[part.stretch]) lows[part.stretch] = min;
+        if (max > highs[part.stretch]) highs[part.stretch] = max;
+      }
       if (firstIndex === 0) range.first = values[0];
       range.last = values[block.count - 1];
-      if (!isConstant) await job.checkpoint();
+      if (!constant) await job.checkpoint();
     }
   });
-  return ranges.filter(({ min, max }) => min < 0 || max > 0);
-}
 
-/** One field's raw value in each scanned trace. */
-export async function scanField(segy: Segy, position: FieldPosition, job: Job): Promise<Float64Array> {
-  const values = new Float64Array(scannedCount(segy));
-  await forEachHeaderBlock(segy, job, (block, first) => {
-    readColumn(block, position, values.subarray(first, first + block.count));
-  });
-  return values;
+  return ranges
+    .map((range) => ({
+      ...range,
+      min: extentOf(range.profile.lows).min,
+      max: extentOf(range.profile.highs).max,
+    }))
+    .filter(({ min, max }) => min < 0 || max > 0);
 }

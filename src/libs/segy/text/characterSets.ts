@@ -1,5 +1,7 @@
 export type TextEncoding = 'ebcdic' | 'ascii';
 
+export const ENCODING_NAMES: Record<TextEncoding, string> = { ebcdic: 'EBCDIC', ascii: 'ASCII' };
+
 // Code page 037 from 40 upwards, except that AD and BD are brackets and 6A is a bar, as other pages in use have them.
 const EBCDIC_FROM_40 = [
   '  âäàáãåçñ¢.<(+|&éêëèíîïìß!$*);¬',

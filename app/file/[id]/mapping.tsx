@@ -1,0 +1,1 @@
+export { ByteMappingSheet as default } from '@/src/components/inventory';

@@ -1,0 +1,1 @@
+export { HeaderRangesScreen as default } from '@/src/components/headers';

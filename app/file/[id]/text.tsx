@@ -1,0 +1,1 @@
+export { TextHeaderScreen as default } from '@/src/components/headers';

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import { Button, ConfirmDialog, SheetFrame, Text, useToast } from '@/components';
+import { type OpenedFile, WithFile } from '@/src/components/shared';
+import {
+  DEFAULT_MAPPING,
+  isSameField,
+  MAPPED_FIELD_NAMES,
+  MAPPED_FIELDS,
+  type MappedField,
+  mappingProblem,
+} from '@/src/libs/segy';
+
+import { draftOf, MappingField, mappingOf } from './MappingField';
+import { MappingSuggestion } from './MappingSuggestion';
+import { RemapStatus } from './RemapStatus';
+import { useMappingPreview } from './useMappingPreview';
+import { useRemap } from './useRemap';
+
+function mapFields<From, To>(
+  fields: Record<MappedField, From>,
+  convert: (field: From) => To,
+): Record<MappedField, To> {
+  return Object.fromEntries(MAPPED_FIELDS.map((name) => [name, convert(fields[name])])) as Record<
+    MappedField,
+    To
+  >;
+}
+
+function ByteMappingForm({ file }: { file: OpenedFile }) {
+  const toast = useToast();
+  const remap = useRemap(file.record.id);
+  const [drafts, setDrafts] = useState(() => mapFields(file.mapping, draftOf));
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const mapping = mapFields(drafts, mappingOf);
+  const preview = useMappingPreview(file, mapping);
+  const isChanged = MAPPED_FIELDS.some((name) => !isSameField(mapping[name], file.mapping[name]));
+  const isValid = MAPPED_FIELDS.every((name) => !mappingProblem(mapping[name]));
+
+  const save = (): Promise<void> =>
+    remap.apply(mapping, () => {
+      toast('Mapping saved');
+      router.back();
+    });
+  return (
+    <SheetFrame
+      title="Byte Mapping"
+      onClose={() => (isChanged ? setIsDiscarding(true) : router.back())}
+      footer={
+        <RemapStatus remap={remap}>
+          <Button label="Save" disabled={!isChanged || !isValid} onPress={save} />
+        </RemapStatus>
+      }
+    >
+      <MappingSuggestion file={file} onApplied={router.back} />
+      <Text variant="caption" color="inkMuted">
+        {preview.caption}
+      </Text>
+      {MAPPED_FIELDS.map((name) => (
+        <MappingField
+          key={name}
+          name={MAPPED_FIELD_NAMES[name]}
+          draft={drafts[name]}
+          preview={preview.valuesOf(name)}
+          onChange={(draft) => setDrafts({ ...drafts, [name]: draft })}
+        />
+      ))}
+      <Button
+        variant="secondary"
+        label="Reset to revision default"
+        onPress={() => setDrafts(mapFields(DEFAULT_MAPPING, draftOf))}
+      />
+      <ConfirmDialog
+        open={isDiscarding}
+        title="Discard your changes?"
+        message="The file keeps the mapping that it has now."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={router.back}
+        onCancel={() => setIsDiscarding(false)}
+      />
+    </SheetFrame>
+  );
+}
+
+export function ByteMappingSheet() {
+  return <WithFile>{(file) => <ByteMappingForm file={file} />}</WithFile>;
+}

@@ -1,0 +1,153 @@
+import { router } from 'expo-router';
+import Columns3Cog from 'lucide-react-native/icons/columns-3-cog';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  Button,
+  DataTable,
+  type DataTableHandle,
+  EmptyState,
+  makeStyles,
+  Row,
+  Screen,
+  space,
+  Text,
+  TextField,
+} from '@/components';
+import { TraceHeaderSheet } from '@/src/components/headers';
+import { type OpenedFile, WithFile } from '@/src/components/shared';
+import { formatTraceCount } from '@/src/libs/report';
+import { isInventoryTruncated } from '@/src/libs/segy';
+import { countOf, formatCount } from '@/src/utils/formatNumber';
+import { parseWholeNumber } from '@/src/utils/parseWholeNumber';
+
+import { inventoryColumns } from './inventoryColumns';
+import { EVERY_INLINE, useInlineFilter } from './useInlineFilter';
+
+function describeRows({ segy, inventory, analysis }: OpenedFile, matching?: number): string {
+  const { inline, crossline, coordinates } = analysis.survey.possiblyUnassigned;
+  const doubted = [inline && 'inline', crossline && 'crossline', coordinates && 'X and Y'].filter(Boolean);
+  const scanned = isInventoryTruncated(segy.layout)
+    ? `the first ${countOf(inventory.count, 'trace')} of ${formatTraceCount(segy.layout)}`
+    : countOf(inventory.count, 'trace');
+  const shown = `Showing ${matching === undefined ? '' : `${formatCount(matching)} of `}${scanned}.`;
+  return doubted.length > 0 ? `${shown} In revision 0, possibly unassigned: ${doubted.join(', ')}.` : shown;
+}
+
+function Inventory({ file }: { file: OpenedFile }) {
+  const styles = useStyles();
+  const { inventory, segy, record } = file;
+  const table = useRef<DataTableHandle>(null);
+  const { range, setRange, problem, traces } = useInlineFilter(inventory);
+  const [soughtText, setSoughtText] = useState('');
+  const [opened, setOpened] = useState<number | null>(null);
+  const columns = useMemo(() => inventoryColumns(file), [file]);
+  const traceAt = useCallback((row: number) => traces?.[row] ?? row, [traces]);
+  const cell = useCallback(
+    (row: number, column: number) => columns[column].text(traceAt(row)),
+    [columns, traceAt],
+  );
+  const openRow = useCallback((row: number) => setOpened(traceAt(row)), [traceAt]);
+
+  const sought = parseWholeNumber(soughtText) - 1;
+  const exists = sought >= 0 && sought < segy.layout.traceCount;
+  useEffect(() => table.current?.scrollToRow(exists && !traces ? sought : 0), [exists, sought, traces]);
+  let soughtProblem =
+    soughtText.trim() && !exists ? `Traces run from 1 to ${formatCount(segy.layout.traceCount)}.` : undefined;
+  if (exists && sought >= inventory.count)
+    soughtProblem = 'That trace is beyond the inventory. Press Go to see its header.';
+  const error = problem ?? soughtProblem;
+
+  const filterBy = (change: Partial<typeof range>): void => {
+    setSoughtText('');
+    setRange({ ...range, ...change });
+  };
+  return (
+    <Screen layout="fill">
+      <View style={styles.tools}>
+        <Row>
+          <TextField
+            grow
+            label="Inline from"
+            keypad="signed"
+            value={range.from}
+            onChangeText={(from) => filterBy({ from })}
+          />
+          <TextField
+            grow
+            label="Inline to"
+            keypad="signed"
+            value={range.to}
+            onChangeText={(to) => filterBy({ to })}
+          />
+          <TextField
+            grow
+            label="Go to trace"
+            keypad="digits"
+            returnKeyType="go"
+            value={soughtText}
+            onChangeText={(text) => {
+              setRange(EVERY_INLINE);
+              setSoughtText(text);
+            }}
+            onSubmitEditing={() => exists && sought >= inventory.count && setOpened(sought)}
+          />
+        </Row>
+        <Row>
+          <Text
+            role={error ? 'alert' : undefined}
+            variant="caption"
+            color={error ? 'fail' : 'inkMuted'}
+            style={styles.fill}
+          >
+            {error ?? describeRows(file, traces?.length)}
+          </Text>
+          <Button
+            variant="secondary"
+            icon={Columns3Cog}
+            label="Byte Mapping"
+            onPress={() => router.navigate(`/file/${record.id}/mapping`)}
+          />
+        </Row>
+      </View>
+      {traces?.length === 0 ? (
+        <EmptyState title="No trace in that range">
+          <Button variant="secondary" label="Clear the filter" onPress={() => setRange(EVERY_INLINE)} />
+        </EmptyState>
+      ) : (
+        <DataTable
+          ref={table}
+          label="Trace inventory"
+          columns={columns}
+          rowCount={traces?.length ?? inventory.count}
+          cell={cell}
+          rowTone={(row) => (traceAt(row) === sought ? 'info' : undefined)}
+          onRowPress={openRow}
+        />
+      )}
+      <TraceHeaderSheet file={file} trace={opened} onClose={() => setOpened(null)} />
+    </Screen>
+  );
+}
+
+export function InventoryScreen() {
+  return (
+    <WithFile>
+      {(file) =>
+        file.inventory.count > 0 ? (
+          <Inventory file={file} />
+        ) : (
+          <Screen>
+            <EmptyState title="No traces" message="The file holds its headers and nothing more." />
+          </Screen>
+        )
+      }
+    </WithFile>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  tools: { gap: space.sm, padding: space.md, backgroundColor: colors.surface },
+  fill: { flex: 1 },
+}));

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { Button, ProgressBar } from '@/components';
+import { FailureNotice } from '@/src/components/shared';
+
+import type { Remap } from './useRemap';
+
+/** The buttons that start a remap, or in their place its progress. */
+export function RemapStatus({ remap, children }: { remap: Remap; children: ReactNode }) {
+  return remap.progress === undefined ? (
+    <>
+      <FailureNotice error={remap.failure} />
+      {children}
+    </>
+  ) : (
+    <>
+      <ProgressBar label="Rebuilding the inventory and QC" fraction={remap.progress} />
+      <Button variant="secondary" label="Cancel" onPress={remap.cancel} />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+export { ByteMappingSheet } from './ByteMappingSheet';
+export { InventoryScreen } from './InventoryScreen';
+export { MappingSuggestion } from './MappingSuggestion';

@@ -1,0 +1,41 @@
+import { useEffect, useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { filesChanged, useServices } from '@/src/components/shared';
+import { type Failure, failureOf } from '@/src/libs/library';
+import type { ByteMapping } from '@/src/libs/segy';
+
+export interface Remap {
+  /** Defined while the inventory is being rebuilt. */
+  progress?: number;
+  failure?: Failure;
+  apply(mapping: ByteMapping, onSaved?: () => void): Promise<void>;
+  cancel(): void;
+}
+
+/** Saves a file's mapping. Leaving the screen cancels it, and the old one stays. */
+export function useRemap(fileId: string): Remap {
+  const { library } = useServices();
+  const dispatch = useDispatch();
+  const running = useRef<AbortController>(null);
+  const [state, setState] = useState<Pick<Remap, 'progress' | 'failure'>>({});
+  useEffect(() => () => running.current?.abort(), []);
+
+  async function apply(mapping: ByteMapping, onSaved?: () => void): Promise<void> {
+    if (running.current) return;
+    const { signal } = (running.current = new AbortController());
+    setState({ progress: 0 });
+    try {
+      await library.remap(fileId, mapping, { signal, onProgress: (progress) => setState({ progress }) });
+      if (!signal.aborted) onSaved?.();
+      dispatch(filesChanged());
+      setState({});
+    } catch (error) {
+      setState(signal.aborted ? {} : { failure: failureOf(error) });
+    } finally {
+      running.current = null;
+    }
+  }
+
+  return { ...state, apply, cancel: () => running.current?.abort() };
+}
