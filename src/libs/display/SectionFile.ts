@@ -1,3 +1,4 @@
+import type { Survey } from '@/src/libs/geometry';
 import type { ByteMapping, Inventory, Segy } from '@/src/libs/segy';
 
 /** What the display needs of an opened file. */
@@ -5,4 +6,5 @@ export interface SectionFile {
   segy: Segy;
   inventory: Inventory;
   mapping: ByteMapping;
+  analysis: { survey: Pick<Survey, 'numbering'> };
 }

@@ -3,8 +3,8 @@ import { tracesOfLine } from './lines';
 import type { SectionFile } from './SectionFile';
 
 /** Saved settings made to fit the file as it is now: a new byte mapping may have taken their line away. */
-export function fitSettings(settings: DisplaySettings, { segy, inventory }: SectionFile): DisplaySettings {
-  const total = settings.line ? tracesOfLine(inventory, settings.line).length : segy.layout.traceCount;
+export function fitSettings(settings: DisplaySettings, file: SectionFile): DisplaySettings {
+  const total = settings.line ? tracesOfLine(file, settings.line).length : file.segy.layout.traceCount;
   return settings.firstTrace < total
     ? settings
     : { ...settings, line: total > 0 ? settings.line : null, firstTrace: 0 };

@@ -1,7 +1,7 @@
 import type { Inventory } from '@/src/libs/segy';
-import { extentOf } from '@/src/utils/extentOf';
 
 import type { Line } from './displaySettings';
+import type { SectionFile } from './SectionFile';
 
 /** Stands in a list of traces where the file has none. */
 export const GAP = -1;
@@ -13,35 +13,24 @@ export function alongAxis(axis: Line['axis']): Line['axis'] {
   return axis === 'inline' ? 'crossline' : 'inline';
 }
 
-/** The greatest common divisor of the differences, or 1 where there are none. */
-function stepOf(numbers: Float64Array): number {
-  const first = numbers[0];
-  let step = 0;
-  for (let index = 1, count = numbers.length; index < count && step !== 1; index++) {
-    let rest = numbers[index] - first;
-    if (rest % step === 0) continue;
-    for (rest = Math.abs(rest); rest > 0;) [step, rest] = [rest, step % rest];
-  }
-  return step || 1;
-}
-
 /** A line's traces from one side of the survey to the other, with a `GAP` for each empty bin. */
-export function tracesOfLine(inventory: Inventory, { axis, number }: Line): number[] {
+export function tracesOfLine({ inventory, analysis }: SectionFile, { axis, number }: Line): number[] {
+  const { numbering } = analysis.survey;
+  if (!numbering) return [];
   const lines = inventory[axis];
   const along = inventory[alongAxis(axis)];
   const members: number[] = [];
   for (let trace = 0, count = inventory.count; trace < count; trace++) {
     if (lines[trace] === number) members.push(trace);
   }
-  if (members.length === 0) return members;
+  if (members.length === 0) return [];
   if (members.some((trace, index) => along[trace] < along[members[index - 1]])) {
     members.sort((a, b) => along[a] - along[b] || a - b);
   }
 
-  const step = stepOf(along);
-  const { min, max } = extentOf(along);
+  const { first, last, step } = numbering[`${alongAxis(axis)}s`];
   const traces: number[] = [];
-  let reached = min - step;
+  let reached = first - step;
   function advanceTo(position: number): void {
     const missing = Math.min(LONGEST_GAP, (position - reached) / step - 1);
     for (let gap = 0; gap < missing; gap++) traces.push(GAP);
@@ -51,23 +40,22 @@ export function tracesOfLine(inventory: Inventory, { axis, number }: Line): numb
     advanceTo(along[trace]);
     traces.push(trace);
   }
-  advanceTo(max + step);
+  advanceTo(last + step);
   return traces;
 }
 
-/** The nearest lines that the file has on either side of this one. */
-export function neighboursOf(
-  inventory: Inventory,
-  { axis, number }: Line,
-): Record<'previous' | 'next', Line | null> {
+/** The number of the nearest line that the file has above or below this one. */
+export function neighbourOf(inventory: Inventory, { axis, number }: Line, direction: 1 | -1): number | null {
   const lines = inventory[axis];
-  let below = -Infinity;
-  let above = Infinity;
+  let nearest = Infinity;
   for (let trace = 0, count = inventory.count; trace < count; trace++) {
-    const other = lines[trace];
-    if (other < number && other > below) below = other;
-    else if (other > number && other < above) above = other;
+    const away = direction * (lines[trace] - number);
+    if (away > 0 && away < nearest) nearest = away;
   }
-  const lineAt = (found: number): Line | null => (Number.isFinite(found) ? { axis, number: found } : null);
-  return { previous: lineAt(below), next: lineAt(above) };
+  return nearest < Infinity ? number + direction * nearest : null;
+}
+
+/** The line through a trace, or through the last one scanned if it lies beyond the inventory. */
+export function lineThrough({ inventory }: SectionFile, axis: Line['axis'], trace: number): Line {
+  return { axis, number: inventory[axis][Math.min(trace, inventory.count - 1)] };
 }

@@ -38,9 +38,9 @@ export interface Section extends ColumnLabels {
   interval: number;
 }
 
-function selectTraces({ segy, inventory }: SectionFile, { line, firstTrace, traceWindow }: Selection) {
-  const all = line && tracesOfLine(inventory, line);
-  const totalColumns = all ? all.length : segy.layout.traceCount;
+function selectTraces(file: SectionFile, { line, firstTrace, traceWindow }: Selection) {
+  const all = line && tracesOfLine(file, line);
+  const totalColumns = all ? all.length : file.segy.layout.traceCount;
   const length = Math.max(0, Math.min(traceWindow, totalColumns - firstTrace));
   const traces = Array.from({ length }, (_, column) =>
     all ? all[firstTrace + column] : firstTrace + column,

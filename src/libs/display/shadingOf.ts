@@ -33,7 +33,10 @@ export function shadingOf(settings: DisplaySettings, sections: Amplitudes[]): Sh
   const polarity = settings.reversed ? -1 : 1;
 
   // Velocities, envelopes and the like would use half of the ramp or less.
-  const isAllPositive = settings.mode === 'density' && !sections.some(({ hasNegative }) => hasNegative);
+  const isAllPositive =
+    settings.mode === 'density' &&
+    sections.some(({ peak }) => peak > 0) &&
+    !sections.some(({ hasNegative }) => hasNegative);
   const least = Math.min(...sections.map(({ levels }) => levels[0] ?? 0)) / clip;
   const floor = isAllPositive ? (least < 0.9 ? least : 0) : -1;
   const middle = (polarity * (1 + floor)) / 2;

@@ -1,0 +1,35 @@
+import { DEFAULT_DISPLAY_SETTINGS } from './displaySettings';
+import { shadingOf } from './shadingOf';
+
+const amplitudes = (levels: number[], hasNegative = true) => ({
+  levels,
+  ranks: levels.map((_, index) => index + 1),
+  hasNegative,
+  peak: levels[levels.length - 1] ?? 0,
+});
+
+test('constant gain acts after the clip level is found, and only when it is the gain type', () => {
+  const settings = { ...DEFAULT_DISPLAY_SETTINGS, gainValue: 4 };
+  expect(shadingOf(settings, [amplitudes([1, 8])])).toMatchObject({ logGain: -3, ends: [-8, 8] });
+  expect(shadingOf({ ...settings, gainType: 'constant' }, [amplitudes([1, 8])])).toMatchObject({
+    logGain: -1,
+    ends: [-2, 2],
+  });
+});
+
+test('sections seen together share the greater clip level', () => {
+  expect(shadingOf(DEFAULT_DISPLAY_SETTINGS, [amplitudes([2]), amplitudes([16])]).ends).toEqual([-16, 16]);
+});
+
+test('data that is all positive spans the whole ramp, either way up', () => {
+  const velocities = [amplitudes([1000, 4000], false)];
+  expect(shadingOf(DEFAULT_DISPLAY_SETTINGS, velocities).ends).toEqual([1000, 4000]);
+  expect(shadingOf({ ...DEFAULT_DISPLAY_SETTINGS, reversed: true }, velocities).ends).toEqual([4000, 1000]);
+});
+
+test('a section of zeros sits at the middle of the ramp', () => {
+  expect(shadingOf(DEFAULT_DISPLAY_SETTINGS, [amplitudes([], false)])).toMatchObject({
+    logGain: 0,
+    ramp: [0, 1],
+  });
+});

@@ -1,0 +1,6 @@
+/** A table of names as the options of a choice. */
+export function optionsOf<Value extends string>(
+  names: Record<Value, string>,
+): { value: Value; label: string }[] {
+  return (Object.keys(names) as Value[]).map((value) => ({ value, label: names[value] }));
+}
