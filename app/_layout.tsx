@@ -20,6 +20,7 @@ export default function RootLayout() {
           <Stack.Screen name="file/[id]/inventory" options={{ title: 'Trace Inventory' }} />
           <Stack.Screen name="file/[id]/mapping" options={sheetRouteOptions} />
           <Stack.Screen name="file/[id]/ranges" options={{ title: 'Header Ranges' }} />
+          <Stack.Screen name="file/[id]/display" options={{ title: 'Display' }} />
           <Stack.Screen name="+not-found" options={{ title: 'Not found' }} />
         </Stack>
       </ServicesProvider>

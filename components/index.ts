@@ -28,6 +28,7 @@ export {
   radius,
   readingWidth,
   space,
+  themes,
   touchTarget,
   typography,
   useTheme,

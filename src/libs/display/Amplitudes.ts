@@ -55,3 +55,15 @@ export function clipLevel({ levels, ranks, peak }: Amplitudes, percent: number):
   const wanted = (ranks[ranks.length - 1] * percent) / 100;
   return levels[ranks.findIndex((rank) => rank >= wanted)];
 }
+
+const BULK_PERCENT = 75;
+const CLIP_OVER_BULK = 5;
+
+/**
+ * The highest usual percentile that leaves the bulk of the samples visible. In a raw record a few traces by
+ * the source are so strong that a clip of 99% would show nothing else.
+ */
+export function suitableClipPct(amplitudes: Amplitudes): number {
+  const most = CLIP_OVER_BULK * clipLevel(amplitudes, BULK_PERCENT);
+  return [99, 98, 97, 96, 95, 94, 93, 92, 91].find((percent) => clipLevel(amplitudes, percent) <= most) ?? 90;
+}

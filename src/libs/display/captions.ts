@@ -47,7 +47,7 @@ export function describeSection(section: Section): string {
   return parts.join(' · ');
 }
 
-export function describeSettings(settings: DisplaySettings): string {
+export function describeSettings(settings: DisplaySettings, clipPct: number): string {
   const gains = {
     none: 'No gain',
     constant: `Gain ×${formatValue(settings.gainValue)}`,
@@ -56,7 +56,7 @@ export function describeSettings(settings: DisplaySettings): string {
   return [
     MODE_NAMES[settings.mode],
     gains[settings.gainType],
-    `Clip ${formatValue(settings.clipPct)}%`,
+    `Clip ${formatValue(clipPct)}%`,
     `${settings.reversed ? 'Reversed' : 'Normal'} polarity`,
   ].join(' · ');
 }

@@ -13,7 +13,8 @@ export interface DisplaySettings {
   /** Applies only with constant gain. */
   gainValue: number;
   agcWindowMs: number;
-  clipPct: number;
+  /** Null takes the percentile that suits the section's amplitudes. */
+  clipPct: number | null;
   reversed: boolean;
   /** Null fits the traces to the width. */
   traceSpacingPx: number | null;
@@ -44,7 +45,7 @@ export const DEFAULT_DISPLAY_SETTINGS: DisplaySettings = {
   gainType: 'none',
   gainValue: 1,
   agcWindowMs: 500,
-  clipPct: 98,
+  clipPct: null,
   reversed: false,
   traceSpacingPx: null,
   line: null,

@@ -2,7 +2,7 @@ export type { Amplitudes } from './Amplitudes';
 export type { Tile } from './buildTile';
 export * from './captions';
 export * from './displaySettings';
-export { fitSettings, settingsAtTrace } from './fitSettings';
+export { fitSettings, openingSettings, settingsAtTrace } from './settingsForFile';
 export { GAP, lineThrough } from './lines';
 export { loadPicture, type Patch, type SectionPicture, type Textures } from './loadPicture';
 export { openSection, type Section, type Selection } from './openSection';

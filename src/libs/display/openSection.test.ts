@@ -3,7 +3,7 @@ import { createJob } from '@/src/utils/job';
 
 import { describeSection } from './captions';
 import { DEFAULT_DISPLAY_SETTINGS } from './displaySettings';
-import { fitSettings, settingsAtTrace } from './fitSettings';
+import { fitSettings, settingsAtTrace } from './settingsForFile';
 import { GAP } from './lines';
 import { openSection } from './openSection';
 import { partsShown } from './partsShown';

@@ -1,9 +1,10 @@
-import { type Amplitudes, clipLevel } from './Amplitudes';
+import { type Amplitudes, clipLevel, suitableClipPct } from './Amplitudes';
 import { type ColorMap, constantGainOf, type DisplayMode, type DisplaySettings } from './displaySettings';
 
 /** Everything about a picture that changes without touching a sample. */
 export interface Shading {
   mode: DisplayMode;
+  clipPct: number;
   /** log2 of constant gain over clip level. */
   logGain: number;
   polarity: 1 | -1;
@@ -28,7 +29,8 @@ const COLOR_STOPS: Record<ColorMap, number[][]> = {
 
 /** One shading for sections that are seen together, at the greatest of their clip levels. */
 export function shadingOf(settings: DisplaySettings, sections: Amplitudes[]): Shading {
-  const clip = Math.max(0, ...sections.map((amplitudes) => clipLevel(amplitudes, settings.clipPct))) || 1;
+  const clipPct = settings.clipPct ?? Math.min(99, ...sections.map(suitableClipPct));
+  const clip = Math.max(0, ...sections.map((amplitudes) => clipLevel(amplitudes, clipPct))) || 1;
   const gain = constantGainOf(settings);
   const polarity = settings.reversed ? -1 : 1;
 
@@ -44,6 +46,7 @@ export function shadingOf(settings: DisplaySettings, sections: Amplitudes[]): Sh
   const stored = (shown: number): number => (polarity * shown * clip) / gain;
   return {
     mode: settings.mode,
+    clipPct,
     logGain: Math.log2(gain / clip),
     polarity,
     ramp: [middle, reach],

@@ -6,11 +6,12 @@ import {
   type Section,
   type SectionPicture,
   type Shading,
+  type Viewport,
 } from '@/src/libs/display';
 
 export const FONT_SIZE = 11;
 export const LABEL_ROW_HEIGHT = 14;
-const MARGINS = { left: 50, right: 12, top: 12, bottom: 34 };
+const MARGINS = { left: 54, right: 12, top: 12, bottom: 34 };
 
 export interface Size {
   width: number;
@@ -30,6 +31,7 @@ export interface Mark {
 
 export interface Stage extends DrawingTools {
   plot: SkRect;
+  bounds: Viewport;
   pixelRatio: number;
   /** For the axes. The section itself looks the same in every theme. */
   colors: Colors;

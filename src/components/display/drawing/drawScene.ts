@@ -9,7 +9,7 @@ import type { Scene } from './Scene';
 const SHORTEST_THUMB = 12;
 
 /** Beside the plot, bars that show which part of the window is in view. */
-function drawThumbs(pen: Pen, { plot, colors }: Scene, view: Viewport, bounds: Viewport): void {
+function drawThumbs(pen: Pen, { plot, bounds, colors }: Scene, view: Viewport): void {
   'worklet';
   function thumb(from: number, to: number, least: number, most: number, track: number): number[] | null {
     const hidden = most - least - (to - from);
@@ -24,12 +24,12 @@ function drawThumbs(pen: Pen, { plot, colors }: Scene, view: Viewport, bounds: V
 }
 
 /** Draws one frame, for the screen on the UI thread or for a snapshot. */
-export function drawScene(canvas: SkCanvas, scene: Scene, view: Viewport, bounds: Viewport): void {
+export function drawScene(canvas: SkCanvas, scene: Scene, view: Viewport): void {
   'worklet';
   const pen = createPen(canvas, scene, view);
   drawTraces(canvas, pen, scene, view);
   drawAxes(pen, scene, view);
-  drawThumbs(pen, scene, view, bounds);
+  drawThumbs(pen, scene, view);
   drawLegend(canvas, pen, scene);
   pen.paint.dispose();
 }

@@ -7,7 +7,10 @@ const PAPER = '#FFFFFF';
 const BREAK = '#0B7FAB';
 const MARK = '#F08A00';
 const MARK_TINT = '#F08A0040';
-const CLOSEST_BREAKS = 10;
+const CLOSEST_BREAKS = 6;
+/** Breaks closer than this would hide the data, so they only notch its top. */
+const CLOSEST_RULED_BREAKS = 24;
+const NOTCH = 8;
 
 function drawPatches(canvas: SkCanvas, pen: Pen, scene: Scene, view: Viewport): void {
   'worklet';
@@ -21,7 +24,7 @@ function drawPatches(canvas: SkCanvas, pen: Pen, scene: Scene, view: Viewport): 
     rowsPerPoint,
     pixelRatio: scene.pixelRatio,
   };
-  const margin = shading.mode === 'density' ? 0.5 : 1;
+  const margin = -scene.bounds.left;
   const columns = patches[patches.length - 1].toColumn;
 
   for (const { fromColumn, toColumn, fromRow, toRow, tile, texture } of patches) {
@@ -70,9 +73,10 @@ export function drawTraces(canvas: SkCanvas, pen: Pen, scene: Scene, view: Viewp
 
   const breaksWidth = pen.xOf(breaks[breaks.length - 1]) - pen.xOf(0);
   if (breaksWidth >= CLOSEST_BREAKS * breaks.length) {
+    const length = breaksWidth >= CLOSEST_RULED_BREAKS * breaks.length ? plot.height : NOTCH;
     for (const column of breaks) {
       if (column > view.left && column < view.right)
-        pen.box(BREAK, pen.xOf(column - 0.5) - 0.5, plot.y, 1, plot.height);
+        pen.box(BREAK, pen.xOf(column - 0.5) - 0.5, plot.y, 1, length);
     }
   }
   drawMark(pen, scene);

@@ -14,5 +14,8 @@ export async function loadDrawingTools(): Promise<DrawingTools> {
   const effect = Skia.RuntimeEffect.Make(SECTION_SHADER);
   if (!typeface || !effect) throw new Error('The display could not be set up on this device.');
   const font = Skia.Font(typeface, FONT_SIZE);
+  // Labels are placed by counting characters, so hinting must not widen them.
+  font.setLinearMetrics(true);
+  font.setSubpixel(true);
   return (tools ??= { effect, font });
 }

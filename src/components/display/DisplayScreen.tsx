@@ -1,0 +1,78 @@
+import { Stack, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useCallback, useRef } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+import { Screen, useToast } from '@/components';
+import { type OpenedFile, TaskPending, useServices, useTask, WithFile } from '@/src/components/shared';
+import { type DisplaySettings, settingsAtTrace } from '@/src/libs/display';
+import { SectionViewer } from './SectionViewer';
+import { useLoadSettings } from './useLoadSettings';
+
+interface Props {
+  /** A button for the header. It is given the file, and a way to ask for the settings now on screen. */
+  headerAction?(file: OpenedFile, currentSettings: () => DisplaySettings): ReactNode;
+}
+
+const SAVE_PAUSE_MS = 400;
+
+function FileDisplay({ file, trace, headerAction }: Props & { file: OpenedFile; trace?: number }) {
+  const { library } = useServices();
+  const toast = useToast();
+  const loadSettings = useLoadSettings();
+  const changed = useRef<DisplaySettings | null>(null);
+  const task = useTask(
+    useCallback(async () => {
+      const settings = await loadSettings(file);
+      return {
+        files: [file],
+        initial: trace === undefined ? settings : settingsAtTrace(settings, file, trace),
+      };
+    }, [loadSettings, file, trace]),
+  );
+
+  const save = useDebouncedCallback(
+    (settings: DisplaySettings) => {
+      library
+        .saveDisplaySettings(file.record.id, settings)
+        .catch(() => toast('Display settings could not be saved'));
+    },
+    SAVE_PAUSE_MS,
+    { flushOnExit: true },
+  );
+
+  if (!task.result) return <TaskPending title="Reading traces" task={task} />;
+  const { files, initial } = task.result;
+  return (
+    <>
+      {headerAction && (
+        <Stack.Screen options={{ headerRight: () => headerAction(file, () => changed.current ?? initial) }} />
+      )}
+      <SectionViewer
+        files={files}
+        initial={initial}
+        markedTrace={trace}
+        onSettings={(settings) => {
+          changed.current = settings;
+          save(settings);
+        }}
+      />
+    </>
+  );
+}
+
+/** A file's traces. The search parameter `trace`, counted from 0, opens it at that trace. */
+export function DisplayScreen({ headerAction }: Props) {
+  const asked = Number(useLocalSearchParams<{ trace?: string }>().trace || NaN);
+  return (
+    <WithFile>
+      {(file) => {
+        const trace =
+          Number.isInteger(asked) && asked >= 0 && asked < file.segy.layout.traceCount ? asked : undefined;
+        return (
+          <Screen layout="fill">
+            <FileDisplay key={trace} {...{ file, trace, headerAction }} />
+          </Screen>
+        );
+      }}
+    </WithFile>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { makeStyles, space, Text } from '@/components';
+import type { Size } from './drawing/Scene';
+import type { Problem } from './openPane';
+
+interface Props {
+  title?: string;
+  problem?: Problem;
+  /** Said over the picture. */
+  remark?: string;
+  onSize?(size: Size): void;
+  children: ReactNode;
+}
+
+/** One file's share of the screen: its picture, or why it has none. */
+export function PaneFrame({ title, problem, remark, onSize, children }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={styles.fill}>
+      {title !== undefined && (
+        <Text variant="captionStrong" numberOfLines={1} style={styles.title}>
+          {title}
+        </Text>
+      )}
+      <View
+        style={styles.fill}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && onSize?.(layout)}
+      >
+        {children}
+        <View style={styles.middle}>
+          {problem && (
+            <>
+              <Text role="heading" variant="heading" align="center">
+                {problem.title}
+              </Text>
+              <Text color="inkMuted" align="center">
+                {problem.message}
+              </Text>
+            </>
+          )}
+          {remark && (
+            <Text variant="strong" align="center" style={styles.remark}>
+              {remark}
+            </Text>
+          )}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  title: { paddingHorizontal: space.md, paddingVertical: space.xs, backgroundColor: colors.sunken },
+  middle: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    padding: space.xl,
+    pointerEvents: 'none',
+  },
+  remark: { paddingHorizontal: space.md, paddingVertical: space.sm, backgroundColor: colors.surface },
+}));

@@ -1,0 +1,86 @@
+import type { SkImage } from '@shopify/react-native-skia';
+import { type ComponentRef, useCallback, useEffect, useMemo, useRef } from 'react';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { useTheme } from '@/components';
+import {
+  describeSection,
+  type SectionPicture,
+  type Shading,
+  sightOf,
+  type ViewLimits,
+  type Viewport,
+  zoom,
+} from '@/src/libs/display';
+import { type DrawingTools, type Mark, plotIn, type Scene, sceneOf, type Size } from './drawing/Scene';
+import { SceneCanvas } from './SceneCanvas';
+import { useSectionGestures } from './useSectionGestures';
+import { useViewportPause } from './useViewportPause';
+import { useWheel } from './useWheel';
+
+interface Props {
+  picture: SectionPicture<SkImage>;
+  tools: DrawingTools;
+  shading: Shading;
+  viewport: SharedValue<Viewport | null>;
+  limits: ViewLimits;
+  size: Size;
+  labelRows: number;
+  mark?: Mark;
+  onTap(column: number, time: number): void;
+  onRefined(): void;
+  onError(error: Error): void;
+}
+
+/** During a long drag, detail is asked for this often. */
+const REFINE_EVERY_MS = 300;
+
+/** One section with its axes, following the fingers. */
+export function SectionPlot(props: Props) {
+  const { picture, tools, shading, viewport, limits, size, labelRows, mark, onTap, onRefined, onError } =
+    props;
+  const { colors } = useTheme();
+  const pixelRatio = PixelRatio.get();
+  const plot = useMemo(() => plotIn(size, labelRows), [size, labelRows]);
+  const scene = useSharedValue<Scene | null>(null);
+
+  const refine = useCallback(
+    (view: Viewport | null) => {
+      function show(): void {
+        scene.set(
+          sceneOf(picture, { ...tools, plot, bounds: limits.bounds, pixelRatio, colors, shading, mark }),
+        );
+        onRefined();
+      }
+      const sight = sightOf(picture.section, view ?? limits.bounds, plot.height * pixelRatio);
+      picture.refine(sight, show).catch(onError);
+      show();
+    },
+    [picture, tools, plot, limits, pixelRatio, colors, shading, mark, scene, onRefined, onError],
+  );
+  useEffect(() => refine(viewport.get()), [refine, viewport]);
+  useViewportPause(viewport, refine, REFINE_EVERY_MS);
+
+  const frame = useRef<ComponentRef<typeof View>>(null);
+  useWheel(frame, (factor, at) => {
+    const view = viewport.get();
+    const about = { x: (at.x - plot.x) / plot.width, y: (at.y - plot.y) / plot.height };
+    if (view) viewport.set(zoom(view, limits, factor, about));
+  });
+
+  return (
+    <GestureDetector gesture={useSectionGestures(viewport, limits, plot, onTap)}>
+      <View
+        ref={frame}
+        collapsable={false}
+        accessible
+        role="img"
+        aria-label={`Seismic section. ${describeSection(picture.section)}`}
+        style={StyleSheet.absoluteFill}
+      >
+        <SceneCanvas scene={scene} viewport={viewport} />
+      </View>
+    </GestureDetector>
+  );
+}

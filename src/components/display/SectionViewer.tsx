@@ -1,0 +1,177 @@
+import { useMemo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { makeStyles } from '@/components';
+import { type OpenedFile, TaskPending } from '@/src/components/shared';
+import {
+  automaticSpacing,
+  type DisplaySettings,
+  fit,
+  GAP,
+  limitsOf,
+  type Line,
+  lineThrough,
+  partsShown,
+  shadingOf,
+  spacingOf,
+} from '@/src/libs/display';
+import { ControlsSheet } from './controls/ControlsSheet';
+import { GainControls } from './controls/GainControls';
+import { PictureControls } from './controls/PictureControls';
+import { TraceControls } from './controls/TraceControls';
+import { DisplayBar } from './DisplayBar';
+import { plotWidthIn, type Size } from './drawing/Scene';
+import { glideTo } from './glideTo';
+import { PaneFrame } from './PaneFrame';
+import { SectionPlot } from './SectionPlot';
+import { TappedTraceSheet } from './TappedTraceSheet';
+import { usePanes } from './usePanes';
+import { useTraceMark } from './useTraceMark';
+import { useViewerSettings } from './useViewerSettings';
+import { useViewport } from './useViewport';
+import { useViewportPause } from './useViewportPause';
+
+interface Props {
+  /** Stacked and kept in step. A new array loads them afresh. */
+  files: OpenedFile[];
+  titles?: string[];
+  initial: DisplaySettings;
+  /** A trace of the first file to point out, within the initial window. */
+  markedTrace?: number;
+  onSettings?(settings: DisplaySettings): void;
+}
+
+const isNear = (a: number, b: number): boolean => Math.abs(a / b - 1) < 0.002;
+
+/** Sections with their gestures and controls. */
+export function SectionViewer({ files, titles, initial, markedTrace, onSettings }: Props) {
+  const styles = useStyles();
+  const screen = useWindowDimensions();
+  const [size, setSize] = useState<Size | null>(null);
+  const [hasControls, setHasControls] = useState(false);
+  const { settings, change, note, catchUp, notedSpacing } = useViewerSettings(initial, onSettings);
+  const { loaded, isLoading, failure, fail, retry, checkAmplitudes } = usePanes(files, settings);
+  const { panes, amplitudes } = loaded ?? {};
+  const { marks, tapped, tap, closeTapped } = useTraceMark(panes, markedTrace);
+
+  const { mode } = settings;
+  const width = size?.width;
+  const sections = useMemo(() => panes?.flatMap(({ picture }) => picture?.section ?? []) ?? [], [panes]);
+  const limits = useMemo(
+    () => (width && sections.length > 0 ? limitsOf(sections, mode, plotWidthIn(width)) : null),
+    [sections, mode, width],
+  );
+  const shading = useMemo(
+    () => shadingOf(settings, amplitudes?.flatMap((found) => found ?? []) ?? []),
+    [settings, amplitudes],
+  );
+  const request = loaded?.request;
+  const parts = useMemo(
+    () => (request ? partsShown(files, sections, request) : []),
+    [files, sections, request],
+  );
+
+  const automatic = limits ? automaticSpacing(limits, mode) : 1;
+  const spacing = settings.traceSpacingPx ?? automatic;
+  const viewport = useViewport({
+    limits,
+    spacing,
+    firstColumn: request?.firstTrace ?? 0,
+    focus: marks[0]?.column,
+  });
+  useViewportPause(viewport, (view) => {
+    const reached = limits && spacingOf(view, limits);
+    if (!reached || isNear(reached, notedSpacing() ?? automatic)) return;
+    note({ traceSpacingPx: isNear(reached, automatic) ? null : reached });
+    if (hasControls) catchUp();
+  });
+
+  function lineInView(axis: Line['axis']): Line {
+    const file = files.find(({ analysis }) => analysis.survey.numbering)!;
+    const { left, right } = viewport.get() ?? { left: 0, right: 0 };
+    const traces = sections.find(({ segy }) => segy === file.segy)?.traces ?? [];
+    const middle = traces.findLast((trace, column) => trace !== GAP && column <= (left + right) / 2);
+    return lineThrough(file, axis, middle ?? 0);
+  }
+
+  if (failure || !loaded)
+    return <TaskPending title="Reading traces" task={{ failure, progress: 0, retry }} />;
+
+  const beside = screen.width > screen.height;
+  const controls = { settings, onChange: change };
+  const totalColumns = Math.max(
+    0,
+    ...(settings.line
+      ? sections.map((section) => section.totalColumns)
+      : files.map(({ segy }) => segy.layout.traceCount)),
+  );
+  return (
+    <View style={[styles.viewer, beside && styles.row]}>
+      <View style={styles.fill}>
+        {loaded.panes.map(({ picture, problem }, index) => (
+          <PaneFrame
+            key={index}
+            title={titles?.[index]}
+            problem={problem}
+            remark={
+              isLoading
+                ? 'Reading traces…'
+                : loaded.amplitudes[index]?.peak === 0
+                  ? 'Every sample here is zero'
+                  : undefined
+            }
+            onSize={index === 0 ? setSize : undefined}
+          >
+            {picture && limits && size && (
+              <SectionPlot
+                {...{ picture, shading, viewport, limits, size }}
+                tools={loaded.tools}
+                labelRows={Math.max(...sections.map(({ labels }) => labels.length))}
+                mark={marks[index]}
+                onTap={(column, time) => tap(index, column, time)}
+                onRefined={checkAmplitudes}
+                onError={fail}
+              />
+            )}
+          </PaneFrame>
+        ))}
+        <DisplayBar
+          parts={parts}
+          onChange={change}
+          onFit={() => limits && glideTo(viewport, fit(limits))}
+          onOpenControls={
+            hasControls
+              ? undefined
+              : () => {
+                  catchUp();
+                  setHasControls(true);
+                }
+          }
+        />
+      </View>
+      {hasControls && (
+        <ControlsSheet
+          beside={beside}
+          onClose={() => setHasControls(false)}
+          pages={{
+            Picture: <PictureControls {...controls} spacing={spacing} />,
+            Gain: (
+              <GainControls
+                {...controls}
+                clipPct={shading.clipPct}
+                timeUnit={sections[0]?.timeUnit ?? 'ms'}
+              />
+            ),
+            Traces: <TraceControls {...controls} {...{ files, totalColumns, lineInView }} />,
+          }}
+        />
+      )}
+      {tapped && <TappedTraceSheet file={files[tapped.pane]} tapped={tapped} onClose={closeTapped} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  viewer: { flex: 1, backgroundColor: colors.surface },
+  row: { flexDirection: 'row' },
+  fill: { flex: 1 },
+}));

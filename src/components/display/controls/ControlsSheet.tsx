@@ -1,0 +1,59 @@
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { IconButton, makeStyles, Row, space, Text, Touchable } from '@/components';
+
+interface Props {
+  pages: Record<string, ReactNode>;
+  /** Beside the section instead of under it, for a screen on its side. */
+  beside: boolean;
+  onClose(): void;
+}
+
+/** A sheet that takes its room from the section instead of covering it, so all of it stays in view and in reach. */
+export function ControlsSheet({ pages, beside, onClose }: Props) {
+  const styles = useStyles();
+  const names = Object.keys(pages);
+  const [shown, setShown] = useState(names[0]);
+  return (
+    <View style={beside ? styles.beside : styles.under}>
+      <Row gap="xs" style={styles.head}>
+        <View role="tablist" style={styles.tabs}>
+          {names.map((name) => (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={name === shown}
+              onPress={() => setShown(name)}
+              style={[styles.tab, name === shown && styles.shown]}
+            >
+              <Text variant="strong" color={name === shown ? 'accent' : 'inkMuted'}>
+                {name}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+        <IconButton icon={X} label="Close controls" color="inkMuted" onPress={onClose} />
+      </Row>
+      <ScrollView key={shown} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
+        {pages[shown]}
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  under: { height: 310, maxHeight: '48%', borderTopWidth: 1, borderColor: colors.rule },
+  beside: { width: 320, borderLeftWidth: 1, borderColor: colors.rule },
+  head: { paddingHorizontal: space.xs, borderBottomWidth: 1, borderColor: colors.rule },
+  tabs: { flex: 1, flexDirection: 'row' },
+  tab: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+  shown: { borderColor: colors.accent },
+  page: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs, gap: space.sm },
+}));

@@ -1,0 +1,4 @@
+export { DisplayScreen } from './DisplayScreen';
+export { LinkedDisplays } from './LinkedDisplays';
+export { type Snapshot, snapshotSection } from './snapshotSection';
+export { useLoadSettings } from './useLoadSettings';

@@ -1,0 +1,42 @@
+import { useEffect, useRef } from 'react';
+import { type SharedValue, useSharedValue } from 'react-native-reanimated';
+import { constrain, spacingOf, type ViewLimits, type Viewport } from '@/src/libs/display';
+
+interface Framing {
+  /** Null until there is a section and a size. */
+  limits: ViewLimits | null;
+  spacing: number;
+  /** The place of the window's first column in the file or line. */
+  firstColumn: number;
+  /** A column to bring to the middle when the display opens. */
+  focus?: number;
+}
+
+/** The one value that gestures move and every canvas draws. It follows the settings and keeps its place. */
+export function useViewport({ limits, spacing, firstColumn, focus }: Framing): SharedValue<Viewport | null> {
+  const viewport = useSharedValue<Viewport | null>(null);
+  const last = useRef<{ limits: ViewLimits; spacing: number; firstColumn: number } | null>(null);
+
+  useEffect(() => {
+    if (!limits) return;
+    const { bounds, plotWidth } = limits;
+    const before = last.current;
+    const view = viewport.get();
+    last.current = { limits, spacing, firstColumn };
+    if (!view || !before) {
+      const width = plotWidth / spacing;
+      const left = focus === undefined ? bounds.left : focus - width / 2;
+      return viewport.set(constrain({ ...bounds, left, right: left + width }, limits));
+    }
+
+    const old = before.limits.bounds;
+    // A pinch holds until another spacing is set.
+    const width = plotWidth / (spacing === before.spacing ? spacingOf(view, before.limits) : spacing);
+    const staysLeft = firstColumn !== before.firstColumn || view.left <= old.left;
+    const left = staysLeft ? bounds.left : (view.left + view.right - width) / 2;
+    const { top, bottom } = old.top === bounds.top && old.bottom === bounds.bottom ? view : bounds;
+    viewport.set(constrain({ left, right: left + width, top, bottom }, limits));
+  }, [viewport, limits, spacing, firstColumn, focus]);
+
+  return viewport;
+}
