@@ -3,13 +3,14 @@ import { type ReactNode, useCallback, useRef } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 import { Screen, useToast } from '@/components';
 import { type OpenedFile, TaskPending, useServices, useTask, WithFile } from '@/src/components/shared';
-import { type DisplaySettings, settingsAtTrace } from '@/src/libs/display';
+import { type DisplaySettings, settingsAtTrace, type Viewport } from '@/src/libs/display';
 import { SectionViewer } from './SectionViewer';
+import { type Snapshot, snapshotSection } from './snapshotSection';
 import { useLoadSettings } from './useLoadSettings';
 
 interface Props {
-  /** A button for the header. It is given the file, and a way to ask for the settings now on screen. */
-  headerAction?(file: OpenedFile, currentSettings: () => DisplaySettings): ReactNode;
+  /** A button for the header. It is given the file, and a function that takes a snapshot of what is on screen. */
+  headerAction?(file: OpenedFile, snapshot: () => Promise<Snapshot | null>): ReactNode;
 }
 
 const SAVE_PAUSE_MS = 400;
@@ -19,6 +20,7 @@ function FileDisplay({ file, trace, headerAction }: Props & { file: OpenedFile; 
   const toast = useToast();
   const loadSettings = useLoadSettings();
   const changed = useRef<DisplaySettings | null>(null);
+  const view = useRef<Viewport | undefined>(undefined);
   const task = useTask(
     useCallback(async () => {
       const settings = await loadSettings(file);
@@ -41,15 +43,15 @@ function FileDisplay({ file, trace, headerAction }: Props & { file: OpenedFile; 
 
   if (!task.result) return <TaskPending title="Reading traces" task={task} />;
   const { files, initial } = task.result;
+  const snapshot = () => snapshotSection(file, changed.current ?? initial, { view: view.current });
   return (
     <>
-      {headerAction && (
-        <Stack.Screen options={{ headerRight: () => headerAction(file, () => changed.current ?? initial) }} />
-      )}
+      {headerAction && <Stack.Screen options={{ headerRight: () => headerAction(file, snapshot) }} />}
       <SectionViewer
         files={files}
         initial={initial}
         markedTrace={trace}
+        onViewport={(shown) => void (view.current = shown)}
         onSettings={(settings) => {
           changed.current = settings;
           save(settings);

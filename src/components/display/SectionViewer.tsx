@@ -13,6 +13,7 @@ import {
   partsShown,
   shadingOf,
   spacingOf,
+  type Viewport,
 } from '@/src/libs/display';
 import { ControlsSheet } from './controls/ControlsSheet';
 import { GainControls } from './controls/GainControls';
@@ -38,12 +39,14 @@ interface Props {
   /** A trace of the first file to point out, within the initial window. */
   markedTrace?: number;
   onSettings?(settings: DisplaySettings): void;
+  /** Told the viewport whenever it comes to rest. */
+  onViewport?(view: Viewport): void;
 }
 
 const isNear = (a: number, b: number): boolean => Math.abs(a / b - 1) < 0.002;
 
 /** Sections with their gestures and controls. */
-export function SectionViewer({ files, titles, initial, markedTrace, onSettings }: Props) {
+export function SectionViewer({ files, titles, initial, markedTrace, onSettings, onViewport }: Props) {
   const styles = useStyles();
   const screen = useWindowDimensions();
   const [size, setSize] = useState<Size | null>(null);
@@ -70,7 +73,7 @@ export function SectionViewer({ files, titles, initial, markedTrace, onSettings 
     [files, sections, request],
   );
 
-  const automatic = limits ? automaticSpacing(limits, mode) : 1;
+  const automatic = limits ? automaticSpacing(limits) : 1;
   const spacing = settings.traceSpacingPx ?? automatic;
   const viewport = useViewport({
     limits,
@@ -79,6 +82,7 @@ export function SectionViewer({ files, titles, initial, markedTrace, onSettings 
     focus: marks[0]?.column,
   });
   useViewportPause(viewport, (view) => {
+    onViewport?.(view);
     const reached = limits && spacingOf(view, limits);
     if (!reached || isNear(reached, notedSpacing() ?? automatic)) return;
     note({ traceSpacingPx: isNear(reached, automatic) ? null : reached });

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
-import { constrain, spacingOf, type ViewLimits, type Viewport } from '@/src/libs/display';
+import { constrain, openingView, spacingOf, type ViewLimits, type Viewport } from '@/src/libs/display';
 
 interface Framing {
   /** Null until there is a section and a size. */
@@ -23,11 +23,7 @@ export function useViewport({ limits, spacing, firstColumn, focus }: Framing): S
     const before = last.current;
     const view = viewport.get();
     last.current = { limits, spacing, firstColumn };
-    if (!view || !before) {
-      const width = plotWidth / spacing;
-      const left = focus === undefined ? bounds.left : focus - width / 2;
-      return viewport.set(constrain({ ...bounds, left, right: left + width }, limits));
-    }
+    if (!view || !before) return viewport.set(openingView(limits, spacing, focus));
 
     const old = before.limits.bounds;
     // A pinch holds until another spacing is set.

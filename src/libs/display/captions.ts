@@ -3,6 +3,7 @@ import { formatCount, formatValue } from '@/src/utils/formatNumber';
 import { type DisplaySettings, type Line, MODE_NAMES } from './displaySettings';
 import { alongAxis, GAP } from './lines';
 import type { Section } from './openSection';
+import { rowAt, type Viewport } from './viewport';
 
 export const AXIS_NAMES: Record<Line['axis'], string> = { inline: 'Inline', crossline: 'Crossline' };
 
@@ -32,17 +33,32 @@ export function describeLine({ axis, number }: Line): string {
   return `${AXIS_NAMES[axis]} ${formatValue(number)}`;
 }
 
-/** Which traces and samples a section holds, naming every cut. */
-export function describeSection(section: Section): string {
+/** The part of a section whose traces and samples lie in view. It serves only to be described. */
+function crop(section: Section, view: Viewport): Section {
+  const fromColumn = Math.max(0, Math.ceil(view.left));
+  const cut = (values: number[]): number[] => values.slice(fromColumn, Math.floor(view.right) + 1);
+  const fromRow = Math.max(0, Math.ceil(rowAt(section, view.top)));
+  return {
+    ...section,
+    traces: cut(section.traces),
+    labels: section.labels.map((row) => ({ ...row, values: cut(row.values) })),
+    firstColumn: section.firstColumn + fromColumn,
+    firstRow: section.firstRow + fromRow,
+    rows: Math.min(section.rows, Math.floor(rowAt(section, view.bottom)) + 1) - fromRow,
+  };
+}
+
+/** Which traces and samples a section holds, or shows in a view, naming every cut. */
+export function describeSection(whole: Section, view?: Viewport): string {
+  const section = view ? crop(whole, view) : whole;
   const { line, traces, labels, totalColumns, rows, totalRows } = section;
   const parts: string[] = [];
   if (line) {
     const numbers = labels[0].values.filter((_, column) => traces[column] !== GAP);
-    parts.push(
-      `${describeLine(line)}, ${alongAxis(line.axis)}s ${numbers[0]} to ${numbers[numbers.length - 1]}`,
-    );
+    const span = `${alongAxis(line.axis)}s ${numbers[0]} to ${numbers[numbers.length - 1]}`;
+    parts.push(`${describeLine(line)}, ${numbers.length > 0 ? span : 'no traces'}`);
   }
-  if (!line || traces.length < totalColumns) parts.push(describeColumns(section));
+  if (!line || whole.traces.length < totalColumns) parts.push(describeColumns(section));
   if (rows < totalRows) parts.push(describeRows(section));
   return parts.join(' · ');
 }

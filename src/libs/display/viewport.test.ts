@@ -4,7 +4,7 @@ import { columnTicks, timeTicks } from './ticks';
 import { fit, pan, spacingOf, zoom } from './viewport';
 
 const bounds = { left: -0.5, right: 499.5, top: 100, bottom: 2100 };
-const limits = { bounds, plotWidth: 320, shortestTime: 48 };
+const limits = { bounds, plotWidth: 320, shortestTime: 48, readableSpacing: 0 };
 
 test('zooming keeps the point under the fingers, and each axis has its own factor', () => {
   expect(zoom(bounds, limits, { x: 2, y: 4 }, { x: 0.2, y: 0.5 })).toEqual({

@@ -14,15 +14,25 @@ export interface ViewLimits {
   bounds: Viewport;
   plotWidth: number;
   shortestTime: number;
+  /** The tightest spacing that still makes a readable picture, in this mode and with these gathers. */
+  readableSpacing: number;
 }
 
 const WIDEST_SPACING = SETTING_RANGES.traceSpacingPx.max;
 const TIGHTEST_WIGGLES = 3;
 const FEWEST_ROWS = 12;
+/** A first view gives each gather or line about this much width. */
+const GATHER_WIDTH = 56;
 
-/** The limits of sections that are seen in step. Wiggles need room for the outer traces to swing. */
+/** Columns of room beyond the outer traces, in which a wiggle can swing. */
+export function marginOf(mode: DisplayMode): number {
+  'worklet';
+  return mode === 'density' ? 0.5 : 1;
+}
+
+/** The limits of sections that are seen in step.  */
 export function limitsOf(sections: Section[], mode: DisplayMode, plotWidth: number): ViewLimits {
-  const margin = mode === 'density' ? 0.5 : 1;
+  const margin = marginOf(mode);
   const bounds = {
     left: -margin,
     right: Math.max(...sections.map(({ traces }) => traces.length)) - 1 + margin,
@@ -30,7 +40,17 @@ export function limitsOf(sections: Section[], mode: DisplayMode, plotWidth: numb
     bottom: Math.max(...sections.map(({ topTime, interval, rows }) => topTime + (rows - 0.5) * interval)),
   };
   const finest = Math.min(...sections.map(({ interval }) => interval));
-  return { bounds, plotWidth, shortestTime: Math.min(FEWEST_ROWS * finest, bounds.bottom - bounds.top) };
+  const { traces, breaks } = sections[0];
+  const forGathers = breaks.length > 0 ? (GATHER_WIDTH * (breaks.length + 1)) / traces.length : 0;
+  return {
+    bounds,
+    plotWidth,
+    shortestTime: Math.min(FEWEST_ROWS * finest, bounds.bottom - bounds.top),
+    readableSpacing: Math.max(
+      Math.min(forGathers, TIGHTEST_WIGGLES),
+      mode === 'density' ? 0 : TIGHTEST_WIGGLES,
+    ),
+  };
 }
 
 function clamp(value: number, least: number, most: number): number {
@@ -91,9 +111,16 @@ export function spacingOf({ left, right }: Viewport, { plotWidth }: ViewLimits):
   return plotWidth / (right - left);
 }
 
-/** The spacing when none is set: the traces fill the width, unless that is too tight to read wiggles. */
-export function automaticSpacing(limits: ViewLimits, mode: DisplayMode): number {
-  return Math.max(spacingOf(fit(limits), limits), mode === 'density' ? 0 : TIGHTEST_WIGGLES);
+/** The spacing when none is set: the traces fill the width, unless that is too tight to read. */
+export function automaticSpacing(limits: ViewLimits): number {
+  return Math.max(spacingOf(fit(limits), limits), limits.readableSpacing);
+}
+
+/** All of the window's time at a spacing, from its first trace or about the column `focus`. */
+export function openingView(limits: ViewLimits, spacing: number, focus?: number): Viewport {
+  const width = limits.plotWidth / spacing;
+  const left = focus === undefined ? limits.bounds.left : focus - width / 2;
+  return constrain({ ...limits.bounds, left, right: left + width }, limits);
 }
 
 export function rowAt({ topTime, interval }: Pick<Section, 'topTime' | 'interval'>, time: number): number {

@@ -1,5 +1,5 @@
 import { ClipOp, FilterMode, MipmapMode, Skia, type SkCanvas, TileMode } from '@shopify/react-native-skia';
-import { rowAt, uniformsOf, type Viewport } from '@/src/libs/display';
+import { marginOf, rowAt, uniformsOf, type Viewport } from '@/src/libs/display';
 import type { Pen } from './createPen';
 import type { Scene } from './Scene';
 
@@ -24,7 +24,7 @@ function drawPatches(canvas: SkCanvas, pen: Pen, scene: Scene, view: Viewport): 
     rowsPerPoint,
     pixelRatio: scene.pixelRatio,
   };
-  const margin = -scene.bounds.left;
+  const margin = marginOf(shading.mode);
   const columns = patches[patches.length - 1].toColumn;
 
   for (const { fromColumn, toColumn, fromRow, toRow, tile, texture } of patches) {
