@@ -21,9 +21,9 @@ interface Props {
   ref?: Ref<DataTableHandle>;
 }
 
-/** A title wraps between its words, so a column is at least as wide as the longest of them. */
+/** A title wraps between its words, so a column is as wide as the longest, with room for capitals. */
 function charsOf({ title, chars }: Column): number {
-  return Math.max(chars, ...title.split(' ').map((word) => word.length));
+  return Math.max(chars, ...title.split(' ').map((word) => Math.max(5, word.length)));
 }
 
 /** A virtualised table that fills its parent, which must have a height: not a scrolling screen or sheet. */

@@ -49,7 +49,8 @@ const MIGRATIONS = [
     file_id TEXT NOT NULL REFERENCES analyses ON DELETE CASCADE,
     name TEXT NOT NULL,
     length INTEGER NOT NULL,
-    doubles BLOB NOT NULL,
+    constant REAL,
+    doubles BLOB,
     PRIMARY KEY (file_id, name)
   );
   `,

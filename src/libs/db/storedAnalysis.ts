@@ -11,7 +11,7 @@ import {
   type TraceTable,
 } from '@/src/libs/segy';
 
-import { fromBlob, toBlob } from './columnBlobs';
+import { readColumns, writeColumn } from './storedColumns';
 
 export interface StoredAnalysis {
   layout: Layout;
@@ -43,16 +43,9 @@ export async function writeAnalysis(
       JSON.stringify(analysis),
     ],
   );
-  const columns = [
-    ...INVENTORY_COLUMNS.map((name) => [name, inventory[name]] as const),
-    ...Object.entries({ ...traces }),
-  ];
-  for (const [name, column] of columns.filter(([, { length }]) => length > 0)) {
-    await database.runAsync(
-      'INSERT INTO inventory_columns (file_id, name, length, doubles) VALUES (?, ?, ?, ?)',
-      [fileId, name, column.length, toBlob(column)],
-    );
-  }
+  for (const name of INVENTORY_COLUMNS) await writeColumn(database, fileId, name, inventory[name]);
+  for (const [name, column] of Object.entries({ ...traces }))
+    await writeColumn(database, fileId, name, column);
 }
 
 /** Null when there is none of this release's analysis version. */
@@ -62,17 +55,12 @@ export async function readAnalysis(database: SqlDatabase, fileId: string): Promi
     [fileId, ANALYSIS_VERSION],
   );
   if (!row) return null;
-  const stored = await database.getAllAsync<{ name: string; length: number; doubles: Uint8Array }>(
-    'SELECT name, length, doubles FROM inventory_columns WHERE file_id = ?',
-    [fileId],
-  );
-  const columns = new Map(stored.map(({ name, length, doubles }) => [name, fromBlob(doubles, length)]));
-  const column = (name: string): Float64Array => columns.get(name) ?? new Float64Array(0);
+  const columns = await readColumns(database, fileId);
   const layout: Layout = JSON.parse(row.layout);
   return {
     layout,
-    traces: layout.variableLength ? { starts: column('starts'), sampleCounts: column('sampleCounts') } : null,
-    inventory: createInventory(scannedCount({ layout }), column),
+    traces: layout.variableLength ? { starts: columns.starts, sampleCounts: columns.sampleCounts } : null,
+    inventory: createInventory(scannedCount({ layout }), (name) => columns[name]),
     analysis: JSON.parse(row.analysis),
   };
 }
