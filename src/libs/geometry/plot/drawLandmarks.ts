@@ -1,0 +1,64 @@
+import { cross, least, mean } from 'd3-array';
+import { polygonContains } from 'd3-polygon';
+
+import type { Point } from '../coordinateSystem';
+import type { MapPlot } from './Plot';
+import { FONT_SIZE, type Rect, rectPath, type Shape, type Size, tenths, textWidth } from './Scene';
+import { toScreen, type View } from './view';
+
+const LINE_HEIGHT = FONT_SIZE + 2;
+const CLEARANCE = 8;
+
+function overlaps(a: Rect, b: Rect): boolean {
+  return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+}
+
+/** Places beside, above and below a point, all within the area. */
+function placesAround([x, y]: Point, { width, height }: Size, area: Size): Rect[] {
+  const lefts = [x - width / 2, x - width - CLEARANCE, x + CLEARANCE];
+  const tops = [
+    y - height / 2,
+    ...[1, 2, 3].flatMap((far) => [y - height - far * CLEARANCE, y + far * CLEARANCE]),
+  ];
+  return cross(lefts, tops, (left, top) => ({
+    x: Math.max(2, Math.min(area.width - width - 2, left)),
+    y: top,
+    width,
+    height,
+  })).filter((box) => box.y >= 0 && box.y + height <= area.height);
+}
+
+/** Each label stands near its corner, off the survey where there is room, and clear of the other labels. */
+export function drawLandmarks({ landmarks }: MapPlot, view: View, area: Size): Shape[] {
+  const outline = landmarks.map(({ at }) => toScreen(view, at));
+  const [middleX, middleY] = [0, 1].map((axis) => mean(outline, (corner) => corner[axis]) ?? 0);
+  const taken: Rect[] = outline.map(([x, y]) => ({ x: x - 5, y: y - 5, width: 10, height: 10 }));
+
+  return landmarks.flatMap(({ lines }, index): Shape[] => {
+    const [x, y] = outline[index];
+    if (x < 0 || y < 0 || x > area.width || y > area.height) return [];
+    const size = { width: Math.max(...lines.map(textWidth)) + 4, height: lines.length * LINE_HEIGHT + 2 };
+    const free = placesAround([x, y], size, area).filter(
+      (box) => !taken.some((other) => overlaps(box, other)),
+    );
+    const box = least(free, ({ x: left, y: top, width, height }) => {
+      const corners = cross([left - 3, left + width + 3], [top - 3, top + height + 3]);
+      const covered = corners.filter((corner) => polygonContains(outline, corner)).length;
+      const from = (fromX: number, fromY: number): number =>
+        Math.hypot(left + width / 2 - fromX, top + height / 2 - fromY);
+      return 1000 * covered + from(x, y) - 0.4 * from(middleX, middleY);
+    });
+    if (!box) return [];
+    taken.push(box);
+    return [
+      { d: rectPath(box), fill: 'paper' },
+      ...lines.map((text, line): Shape => ({
+        text,
+        x: tenths(box.x + 2),
+        y: tenths(box.y + FONT_SIZE + line * LINE_HEIGHT),
+        anchor: 'start',
+        fill: 'ink',
+      })),
+    ];
+  });
+}

@@ -1,0 +1,1 @@
+export { type GeometryPicture, geometrySvg } from './geometrySvg';

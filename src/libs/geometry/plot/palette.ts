@@ -1,0 +1,48 @@
+const light = {
+  paper: '#FFFFFF',
+  rule: '#CBD3D7',
+  ink: '#101A1F',
+  inkMuted: '#4C5B63',
+  fold1: '#8CCFC6',
+  fold2: '#4AA8C0',
+  fold3: '#2B7DB3',
+  fold4: '#2C519B',
+  fold5: '#2E2268',
+  dead: '#A9A49C',
+  source: '#D9480F',
+  receiver: '#2B8A3E',
+  hole: '#A86400',
+  stray: '#F0A202',
+  duplicate: '#C81E1E',
+  marked: '#B5179E',
+};
+
+export type Paint = keyof typeof light;
+export type Palette = Record<Paint, string>;
+
+const dark: Palette = {
+  paper: '#141C21',
+  rule: '#2C3A42',
+  ink: '#E8EEF0',
+  inkMuted: '#9DADB5',
+  fold1: '#3A569E',
+  fold2: '#3884B8',
+  fold3: '#4DB1C8',
+  fold4: '#8FD9CE',
+  fold5: '#E0F7E6',
+  dead: '#6F6B65',
+  source: '#FF922B',
+  receiver: '#63D08A',
+  hole: '#F2B84B',
+  stray: '#FFD84D',
+  duplicate: '#FF6B61',
+  marked: '#FF7DE9',
+};
+
+export const PALETTES = { light, dark };
+
+export const FOLD_PAINTS = ['fold1', 'fold2', 'fold3', 'fold4', 'fold5'] as const;
+
+/** A point's code is its place here, and 0 leaves it out. Where points share a pixel, the highest code shows. */
+export const CODED_PAINTS: readonly Paint[] = ['paper', ...FOLD_PAINTS, 'dead'];
+export const DEAD_CODE = CODED_PAINTS.indexOf('dead');
