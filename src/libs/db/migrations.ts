@@ -24,11 +24,12 @@ const MIGRATIONS = [
     left_file_id TEXT NOT NULL REFERENCES files ON DELETE CASCADE,
     right_file_id TEXT NOT NULL REFERENCES files ON DELETE CASCADE,
     created_at TEXT NOT NULL,
-    diff_summary TEXT NOT NULL
+    diff_summary TEXT NOT NULL,
+    UNIQUE (left_file_id, right_file_id)
   );
   CREATE TABLE reports (
     id TEXT PRIMARY KEY,
-    file_id TEXT NOT NULL REFERENCES files ON DELETE CASCADE,
+    file_id TEXT NOT NULL UNIQUE REFERENCES files ON DELETE CASCADE,
     path TEXT NOT NULL,
     created_at TEXT NOT NULL
   );

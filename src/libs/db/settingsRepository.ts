@@ -1,4 +1,5 @@
 import { type ColorMap, DEFAULT_DISPLAY_SETTINGS, type DisplayMode } from '@/src/libs/display';
+import type { KeyValueStorage } from '@/src/libs/platform';
 
 import type { EncodingChoice } from './FileRecord';
 
@@ -7,12 +8,6 @@ export interface Settings {
   mode: DisplayMode;
   colorMap: ColorMap;
   textEncoding: EncodingChoice;
-}
-
-/** The part of async-storage that is used. */
-export interface KeyValueStorage {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
 }
 
 export interface SettingsRepository {

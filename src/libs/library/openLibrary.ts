@@ -1,17 +1,21 @@
 import pLimit from 'p-limit';
 
 import {
+  type ComparisonRepository,
+  comparisonRepository,
   connect,
   type FileRepository,
   fileRepository,
-  type NoteRepository,
   noteRepository,
+  reportRepository,
 } from '@/src/libs/db';
 import type { PickedFile, Platform } from '@/src/libs/platform';
 
 import { type ContentsStore, contentsStore } from './fileContents';
 import { importFile, type ImportOptions } from './importFile';
+import { type Notes, openNotes } from './openNotes';
 import { storedCopies } from './storedCopies';
+import { type StoredOutputs, storedOutputs } from './storedOutputs';
 
 type Preferences = Pick<
   FileRepository,
@@ -26,7 +30,10 @@ export interface Library extends Preferences {
   remap: ContentsStore['remap'];
   /** Removes the rows in one transaction, then the copies and their reports. */
   deleteFiles(ids: string[]): Promise<void>;
-  notes: NoteRepository;
+  notes: Omit<Notes, 'forget'>;
+  comparisons: ComparisonRepository;
+  saveReport: StoredOutputs['saveReport'];
+  saveExport: StoredOutputs['saveExport'];
 }
 
 export async function openLibrary(platform: Platform): Promise<Library> {
@@ -34,9 +41,12 @@ export async function openLibrary(platform: Platform): Promise<Library> {
   const repository = fileRepository(connection);
   const copies = storedCopies(platform.files);
   const contents = contentsStore(repository, copies);
+  const outputs = storedOutputs(platform, repository, reportRepository(connection));
+  const notes = await openNotes(noteRepository(connection), platform.keyValues);
   const stored = await repository.list();
   // Leftovers only take space, so failing to remove one neither stops the start nor fails a delete.
   await copies.removeAllBut(stored.map(({ id }) => id)).catch(() => {});
+  await Promise.allSettled(stored.map(({ id }) => outputs.tidy(id)));
 
   // One import at a time, so that each sees the space and the names that the last one took.
   const inTurn = pLimit(1);
@@ -49,12 +59,15 @@ export async function openLibrary(platform: Platform): Promise<Library> {
     async deleteFiles(ids) {
       await repository.remove(ids);
       ids.forEach(contents.forget);
-      await Promise.allSettled(ids.map(copies.remove));
+      await Promise.allSettled([notes.forget(ids), ...ids.map(copies.remove)]);
     },
     rename,
     setTextEncoding,
     loadDisplaySettings,
     saveDisplaySettings,
-    notes: noteRepository(connection),
+    notes,
+    comparisons: comparisonRepository(connection, platform.newId),
+    saveReport: outputs.saveReport,
+    saveExport: outputs.saveExport,
   };
 }

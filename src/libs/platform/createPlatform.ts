@@ -1,8 +1,10 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
 import { setStringAsync } from 'expo-clipboard';
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { createOutput } from './createOutput';
 import { createStorage } from './createStorage';
 import type { Platform } from './types';
 
@@ -10,7 +12,9 @@ import type { Platform } from './types';
 export function createPlatform(): Platform {
   const { files, pickedDocument, pickedAsset } = createStorage();
   return {
+    ...createOutput(),
     files,
+    keyValues: AsyncStorage,
     async pickFile() {
       // SEG-Y has no MIME type. Either default would duplicate the whole file: in the cache, or as a string.
       const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false, base64: false });

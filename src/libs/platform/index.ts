@@ -1,3 +1,11 @@
 // Nothing here loads a native module, so workflows run in Node. The real adapters come from ./createPlatform.
 export { OutOfSpaceError } from './OutOfSpaceError';
-export type { FileStore, OpenFile, PickedFile, Platform, SqlDatabase } from './types';
+export type {
+  FileContent,
+  FileStore,
+  KeyValueStorage,
+  OpenFile,
+  PickedFile,
+  Platform,
+  SqlDatabase,
+} from './types';

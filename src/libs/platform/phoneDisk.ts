@@ -33,6 +33,13 @@ export async function writing<T>(step: () => T | Promise<T>): Promise<T> {
   }
 }
 
+export function moveTo(file: File, target: File): Promise<void> {
+  return writing(() => {
+    target.parentDirectory.create({ intermediates: true, idempotent: true });
+    return file.move(target, { overwrite: true });
+  });
+}
+
 export function deleteIfPresent(entry: { exists: boolean; delete(): void }): void {
   if (entry.exists) entry.delete();
 }

@@ -3,7 +3,7 @@ import type { DocumentPickerAsset } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { copiedFile } from './copiedFile';
-import { deleteIfPresent, openRanges, writing } from './phoneDisk';
+import { deleteIfPresent, moveTo, openRanges, writing } from './phoneDisk';
 import { phoneFileAt, phoneFiles } from './phoneFiles';
 import type { PickedFile } from './types';
 
@@ -34,11 +34,7 @@ function privateCopy(uri: string, name: string, size: number, prepare?: () => Pr
     async storeAt(path, { signal, onProgress }) {
       const file = await copy();
       signal.throwIfAborted();
-      const target = phoneFileAt(path);
-      await writing(() => {
-        target.parentDirectory.create({ intermediates: true, idempotent: true });
-        return file.move(target, { overwrite: true });
-      });
+      await moveTo(file, phoneFileAt(path));
       onProgress(1);
     },
     discard: async () => deleteIfPresent(new File(uri)),

@@ -55,8 +55,26 @@ export interface SqlDatabase {
   closeAsync(): Promise<void>;
 }
 
-export interface Platform {
+/** The part of async-storage that the app uses. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** Printing and sharing. Paths are those of the `FileStore`. */
+export interface Output {
+  /** Stores a page as `<stem>.pdf`, or in a browser as `<stem>.html`, and resolves to that path. One at a time. */
+  printToFile(html: string, stem: string): Promise<string>;
+  /** Only in a browser, where this is the way to a PDF. */
+  openPrintDialog?(html: string): void;
+  /** Opens the share sheet, or in a browser downloads. Resolves to false where sharing is unavailable. */
+  share(path: string): Promise<boolean>;
+}
+
+export interface Platform extends Output {
   files: FileStore;
+  keyValues: KeyValueStorage;
   /** Resolves to null when the user closes the picker. */
   pickFile(): Promise<PickedFile | null>;
   /** A bundled asset, given as `require('….sgy')`, as if the user had picked it. */

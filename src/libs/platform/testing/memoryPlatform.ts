@@ -13,6 +13,8 @@ export interface MemoryPlatform extends Platform {
   /** What `pickFile` gives, in order. With none left, the user has closed the picker. */
   picks: PickedFile[];
   clipboard: string;
+  /** The paths handed to the share sheet. */
+  shared: string[];
 }
 
 interface Options {
@@ -26,8 +28,21 @@ export function memoryPlatform({ database, asset }: Options = {}): MemoryPlatfor
   let connection: MemoryDatabase | undefined;
   const files = memoryFiles(() => connection?.sizeBytes() ?? 0);
 
+  const values = new Map<string, string>();
+
   const platform: MemoryPlatform = {
     files,
+    keyValues: {
+      getItem: async (key) => values.get(key) ?? null,
+      setItem: async (key, value) => void values.set(key, value),
+      removeItem: async (key) => void values.delete(key),
+    },
+    shared: [],
+    share: async (path) => platform.shared.push(path) > 0,
+    async printToFile(html, stem) {
+      await files.write(`${stem}.pdf`, html);
+      return `${stem}.pdf`;
+    },
     picks: [],
     clipboard: '',
     pickedFrom: (name, bytes) =>

@@ -1,0 +1,66 @@
+import { describeSurvey } from '@/src/libs/geometry';
+import { type AnalysedSegy, CHECK_TITLES, SEVERITY_NAMES } from '@/src/libs/qc';
+import { describeFile, formatFindingCount } from '@/src/libs/report';
+import { describeBinaryHeader, revisionLabel } from '@/src/libs/segy';
+
+import { type Differences, differencesOf, type Side } from './differencesOf';
+
+export const SECTION_TITLES = { binary: 'Binary header', qc: 'QC', survey: 'Survey', summary: 'Summary' };
+
+export type SectionId = keyof typeof SECTION_TITLES;
+export type Comparison = Record<SectionId, Differences>;
+/** How many lines differ in each section. */
+export type DiffSummary = Record<SectionId, number>;
+
+type ComparedFile = Pick<AnalysedSegy, 'segy' | 'analysis'>;
+
+const NONE = { value: '–' };
+
+async function binarySide({ segy }: ComparedFile): Promise<Side> {
+  const revision = revisionLabel(segy.layout);
+  return {
+    entries: (await describeBinaryHeader(segy)).map(({ key, name, bytes, raw, meaning }) => ({
+      label: name,
+      bytes,
+      value: raw,
+      meaning,
+      // Writers spell the same revision in several ways.
+      identity: key === 'revision' ? revision : raw,
+    })),
+    // A field that one revision lacks is the same as that field left unset in the other.
+    absent: { ...NONE, meaning: `Not in revision ${revision}`, identity: '0' },
+  };
+}
+
+function qcSide({ analysis }: ComparedFile): Side {
+  const entries = analysis.findings.map((finding) => ({
+    label: CHECK_TITLES[finding.check],
+    value: SEVERITY_NAMES[finding.severity],
+    meaning: formatFindingCount(finding),
+    identity: `${finding.severity} ${finding.count}`,
+  }));
+  return { entries, absent: NONE };
+}
+
+/** Compares values, never bytes, so files of any revision and byte order can be held against each other. */
+export async function compareFiles(left: ComparedFile, right: ComparedFile): Promise<Comparison> {
+  const compare = (sideOf: (file: ComparedFile) => Side): Differences =>
+    differencesOf(sideOf(left), sideOf(right));
+  const binary = differencesOf(await binarySide(left), await binarySide(right));
+  binary.rows.sort((a, b) => parseInt(a.bytes!, 10) - parseInt(b.bytes!, 10));
+  return {
+    binary,
+    qc: compare(qcSide),
+    survey: compare(({ analysis }) => ({ entries: describeSurvey(analysis.survey), absent: NONE })),
+    summary: compare(({ segy }) => ({ entries: describeFile(segy.layout), absent: NONE })),
+  };
+}
+
+export function summaryOf({ binary, qc, survey, summary }: Comparison): DiffSummary {
+  return {
+    binary: binary.rows.length,
+    qc: qc.rows.length,
+    survey: survey.rows.length,
+    summary: summary.rows.length,
+  };
+}

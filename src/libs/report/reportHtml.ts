@@ -1,0 +1,95 @@
+import prettyBytes from 'pretty-bytes';
+
+import { describeSurvey } from '@/src/libs/geometry';
+import { type AnalysedSegy, qcStatusOf } from '@/src/libs/qc';
+import {
+  type ByteMapping,
+  describeBinaryHeader,
+  ENCODING_NAMES,
+  isDecoded,
+  isInventoryTruncated,
+  readTextRecord,
+  type TextEncoding,
+  textLines,
+} from '@/src/libs/segy';
+import { formatDate } from '@/src/utils/formatDate';
+
+import { BOUND_NOTICE, describeFile } from './describeFile';
+import { DISCLAIMER } from './disclaimer';
+import { type Markup, markup } from './markup';
+import { REPORT_STYLE } from './reportStyle';
+import { binaryTable, findingsTable, mappingTable, statusBadge, valueTable } from './reportTables';
+
+export interface ReportContent {
+  file: AnalysedSegy & { mapping: ByteMapping };
+  name: string;
+  note: string;
+  textEncoding: TextEncoding;
+  /** An SVG document of the app's own making, or null when no trace has a position. */
+  mapSvg: string | null;
+  snapshot: { base64: string; caption: string[] } | null;
+  createdAt: string;
+}
+
+/** Moves to the next page as a whole when it does not fit. */
+function section(title: string, body: Markup): Markup {
+  return markup`<section class="whole"><h2>${title}</h2>${body}</section>`;
+}
+
+/** May be longer than a page, so it runs on. */
+function longSection(title: string, body: Markup): Markup {
+  return markup`<section><h2>${title}</h2>${body}</section>`;
+}
+
+const remark = (text: string): Markup => markup`<p class="muted">${text}</p>`;
+
+function picture({ file, snapshot }: ReportContent): Markup {
+  const { layout } = file.segy;
+  if (snapshot)
+    return markup`<img src="data:image/png;base64,${snapshot.base64}" alt="${snapshot.caption.join('. ')}">`;
+  return remark(
+    isDecoded(layout)
+      ? 'There are no traces to draw.'
+      : `Sample format ${layout.formatCode} not decoded, so no traces are drawn.`,
+  );
+}
+
+/** The one page behind both the preview and the PDF. It holds no script and refers to nothing outside itself. */
+export async function reportHtml(content: ReportContent): Promise<string> {
+  const { file, name, note, textEncoding, mapSvg, createdAt } = content;
+  const { source, layout } = file.segy;
+  const { survey, findings } = file.analysis;
+  const isPartial = isInventoryTruncated(layout);
+  const scoped = (title: string): string => (isPartial ? `${title} (partial)` : title);
+  const text = textLines(await readTextRecord(source, layout, 0), textEncoding).map((line) => line.trimEnd());
+
+  return markup`<!DOCTYPE html>
+<html lang="en">
+<head>
+  <meta charset="utf-8">
+  <meta name="viewport" content="width=device-width, initial-scale=1">
+  <title>${name} report</title>
+  <style>${{ trusted: REPORT_STYLE }}</style>
+</head>
+<body>
+  <header>
+    <p class="kicker">SEG-Y QC report</p>
+    <h1>${name}</h1>
+    <p class="muted">${statusBadge(qcStatusOf(findings), isPartial)} &nbsp; ${prettyBytes(layout.fileSize)} · ${formatDate(createdAt)} · Seismic Data Viewer</p>
+    ${isPartial && markup`<p class="box warn"><b>This report is partial.</b> ${BOUND_NOTICE}</p>`}
+    <p class="box skipped">${DISCLAIMER}</p>
+  </header>
+  <div class="pair">
+    <div>${section('Summary', valueTable(describeFile(layout)))}${section('Byte mapping', mappingTable(file.mapping, survey))}</div>
+    <div>${section(scoped('Survey'), valueTable(describeSurvey(survey)))}</div>
+  </div>
+  ${layout.notes.length > 0 && section('How this file was read', markup`${layout.notes.map((line) => markup`<p>${line}</p>`)}`)}
+  ${longSection(scoped('QC findings'), findingsTable(findings))}
+  ${longSection('Note', note.trim() ? markup`<p class="note">${note.trim()}</p>` : remark('No note.'))}
+  ${section(scoped('Map'), mapSvg ? { trusted: mapSvg } : remark('No trace has a position, so there is no map.'))}
+  ${section('Display', picture(content))}
+  ${section('Binary header', binaryTable(await describeBinaryHeader(file.segy)))}
+  ${section(`Text header (${ENCODING_NAMES[textEncoding]})`, markup`<pre>${text.join('\n').trimEnd() || 'It is blank.'}</pre>`)}
+</body>
+</html>`.trusted;
+}
