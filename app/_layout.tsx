@@ -21,6 +21,10 @@ export default function RootLayout() {
           <Stack.Screen name="file/[id]/mapping" options={sheetRouteOptions} />
           <Stack.Screen name="file/[id]/ranges" options={{ title: 'Header Ranges' }} />
           <Stack.Screen name="file/[id]/display" options={{ title: 'Display' }} />
+          <Stack.Screen name="file/[id]/notes" options={{ title: 'Notes' }} />
+          <Stack.Screen name="file/[id]/report" options={{ title: 'Report' }} />
+          <Stack.Screen name="comparison" options={{ title: 'Comparison' }} />
+          <Stack.Screen name="about" options={{ title: 'About' }} />
           <Stack.Screen name="+not-found" options={{ title: 'Not found' }} />
         </Stack>
       </ServicesProvider>

@@ -1,9 +1,1 @@
-import { EmptyState, Screen } from '@/components';
-
-export default function Compare() {
-  return (
-    <Screen>
-      <EmptyState title="Nothing to compare yet" />
-    </Screen>
-  );
-}
+export { CompareScreen as default } from '@/src/components/compare';

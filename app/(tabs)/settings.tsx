@@ -1,9 +1,1 @@
-import { EmptyState, Screen } from '@/components';
-
-export default function Settings() {
-  return (
-    <Screen>
-      <EmptyState title="No settings yet" />
-    </Screen>
-  );
-}
+export { SettingsScreen as default } from '@/src/components/settings';

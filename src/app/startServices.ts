@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Store } from '@reduxjs/toolkit';
 
 import type { Services } from '@/src/components/shared';
@@ -18,7 +17,7 @@ async function start(): Promise<Started> {
   const services = {
     platform,
     library: await openLibrary(platform),
-    settings: settingsRepository(AsyncStorage),
+    settings: settingsRepository(platform.keyValues),
   };
   return { services, store: createStore(services, await services.settings.load()) };
 }

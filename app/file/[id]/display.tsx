@@ -1,1 +1,9 @@
-export { DisplayScreen as default } from '@/src/components/display';
+import { DisplayScreen } from '@/src/components/display';
+import { DisplayExport } from '@/src/components/report';
+
+// Joined here, because the report already depends on the display.
+export default function Display() {
+  return (
+    <DisplayScreen headerAction={(file, snapshot) => <DisplayExport file={file} snapshot={snapshot} />} />
+  );
+}

@@ -4,13 +4,14 @@ import { useDebouncedCallback } from 'use-debounce';
 import { Screen, useToast } from '@/components';
 import { type OpenedFile, TaskPending, useServices, useTask, WithFile } from '@/src/components/shared';
 import { type DisplaySettings, settingsAtTrace, type Viewport } from '@/src/libs/display';
+import type { Job } from '@/src/utils/job';
 import { SectionViewer } from './SectionViewer';
 import { type Snapshot, snapshotSection } from './snapshotSection';
 import { useLoadSettings } from './useLoadSettings';
 
 interface Props {
   /** A button for the header. It is given the file, and a function that takes a snapshot of what is on screen. */
-  headerAction?(file: OpenedFile, snapshot: () => Promise<Snapshot | null>): ReactNode;
+  headerAction?(file: OpenedFile, snapshot: (job: Job) => Promise<Snapshot | null>): ReactNode;
 }
 
 const SAVE_PAUSE_MS = 400;
@@ -43,7 +44,8 @@ function FileDisplay({ file, trace, headerAction }: Props & { file: OpenedFile; 
 
   if (!task.result) return <TaskPending title="Reading traces" task={task} />;
   const { files, initial } = task.result;
-  const snapshot = () => snapshotSection(file, changed.current ?? initial, { view: view.current });
+  const snapshot = (job: Job) =>
+    snapshotSection(file, changed.current ?? initial, { view: view.current, job });
   return (
     <>
       {headerAction && <Stack.Screen options={{ headerRight: () => headerAction(file, snapshot) }} />}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import Columns3Cog from 'lucide-react-native/icons/columns-3-cog';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -16,6 +16,7 @@ import {
   TextField,
 } from '@/components';
 import { TraceHeaderSheet } from '@/src/components/headers';
+import { InventoryExport } from '@/src/components/report';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
 import { formatTraceCount } from '@/src/libs/report';
 import { isInventoryTruncated } from '@/src/libs/segy';
@@ -65,6 +66,7 @@ function Inventory({ file }: { file: OpenedFile }) {
   };
   return (
     <Screen layout="fill">
+      <Stack.Screen options={{ headerRight: () => <InventoryExport file={file} /> }} />
       <View style={styles.tools}>
         <Row>
           <TextField

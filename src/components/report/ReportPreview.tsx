@@ -1,0 +1,15 @@
+import { WebView } from 'react-native-webview';
+
+export function ReportPreview({ html }: { html: string }) {
+  return (
+    <WebView
+      aria-label="Report preview"
+      source={{ html }}
+      javaScriptEnabled={false}
+      dataDetectorTypes={['none']}
+      // An address outside this list would be opened in the system's browser. Inside it, it is refused below.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={({ url }) => url === 'about:blank'}
+    />
+  );
+}

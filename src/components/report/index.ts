@@ -1,0 +1,2 @@
+export { DisplayExport, FindingsExport, InventoryExport } from './fileExports';
+export { ReportScreen } from './ReportScreen';

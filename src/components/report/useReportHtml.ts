@@ -1,0 +1,41 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef } from 'react';
+
+import { snapshotSection, useLoadSettings } from '@/src/components/display';
+import { type OpenedFile, useServices, useSettings, useTask } from '@/src/components/shared';
+import { reportHtml } from '@/src/libs/report';
+
+/** The file's report as it stands now. */
+export function useReportHtml(file: OpenedFile): ReturnType<typeof useTask<string>> {
+  const { notes } = useServices().library;
+  const loadDisplaySettings = useLoadSettings();
+  const defaults = useSettings();
+  const encoding = file.record.textEncoding ?? defaults.textEncoding;
+
+  const task = useTask(
+    useCallback(
+      async (job) =>
+        reportHtml({
+          file,
+          name: file.record.name,
+          textEncoding: encoding === 'automatic' ? file.segy.layout.textEncoding : encoding,
+          mapSvg: null,
+          snapshot: await snapshotSection(file, await loadDisplaySettings(file), { job }),
+          note: await notes.load(file.record.id),
+          createdAt: new Date().toISOString(),
+        }),
+      [file, encoding, notes, loadDisplaySettings],
+    ),
+  );
+
+  // The note or the display may have been changed on a screen that lay over this one.
+  const { retry } = task;
+  const wasCovered = useRef(false);
+  useFocusEffect(
+    useCallback(() => {
+      if (wasCovered.current) retry();
+      return () => void (wasCovered.current = true);
+    }, [retry]),
+  );
+  return task;
+}

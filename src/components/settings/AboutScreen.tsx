@@ -1,0 +1,28 @@
+import Constants from 'expo-constants';
+import { View } from 'react-native';
+
+import { Panel, Screen, Text } from '@/components';
+import { DISCLAIMER } from '@/src/libs/report';
+
+export function AboutScreen() {
+  return (
+    <Screen>
+      <View>
+        <Text role="heading" variant="title">
+          Seismic Data Viewer
+        </Text>
+        <Text variant="monoSmall" color="inkMuted">{`Version ${Constants.expoConfig?.version}`}</Text>
+      </View>
+      <Text>Opens SEG-Y files, reads their headers, checks their geometry and draws their traces.</Text>
+      <Panel padded label="Disclaimer">
+        <Text>{DISCLAIMER}</Text>
+      </Panel>
+      <Panel padded label="Privacy">
+        <Text>
+          The app has no account, advertising, analytics or tracking, and makes no network calls. Your work
+          stays on this device unless you share or export it.
+        </Text>
+      </Panel>
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import { Panel, SegmentedControl } from '@/components';
+import { FailureNotice, settingsSlice, useServices, useSettings } from '@/src/components/shared';
+import type { Settings } from '@/src/libs/db';
+import { COLOR_MAP_NAMES, MODE_NAMES } from '@/src/libs/display';
+import { type Failure, failureOf } from '@/src/libs/library';
+import { ENCODING_NAMES } from '@/src/libs/segy';
+
+function optionsOf<Value extends string>(names: Record<Value, string>): { value: Value; label: string }[] {
+  return (Object.keys(names) as Value[]).map((value) => ({ value, label: names[value] }));
+}
+
+const ENCODINGS = optionsOf({ automatic: 'Automatic', ...ENCODING_NAMES });
+
+export function DefaultsPanel() {
+  const services = useServices();
+  const dispatch = useDispatch();
+  const settings = useSettings();
+  const [failure, setFailure] = useState<Failure>();
+
+  async function change(part: Partial<Settings>): Promise<void> {
+    const changed = { ...settings, ...part };
+    try {
+      await services.settings.save(changed);
+      dispatch(settingsSlice.actions.settingsSaved(changed));
+      setFailure(undefined);
+    } catch (error) {
+      setFailure(failureOf(error, 'The setting was not saved'));
+    }
+  }
+
+  return (
+    <Panel padded label="Defaults" note="A file follows these until you choose otherwise on its own screens.">
+      <SegmentedControl
+        label="Display mode"
+        options={optionsOf(MODE_NAMES)}
+        value={settings.mode}
+        onChange={(mode) => change({ mode })}
+      />
+      <SegmentedControl
+        label="Colour map"
+        options={optionsOf(COLOR_MAP_NAMES)}
+        value={settings.colorMap}
+        onChange={(colorMap) => change({ colorMap })}
+      />
+      <SegmentedControl
+        label="Text encoding"
+        options={ENCODINGS}
+        value={settings.textEncoding}
+        onChange={(textEncoding) => change({ textEncoding })}
+      />
+      <FailureNotice error={failure} />
+    </Panel>
+  );
+}
