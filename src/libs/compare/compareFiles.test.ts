@@ -1,0 +1,67 @@
+import { analysedFile, stackTraces } from '@/src/libs/report/testing/analysedFile';
+
+import { compareFiles, summaryOf } from '.';
+
+const compare = async (left, right) => compareFiles(await analysedFile(left), await analysedFile(right));
+const linesOf = ({ rows }) => rows.map(({ label, left, right }) => [label, left.value, right.value]);
+
+test('equal files do not differ', async () => {
+  const comparison = await compare({}, {});
+  expect(summaryOf(comparison)).toEqual({ binary: 0, qc: 0, survey: 0, summary: 0 });
+  expect(comparison.qc.sameCount).toBe(12);
+});
+
+test('a different sample interval is one binary field, with both meanings', async () => {
+  const { binary } = await compare({ sampleIntervalUs: 4000 }, { sampleIntervalUs: 2000 });
+  expect(binary.rows).toEqual([
+    {
+      label: 'Sample interval',
+      bytes: '3217–3218',
+      left: { value: '4000', meaning: '4 ms' },
+      right: { value: '2000', meaning: '2 ms' },
+    },
+  ]);
+});
+
+test('byte order changes no value', async () => {
+  const spec = { revision: 2, binary: { 3201: 70_000 } };
+  const comparison = await compare(spec, { ...spec, byteOrder: 'little' });
+  expect(summaryOf(comparison)).toMatchObject({ binary: 0, qc: 0, survey: 0 });
+  expect(linesOf(comparison.summary)).toEqual([['Byte order', 'big-endian', 'little-endian']]);
+});
+
+test('a field that one revision lacks differs only where the other sets it', async () => {
+  const { binary } = await compare(
+    { revision: 1 },
+    { revision: 2, byteOrder: 'little', binary: { 3269: 0, 3273: ['f8', 0], 3293: 60 } },
+  );
+  const labels = binary.rows.map(({ label }) => label);
+  expect(labels.slice(0, 3)).toEqual(['Extended fold', 'Byte order constant', 'Revision']);
+  expect(labels).not.toContain('Time basis');
+  expect(binary.rows[0]).toMatchObject({ left: { meaning: 'Not in revision 1' }, right: { value: '60' } });
+});
+
+test('two spellings of one revision are the same', async () => {
+  expect(
+    (await compare({ revision: 1 }, { revision: 1, binary: { 3501: ['u1', 0], 3502: ['u1', 1] } })).binary
+      .rows,
+  ).toEqual([]);
+});
+
+test('QC differs by count, even at the same result', async () => {
+  const repeating = (count) => ({ traces: [...stackTraces(), ...stackTraces().slice(0, count)] });
+  const { qc } = await compare(repeating(1), repeating(2));
+  expect(qc.rows).toEqual([
+    {
+      label: 'Duplicate inline/crossline',
+      left: { value: 'Fail', meaning: '2 traces' },
+      right: { value: 'Fail', meaning: '4 traces' },
+    },
+  ]);
+});
+
+test('a side that is not decoded still compares, survey included', async () => {
+  const { qc, survey } = await compare({}, { formatCode: 1, traces: stackTraces({ inlines: 5 }) });
+  expect(linesOf(qc)).toEqual([['Sample format', 'Pass', 'Fail']]);
+  expect(linesOf(survey)).toContainEqual(['Inlines', '100 to 105', '100 to 104']);
+});

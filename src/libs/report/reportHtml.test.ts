@@ -1,0 +1,66 @@
+import { DEFAULT_MAPPING, signedAt } from '@/src/libs/segy';
+
+import { DISCLAIMER, reportHtml } from '.';
+import { analysedFile, pastTheBound } from './testing/analysedFile';
+
+function reportOf(file, content = {}) {
+  const plain = { name: 'a.sgy', note: '', textEncoding: 'ebcdic', mapSvg: null, snapshot: null };
+  return reportHtml({ file, createdAt: '2026-03-04T12:00:00Z', ...plain, ...content });
+}
+
+const wordsOf = (html) => html.replace(/<style>[^]*<\/style>|<[^>]+>/g, ' ').replace(/\s+/g, ' ');
+
+test('holds each part, with the values that the file was written with', async () => {
+  const mapping = { ...DEFAULT_MAPPING, scalar: signedAt(69, 2) };
+  const file = await analysedFile(
+    { sampleIntervalUs: 2000, binary: { 3229: 77 }, text: ['C 1 CLIENT'] },
+    mapping,
+  );
+  const snapshot = { base64: 'AAAA', caption: ['Inline 102'] };
+  const html = await reportOf(file, { note: 'Query it', mapSvg: '<svg id="map"></svg>', snapshot });
+  for (const part of [
+    'Sample interval 2,000 µs',
+    'Trace count 48',
+    'Inline 189–192, signed',
+    'Scalar (custom) 69–70, signed',
+    'Inlines 100 to 105',
+    'Pass Duplicate inline/crossline',
+    '3217–3218 Sample interval 2000 2 ms',
+    'Trace sorting 77 ▲ Out of range.',
+    'Note Query it',
+    'C 1 CLIENT',
+    DISCLAIMER,
+  ]) {
+    expect(wordsOf(html)).toContain(part);
+  }
+  expect(html).toContain('<svg id="map"></svg>');
+  expect(html).toContain('<img src="data:image/png;base64,AAAA" alt="Inline 102">');
+  expect(html).not.toContain('partial');
+});
+
+test('says what it could not draw', async () => {
+  expect(wordsOf(await reportOf(await analysedFile({ formatCode: 1 })))).toContain(
+    'Display Sample format 1 not decoded',
+  );
+});
+
+test('says partial where the inventory bound was reached', async () => {
+  const words = wordsOf(await reportOf(pastTheBound(await analysedFile())));
+  for (const part of [
+    'Pass, partial',
+    'This report is partial.',
+    'Survey (partial)',
+    'QC findings (partial)',
+  ]) {
+    expect(words).toContain(part);
+  }
+});
+
+test('markup in a name, a note, a caption or the text header stays text', async () => {
+  const odd = '"></title></pre><u>&amp;';
+  const snapshot = { base64: 'AAAA', caption: [odd] };
+  const html = await reportOf(await analysedFile({ text: [odd] }), { name: odd, note: odd, snapshot });
+  expect(html).not.toContain('<u>');
+  // The title, the heading, the note, the picture's description and the text header.
+  expect(html.split('&quot;&gt;&lt;/title&gt;&lt;/pre&gt;&lt;u&gt;&amp;amp;')).toHaveLength(6);
+});
