@@ -1,10 +1,11 @@
-import { Canvas, Picture, Skia, type SkPicture } from '@shopify/react-native-skia';
+import { Canvas, Picture, type SkPicture } from '@shopify/react-native-skia';
 import { memo, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { Viewport } from '@/src/libs/display';
 import { drawScene } from './drawing/drawScene';
+import { record } from './drawing/record';
 import type { Scene } from './drawing/Scene';
 
 interface Props {
@@ -12,17 +13,7 @@ interface Props {
   viewport: SharedValue<Viewport | null>;
 }
 
-function record(scene: Scene | null, view: Viewport | null): SkPicture {
-  'worklet';
-  const recorder = Skia.PictureRecorder();
-  const canvas = recorder.beginRecording();
-  if (scene && view) drawScene(canvas, scene, view);
-  const picture = recorder.finishRecordingAsPicture();
-  recorder.dispose();
-  return picture;
-}
-
-const BLANK = record(null, null);
+const BLANK = record(() => {});
 
 /** Redraws on the UI thread whenever the scene or the viewport changes. React renders it once. */
 export const SceneCanvas = memo(function SceneCanvas({ scene, viewport }: Props) {
@@ -33,7 +24,9 @@ export const SceneCanvas = memo(function SceneCanvas({ scene, viewport }: Props)
   useAnimatedReaction(
     () => ({ shown: scene.get(), view: viewport.get() }),
     ({ shown, view }) => {
-      const picture = record(shown, view);
+      const picture = record((canvas) => {
+        if (shown && view) drawScene(canvas, shown, view);
+      });
       const [previous, stale] = recent.get();
       frame.set(picture);
       recent.set(previous ? [picture, previous] : [picture]);

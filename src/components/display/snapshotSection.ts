@@ -1,4 +1,4 @@
-import { ClipOp, Skia, type SkImage, type SkSurface } from '@shopify/react-native-skia';
+import { Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 import { themes } from '@/components';
 import {
   agcWindowOf,
@@ -14,10 +14,12 @@ import {
   sightOf,
   type Viewport,
 } from '@/src/libs/display';
-import { createJob, inSlices, type Job } from '@/src/utils/job';
+import { createJob, type Job } from '@/src/utils/job';
 import { CHARACTER_WIDTH, createPen } from './drawing/createPen';
 import { drawScene } from './drawing/drawScene';
 import { loadDrawingTools } from './drawing/loadDrawingTools';
+import { rasterise } from './drawing/rasterise';
+import { record } from './drawing/record';
 import { LABEL_ROW_HEIGHT, plotIn, type Scene, sceneOf } from './drawing/Scene';
 import { uploadTile } from './drawing/uploadTile';
 import { openPane } from './openPane';
@@ -43,43 +45,31 @@ interface Options {
 
 const PIXEL_RATIO = 2;
 const CAPTION_HEIGHT = 3 * LABEL_ROW_HEIGHT + 8;
-/** The shader runs on the CPU here, so it draws only this many rows of pixels between checkpoints. */
-const BAND_PIXELS = 4;
 
 /** Keeps the end, where file names differ. */
 function shorten(text: string, most: number): string {
   return text.length <= most ? text : `${text.slice(0, most - 13)}…${text.slice(-12)}`;
 }
 
-async function paint(
-  surface: SkSurface,
+function drawPage(
+  canvas: SkCanvas,
   scene: Scene,
   view: Viewport,
   caption: string[],
-  job: Job,
-): Promise<void> {
+  captionTop: number,
+): void {
   const { colors, plot } = scene;
-  const canvas = surface.getCanvas();
-  canvas.clear(Skia.Color(colors.surface));
+  canvas.drawColor(Skia.Color(colors.surface));
   canvas.scale(PIXEL_RATIO, PIXEL_RATIO);
-  function drawBand(from: number, to: number): void {
-    const band = { x: 0, y: from / PIXEL_RATIO, width: surface.width(), height: (to - from) / PIXEL_RATIO };
-    canvas.save();
-    canvas.clipRect(band, ClipOp.Intersect, false);
-    drawScene(canvas, scene, view);
-    canvas.restore();
-  }
-  await inSlices(job, surface.height(), drawBand, BAND_PIXELS);
-
+  drawScene(canvas, scene, view);
   const pen = createPen(canvas, scene, view);
-  const top = surface.height() / PIXEL_RATIO - CAPTION_HEIGHT;
   caption.forEach((line, row) => {
     const text = shorten(line, Math.floor(plot.width / CHARACTER_WIDTH));
     pen.write(
       row === 0 ? colors.ink : colors.inkMuted,
       text,
       plot.x,
-      top + (row + 0.5) * LABEL_ROW_HEIGHT,
+      captionTop + (row + 0.5) * LABEL_ROW_HEIGHT,
       0,
     );
   });
@@ -104,9 +94,7 @@ export async function snapshotSection(
   );
   if (!picture) return null;
 
-  const surface = Skia.Surface.Make(width * PIXEL_RATIO, height * PIXEL_RATIO);
   try {
-    if (!surface) throw new Error('There is not enough memory for the picture.');
     const { section } = picture;
     const plot = plotIn({ width, height: height - CAPTION_HEIGHT }, section.labels.length);
     const limits = limitsOf([section], settings.mode, plot.width);
@@ -120,14 +108,15 @@ export async function snapshotSection(
       describeSection(section, view),
       describeSettings(settings, shading.clipPct),
     ];
-    await paint(surface, sceneOf(picture, { ...(await loadDrawingTools()), ...stage }), view, caption, job);
+    const scene = sceneOf(picture, { ...(await loadDrawingTools()), ...stage });
+    const page = record((canvas) => drawPage(canvas, scene, view, caption, height - CAPTION_HEIGHT));
 
-    const image = surface.makeImageSnapshot();
-    const encoded = { png: image.encodeToBytes(), base64: image.encodeToBase64() };
+    const pixels = { width: width * PIXEL_RATIO, height: height * PIXEL_RATIO };
+    const image = await rasterise(page, pixels, job).finally(() => page.dispose());
+    const snapshot = { png: image.encodeToBytes(), base64: image.encodeToBase64(), ...pixels, caption };
     image.dispose();
-    return { ...encoded, width: surface.width(), height: surface.height(), caption };
+    return snapshot;
   } finally {
-    surface?.dispose();
     picture.dispose();
   }
 }

@@ -10,7 +10,10 @@ import { loadPicture, TILE_CEILING_BYTES } from './loadPicture';
 import { openSection } from './openSection';
 import { sectionFile, traceIn } from './testing/sectionFile';
 
-async function pictureOf(spec: SegySpec, signal?: AbortSignal) {
+async function pictureOf(
+  spec: SegySpec,
+  { signal = undefined as AbortSignal | undefined, agcWindowMs = null as number | null } = {},
+) {
   const file = await sectionFile(spec);
   const job = createJob({ signal });
   const held = new Set<Tile>();
@@ -19,7 +22,7 @@ async function pictureOf(spec: SegySpec, signal?: AbortSignal) {
     release: (tile: Tile) => void held.delete(tile),
   };
   const section = await openSection(file, DEFAULT_DISPLAY_SETTINGS, job);
-  const picture = await loadPicture({ section, agcWindowMs: null }, textures, job);
+  const picture = await loadPicture({ section, agcWindowMs }, textures, job);
   const all = { fromColumn: 0, toColumn: section.traces.length, fromRow: 0, toRow: section.rows };
   return { picture, held, all, reads: file.reads };
 }
@@ -70,6 +73,17 @@ test('a large section is not called all zeros until every sample has been seen',
   expect(clipLevel(picture.amplitudes()!, 98)).toBe(4);
 });
 
+test('with AGC, a large section’s clip level ends up that of its true samples, not of its preview', async () => {
+  // One sample in eleven is not zero, so each window of eleven has an RMS of that sample over the root of 11.
+  const samples = Array.from({ length: 8000 }, (_, row) => (row % 11 === 5 ? 3 : 0));
+  const { picture, all } = await pictureOf(
+    { samplesPerTrace: 8000, traces: [{ samples }] },
+    { agcWindowMs: 40 },
+  );
+  await picture.refine({ ...all, rowsPerPixel: 1 }, () => {});
+  expect(clipLevel(picture.amplitudes()!, 95)).toBeCloseTo(Math.sqrt(11), 1);
+});
+
 test('refining loads only what is in sight, with aprons, and nothing twice', async () => {
   const { picture, all, reads } = await pictureOf(withSpike(4));
   const sight = { ...all, toColumn: 100, toRow: 3000, rowsPerPixel: 1 };
@@ -105,7 +119,7 @@ test('the largest window stays under the ceiling at every zoom, and no patch has
 
 test('refining stops when its job is cancelled', async () => {
   const stop = new AbortController();
-  const { picture, all, held } = await pictureOf(withSpike(4), stop.signal);
+  const { picture, all, held } = await pictureOf(withSpike(4), { signal: stop.signal });
   await expect(picture.refine({ ...all, rowsPerPixel: 1 }, () => stop.abort())).rejects.toThrow(
     CancelledError,
   );

@@ -4,16 +4,9 @@ import type { Job } from '@/src/utils/job';
 
 import { type Amplitudes, createTally } from './Amplitudes';
 import { buildTile, type Tile, type TileGeometry } from './buildTile';
+import { createCensus } from './createCensus';
 import { type GainedSection, runFormat } from './readRuns';
-import {
-  type Area,
-  bucketFor,
-  cellsOf,
-  overlaps,
-  previewRegion,
-  regionOf,
-  SMALLEST_BUCKET,
-} from './tileGrid';
+import { type Area, bucketFor, cellsOf, overlaps, previewRegion, regionOf } from './tileGrid';
 
 export interface Textures<Texture> {
   upload(tile: Tile): Texture;
@@ -32,7 +25,7 @@ export interface Sight extends Area {
 }
 
 export interface SectionPicture<Texture> extends GainedSection {
-  /** Null while the section may yet turn out to be all zeros. It is replaced once if its peak was missed. */
+  /** Null while the section may yet turn out to be all zeros. A large section's are replaced once, when all is seen. */
   amplitudes(): Amplitudes | null;
   patches(): Patch<Texture>[];
   /** Whether everything in sight is drawn in full detail. */
@@ -48,6 +41,9 @@ export interface SectionPicture<Texture> extends GainedSection {
 
 /** Holds every tile of the largest window in full detail, so nothing in sight is ever evicted. */
 export const TILE_CEILING_BYTES = 70_000_000;
+
+/** Cells out of sight are read only for their peak, and a wide bucket is the quickest way to it. */
+const CENSUS_BUCKET = 256;
 
 /** Reads a first, coarse picture of a section and its amplitudes. The job also serves all later refining. */
 export async function loadPicture<Texture>(
@@ -66,9 +62,8 @@ export async function loadPicture<Texture>(
   const whole = previewRegion(section);
   const tally = createTally(runFormat(gained, whole.rowStep));
   const coarse = await buildTile(gained, whole, 1, job, tally.add);
-  let amplitudes = tally.amplitudes();
+  const census = createCensus(gained, whole, tally.amplitudes(), cells);
   const preview = store(coarse);
-  const isPreviewWhole = whole.rowStep === 1 && whole.columnStep === 1;
 
   const cache = new LRUCache<string, Stored>({
     maxSize: TILE_CEILING_BYTES,
@@ -80,12 +75,10 @@ export async function loadPicture<Texture>(
   const keyOf = (cell: Area, size: number): string =>
     `${cell.fromColumn} ${size > 1 ? 0 : cell.fromRow} ${size}`;
   const tileOf = (cell: Area, size: number): Stored | undefined =>
-    size === 1 && isPreviewWhole ? preview : cache.peek(keyOf(cell, size));
+    size === 1 && census.isWhole ? preview : cache.peek(keyOf(cell, size));
 
-  /** The columns of cells whose peak is not known, by their first column. */
-  const unseen = new Map(isPreviewWhole ? [] : cells.map((cell) => [cell.fromColumn, cell]));
   const buckets = new Set([1]);
-  let { peak, hasNegative } = amplitudes;
+
   let bucket = 1;
   let inSight = cells;
   let notify = (): void => {};
@@ -93,11 +86,10 @@ export async function loadPicture<Texture>(
   const missing = (): Area | undefined => inSight.find((cell) => !tileOf(cell, bucket));
 
   async function build(cell: Area, size: number): Promise<Tile> {
-    const tile = await buildTile(gained, regionOf(section, cell, size), size, job);
-    if (size === 1 || !unseen.delete(cell.fromColumn)) return tile;
-    peak = Math.max(peak, tile.range.max, -tile.range.min);
-    hasNegative ||= tile.range.min < 0;
-    if (unseen.size === 0) amplitudes = { ...amplitudes, peak, hasNegative };
+    const region = regionOf(section, cell, size);
+    if (size === 1) return buildTile(gained, region, size, job);
+    const tile = await buildTile(gained, region, size, job, (run) => census.addRun(cell, run));
+    census.finishCell(cell, tile.range);
     return tile;
   }
 
@@ -105,10 +97,11 @@ export async function loadPicture<Texture>(
     for (;;) {
       const size = bucket;
       const cell = missing();
+      const unseen = census.nextUnseen();
       if (cell) cache.set(keyOf(cell, size), store(await build(cell, size)));
-      else if (unseen.size > 0) await build([...unseen.values()][0], SMALLEST_BUCKET);
+      else if (unseen) await build(unseen, CENSUS_BUCKET);
       else return;
-      if (cell || unseen.size === 0) notify();
+      if (cell || !census.nextUnseen()) notify();
       // Only now has the screen been given patches without them.
       releaseEvicted();
     }
@@ -116,7 +109,7 @@ export async function loadPicture<Texture>(
 
   return {
     ...gained,
-    amplitudes: () => (amplitudes.peak === 0 && unseen.size > 0 ? null : amplitudes),
+    amplitudes: census.amplitudes,
     isSharp: () => !missing(),
     patches() {
       const distance = (size: number): number => Math.abs(Math.log2(size / bucket));
