@@ -1,6 +1,6 @@
 import type { CoordinateSystem, Point } from './coordinateSystem';
 import type { FoldStatistics } from './foldStatistics';
-import type { GridTransform } from './gridTransform';
+import type { GridFit } from './gridTransform';
 import type { LineRange } from './lineRange';
 import type { LineMeasure } from './measureLine';
 import type { Layer } from './positions';
@@ -13,7 +13,7 @@ export interface Corner {
 }
 
 export interface FittedGrid {
-  transform: GridTransform;
+  transform: GridFit;
   /** The distance between neighbouring inlines, and between neighbouring crosslines, one step apart. */
   inlineSpacing: number;
   crosslineSpacing: number;

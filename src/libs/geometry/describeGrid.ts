@@ -1,11 +1,11 @@
 import type { Bins } from './binTraces';
 import { type CoordinateSystem, fromPlane } from './coordinateSystem';
-import { cellPosition, type GridTransform, signedCellArea } from './gridTransform';
+import { cellPosition, type GridFit, signedCellArea } from './gridTransform';
 import type { FittedGrid } from './Survey';
 
 const DEGREES = 180 / Math.PI;
 
-export function describeGrid(transform: GridTransform, bins: Bins, system: CoordinateSystem): FittedGrid {
+export function describeGrid(transform: GridFit, bins: Bins, system: CoordinateSystem): FittedGrid {
   const { inlines, crosslines } = bins;
   const inlineSpacing = Math.hypot(...transform.perInline) * inlines.step;
   const crosslineSpacing = Math.hypot(...transform.perCrossline) * crosslines.step;

@@ -5,7 +5,7 @@ import { selectIndexes } from '@/src/utils/selectIndexes';
 import { spreadIndexes } from '@/src/utils/spreadIndexes';
 
 import type { Bins, LineNumbers } from './binTraces';
-import { type GridTransform, signedCellArea } from './gridTransform';
+import { type GridFit, type GridTransform, signedCellArea } from './gridTransform';
 import { type Positions, samplePositioned } from './positions';
 
 /** Traces with their line numbers and their positions on the plane. */
@@ -15,7 +15,8 @@ type Steps = Pick<Bins, 'inlines' | 'crosslines'>;
 const MOST_FITTED = 1024;
 const MOST_JUDGED = 128;
 const TRIALS = 64;
-// Half a bin, and a little more for rounded coordinates and for midpoints that lie on a bin's edge.
+const REFINEMENTS = 3;
+// Half a bin, and a little more for rounded coordinates.
 const BIN_EDGE = 0.55;
 // Below this sine of the angle between the two directions, the positions lie along a line and not on a grid.
 const LEAST_SINE = 0.05;
@@ -119,39 +120,34 @@ function bestOfTrials(sample: PlacedTraces, steps: Steps): GridTransform | null 
 }
 
 /** The regular grid that most traces lie on, unbent by the rest; null if there is none. */
-export function fitGrid(placed: PlacedTraces, steps: Steps): GridTransform | null {
+export function fitGrid(placed: PlacedTraces, steps: Steps): GridFit | null {
   const sample = pick(placed, samplePositioned(placed, MOST_FITTED));
   const all = spreadIndexes(sample.x.length, MOST_FITTED);
+  const judges = spreadIndexes(all.length, MOST_JUDGED);
   let fit = bestOfTrials(sample, steps);
-  if (!fit) return null;
-  for (let round = 0; round < 3; round++) {
+  for (let round = 0; fit; round++) {
     const misses: Float64Array = missesOf(sample, steps, fit);
-    const limit = Math.max(
-      0.1,
-      3 * (median(spreadIndexes(all.length, MOST_JUDGED), (trace) => misses[trace]) ?? 0),
-    );
+    const scatter = median(judges, (trace) => misses[trace]) ?? 0;
+    if (round === REFINEMENTS) return scatter <= BIN_EDGE ? { ...fit, scatter } : null;
+    const limit = Math.max(0.1, 3 * scatter);
     fit =
       leastSquares(
         sample,
         all.filter((trace) => misses[trace] <= limit),
       ) ?? fit;
   }
-  const inOwnBin = missesOf(sample, steps, fit).filter((miss) => miss <= BIN_EDGE).length;
-  return inOwnBin >= all.length / 2 ? fit : null;
+  return null;
 }
 
 /** The traces that have a position, and one outside their own bin. */
-export function findStrays(
-  placed: PlacedTraces,
-  steps: Steps,
-  fit: GridTransform,
-  job: Job,
-): Promise<number[]> {
+export function findStrays(placed: PlacedTraces, steps: Steps, fit: GridFit, job: Job): Promise<number[]> {
+  // Midpoints scattered over their bins leave the fit itself less sure of where the edges are.
+  const binEdge = BIN_EDGE + fit.scatter / 4;
   return selectIndexes(job, placed.x.length, (from, to, strays) => {
     const { x, y } = placed;
     const misses = new Float64Array(to - from);
     measureMisses(placed, steps, fit, from, to, misses);
-    for (let trace = from, edge = BIN_EDGE; trace < to; trace++) {
+    for (let trace = from, edge = binEdge; trace < to; trace++) {
       if (misses[trace - from] > edge && (x[trace] !== 0 || y[trace] !== 0)) strays.push(trace);
     }
   });

@@ -11,6 +11,11 @@ export interface GridTransform {
   perCrossline: Point;
 }
 
+export interface GridFit extends GridTransform {
+  /** The median distance of a trace from its bin's centre, in bins. */
+  scatter: number;
+}
+
 export function cellPosition(transform: GridTransform, inline: number, crossline: number): Point {
   const { position, perInline, perCrossline } = transform;
   const [rows, columns] = [inline - transform.inline, crossline - transform.crossline];

@@ -8,7 +8,7 @@ import { type Candidate, candidateFramings } from './candidateFramings';
 import type { Framing } from './Layout';
 import { otherFormatOf } from './otherFormatOf';
 import { declaredValue, type FileHeader, readFileHeader } from './readFileHeader';
-import { type Evidence, weighFraming } from './weighFraming';
+import { type Evidence, isSettled, weighFraming } from './weighFraming';
 
 export interface WeighedFraming {
   header: FileHeader;
@@ -16,10 +16,18 @@ export interface WeighedFraming {
   evidence: Evidence;
 }
 
+export interface Framings {
+  best: WeighedFraming;
+  /** All that could be the file's, starting with what its header declares. */
+  possible: WeighedFraming[];
+}
+
 const HEADER_WEIGHT = { confirm: 4, silent: 2, contradict: 0 };
 
 /** Headers outweigh the size: a file may be cut short, and a wrong layout may divide it by chance. */
-function strength({ headers, dividesExactly }: Evidence): number {
+function strength({ headers, dividesExactly, wholeTraces }: Evidence): number {
+  // Traces so long that there is no second header to look at are not thereby proved.
+  if (!dividesExactly && wholeTraces < 2 && headers === 'silent') return 0;
   return HEADER_WEIGHT[headers] + (dividesExactly ? 1 : 0);
 }
 
@@ -28,17 +36,19 @@ function isAdmissible(header: FileHeader, candidate: Candidate, evidence: Eviden
   if (candidate.isGuess) return headers === 'confirm' && dividesExactly;
   const isOrdinary =
     SAMPLE_FORMATS[header.value('formatCode')] && (header.revision === 2 || header.value('samplesPerTrace'));
-  return (
-    Boolean(isOrdinary) ||
-    headers === 'confirm' ||
-    (headers === 'silent' && dividesExactly && wholeTraces > 0)
-  );
+  return Boolean(isOrdinary) || (isSettled(evidence) && wholeTraces > 0);
 }
 
-function byMerit({ evidence: a }: WeighedFraming, { evidence: b }: WeighedFraming): number {
-  // A stride of two real traces is confirmed too, so of two proven framings the finer one is right.
-  const bothProven = [a, b].every(({ headers, dividesExactly }) => headers === 'confirm' && dividesExactly);
-  return bothProven ? b.wholeTraces - a.wholeTraces : strength(b) - strength(a);
+function beats(challenger: WeighedFraming, holder: WeighedFraming): boolean {
+  const [a, b] = [challenger, holder].map(({ framing, evidence }) => ({ ...framing, ...evidence }));
+  if (strength(a) !== strength(b)) return strength(a) > strength(b);
+  // A stride of two real traces is confirmed too, so of two proven cuts of the same bytes the finer is right.
+  const isSameSpan = a.firstTraceOffset === b.firstTraceOffset && a.dataEnd === b.dataEnd;
+  return isSameSpan && a.headers === 'confirm' && a.wholeTraces > b.wholeTraces;
+}
+
+function isCredible({ header, evidence }: WeighedFraming): boolean {
+  return isSettled(evidence) && SAMPLE_FORMATS[header.value('formatCode')] !== undefined;
 }
 
 function statesSamples(header: FileHeader): boolean {
@@ -55,8 +65,8 @@ export function whyNothingFits(header: FileHeader): string {
   return `Its binary header gives ${formatCount(samples)} samples per trace in format ${formatCode}, but no trace headers lie where that would put them.`;
 }
 
-/** The framings that could be the file's, best first; among equals, what the header declares comes first. */
-export async function chooseFraming(source: ByteSource, job: Job): Promise<WeighedFraming[]> {
+/** Among equally good framings, what the header declares wins. Throws `NotSegyError` if there is none. */
+export async function chooseFraming(source: ByteSource, job: Job): Promise<Framings> {
   const headers = await readFileHeader(source);
   const weighed: WeighedFraming[] = [];
   for (const header of headers.filter(statesSamples)) {
@@ -68,12 +78,9 @@ export async function chooseFraming(source: ByteSource, job: Job): Promise<Weigh
       await job.checkpoint();
     }
   }
-  weighed.sort(byMerit);
 
-  const best = weighed[0]?.evidence;
-  const isCredible =
-    best && (best.headers === 'confirm' || (best.headers === 'silent' && best.dividesExactly));
-  const otherFormat = isCredible ? null : await otherFormatOf(source);
+  const best = weighed.reduce((holder, next) => (beats(next, holder) ? next : holder), weighed[0]);
+  const otherFormat = best && isCredible(best) ? null : await otherFormatOf(source);
   if (otherFormat || !best) throw new NotSegyError(otherFormat ?? whyNothingFits(headers[0]));
-  return weighed;
+  return { best, possible: weighed };
 }

@@ -5,10 +5,10 @@ import type { Job } from '@/src/utils/job';
 import { NotSegyError } from '../NotSegyError';
 import { INVENTORY_BOUND } from '../sizes';
 import { statedSamples } from '../traceTiming';
-import { type WeighedFraming, whyNothingFits } from './chooseFraming';
+import { type Framings, type WeighedFraming, whyNothingFits } from './chooseFraming';
 import { knownHeaderBytes, traceStride } from './Layout';
 import { firstTraces, type TraceTable, walkTraces } from './walkTraces';
-import { countSoundTraces, likenessAt } from './weighFraming';
+import { countSoundTraces, isSettled, likenessAt } from './weighFraming';
 
 /** A framing with the traces that it really holds. */
 export interface Cut extends WeighedFraming {
@@ -29,21 +29,21 @@ async function fixedCut(source: ByteSource, weighed: WeighedFraming): Promise<Cu
   return { ...weighed, traceCount, end: startOf(traceCount), traces: null, stoppedAtBound: false };
 }
 
-/** The best framing under which the first trace's own length leads to a second header. */
+/** The first framing under which the first trace's own length leads to a second header. */
 async function walkable(
   source: ByteSource,
-  ranked: WeighedFraming[],
+  possible: WeighedFraming[],
   job: Job,
 ): Promise<WeighedFraming | null> {
-  for (const weighed of ranked) {
+  for (const weighed of possible) {
     const { starts } = await walkTraces(source, weighed.framing, job.part(0, 0), 1);
     if (starts.length > 1 && (await likenessAt(source, starts[0], starts[1])) !== 'unlike') return weighed;
   }
   return null;
 }
 
-async function walkedCut(source: ByteSource, ranked: WeighedFraming[], job: Job): Promise<Cut | null> {
-  const weighed = await walkable(source, ranked, job);
+async function walkedCut(source: ByteSource, possible: WeighedFraming[], job: Job): Promise<Cut | null> {
+  const weighed = await walkable(source, possible, job);
   if (!weighed) return null;
   const walked = await walkTraces(source, weighed.framing, job);
   const steps = walked.sampleCounts.length;
@@ -79,12 +79,12 @@ async function isOnlyNoise(source: ByteSource, { framing, evidence, traceCount }
  */
 export async function cutIntoTraces(
   source: ByteSource,
-  ranked: WeighedFraming[],
+  { best, possible }: Framings,
   job: Job,
-  lengthsVary: boolean = ranked[0].evidence.lengthsVary || ranked[0].evidence.headers === 'contradict',
+  lengthsVary: boolean = best.evidence.lengthsVary || !isSettled(best.evidence),
 ): Promise<Cut> {
-  const fixed = await fixedCut(source, ranked[0]);
-  const walked = lengthsVary ? await walkedCut(source, ranked, job) : null;
+  const fixed = await fixedCut(source, best);
+  const walked = lengthsVary ? await walkedCut(source, possible, job) : null;
   if (walked && isBetter(walked, fixed)) return walked;
   if (await isOnlyNoise(source, fixed)) throw new NotSegyError(whyNothingFits(fixed.header));
   return fixed;

@@ -14,6 +14,11 @@ export interface Evidence {
   lengthsVary: boolean;
 }
 
+/** The headers vouch for the framing, or the size does and no header objects. */
+export function isSettled({ headers, dividesExactly }: Evidence): boolean {
+  return headers === 'confirm' || (headers === 'silent' && dividesExactly);
+}
+
 function probedTraces(headerCount: number): number[] {
   const spread = [0.25, 0.5, 0.75].map((share) => Math.floor(share * headerCount));
   return [...new Set([1, 2, ...spread, headerCount - 2, headerCount - 1])].filter(

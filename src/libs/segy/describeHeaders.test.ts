@@ -1,0 +1,95 @@
+import { writeSegy } from '@/src/libs/synthetic';
+import { createJob } from '@/src/utils/job';
+
+import {
+  describeBinaryHeader,
+  describeTraceHeader,
+  headerRanges,
+  readTraceHeader,
+  sizeOf,
+  TRACE_FIELDS,
+} from '.';
+import { scan, stackBytes, stackTraces, withHeader } from './testing';
+
+async function binaryRows(spec) {
+  const rows = await describeBinaryHeader((await scan(stackBytes(spec))).segy);
+  return Object.fromEntries(rows.map((row) => [row.bytes, row]));
+}
+
+describe('the binary header', () => {
+  test('gives raw values and meanings', async () => {
+    expect(
+      await binaryRows({ byteOrder: 'little', binary: { 3229: 4, 3249: 1, 3251: 1, 3233: 8 } }),
+    ).toMatchObject({
+      '3217–3218': { name: 'Sample interval', raw: '4000', meaning: '4 ms' },
+      '3225–3226': { raw: '5', meaning: 'IEEE float' },
+      '3229–3230': { meaning: 'Stacked' },
+      '3233–3234': { meaning: '8 Hz' },
+      '3239–3240': { meaning: 'Not set', problem: null },
+      '3249–3250': { meaning: 'No' },
+      '3251–3252': { meaning: 'Yes' },
+      '3501–3502': { raw: '01 00', meaning: 'Revision 1' },
+    });
+  });
+
+  test.each([0, 1, 2, 2.1])('of a sound revision %d file has nothing out of range', async (revision) => {
+    expect(Object.values(await binaryRows({ revision })).filter(({ problem }) => problem)).toEqual([]);
+  });
+
+  test('lists the fields of its own revision', async () => {
+    const has = async (revision, bytes) => bytes in (await binaryRows({ revision }));
+    const found = [
+      await has(1, '3269–3272'),
+      await has(2, '3507–3510'),
+      await has(2.1, '3507–3510'),
+      await has(2.1, '3509–3510'),
+    ];
+    expect(found).toEqual([false, true, false, true]);
+  });
+
+  test('says why a value is out of range', async () => {
+    const rows = await binaryRows({ revision: 2, binary: { 3229: 77, 3213: -5, 3505: 4, 3513: ['u8', 50] } });
+    const problems = Object.values(rows).flatMap(({ bytes, problem }) => (problem ? [[bytes, problem]] : []));
+    expect(problems).toEqual([
+      ['3213–3214', expect.stringContaining('negative')],
+      ['3229–3230', expect.stringContaining('no such code')],
+      ['3505–3506', expect.stringContaining('which has 0')],
+      ['3513–3520', expect.stringContaining('which has 48')],
+    ]);
+  });
+});
+
+test('the trace header fields cover all 240 bytes once', () => {
+  const ends = Object.values(TRACE_FIELDS).map(({ start, type }) => start + sizeOf(type));
+  expect(Object.values(TRACE_FIELDS).map(({ start }) => start)).toEqual([1, ...ends.slice(0, -1)]);
+  expect(ends.at(-1)).toBe(241);
+});
+
+test('a trace header shows hex, raw and scaled values', async () => {
+  const traces = withHeader(stackTraces(), { 29: 2, 41: 1234, 69: -10, 109: 25, 215: 10 });
+  const { segy } = await scan(stackBytes({ revision: 0, traces }));
+  const values = describeTraceHeader(await readTraceHeader(segy, 0), segy.layout);
+  expect(Object.fromEntries(values.map((value) => [value.bytes, value]))).toMatchObject({
+    '29–30': { raw: 2, meaning: 'Dead', possiblyUnassigned: false },
+    '41–44': { hex: '00 00 04 D2', meaning: '123.4' },
+    '109–110': { meaning: '250 ms' },
+    '181–184': { raw: 45_200_000, meaning: '452000', possiblyUnassigned: true },
+  });
+});
+
+test('header ranges cover the fields in use, and their profile keeps a single odd value', async () => {
+  const traces = Array.from({ length: 9000 }, (_, index) => ({
+    header: { 21: 100 + index, 37: index === 4500 ? -7 : 0 },
+  }));
+  const { segy } = await scan(writeSegy({ samplesPerTrace: 1, traces }));
+  const ranges = await headerRanges(segy, createJob());
+  expect(ranges.map(({ field, min, max, first, last }) => [field.start, min, max, first, last])).toEqual([
+    [21, 100, 9099, 100, 9099],
+    [29, 1, 1, 1, 1],
+    [37, -7, 0, 0, 0],
+    [115, 1, 1, 1, 1],
+    [117, 4000, 4000, 4000, 4000],
+  ]);
+  const { lows } = ranges[2].profile;
+  expect([...lows.keys()].filter((stretch) => lows[stretch] !== 0)).toEqual([lows.length / 2]);
+});
