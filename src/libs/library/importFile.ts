@@ -42,7 +42,7 @@ async function lookAtHeaders(picked: PickedFile, signal: AbortSignal): Promise<v
 
 async function requireSpace({ files }: Platform, picked: PickedFile): Promise<void> {
   const free = await files.freeBytes();
-  if (free >= picked.size) return;
+  if (free >= picked.spaceNeeded) return;
   const reason = `It needs ${prettyBytes(picked.size)} and ${prettyBytes(Math.max(0, free))} is free. ${FREE_UP}`;
   throw new LibraryError({ title: NO_SPACE, reason });
 }
@@ -54,8 +54,9 @@ async function store(
   options: ImportOptions,
 ): Promise<void> {
   const { signal, onProgress, isSample = false } = options;
-  await lookAtHeaders(picked, signal);
+  // Space first: a file that cannot be read by range is copied before its headers can be looked at.
   await requireSpace(platform, picked);
+  await lookAtHeaders(picked, signal);
 
   const copy = { id, localPath: `${folderOf(id)}/data.sgy`, sizeBytes: picked.size };
   await picked.storeAt(copy.localPath, {

@@ -53,10 +53,12 @@ export function storedCopies(files: FileStore): StoredCopies {
   }
 
   async function remove(id: string): Promise<void> {
-    const opening = handles.peek(id);
-    handles.delete(id);
-    await close(opening);
-    await files.remove(folderOf(id));
+    // Closed last, or a read under way would open it again.
+    await files.remove(folderOf(id)).finally(() => {
+      const opening = handles.peek(id);
+      handles.delete(id);
+      return close(opening);
+    });
   }
 
   return {

@@ -22,6 +22,7 @@ export function copiedFile(
 ): PickedFile {
   return {
     ...original,
+    spaceNeeded: original.size,
     async storeAt(path, options) {
       const source = await original.open();
       try {

@@ -30,6 +30,7 @@ function privateCopy(uri: string, name: string, size: number, prepare?: () => Pr
   return {
     name,
     size,
+    spaceNeeded: new File(uri).exists ? 0 : size,
     open: async () => openRanges(await copy()),
     async storeAt(path, { signal, onProgress }) {
       const file = await copy();

@@ -16,6 +16,8 @@ export interface StoreOptions {
 export interface PickedFile {
   name: string;
   size: number;
+  /** The free space that storing it takes: none where the system has already made us a copy. */
+  spaceNeeded: number;
   /** Ranged reads of the original, for looking at its headers before copying it. */
   open(): Promise<OpenFile>;
   /**
