@@ -20,6 +20,9 @@ export default function RootLayout() {
           <Stack.Screen name="file/[id]/inventory" options={{ title: 'Trace Inventory' }} />
           <Stack.Screen name="file/[id]/mapping" options={sheetRouteOptions} />
           <Stack.Screen name="file/[id]/ranges" options={{ title: 'Header Ranges' }} />
+          <Stack.Screen name="file/[id]/qc" options={{ title: 'QC' }} />
+          <Stack.Screen name="file/[id]/finding" options={{ title: 'Finding' }} />
+          <Stack.Screen name="file/[id]/plot" options={{ title: 'Geometry' }} />
           <Stack.Screen name="file/[id]/display" options={{ title: 'Display' }} />
           <Stack.Screen name="file/[id]/notes" options={{ title: 'Notes' }} />
           <Stack.Screen name="file/[id]/report" options={{ title: 'Report' }} />

@@ -1,3 +1,5 @@
+import { cross, transpose } from 'd3-array';
+
 import { extentOf } from '@/src/utils/extentOf';
 import { inSlices, type Job } from '@/src/utils/job';
 
@@ -6,7 +8,7 @@ import type { LineRange } from '../lineRange';
 import { CODED_PAINTS } from './palette';
 import type { Lattice } from './Plot';
 import type { PathShape, Rect } from './Scene';
-import { cellOnScreen, cellSteps, type View } from './view';
+import { cellOnScreen, cellSteps, cellUnder, type View } from './view';
 
 /** The lines of one axis that are in view, in blocks that are wide enough to be seen. */
 interface Blocks {
@@ -42,25 +44,9 @@ function blocksOf(lines: LineRange, inView: number[], step: Point, leastSize: nu
 function blocksInView(lattice: Lattice, view: View, window: Rect, leastSize: number): [Blocks, Blocks] {
   const { inlines, crosslines } = lattice;
   const [down, along] = cellSteps(lattice, view);
-  const origin = cellOnScreen(lattice, view, inlines.first, crosslines.first);
-  const area = along[0] * down[1] - along[1] * down[0];
-  const corners = [window.x, window.x + window.width].flatMap((x) =>
-    [window.y, window.y + window.height].map((y) => [x - origin[0], y - origin[1]]),
-  );
-  return [
-    blocksOf(
-      inlines,
-      corners.map(([x, y]) => (along[0] * y - along[1] * x) / area),
-      down,
-      leastSize,
-    ),
-    blocksOf(
-      crosslines,
-      corners.map(([x, y]) => (x * down[1] - y * down[0]) / area),
-      along,
-      leastSize,
-    ),
-  ];
+  const corners = cross([window.x, window.x + window.width], [window.y, window.y + window.height]);
+  const [rows, columns] = transpose<number>(corners.map((corner) => cellUnder(lattice, view, corner)));
+  return [blocksOf(inlines, rows, down, leastSize), blocksOf(crosslines, columns, along, leastSize)];
 }
 
 /** Thin lines between the cells, once they are large enough to be counted by eye. */

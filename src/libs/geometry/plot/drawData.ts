@@ -55,8 +55,9 @@ export async function drawData(plot: Plot, view: View, window: Rect, job: Job): 
     if (marks.x.length === 0) continue;
     const { paths, count } = await binDots(marks, view, window, job);
     const size = clamp(0.6 * cell, count <= FEW_MARKS / 10 ? 9 : count <= FEW_MARKS ? 6 : 4, 14);
-    const isRing = marks.kind === 'marked' && marks.x.length <= FEW_MARKS / 10;
-    shapes.push(...markShapes(marks.kind, paths[1], isRing ? size + 7 : size));
+    // A finding's marks lie under the others, and must show around them.
+    const rim = marks.kind !== 'marked' ? 0 : count <= FEW_MARKS / 10 ? 7 : 2;
+    shapes.push(...markShapes(marks.kind, paths[1], size + rim));
   }
   return shapes;
 }

@@ -1,1 +1,14 @@
+export { describeFar, drawScene } from './drawScene';
+export { foldBars } from './foldBars';
 export { type GeometryPicture, geometrySvg } from './geometrySvg';
+export { gridPlot } from './gridPlot';
+export { SWATCH } from './legend';
+export { defaultLayers, mapPlot } from './mapPlot';
+export { markFinding } from './markFinding';
+export { moveView, type ViewLimits, viewLimits } from './moveView';
+export { type Palette, PALETTES } from './palette';
+export { pickAt } from './pickAt';
+export type { Plot } from './Plot';
+export { type PlotSource, plotSource } from './plotSource';
+export { FONT_SIZE, type Rect, type Scene, type Shape, type Size } from './Scene';
+export { areaOf, fitView, heightFor, type View as PlotView } from './view';

@@ -8,7 +8,7 @@ import { type Layer, LAYERS, positionsOf } from '../positions';
 import type { Survey } from '../Survey';
 import { frameBulk } from './frameBulk';
 import { holeNotes, legendOf } from './legend';
-import { markFaults, markTraces } from './marks';
+import { markedLayer, markFaults, markTraces } from './marks';
 import type { Lattice, MapPlot, PlotLayer } from './Plot';
 import type { PlotSource } from './plotSource';
 
@@ -84,9 +84,7 @@ export async function mapPlot(source: PlotSource, shown: Layer[], job: Job): Pro
 
   const hasCdp = layers[0].name === 'cdp';
   const fitted = hasCdp ? await latticeOf(source, layers[0], job) : null;
-  // Sources are few and shared, so the receiver is the better stand-in for a trace.
-  const faulted = layers[hasCdp ? 0 : layers.length - 1];
-  const faults = await markFaults(source, faulted, fitted?.lattice.transform ?? null, job);
+  const faults = await markFaults(source, markedLayer(layers), fitted?.lattice.transform ?? null, job);
   const marks = fitted ? [...faults, fitted.strays] : faults;
   const notes = layers
     .filter(({ unset }) => unset > 0)

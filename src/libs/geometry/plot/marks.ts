@@ -3,11 +3,16 @@ import { inSlices, type Job } from '@/src/utils/job';
 import type { Cell } from '../findGaps';
 import { cellPosition, type GridTransform } from '../gridTransform';
 import { DEAD_CODE } from './palette';
-import type { CodedPoints, MarkKind, Marks } from './Plot';
+import type { CodedPoints, MarkKind, Marks, PlotLayer } from './Plot';
 import type { PlotSource } from './plotSource';
 
 /** Up to this many marks of a kind are drawn large. More would hide the survey. */
 export const FEW_MARKS = 300;
+
+/** Where a trace is marked: at its CDP, or else at its receiver, since many traces share a source. */
+export function markedLayer(layers: PlotLayer[]): PlotLayer {
+  return layers[0].name === 'cdp' ? layers[0] : layers[layers.length - 1];
+}
 
 /** Marks those of `traces` that the layer places. */
 export async function markTraces(

@@ -97,3 +97,12 @@ export function cellSides(lattice: Lattice, view: View): number[] {
 export function cellOnScreen(lattice: Lattice, view: View, inline: number, crossline: number): Point {
   return toScreen(view, cellPosition(lattice.transform, inline, crossline));
 }
+
+/** How many inlines and crosslines from the first a point on the screen is, in fractions of a step. */
+export function cellUnder(lattice: Lattice, view: View, point: Point): [row: number, column: number] {
+  const [down, along] = cellSteps(lattice, view);
+  const origin = cellOnScreen(lattice, view, lattice.inlines.first, lattice.crosslines.first);
+  const [x, y] = [point[0] - origin[0], point[1] - origin[1]];
+  const area = along[0] * down[1] - along[1] * down[0];
+  return [(along[0] * y - along[1] * x) / area, (x * down[1] - y * down[0]) / area];
+}

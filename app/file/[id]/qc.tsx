@@ -1,0 +1,1 @@
+export { QcScreen as default } from '@/src/components/qc';

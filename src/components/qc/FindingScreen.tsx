@@ -1,0 +1,132 @@
+import { router, Stack, useLocalSearchParams } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Button, ErrorState, Panel, Row, Screen, SegmentedControl, Text } from '@/components';
+import { type OpenedFile, WithFile } from '@/src/components/shared';
+import { CHECK_TITLES, type Finding } from '@/src/libs/qc';
+import { formatCount } from '@/src/utils/formatNumber';
+
+import { AffectedTable } from './AffectedTable';
+import { countAffected } from './countAffected';
+import { FindingStatus } from './FindingRows';
+import { PlotExplorer } from './plot/PlotExplorer';
+import { PlotPreview } from './plot/PlotPreview';
+import { PLOT_TABS, type PlotKind, plotKindsOf } from './plot/usePlot';
+import { SidePanelLayout } from './SidePanelLayout';
+import { TextButton } from './TextButton';
+
+interface Props {
+  file: OpenedFile;
+  finding: Finding;
+}
+
+/** From this height, a small plot fits above the list. */
+const TALL_WINDOW = 760;
+
+function About({ finding }: { finding: Finding }) {
+  const openArticle = (): void => router.push(`/reference/check-${finding.check}`);
+  return (
+    <>
+      <Row wrap style={styles.head}>
+        <FindingStatus finding={finding} />
+        <TextButton icon={BookOpen} label="About this check" onPress={openArticle} />
+      </Row>
+      <Text selectable variant="caption">
+        {finding.message}
+      </Text>
+    </>
+  );
+}
+
+function Affected({ file, finding }: Props) {
+  const [shown, setShown] = useState<PlotKind | 'list'>('list');
+  const isTall = useWindowDimensions().height >= TALL_WINDOW;
+  const { survey } = file.analysis;
+  const { count, cells, traceIndexes } = finding;
+  const listed = cells.length + traceIndexes.length;
+  // Marking the first 500 of a fault that every trace has would suggest that it is local.
+  const isEverywhere = count > listed && cells.length === 0 && count >= survey.dataTraces;
+  const marked = isEverywhere ? undefined : finding;
+  const kinds = plotKindsOf(survey);
+  const options = [
+    { value: 'list' as const, label: cells.length > 0 ? 'Cells' : 'Traces' },
+    ...kinds.map((kind) => PLOT_TABS[kind]),
+  ];
+  const first = `The first ${formatCount(listed)} of ${countAffected(finding)} are listed`;
+
+  return (
+    <SidePanelLayout
+      about={
+        <>
+          <About finding={finding} />
+          {count > listed && (
+            <Text variant="captionStrong">
+              {isEverywhere
+                ? `${first}. Every trace is affected, so none is marked.`
+                : `${first} and marked.`}
+            </Text>
+          )}
+        </>
+      }
+      control={
+        kinds.length > 0 && (
+          <SegmentedControl hideLabel label="Show" options={options} value={shown} onChange={setShown} />
+        )
+      }
+    >
+      {shown === 'list' ? (
+        <>
+          {isTall && marked && kinds.length > 0 && (
+            <PlotPreview
+              file={file}
+              kind={kinds[0]}
+              marked={marked}
+              mostHeight={270}
+              onOpen={() => setShown(kinds[0])}
+            />
+          )}
+          <AffectedTable file={file} finding={finding} />
+        </>
+      ) : (
+        <PlotExplorer key={shown} file={file} kind={shown} marked={marked} />
+      )}
+    </SidePanelLayout>
+  );
+}
+
+function FindingOf({ file, check }: { file: OpenedFile; check?: string }) {
+  const finding = file.analysis.findings.find((one) => one.check === check);
+  if (!finding) {
+    return (
+      <Screen>
+        <ErrorState title="There is no such check">
+          <Button label="Go to QC" onPress={() => router.dismissTo(`/file/${file.record.id}/qc`)} />
+        </ErrorState>
+      </Screen>
+    );
+  }
+  return (
+    <>
+      <Stack.Screen options={{ title: CHECK_TITLES[finding.check] }} />
+      {finding.cells.length + finding.traceIndexes.length > 0 ? (
+        <Affected file={file} finding={finding} />
+      ) : (
+        <Screen>
+          <Panel padded>
+            <About finding={finding} />
+          </Panel>
+        </Screen>
+      )}
+    </>
+  );
+}
+
+/** One check's result, with its traces or cells listed and marked on the plots. */
+export function FindingScreen() {
+  const { check } = useLocalSearchParams<{ check?: string }>();
+  return <WithFile>{(file) => <FindingOf file={file} check={check} />}</WithFile>;
+}
+
+const styles = StyleSheet.create({ head: { justifyContent: 'space-between' } });

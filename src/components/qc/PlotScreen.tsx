@@ -1,0 +1,42 @@
+import { router, useLocalSearchParams } from 'expo-router';
+
+import { EmptyState, Screen, SegmentedControl } from '@/components';
+import { type OpenedFile, WithFile } from '@/src/components/shared';
+
+import { PlotExplorer } from './plot/PlotExplorer';
+import { PLOT_TABS, plotKindsOf } from './plot/usePlot';
+import { SidePanelLayout } from './SidePanelLayout';
+
+function Plots({ file }: { file: OpenedFile }) {
+  const params = useLocalSearchParams<{ kind?: string }>();
+  const kinds = plotKindsOf(file.analysis.survey);
+  const kind = kinds.find((one) => one === params.kind) ?? kinds[0];
+  if (!kind) {
+    return (
+      <Screen>
+        <EmptyState
+          title="Nothing to plot"
+          message="There are no positions or line numbers at the mapped bytes."
+        />
+      </Screen>
+    );
+  }
+  const options = kinds.map((one) => PLOT_TABS[one]);
+  const choose = (chosen: string): void => router.setParams({ kind: chosen });
+  return (
+    <SidePanelLayout
+      control={
+        kinds.length > 1 && (
+          <SegmentedControl hideLabel label="Plot" options={options} value={kind} onChange={choose} />
+        )
+      }
+    >
+      <PlotExplorer key={kind} file={file} kind={kind} />
+    </SidePanelLayout>
+  );
+}
+
+/** The map or the grid plot, as large as the screen. */
+export function PlotScreen() {
+  return <WithFile>{(file) => <Plots file={file} />}</WithFile>;
+}

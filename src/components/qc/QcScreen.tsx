@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+
+import { Panel, Screen } from '@/components';
+import { MappingSuggestion } from '@/src/components/inventory';
+import { type OpenedFile, WithFile } from '@/src/components/shared';
+import type { Severity } from '@/src/libs/qc';
+
+import { QuietRow, RaisedRow } from './FindingRows';
+import { PlotPanels } from './PlotPanels';
+import { SurveyCard } from './SurveyCard';
+import { Verdict } from './Verdict';
+
+interface ListProps {
+  file: OpenedFile;
+  label: string;
+  severities: Severity[];
+  row: typeof RaisedRow;
+}
+
+function Findings({ file, label, severities, row: FindingRow }: ListProps) {
+  const findings = file.analysis.findings.filter(({ severity }) => severities.includes(severity));
+  if (findings.length === 0) return null;
+  return (
+    <Panel label={label}>
+      {findings.map((finding) => (
+        <FindingRow
+          key={finding.check}
+          finding={finding}
+          onPress={() => router.navigate(`/file/${file.record.id}/finding?check=${finding.check}`)}
+        />
+      ))}
+    </Panel>
+  );
+}
+
+export function QcScreen() {
+  return (
+    <WithFile>
+      {(file) => (
+        <Screen>
+          <Verdict file={file} />
+          <Findings file={file} label="Findings" severities={['fail', 'warn']} row={RaisedRow} />
+          <MappingSuggestion file={file} />
+          <PlotPanels file={file} />
+          <SurveyCard survey={file.analysis.survey} />
+          <Findings file={file} label="Passed" severities={['pass']} row={QuietRow} />
+          <Findings file={file} label="Not checked" severities={['skipped']} row={QuietRow} />
+        </Screen>
+      )}
+    </WithFile>
+  );
+}

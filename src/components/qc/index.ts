@@ -1,0 +1,3 @@
+export { FindingScreen } from './FindingScreen';
+export { PlotScreen } from './PlotScreen';
+export { QcScreen } from './QcScreen';

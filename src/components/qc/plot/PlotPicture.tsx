@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Plot, Rect } from '@/src/libs/geometry/plot';
+
+import { PLOT_TITLES } from './usePlot';
+
+interface Props {
+  plot: Plot;
+  area: Rect;
+  /** The data, which is clipped to the area. */
+  children: ReactNode;
+  furniture: ReactNode;
+}
+
+export function PlotPicture({ plot, area, children, furniture }: Props) {
+  const { x, y, width, height } = area;
+  const label = `${PLOT_TITLES[plot.kind]}: ${plot.legend.map((entry) => entry.label).join(', ')}`;
+  return (
+    <View accessible role="img" aria-label={label} style={styles.picture}>
+      <View style={[styles.area, { left: x, top: y, width, height }]}>{children}</View>
+      <View style={StyleSheet.absoluteFill}>{furniture}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { flex: 1, pointerEvents: 'none' },
+  area: { position: 'absolute', overflow: 'hidden' },
+});

@@ -1,0 +1,96 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import Scan from 'lucide-react-native/icons/scan';
+import { type ComponentRef, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
+import { useDebouncedCallback } from 'use-debounce';
+
+import { IconButton, Row, space, touchTarget } from '@/components';
+import { useWheel } from '@/src/components/display';
+import type { OpenedFile } from '@/src/components/shared';
+import type { Point } from '@/src/libs/geometry';
+import { areaOf, fitView, moveView, type PlotView, type Size, viewLimits } from '@/src/libs/geometry/plot';
+
+import { TextButton } from '../TextButton';
+import { MovingScene } from './MovingScene';
+import { usePick } from './usePick';
+import type { PreparedPlot } from './usePlot';
+import { usePlotGestures } from './usePlotGestures';
+import { useScene } from './useScene';
+
+interface Props {
+  file: OpenedFile;
+  prepared: PreparedPlot;
+  size: Size;
+}
+
+const OVERSCAN = 120;
+const WHEEL_PAUSE_MS = 120;
+
+/** Starts fitted to its size, so give it a new key when that or the plot changes. */
+export function ZoomablePlot({ file, prepared, size }: Props) {
+  const { plot } = prepared;
+  const area = useMemo(() => areaOf(plot, size), [plot, size]);
+  const limits = useMemo(() => viewLimits(plot, area), [plot, area]);
+  const [settled, setSettled] = useState(() => fitView(plot, area, 'bulk'));
+  const live = useSharedValue(settled);
+  const scene = useScene(plot, settled, area, OVERSCAN);
+  const { pick, sheet } = usePick(file, prepared);
+
+  const settle = (): void => setSettled(live.get());
+  const show = (view: PlotView): void => {
+    live.set(view);
+    setSettled(view);
+  };
+  const fit = (): void => show(fitView(plot, area, 'bulk'));
+  const zoomed = (zoom: number, about: Point = [area.width / 2, area.height / 2]): PlotView =>
+    moveView(live.get(), limits, zoom, about, about);
+
+  const gesture = usePlotGestures(live, limits, area, {
+    onSettle: settle,
+    onDoubleTap: fit,
+    onTap: (at) => void pick(live.get(), at),
+  });
+  const surface = useRef<ComponentRef<typeof View>>(null);
+  const settleSoon = useDebouncedCallback(settle, WHEEL_PAUSE_MS);
+  useWheel(surface, (factor, { x, y }) => {
+    live.set(zoomed(factor.x, [x - area.x, y - area.y]));
+    settleSoon();
+  });
+
+  return (
+    <>
+      <View ref={surface} style={size}>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={size}>
+            {scene && (
+              // A new scene is mounted afresh, so that it never shows under the last one's transform.
+              <MovingScene
+                key={JSON.stringify(scene.view)}
+                {...{ plot, scene, live, size, area }}
+                overscan={OVERSCAN}
+              />
+            )}
+          </View>
+        </GestureDetector>
+      </View>
+      <Row gap="xs" style={styles.tools}>
+        <IconButton icon={Minus} label="Zoom out" onPress={() => show(zoomed(0.5))} />
+        <IconButton icon={Plus} label="Zoom in" onPress={() => show(zoomed(2))} />
+        <IconButton icon={Scan} label="Fit" onPress={fit} />
+        {plot.frame.farCount > 0 && (
+          <TextButton label="Show all" onPress={() => show(fitView(plot, area, 'all'))} />
+        )}
+      </Row>
+      {sheet}
+    </>
+  );
+}
+
+export const TOOLS_HEIGHT = touchTarget;
+
+const styles = StyleSheet.create({
+  tools: { height: TOOLS_HEIGHT, flexDirection: 'row-reverse', paddingHorizontal: space.xs },
+});
