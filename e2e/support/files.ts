@@ -10,18 +10,21 @@ export function stackFile(spec: Partial<SegySpec> = {}): Uint8Array {
   return writeSegy({ samplesPerTrace: samples.length, traces, ...spec });
 }
 
-/** Chooses a file in the picker of the Library, which must be showing. */
-export async function pickFile(page: Page, name: string, bytes: Uint8Array) {
+/** Chooses a file in the picker of the Library, which must be showing. A large one is given by its path. */
+export async function pickFile(page: Page, name: string, content: Uint8Array | string) {
   const choosing = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Open a SEG-Y file' }).click();
-  await (await choosing).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(bytes) });
+  const mimeType = 'application/octet-stream';
+  await (
+    await choosing
+  ).setFiles(typeof content === 'string' ? content : { name, mimeType, buffer: Buffer.from(content) });
 }
 
 export function libraryRow(page: Page, name: string) {
   return page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) });
 }
 
-export async function importFile(page: Page, name: string, bytes: Uint8Array) {
+export async function importFile(page: Page, name: string, bytes: Uint8Array | string) {
   await pickFile(page, name, bytes);
   await expect(libraryRow(page, name)).toBeVisible();
 }
@@ -32,7 +35,7 @@ export async function openScreen(page: Page, title: string) {
 }
 
 /** Starts the app, imports a file and opens its Overview, or the screen named `title`. */
-export async function openFile(page: Page, bytes: Uint8Array, title?: string, name = 'survey.sgy') {
+export async function openFile(page: Page, bytes: Uint8Array | string, title?: string, name = 'survey.sgy') {
   await page.goto('/');
   await importFile(page, name, bytes);
   await libraryRow(page, name).click();

@@ -51,7 +51,7 @@ export async function groupByHash(
       const hash = hashes[item];
       let slot = (hash % slotCount) | 0;
       let group = slots[slot];
-      if (group >= 0) {
+      if (group >= 0 && !(hashes[first[group]] === hash && isSame(first[group], item))) {
         current = item;
         slot = slotFor(hash, isCurrent);
         group = slots[slot];

@@ -47,7 +47,7 @@ export async function findDuplicates(
       const positions =
         sourceX[trace] * 1009 + sourceY[trace] * 7919 + receiverX[trace] * 3571 + receiverY[trace] * 541;
       const hash = binOfTrace[trace] * 1_000_003 + offset[trace] * 104_729 + positions + traceId[trace];
-      hashes[trace] = (hash < 0 ? -hash : hash) % 9e15 || 0;
+      hashes[trace] = hash & 0x7fffffff;
     }
   });
   const { offset, sourceX, sourceY, receiverX, receiverY, traceId } = traces;

@@ -10,7 +10,7 @@ import type { Platform } from './types';
 
 /** The real system, on a phone or in a browser. Call it once, at start-up. */
 export function createPlatform(): Platform {
-  const { files, pickedDocument, pickedAsset } = createStorage();
+  const { files, claim, pickedDocument, pickedAsset } = createStorage();
   return {
     ...createOutput(),
     files,
@@ -25,7 +25,10 @@ export function createPlatform(): Platform {
       const { localUri, uri } = await Asset.fromModule(assetModule).downloadAsync();
       return pickedAsset(localUri ?? uri, name);
     },
-    openDatabase: () => openDatabaseAsync('library.db'),
+    async openDatabase() {
+      await claim();
+      return openDatabaseAsync('library.db');
+    },
     newId: randomUUID,
     async copyText(text) {
       if (!(await setStringAsync(text))) throw new Error('The clipboard did not take the text.');

@@ -9,6 +9,7 @@ export function createStorage(): Storage {
   deleteIfPresent(spoolFolder());
   return {
     files: phoneFiles,
+    claim: async () => {},
     pickedDocument,
     async pickedAsset(uri, name) {
       const file = new File(uri);

@@ -6,9 +6,25 @@ function pickedBlob(blob: Blob, name: string): PickedFile {
   return copiedFile(browserFiles, { name, size: blob.size, open: async () => openBlob(blob) });
 }
 
+/** Long enough for a tab that is reloading or closing to let go. */
+const claimWaitMs = 2000;
+let isClaimed = false;
+
+/** SQLite's file can be open in one tab only, so the first tab holds a lock for as long as it lives. */
+async function claim(): Promise<void> {
+  if (isClaimed) return;
+  await new Promise((granted, refuse) => {
+    const holdForever = () => new Promise(() => granted((isClaimed = true)));
+    navigator.locks
+      .request('library', { signal: AbortSignal.timeout(claimWaitMs) }, holdForever)
+      .catch(() => refuse(new Error('It is open in another tab. Close that tab, then try again.')));
+  });
+}
+
 export function createStorage(): Storage {
   return {
     files: browserFiles,
+    claim,
     async pickedDocument({ file, name, uri }) {
       URL.revokeObjectURL(uri);
       return pickedBlob(file!, name);

@@ -89,6 +89,8 @@ export interface Platform extends Output {
 /** The part of a `Platform` that differs between the phones and the browser. */
 export interface Storage {
   files: FileStore;
+  /** Resolves once no other copy of the app can use the stored data. */
+  claim(): Promise<void>;
   pickedDocument(document: DocumentPickerAsset): Promise<PickedFile>;
   pickedAsset(uri: string, name: string): Promise<PickedFile>;
 }

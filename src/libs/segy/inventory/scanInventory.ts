@@ -1,3 +1,4 @@
+import { isConstant } from '@/src/utils/isConstant';
 import type { Job } from '@/src/utils/job';
 
 import { extendedTwinOf } from '../fields/extensionFields';
@@ -88,8 +89,9 @@ export function readInventory(
   for (const name of ['inline', 'crossline'] as const) {
     if (mapping[name].type === 'float') into[name].set(into[name].map((value) => Math.round(value) || 0));
   }
+  const hasOneScalar = constant.has('scalar') || isConstant(into.scalar);
   for (const name of COORDINATES) {
-    if (!constant.has('scalar')) scaleEach(into[name], into.scalar);
+    if (!hasOneScalar) scaleEach(into[name], into.scalar);
     else if (constant.has(name)) into[name].fill(applyScalar(into[name][0], into.scalar[0]));
     else scaleAll(into[name], into.scalar[0]);
   }

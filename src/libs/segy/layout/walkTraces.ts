@@ -2,6 +2,7 @@ import { type ByteSource, viewOf } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
 
 import { afterStandardHeader, EXTENSION_FIELDS } from '../fields/extensionFields';
+import { TRACE_FIELDS } from '../fields/traceFields';
 import { INVENTORY_BOUND, TRACE_HEADER_BYTES } from '../sizes';
 import { statedSamples } from '../traceTiming';
 import { type Framing, knownHeaderBytes } from './Layout';
@@ -15,8 +16,9 @@ export interface TraceTable {
 
 export const BLOCK_BYTES = 4 * 2 ** 20;
 /** From this trace length up, one read for each header is quicker than reading the samples between them. */
-export const LONG_TRACE_BYTES = 256 * 2 ** 10;
+export const LONG_TRACE_BYTES = 64 * 2 ** 10;
 
+const SAMPLES = TRACE_FIELDS.samples.start - 1;
 const OWN_EXTRA_HEADERS = afterStandardHeader(EXTENSION_FIELDS.extraHeaders).start - 1;
 
 /** Steps from trace to trace by the length that each states, up to `most` whole traces. */
@@ -43,7 +45,8 @@ export async function walkTraces(
     if (view.byteLength < headerBytes) throw new Error('The file is shorter than its stated size.');
     const lastHeaderAt = Math.min(view.byteLength, end - blockStart) - headerBytes;
     for (let at = 0; at <= lastHeaderAt && count < capacity; at = position - blockStart) {
-      const samples = statedSamples(view, at, framing) || framing.samplesPerTrace;
+      const stated = hasExtension ? statedSamples(view, at, framing) : view.getUint16(at + SAMPLES, little);
+      const samples = stated || framing.samplesPerTrace;
       const extraHeaders =
         (hasExtension && view.getUint16(at + OWN_EXTRA_HEADERS, little)) || framing.extraHeaders;
       length = TRACE_HEADER_BYTES * (1 + extraHeaders) + samples * bytesPerSample;

@@ -1,0 +1,84 @@
+import { writeFileSync } from 'node:fs';
+
+import { binHeader, surveyBins, writeSegy } from '../src/libs/synthetic';
+import { openFile, openScreen, shown, stackFile } from './support/files';
+import { expect, test } from './support/test';
+
+const cards = Array.from(
+  { length: 40 },
+  (_, line) => `C${String(line + 1).padStart(2)} LINE ${line + 1} OF THE SURVEY`,
+);
+const headerText = (page) => page.locator('[aria-label="Header text"]:not([aria-hidden=true] *)');
+const tableRow = (page, trace: number) => page.getByRole('button', { name: new RegExp(`^Trace ${trace},`) });
+
+test('acceptance 3: an EBCDIC header reads, and ASCII garbles it', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openFile(page, stackFile({ text: cards }), 'Text Header');
+  await expect(headerText(page).locator('> *')).toHaveText(cards);
+  await page.getByRole('button', { name: 'Copy' }).click();
+  await expect(shown(page, 'Copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(cards.join('\n'));
+
+  await page.getByRole('radio', { name: 'ASCII' }).click();
+  await expect(headerText(page)).toContainText('Ã@ñ@ÓÉÕÅ');
+  await page.reload();
+  await expect(page.getByRole('radio', { name: 'ASCII' })).toBeChecked();
+  await expect(headerText(page)).not.toContainText('SURVEY');
+});
+
+test('extended headers are pages, reached by a swipe or the arrows', async ({ page }) => {
+  await openFile(page, stackFile({ extendedText: [['FIRST PAGE'], ['SECOND PAGE']] }), 'Text Header');
+  await headerText(page).hover();
+  await page.mouse.wheel(390, 0);
+  await expect(shown(page, 'Extended header 1 of 2')).toBeVisible();
+  await expect(shown(page, 'FIRST PAGE')).toBeInViewport({ ratio: 0.95 });
+  await page.getByRole('button', { name: 'Next page' }).click();
+  await expect(headerText(page)).toContainText('SECOND PAGE');
+});
+
+test('the Overview says what was inferred, and the binary header what is out of range', async ({ page }) => {
+  await openFile(page, stackFile({ byteOrder: 'little', binary: { 3221: 91, 3229: 77 } }));
+  await expect(shown(page, 'Little-endian: the format code only makes sense that way.')).toBeVisible();
+  await expect(shown(page, '50 samples per trace: the binary header’s 91 does not fit')).toBeVisible();
+  await openScreen(page, 'Binary Header');
+  await expect(shown(page, 'Samples per trace, Trace sorting')).toBeVisible();
+  await expect(shown(page, 'Out of range. The standard has no such code.')).toBeVisible();
+});
+
+test('header ranges list the fields in use and plot one', async ({ page }) => {
+  await openFile(page, stackFile(), 'Header Ranges');
+  await expect(shown(page, 'Raw values over 48 traces')).toBeVisible();
+  const inline = page.getByRole('button', { name: /^Inline, 189–192/ });
+  await expect(inline).toContainText('Min100Max105First100Last105');
+  await inline.click();
+  await expect(page.getByRole('img', { name: 'Inline against trace number' })).toBeVisible();
+});
+
+test('the inventory filters by inline, and a row opens its whole header', async ({ page }) => {
+  await openFile(page, stackFile({ revision: 0 }), 'Trace Inventory');
+  await expect(shown(page, 'possibly unassigned: inline, crossline.')).toBeVisible();
+  await page.getByLabel('Inline from').fill('102');
+  await page.getByLabel('Inline to').fill('103');
+  await expect(shown(page, 'Showing 16 of 48 traces')).toBeVisible();
+  await expect(tableRow(page, 16)).toBeHidden();
+  await tableRow(page, 17).click();
+  await expect(shown(page, '00 00 00 66 · possibly unassigned')).toBeVisible();
+});
+
+test('the inventory reaches its last row at the bound, and says that it stops there', async ({
+  page,
+}, testInfo) => {
+  const traces = surveyBins({ inlines: 501, crosslines: 500 }).map((bin) => ({ header: binHeader(bin) }));
+  const path = testInfo.outputPath('survey.sgy');
+  writeFileSync(path, writeSegy({ samplesPerTrace: 1, traces }));
+  await openFile(page, path);
+  await expect(shown(page, 'The inventory stops at 250,000 traces')).toBeVisible();
+  await expect(page.getByRole('button', { name: /^QC/ })).toContainText('Pass, partial');
+  await openScreen(page, 'Trace Inventory');
+  await page.getByLabel('Go to trace').fill('250000');
+  await expect(tableRow(page, 250_000)).toBeInViewport();
+  await expect(tableRow(page, 250_000)).toHaveAccessibleName(/Inline 599, Crossline 699/);
+  await page.getByLabel('Go to trace').fill('250500');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('heading', { name: 'Trace 250,500' })).toBeVisible();
+});
