@@ -6,6 +6,7 @@ import { openLibrary } from '@/src/libs/library';
 import { createPlatform } from '@/src/libs/platform/createPlatform';
 
 import { createStore } from './createStore';
+import { preloadAssets } from './preloadAssets';
 
 export interface Started {
   services: Services;
@@ -19,6 +20,7 @@ async function start(): Promise<Started> {
     library: await openLibrary(platform),
     settings: settingsRepository(platform.keyValues),
   };
+  await preloadAssets(platform);
   return { services, store: createStore(services, await services.settings.load()) };
 }
 

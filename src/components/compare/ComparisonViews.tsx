@@ -1,8 +1,8 @@
+import { Stack } from 'expo-router';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWindowDimensions, View } from 'react-native';
 
-import { makeStyles, readingWidth, Screen, SegmentedControl, space } from '@/components';
+import { makeStyles, Screen, SegmentedControl, space } from '@/components';
 import { LinkedDisplays } from '@/src/components/display';
 import type { OpenedFile } from '@/src/components/shared';
 
@@ -15,21 +15,25 @@ const VIEWS = [
 
 export function ComparisonViews({ left, right }: { left: OpenedFile; right: OpenedFile }) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
   const [showsDisplays, setShowsDisplays] = useState(false);
+  // On its side a phone has no height to spare, but its header has room.
+  const isWide = width > height;
+  const switcher = (
+    <View style={isWide ? styles.inHeader : styles.bar}>
+      <SegmentedControl
+        hideLabel
+        label="View"
+        options={VIEWS}
+        value={showsDisplays}
+        onChange={setShowsDisplays}
+      />
+    </View>
+  );
   return (
     <>
-      <View style={[styles.bar, { paddingLeft: insets.left, paddingRight: insets.right }]}>
-        <View style={styles.column}>
-          <SegmentedControl
-            hideLabel
-            label="View"
-            options={VIEWS}
-            value={showsDisplays}
-            onChange={setShowsDisplays}
-          />
-        </View>
-      </View>
+      <Stack.Screen options={{ headerRight: isWide ? () => switcher : undefined }} />
+      {!isWide && switcher}
       {showsDisplays ? (
         <Screen layout="fill">
           <LinkedDisplays files={[left, right]} />
@@ -42,12 +46,12 @@ export function ComparisonViews({ left, right }: { left: OpenedFile; right: Open
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  bar: { backgroundColor: colors.surface, borderBottomWidth: 1, borderColor: colors.rule },
-  column: {
-    width: '100%',
-    maxWidth: readingWidth,
-    alignSelf: 'center',
+  bar: {
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
+    backgroundColor: colors.surface,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
   },
+  inHeader: { width: 260, marginHorizontal: space.sm },
 }));

@@ -1,9 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
+import prettyBytes from 'pretty-bytes';
 import { useState } from 'react';
 
 import { Icon, ListRow, Sheet } from '@/components';
 import type { FileRecord } from '@/src/libs/db';
-import { formatTraceCount } from '@/src/libs/report';
 
 interface Props {
   label: string;
@@ -27,7 +27,7 @@ export function FilePicker({ label, files, chosen, other, onChoose }: Props) {
             detail={
               file === other
                 ? 'On the other side: choosing it swaps the two'
-                : `Revision ${file.revision} · traces: ${formatTraceCount(file)}`
+                : `Revision ${file.revision} · ${prettyBytes(file.sizeBytes)}`
             }
             trailing={file === chosen && <Icon icon={Check} color="accent" />}
             chevron={false}

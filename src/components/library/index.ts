@@ -1,2 +1,3 @@
 export { importSlice } from './importSlice';
 export { LibraryScreen } from './LibraryScreen';
+export { SAMPLES } from './samples';

@@ -15,15 +15,17 @@ export function useReportHtml(file: OpenedFile): ReturnType<typeof useTask<strin
   const task = useTask(
     useCallback(
       async (job) =>
-        reportHtml({
-          file,
-          name: file.record.name,
-          textEncoding: encoding === 'automatic' ? file.segy.layout.textEncoding : encoding,
-          mapSvg: null,
-          snapshot: await snapshotSection(file, await loadDisplaySettings(file), { job }),
-          note: await notes.load(file.record.id),
-          createdAt: new Date().toISOString(),
-        }),
+        reportHtml(
+          {
+            file,
+            name: file.record.name,
+            textEncoding: encoding === 'automatic' ? file.segy.layout.textEncoding : encoding,
+            snapshot: await snapshotSection(file, await loadDisplaySettings(file), { job: job.part(0, 0.8) }),
+            note: await notes.load(file.record.id),
+            createdAt: new Date().toISOString(),
+          },
+          job.part(0.8, 1),
+        ),
       [file, encoding, notes, loadDisplaySettings],
     ),
   );

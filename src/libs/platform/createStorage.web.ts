@@ -22,6 +22,8 @@ async function claim(): Promise<void> {
 }
 
 export function createStorage(): Storage {
+  // Kept, so that an asset that was fetched once also opens offline.
+  const assets = new Map<string, Blob>();
   return {
     files: browserFiles,
     claim,
@@ -30,9 +32,12 @@ export function createStorage(): Storage {
       return pickedBlob(file!, name);
     },
     async pickedAsset(uri, name) {
-      const response = await fetch(uri);
-      if (!response.ok) throw new Error(`${name} is missing from this build.`);
-      return pickedBlob(await response.blob(), name);
+      if (!assets.has(uri)) {
+        const response = await fetch(uri);
+        if (!response.ok) throw new Error(`${name} is missing from this build.`);
+        assets.set(uri, await response.blob());
+      }
+      return pickedBlob(assets.get(uri)!, name);
     },
   };
 }

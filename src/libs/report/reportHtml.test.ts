@@ -1,11 +1,12 @@
 import { DEFAULT_MAPPING, signedAt } from '@/src/libs/segy';
+import { createJob } from '@/src/utils/job';
 
 import { DISCLAIMER, reportHtml } from '.';
 import { analysedFile, pastTheBound } from './testing/analysedFile';
 
 function reportOf(file, content = {}) {
-  const plain = { name: 'a.sgy', note: '', textEncoding: 'ebcdic', mapSvg: null, snapshot: null };
-  return reportHtml({ file, createdAt: '2026-03-04T12:00:00Z', ...plain, ...content });
+  const plain = { name: 'a.sgy', note: '', textEncoding: 'ebcdic', snapshot: null };
+  return reportHtml({ file, createdAt: '2026-03-04T12:00:00Z', ...plain, ...content }, createJob());
 }
 
 const wordsOf = (html) => html.replace(/<style>[^]*<\/style>|<[^>]+>/g, ' ').replace(/\s+/g, ' ');
@@ -17,7 +18,7 @@ test('holds each part, with the values that the file was written with', async ()
     mapping,
   );
   const snapshot = { base64: 'AAAA', caption: ['Inline 102'] };
-  const html = await reportOf(file, { note: 'Query it', mapSvg: '<svg id="map"></svg>', snapshot });
+  const html = await reportOf(file, { note: 'Query it', snapshot });
   for (const part of [
     'Sample interval 2,000 µs',
     'Trace count 48',
@@ -33,7 +34,7 @@ test('holds each part, with the values that the file was written with', async ()
   ]) {
     expect(wordsOf(html)).toContain(part);
   }
-  expect(html).toContain('<svg id="map"></svg>');
+  expect(html).toContain('<h2>Map</h2><svg');
   expect(html).toContain('<img src="data:image/png;base64,AAAA" alt="Inline 102">');
   expect(html).not.toContain('partial');
 });
@@ -42,6 +43,12 @@ test('says what it could not draw', async () => {
   expect(wordsOf(await reportOf(await analysedFile({ formatCode: 1 })))).toContain(
     'Display Sample format 1 not decoded',
   );
+});
+
+test('draws the grid where there are no positions, and nothing where there are no numbers either', async () => {
+  const traces = [1, 2, 3, 4].map((crossline) => ({ header: { 189: 1, 193: crossline } }));
+  expect(await reportOf(await analysedFile({ traces }))).toContain('<h2>Inline/crossline grid</h2><svg');
+  expect(await reportOf(await analysedFile({ traces: [{}, {}] }))).not.toContain('<svg');
 });
 
 test('says partial where the inventory bound was reached', async () => {

@@ -1,6 +1,7 @@
 import prettyBytes from 'pretty-bytes';
 
 import { describeSurvey } from '@/src/libs/geometry';
+import { geometrySvg } from '@/src/libs/geometry/plot';
 import { type AnalysedSegy, qcStatusOf } from '@/src/libs/qc';
 import {
   type ByteMapping,
@@ -13,6 +14,7 @@ import {
   textLines,
 } from '@/src/libs/segy';
 import { formatDate } from '@/src/utils/formatDate';
+import type { Job } from '@/src/utils/job';
 
 import { BOUND_NOTICE, describeFile } from './describeFile';
 import { DISCLAIMER } from './disclaimer';
@@ -25,8 +27,6 @@ export interface ReportContent {
   name: string;
   note: string;
   textEncoding: TextEncoding;
-  /** An SVG document of the app's own making, or null when no trace has a position. */
-  mapSvg: string | null;
   snapshot: { base64: string; caption: string[] } | null;
   createdAt: string;
 }
@@ -55,12 +55,13 @@ function picture({ file, snapshot }: ReportContent): Markup {
 }
 
 /** The one page behind both the preview and the PDF. It holds no script and refers to nothing outside itself. */
-export async function reportHtml(content: ReportContent): Promise<string> {
-  const { file, name, note, textEncoding, mapSvg, createdAt } = content;
+export async function reportHtml(content: ReportContent, job: Job): Promise<string> {
+  const { file, name, note, textEncoding, createdAt } = content;
   const { source, layout } = file.segy;
   const { survey, findings } = file.analysis;
   const isPartial = isInventoryTruncated(layout);
   const scoped = (title: string): string => (isPartial ? `${title} (partial)` : title);
+  const map = await geometrySvg(file, job);
   const text = textLines(await readTextRecord(source, layout, 0), textEncoding).map((line) => line.trimEnd());
 
   return markup`<!DOCTYPE html>
@@ -73,9 +74,9 @@ export async function reportHtml(content: ReportContent): Promise<string> {
 </head>
 <body>
   <header>
-    <p class="kicker">SEG-Y QC report</p>
+    <p class="kicker">Seismic Data Viewer · QC report</p>
     <h1>${name}</h1>
-    <p class="muted">${statusBadge(qcStatusOf(findings), isPartial)} &nbsp; ${prettyBytes(layout.fileSize)} · ${formatDate(createdAt)} · Seismic Data Viewer</p>
+    <p class="muted">${statusBadge(qcStatusOf(findings), isPartial)} &nbsp; ${prettyBytes(layout.fileSize)} · ${formatDate(createdAt)}</p>
     ${isPartial && markup`<p class="box warn"><b>This report is partial.</b> ${BOUND_NOTICE}</p>`}
     <p class="box skipped">${DISCLAIMER}</p>
   </header>
@@ -86,7 +87,7 @@ export async function reportHtml(content: ReportContent): Promise<string> {
   ${layout.notes.length > 0 && section('How this file was read', markup`${layout.notes.map((line) => markup`<p>${line}</p>`)}`)}
   ${longSection(scoped('QC findings'), findingsTable(findings))}
   ${longSection('Note', note.trim() ? markup`<p class="note">${note.trim()}</p>` : remark('No note.'))}
-  ${section(scoped('Map'), mapSvg ? { trusted: mapSvg } : remark('No trace has a position, so there is no map.'))}
+  ${section(scoped(map?.kind === 'grid' ? 'Inline/crossline grid' : 'Map'), map ? { trusted: map.svg } : remark('The traces have no positions or line numbers to draw.'))}
   ${section('Display', picture(content))}
   ${section('Binary header', binaryTable(await describeBinaryHeader(file.segy)))}
   ${section(`Text header (${ENCODING_NAMES[textEncoding]})`, markup`<pre>${text.join('\n').trimEnd() || 'It is blank.'}</pre>`)}

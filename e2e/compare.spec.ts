@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+
+import { importFile, libraryRow, shown, stackFile } from './support/files';
+import { expect, test } from './support/test';
+
+async function choose(page: Page, side: string, name: string) {
+  await page.getByRole('button', { name: side }).click();
+  await page.getByRole('dialog').getByRole('button', { name }).click();
+}
+
+async function compare(page: Page, raw: Uint8Array, final: Uint8Array) {
+  await page.goto('/');
+  await importFile(page, 'raw.sgy', raw);
+  await importFile(page, 'final.sgy', final);
+  await page.getByRole('tab', { name: 'Compare' }).click();
+  await choose(page, 'File A', 'raw.sgy');
+  await choose(page, 'File B', 'final.sgy');
+  await page.getByRole('button', { name: 'Compare', exact: true }).click();
+}
+
+test('acceptance 9: the sample interval row is highlighted as different', async ({ page }) => {
+  await compare(page, stackFile({ sampleIntervalUs: 4000 }), stackFile({ sampleIntervalUs: 2000 }));
+  const row = page.getByRole('group', { name: 'Sample interval differs: A 4000 (4 ms), B 2000 (2 ms)' });
+  await expect(row).toContainText('3217–3218');
+  await expect(row).toHaveCSS('background-color', 'rgb(251, 238, 211)');
+  await expect(page.getByRole('group', { name: 'Samples per trace differs' })).toHaveCount(0);
+});
+
+test('a side that is not decoded still compares, and the other is drawn', async ({ page }) => {
+  await compare(page, stackFile(), stackFile({ formatCode: 1 }));
+  await expect(page.getByRole('group', { name: 'Sample format differs: A Pass, B Fail' })).toBeVisible();
+  await page.getByRole('radio', { name: 'Displays' }).click();
+  await expect(shown(page, 'Sample format 1 not decoded')).toBeVisible();
+  await expect(page.locator('canvas')).toHaveCount(1);
+});
+
+test('a comparison is saved, reopened and deleted, and one file is never on both sides', async ({ page }) => {
+  await compare(page, stackFile(), stackFile({ binary: { 3201: 7 } }));
+  await page.getByRole('button', { name: 'Save comparison' }).click();
+  await expect(shown(page, 'Comparison saved')).toBeVisible();
+  await page.goBack();
+  await choose(page, 'File A', 'final.sgy');
+  await expect(page.getByRole('button', { name: 'File B' })).toContainText('raw.sgy');
+
+  await page.reload();
+  const saved = libraryRow(page, 'raw.sgy and final.sgy');
+  await expect(saved).toContainText('1 difference when saved');
+  await saved.click();
+  await expect(page.getByRole('group', { name: 'Job number differs' })).toBeVisible();
+  await page.goBack();
+  await page.getByRole('button', { name: 'Delete the comparison' }).click();
+  await expect(saved).toHaveCount(0);
+});
