@@ -19,3 +19,5 @@ jest.mock('expo-sqlite', () => ({
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 // The router's tests run on fake timers, which would not wait for SQLite's WebAssembly to load.
 beforeAll(() => require('expo-sqlite').openDatabaseAsync());
+// The web view has no mock either, and throws on import without its native half.
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
