@@ -45,21 +45,19 @@ export function SectionPlot(props: Props) {
   const plot = useMemo(() => plotIn(size, labelRows), [size, labelRows]);
   const scene = useSharedValue<Scene | null>(null);
 
+  const show = useCallback(() => {
+    scene.set(sceneOf(picture, { ...tools, plot, bounds: limits.bounds, pixelRatio, colors, shading, mark }));
+    onRefined();
+  }, [picture, tools, plot, limits, pixelRatio, colors, shading, mark, scene, onRefined]);
   const refine = useCallback(
-    (view: Viewport | null) => {
-      function show(): void {
-        scene.set(
-          sceneOf(picture, { ...tools, plot, bounds: limits.bounds, pixelRatio, colors, shading, mark }),
-        );
-        onRefined();
-      }
-      const sight = sightOf(picture.section, view ?? limits.bounds, plot.height * pixelRatio);
-      picture.refine(sight, show).catch(onError);
-      show();
-    },
-    [picture, tools, plot, limits, pixelRatio, colors, shading, mark, scene, onRefined, onError],
+    (view: Viewport) =>
+      void picture.refine(sightOf(picture.section, view, plot.height * pixelRatio), show).catch(onError),
+    [picture, plot, pixelRatio, show, onError],
   );
-  useEffect(() => refine(viewport.get()), [refine, viewport]);
+  useEffect(() => {
+    refine(viewport.get() ?? limits.bounds);
+    show();
+  }, [refine, show, viewport, limits]);
   useViewportPause(viewport, refine, REFINE_EVERY_MS);
 
   const frame = useRef<ComponentRef<typeof View>>(null);

@@ -31,7 +31,7 @@ export interface SectionPicture<Texture> extends GainedSection {
   /** Whether everything in sight is drawn in full detail. */
   isSharp(): boolean;
   /**
-   * Loads what is in sight, calling `onChange` after each tile, and then looks at any samples not yet seen.
+   * Loads what is in sight, calling `onChange` whenever the picture changes, and then looks at any samples not yet seen.
    * A later call redirects the same work, and both resolve when it is done.
    */
   refine(sight: Sight, onChange: () => void): Promise<void>;
@@ -120,11 +120,13 @@ export async function loadPicture<Texture>(
       }));
     },
     refine(sight, onChange) {
+      const before = { bucket, isSharp: !missing() };
       bucket = bucketFor(sight.rowsPerPixel);
       buckets.add(bucket);
       inSight = cells.filter((cell) => overlaps(cell, sight));
       for (const cell of inSight) cache.get(keyOf(cell, bucket));
       notify = onChange;
+      if (bucket !== before.bucket || !missing() !== before.isSharp) notify();
       return (working ??= work().finally(() => (working = null)));
     },
     dispose() {

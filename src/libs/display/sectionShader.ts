@@ -2,8 +2,9 @@ import { type TileGeometry, TRACE_PREFIX } from './buildTile';
 import type { Shading } from './shadingOf';
 
 /**
- * Draws one tile in any mode, in SkSL. Amplitudes are in clip levels, and lengths in physical pixels.
- * Everything is `float`, since a phone's `half` holds neither a sample nor a texel's address.
+ * Draws one tile in any mode, in SkSL, leaving clear what has no sample. Amplitudes are in clip levels, and
+ * lengths in physical pixels. Everything is `float`, since a phone's `half` holds neither a sample nor a
+ * texel's address.
  */
 export const SECTION_SHADER = `
 uniform shader tile;
@@ -19,8 +20,6 @@ uniform float2 ramp;        // the amplitude at the colour ramp's middle, and fr
 uniform float3 stops[5];
 
 const float PREFIX = ${TRACE_PREFIX}.0;
-const float3 PAPER = float3(1.0);
-const float3 NO_DATA = float3(0.87, 0.9, 0.92);
 
 // Rebuilds a float from its top three bytes. The scale joins the exponent, so no size of data overflows.
 float fetch(float texel, float line, float logScale) {
@@ -96,7 +95,7 @@ float3 colourOf(float t) {
 }
 
 // Variable density, and wiggles too close to tell apart, which merge into the tone that their ink would give.
-float3 shade(float2 at, float2 perPixel) {
+float4 shade(float2 at, float2 perPixel) {
   float reach = 0.5 * max(perPixel.x, 1.0);
   float line = min(ceil(at.x - reach), lineCount - 1.0);
   float2 range = float2(1e20, -1e20);
@@ -109,13 +108,13 @@ float3 shade(float2 at, float2 perPixel) {
     }
     line += 1.0;
   }
-  if (range.x > range.y) return mode < 1.5 ? PAPER : NO_DATA;
+  if (range.x > range.y) return float4(0.0);
 
   // The sum of the two lobes: a lone spike keeps its size, and a zero crossing stays smooth.
   float value = max(range.y, 0.0) + min(range.x, 0.0);
-  if (mode > 1.5) return colourOf(clamp((value - ramp.x) / ramp.y, -1.0, 1.0));
+  if (mode > 1.5) return float4(colourOf(clamp((value - ramp.x) / ramp.y, -1.0, 1.0)), 1.0);
   float ink = mode > 0.5 ? max(value, -0.25 * value) : 0.8 * max(range.y, -range.x);
-  return float3(0.86 * (1.0 - clamp(ink, 0.0, 1.0)));
+  return float4(0.0, 0.0, 0.0, mix(0.14, 1.0, clamp(ink, 0.0, 1.0)));
 }
 
 // For a piece of the curve, with the pixel's centre at (x, 0): its distance, and the pixel's share of its fill.
@@ -167,11 +166,11 @@ float inkOf(float line, float2 at, float2 perPixel) {
 half4 main(float2 point) {
   float2 at = origin + point * perPoint;
   float2 perPixel = perPoint / pixelRatio;
-  if (mode > 1.5 || perPixel.x > 0.5) return half4(shade(at, perPixel), 1.0);
+  if (mode > 1.5 || perPixel.x > 0.5) return half4(shade(at, perPixel));
   // A trace swings at most one spacing, so only the two on either side of a pixel can reach it.
   float clear = 1.0;
   for (int side = 0; side < 2; side++) clear *= 1.0 - inkOf(floor(at.x) + float(side), at, perPixel);
-  return half4(PAPER * clear, 1.0);
+  return half4(0.0, 0.0, 0.0, 1.0 - clear);
 }
 `;
 

@@ -4,6 +4,8 @@ import type { Pen } from './createPen';
 import type { Scene } from './Scene';
 
 const PAPER = '#FFFFFF';
+/** In neither colour map, so a missing trace cannot pass for an amplitude. */
+const NO_DATA = '#DAE4EA';
 const BREAK = '#0B7FAB';
 const MARK = '#F08A00';
 const MARK_TINT = '#F08A0040';
@@ -68,7 +70,7 @@ export function drawTraces(canvas: SkCanvas, pen: Pen, scene: Scene, view: Viewp
   const { plot, breaks } = scene;
   canvas.save();
   canvas.clipRect(plot, ClipOp.Intersect, false);
-  pen.box(PAPER, plot.x, plot.y, plot.width, plot.height);
+  pen.box(scene.shading.mode === 'density' ? NO_DATA : PAPER, plot.x, plot.y, plot.width, plot.height);
   drawPatches(canvas, pen, scene, view);
 
   const breaksWidth = pen.xOf(breaks[breaks.length - 1]) - pen.xOf(0);
