@@ -24,6 +24,7 @@ export function PaneFrame({ title, problem, remark, onSize, children }: Props) {
         </Text>
       )}
       <View
+        testID="pane"
         style={styles.fill}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && onSize?.(layout)}
       >

@@ -32,7 +32,6 @@ export const SceneCanvas = memo(function SceneCanvas({ scene, viewport }: Props)
       recent.set(previous ? [picture, previous] : [picture]);
       stale?.dispose();
     },
-    [scene, viewport],
   );
   useEffect(
     () => () =>

@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '@/components';
 import { type OpenedFile, TaskPending } from '@/src/components/shared';
 import {
+  ALL_ZERO,
   automaticSpacing,
   type DisplaySettings,
   fit,
@@ -117,11 +118,7 @@ export function SectionViewer({ files, titles, initial, markedTrace, onSettings,
             title={titles?.[index]}
             problem={problem}
             remark={
-              isLoading
-                ? 'Reading traces…'
-                : loaded.amplitudes[index]?.peak === 0
-                  ? 'Every sample here is zero'
-                  : undefined
+              isLoading ? 'Reading traces…' : loaded.amplitudes[index]?.peak === 0 ? ALL_ZERO : undefined
             }
             onSize={index === 0 ? setSize : undefined}
           >

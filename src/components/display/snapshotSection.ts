@@ -2,6 +2,7 @@ import { Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 import { themes } from '@/components';
 import {
   agcWindowOf,
+  ALL_ZERO,
   automaticSpacing,
   constrain,
   describeSection,
@@ -101,12 +102,13 @@ export async function snapshotSection(
     const view = asked ? constrain(asked, limits) : openingView(limits, automaticSpacing(limits));
     await picture.refine(sightOf(section, view, plot.height * PIXEL_RATIO), () => {});
 
-    const shading = shadingOf(settings, [picture.amplitudes()!]);
+    const amplitudes = picture.amplitudes()!;
+    const shading = shadingOf(settings, [amplitudes]);
     const stage = { plot, bounds: view, pixelRatio: PIXEL_RATIO, colors: themes.light.colors, shading };
     const caption = [
       file.record.name,
       describeSection(section, view),
-      describeSettings(settings, shading.clipPct),
+      amplitudes.peak === 0 ? ALL_ZERO : describeSettings(settings, shading.clipPct),
     ];
     const scene = sceneOf(picture, { ...(await loadDrawingTools()), ...stage });
     const page = record((canvas) => drawPage(canvas, scene, view, caption, height - CAPTION_HEIGHT));

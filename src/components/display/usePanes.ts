@@ -78,13 +78,13 @@ export function usePanes(files: SectionFile[], settings: DisplaySettings) {
 
   const panes = loaded?.panes;
   useEffect(() => {
-if (!panes) return;
-return () => {
-dispose(panes);
-// A hidden screen keeps its state while its effects are undone, and must not come back to freed textures.
-setLoaded((now) => (now?.panes === panes ? null : now));
-};
-}, [panes]);
+    if (!panes) return;
+    return () => {
+      dispose(panes);
+      // A hidden screen keeps its state while its effects are undone, and must not come back to freed textures.
+      setLoaded((now) => (now?.panes === panes ? null : now));
+    };
+  }, [panes]);
 
   const known = loaded?.amplitudes;
   /** To be called when a picture has changed. It renders only if its amplitudes have. */

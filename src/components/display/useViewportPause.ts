@@ -19,6 +19,5 @@ export function useViewportPause(
     (view) => {
       if (view) scheduleOnRN(debounced, view);
     },
-    [viewport, debounced],
   );
 }

@@ -5,6 +5,8 @@ import { alongAxis, GAP } from './lines';
 import type { Section } from './openSection';
 import { rowAt, type Viewport } from './viewport';
 
+export const ALL_ZERO = 'Every sample here is zero';
+
 export const AXIS_NAMES: Record<Line['axis'], string> = { inline: 'Inline', crossline: 'Crossline' };
 
 /** Three significant figures, at any size. */

@@ -1,9 +1,9 @@
-import { binHeader, surveyBins } from '@/src/libs/synthetic';
+import { binHeader, type SegySpec, surveyBins } from '@/src/libs/synthetic';
 import { createJob } from '@/src/utils/job';
 
 import { describeSection } from './captions';
 import { DEFAULT_DISPLAY_SETTINGS } from './displaySettings';
-import { fitSettings, settingsAtTrace } from './settingsForFile';
+import { fitSettings, openingSettings, settingsAtTrace } from './settingsForFile';
 import { GAP } from './lines';
 import { openSection } from './openSection';
 import { partsShown } from './partsShown';
@@ -39,6 +39,16 @@ describe('lines', () => {
       line: { axis: 'inline', number: 100 },
     });
     expect(part).toMatchObject({ label: 'Inline 100', previous: null, next: { line: { number: 120 } } });
+  });
+
+  test('a volume opens on the live inline nearest its middle, and a tiny one in file order', async () => {
+    const traces = surveyBins({ inlines: 6, crosslines: 30 }).map((bin) => ({
+      header: { ...binHeader(bin), 29: bin.row < 4 ? 2 : 1 },
+    }));
+    const lineOf = async (spec: SegySpec) =>
+      openingSettings([await sectionFile(spec)], DEFAULT_DISPLAY_SETTINGS).line;
+    expect(await lineOf({ samplesPerTrace: 4, traces })).toEqual({ axis: 'inline', number: 104 });
+    expect(await lineOf(survey())).toBeNull();
   });
 
   test('a saved line that the file no longer has gives way to file order', async () => {

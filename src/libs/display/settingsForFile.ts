@@ -1,16 +1,25 @@
+import { isDead } from '@/src/libs/geometry';
+
 import { DEFAULT_DISPLAY_SETTINGS, type DisplaySettings, type Line, MAX_TRACES } from './displaySettings';
-import { GAP, neighbourOf, tracesOfLine } from './lines';
+import { GAP, tracesOfLine } from './lines';
 import type { SectionFile } from './SectionFile';
 
 const SHORTEST_OPENING_LINE = 30;
 
-/** A volume is first seen by its middle inline, unless its lines are too short to make a picture. */
+/** A volume is first seen by its middlemost live inline, unless that is too short to make a picture. */
 function openingLine(file: SectionFile): Line | null {
   const { inventory, analysis } = file;
   const { numbering } = analysis.survey;
   if (numbering?.shape !== 'grid') return null;
   const { first, last } = numbering.inlines;
-  const number = neighbourOf(inventory, { axis: 'inline', number: (first + last - 1) / 2 }, 1) ?? first;
+  const middle = (first + last) / 2;
+  let number = first;
+  for (let trace = 0, nearest = Infinity; trace < inventory.count; trace++) {
+    const away = Math.abs(inventory.inline[trace] - middle);
+    if (away >= nearest || isDead(inventory.traceId[trace])) continue;
+    nearest = away;
+    number = inventory.inline[trace];
+  }
   const line: Line = { axis: 'inline', number };
   return tracesOfLine(file, line).filter((trace) => trace !== GAP).length >= SHORTEST_OPENING_LINE
     ? line

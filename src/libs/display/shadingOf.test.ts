@@ -17,6 +17,14 @@ test('constant gain acts after the clip level is found, and only when it is the 
   });
 });
 
+test('with no percentile set, a few very strong samples do not set the clip', () => {
+  const even = Array.from({ length: 100 }, (_, index) => index + 1);
+  const raw = even.map((level) => (level > 94 ? 1000 * level : level));
+  expect(
+    [even, raw].map((levels) => shadingOf(DEFAULT_DISPLAY_SETTINGS, [amplitudes(levels)]).clipPct),
+  ).toEqual([99, 94]);
+});
+
 test('sections seen together share the greater clip level', () => {
   expect(shadingOf(DEFAULT_DISPLAY_SETTINGS, [amplitudes([2]), amplitudes([16])]).ends).toEqual([-16, 16]);
 });

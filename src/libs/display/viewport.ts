@@ -113,7 +113,9 @@ export function spacingOf({ left, right }: Viewport, { plotWidth }: ViewLimits):
 
 /** The spacing when none is set: the traces fill the width, unless that is too tight to read. */
 export function automaticSpacing(limits: ViewLimits): number {
-  return Math.max(spacingOf(fit(limits), limits), limits.readableSpacing);
+  const fitted = spacingOf(fit(limits), limits);
+  // A little tighter is better than leaving a few traces out of sight.
+  return fitted >= 0.75 * limits.readableSpacing ? fitted : limits.readableSpacing;
 }
 
 /** All of the window's time at a spacing, from its first trace or about the column `focus`. */

@@ -1,4 +1,6 @@
 import type { SkFont, SkImage, SkRect, SkRuntimeEffect } from '@shopify/react-native-skia';
+import { range } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
 import type { Colors } from '@/components';
 import {
   formatAmplitude,
@@ -11,6 +13,7 @@ import {
 
 export const FONT_SIZE = 11;
 export const LABEL_ROW_HEIGHT = 14;
+const BAR_STEPS = 55;
 const MARGINS = { left: 54, right: 12, top: 12, bottom: 34 };
 
 export interface Size {
@@ -47,6 +50,7 @@ export interface Scene
   /** The most characters in any column's label. */
   labelLength: number;
   endLabels: string[];
+  barColors: string[];
 }
 
 export function plotWidthIn(width: number): number {
@@ -57,6 +61,12 @@ export function plotWidthIn(width: number): number {
 export function plotIn({ width, height }: Size, labelRows: number): SkRect {
   const y = MARGINS.top + LABEL_ROW_HEIGHT * Math.min(labelRows, Math.max(1, Math.floor(height / 110)));
   return { x: MARGINS.left, y, width: plotWidthIn(width), height: Math.max(1, height - y - MARGINS.bottom) };
+}
+
+function colorsAlong(stops: Shading['stops']): string[] {
+  const colors = stops.map((stop) => `rgb(${stop.map((share) => Math.round(255 * share))})`);
+  const places = stops.map((_, index) => (index * (BAR_STEPS - 1)) / (stops.length - 1));
+  return range(BAR_STEPS).map(scaleLinear(places, colors));
 }
 
 export function sceneOf(picture: SectionPicture<SkImage>, stage: Stage): Scene {
@@ -73,5 +83,6 @@ export function sceneOf(picture: SectionPicture<SkImage>, stage: Stage): Scene {
     isSharp: picture.isSharp(),
     labelLength: Math.max(...labels.map(({ longest }) => longest)),
     endLabels: stage.shading.ends.map(formatAmplitude),
+    barColors: colorsAlong(stage.shading.stops),
   };
 }

@@ -1,4 +1,3 @@
-import { Skia, type SkCanvas, TileMode } from '@shopify/react-native-skia';
 import { CHARACTER_WIDTH, type Pen } from './createPen';
 import type { Scene } from './Scene';
 
@@ -6,11 +5,7 @@ const BAR = { width: 110, height: 9 };
 const GAP = 6;
 
 /** Under the plot: the colour bar, or what a wiggle's full swing stands for. */
-export function drawLegend(
-  canvas: SkCanvas,
-  pen: Pen,
-  { plot, colors, shading, endLabels, isSharp }: Scene,
-): void {
+export function drawLegend(pen: Pen, { plot, colors, shading, endLabels, barColors, isSharp }: Scene): void {
   'worklet';
   const [low, high] = endLabels;
   const right = plot.x + plot.width;
@@ -25,12 +20,6 @@ export function drawLegend(
   pen.write(colors.ink, low, start - GAP, y, 1);
   pen.write(colors.ink, high, right, y, 1);
   pen.box(colors.inkMuted, start - 1, top - 1, BAR.width + 2, BAR.height + 2);
-
-  const stops = shading.stops.map((stop) => Float32Array.of(...stop, 1));
-  const ramp = Skia.Shader.MakeLinearGradient({ x: start, y }, { x: end, y }, stops, null, TileMode.Clamp);
-  const paint = Skia.Paint();
-  paint.setShader(ramp);
-  canvas.drawRect({ x: start, y: top, ...BAR }, paint);
-  paint.dispose();
-  ramp.dispose();
+  const step = BAR.width / barColors.length;
+  barColors.forEach((color, index) => pen.box(color, start + index * step, top, step, BAR.height));
 }

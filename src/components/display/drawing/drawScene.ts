@@ -30,6 +30,6 @@ export function drawScene(canvas: SkCanvas, scene: Scene, view: Viewport): void 
   drawTraces(canvas, pen, scene, view);
   drawAxes(pen, scene, view);
   drawThumbs(pen, scene, view);
-  drawLegend(canvas, pen, scene);
+  drawLegend(pen, scene);
   pen.paint.dispose();
 }
