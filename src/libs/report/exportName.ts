@@ -1,4 +1,4 @@
-import filenamify from 'filenamify';
+import filenamify from 'filenamify/browser';
 
 // At four bytes each, this leaves room for an ending within the 255 bytes of a file name. Cutting here also
 // keeps filenamify from its own cutting, which needs the Intl.Segmenter that Hermes lacks.
