@@ -56,42 +56,36 @@ function Affected({ file, finding }: Props) {
   ];
   const first = `The first ${formatCount(listed)} of ${countAffected(finding)} are listed`;
 
+  const panel = {
+    about: (
+      <>
+        <About finding={finding} />
+        {count > listed && (
+          <Text variant="captionStrong">
+            {isEverywhere ? `${first}. Every trace is affected, so none is marked.` : `${first} and marked.`}
+          </Text>
+        )}
+      </>
+    ),
+    control: kinds.length > 0 && (
+      <SegmentedControl hideLabel label="Show" options={options} value={shown} onChange={setShown} />
+    ),
+  };
+
+  if (shown !== 'list')
+    return <PlotExplorer key={shown} file={file} kind={shown} marked={marked} {...panel} />;
   return (
-    <SidePanelLayout
-      about={
-        <>
-          <About finding={finding} />
-          {count > listed && (
-            <Text variant="captionStrong">
-              {isEverywhere
-                ? `${first}. Every trace is affected, so none is marked.`
-                : `${first} and marked.`}
-            </Text>
-          )}
-        </>
-      }
-      control={
-        kinds.length > 0 && (
-          <SegmentedControl hideLabel label="Show" options={options} value={shown} onChange={setShown} />
-        )
-      }
-    >
-      {shown === 'list' ? (
-        <>
-          {isTall && marked && kinds.length > 0 && (
-            <PlotPreview
-              file={file}
-              kind={kinds[0]}
-              marked={marked}
-              mostHeight={270}
-              onOpen={() => setShown(kinds[0])}
-            />
-          )}
-          <AffectedTable file={file} finding={finding} />
-        </>
-      ) : (
-        <PlotExplorer key={shown} file={file} kind={shown} marked={marked} />
+    <SidePanelLayout {...panel}>
+      {isTall && marked && kinds.length > 0 && (
+        <PlotPreview
+          file={file}
+          kind={kinds[0]}
+          marked={marked}
+          mostHeight={270}
+          onOpen={() => setShown(kinds[0])}
+        />
       )}
+      <AffectedTable file={file} finding={finding} />
     </SidePanelLayout>
   );
 }

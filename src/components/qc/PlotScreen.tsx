@@ -5,7 +5,6 @@ import { type OpenedFile, WithFile } from '@/src/components/shared';
 
 import { PlotExplorer } from './plot/PlotExplorer';
 import { PLOT_TABS, plotKindsOf } from './plot/usePlot';
-import { SidePanelLayout } from './SidePanelLayout';
 
 function Plots({ file }: { file: OpenedFile }) {
   const params = useLocalSearchParams<{ kind?: string }>();
@@ -24,15 +23,16 @@ function Plots({ file }: { file: OpenedFile }) {
   const options = kinds.map((one) => PLOT_TABS[one]);
   const choose = (chosen: string): void => router.setParams({ kind: chosen });
   return (
-    <SidePanelLayout
+    <PlotExplorer
+      key={kind}
+      file={file}
+      kind={kind}
       control={
         kinds.length > 1 && (
           <SegmentedControl hideLabel label="Plot" options={options} value={kind} onChange={choose} />
         )
       }
-    >
-      <PlotExplorer key={kind} file={file} kind={kind} />
-    </SidePanelLayout>
+    />
   );
 }
 

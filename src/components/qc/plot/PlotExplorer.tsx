@@ -1,23 +1,28 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { makeStyles, Row, space, Toggle } from '@/components';
+import { Row, space, Toggle } from '@/components';
 import { type OpenedFile, TaskPending } from '@/src/components/shared';
 import type { Layer } from '@/src/libs/geometry';
-import { defaultLayers, type Size } from '@/src/libs/geometry/plot';
+import { defaultLayers } from '@/src/libs/geometry/plot';
 
+import { type SidePanel, SidePanelLayout } from '../SidePanelLayout';
 import { PlotLegend } from './PlotLegend';
+import { useMeasuredSize } from './useMeasuredSize';
 import { type PlotChoice, usePlot } from './usePlot';
-import { TOOLS_HEIGHT, ZoomablePlot } from './ZoomablePlot';
+import { ZoomablePlot } from './ZoomablePlot';
 
 const LAYER_NAMES: Record<Layer, string> = { cdp: 'CDPs', source: 'Sources', receiver: 'Receivers' };
 
-/** A plot that fills its parent, to pan and zoom, with its legend and the map's layers. */
-export function PlotExplorer({ file, kind, marked }: { file: OpenedFile } & Omit<PlotChoice, 'layers'>) {
-  const styles = useStyles();
+interface Props extends Omit<PlotChoice, 'layers'>, SidePanel {
+  file: OpenedFile;
+}
+
+/** A plot that fills the screen, to pan and zoom, with its legend and the map's layers. */
+export function PlotExplorer({ file, kind, marked, ...panel }: Props) {
   const { survey } = file.analysis;
   const [layers, setLayers] = useState(() => defaultLayers(survey));
-  const [size, setSize] = useState<Size>();
+  const [room, measure] = useMeasuredSize();
   const task = usePlot(file, { kind, layers, marked });
 
   // The map is never empty: turning off its only layer turns on the others.
@@ -26,20 +31,8 @@ export function PlotExplorer({ file, kind, marked }: { file: OpenedFile } & Omit
     setLayers(isShown ? [...others, layer] : others);
   };
 
-  return (
-    <View style={styles.explorer}>
-      <View
-        style={styles.stage}
-        onLayout={({ nativeEvent: { layout } }) =>
-          layout.width > 0 && setSize({ width: layout.width, height: layout.height - TOOLS_HEIGHT })
-        }
-      >
-        {task.result && size ? (
-          <ZoomablePlot key={`${size.width} ${size.height}`} file={file} prepared={task.result} size={size} />
-        ) : (
-          <TaskPending title="Drawing" task={task} />
-        )}
-      </View>
+  const legend = (
+    <>
       {task.result && <PlotLegend plot={task.result.plot} />}
       {kind === 'map' && survey.layers.length > 1 && (
         <Row wrap style={styles.layers}>
@@ -53,12 +46,22 @@ export function PlotExplorer({ file, kind, marked }: { file: OpenedFile } & Omit
           ))}
         </Row>
       )}
-    </View>
+    </>
+  );
+  return (
+    <SidePanelLayout {...panel} legend={legend}>
+      <View style={styles.stage} onLayout={measure}>
+        {task.result && room ? (
+          <ZoomablePlot key={`${room.width} ${room.height}`} file={file} prepared={task.result} room={room} />
+        ) : (
+          <TaskPending title="Drawing" task={task} />
+        )}
+      </View>
+    </SidePanelLayout>
   );
 }
 
-const useStyles = makeStyles(({ colors }) => ({
-  explorer: { flex: 1, backgroundColor: colors.surface },
+const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
   layers: { paddingHorizontal: space.md, paddingBottom: space.sm },
-}));
+});

@@ -1,13 +1,14 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
+import { useMemo, useRef } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { type OpenedFile, TaskPending } from '@/src/components/shared';
+import type { Point } from '@/src/libs/geometry';
 import { areaOf, fitView, heightFor } from '@/src/libs/geometry/plot';
 
 import { PlotLegend } from './PlotLegend';
 import { PlotPicture } from './PlotPicture';
 import { Shapes } from './Shapes';
+import { useMeasuredSize } from './useMeasuredSize';
 import { usePick } from './usePick';
 import { type PlotChoice, type PreparedPlot, usePlot } from './usePlot';
 import { useScene } from './useScene';
@@ -35,23 +36,26 @@ function StillPlot({
   const view = useMemo(() => fitView(plot, area, 'bulk'), [plot, area]);
   const scene = useScene(plot, view, area);
   const { pick, sheet } = usePick(file, prepared);
-  const tap = useTapGesture({
-    runOnJS: true,
-    maxDistance: 8,
-    onActivate: ({ x, y }) => void pick(view, [x - area.x, y - area.y]).then((isHit) => isHit || onOpen()),
-  });
+  // In a browser only the start of a press says where it is.
+  const pressedAt = useRef<Point>([0, 0]);
 
   return (
     <>
-      <GestureDetector gesture={tap} touchAction="pan-y">
-        <View collapsable={false} style={size}>
-          {scene && (
-            <PlotPicture plot={plot} area={area} furniture={<Shapes shapes={scene.furniture} {...size} />}>
-              <Shapes shapes={scene.data} width={area.width} height={area.height} />
-            </PlotPicture>
-          )}
-        </View>
-      </GestureDetector>
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        style={size}
+        onPressIn={({ nativeEvent }) =>
+          (pressedAt.current = [nativeEvent.locationX - area.x, nativeEvent.locationY - area.y])
+        }
+        onPress={async () => (await pick(view, pressedAt.current)) || onOpen()}
+      >
+        {scene && (
+          <PlotPicture plot={plot} area={area} furniture={<Shapes shapes={scene.furniture} {...size} />}>
+            <Shapes shapes={scene.data} width={area.width} height={area.height} />
+          </PlotPicture>
+        )}
+      </Pressable>
       <PlotLegend plot={plot} />
       {sheet}
     </>
@@ -61,14 +65,11 @@ function StillPlot({
 /** A plot that holds still, so that the page around it scrolls freely. */
 export function PlotPreview({ kind, marked, ...props }: Props & Omit<PlotChoice, 'layers'>) {
   const task = usePlot(props.file, { kind, marked });
-  const [width, setWidth] = useState(0);
+  const [size, measure] = useMeasuredSize();
   return (
-    <View
-      style={styles.clip}
-      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setWidth(nativeEvent.layout.width)}
-    >
-      {task.result && width > 0 ? (
-        <StillPlot {...props} prepared={task.result} width={width} />
+    <View style={styles.clip} onLayout={measure}>
+      {task.result && size ? (
+        <StillPlot {...props} prepared={task.result} width={size.width} />
       ) : (
         <View style={{ minHeight: props.mostHeight }}>
           <TaskPending title="Drawing" task={task} />

@@ -7,7 +7,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { useDebouncedCallback } from 'use-debounce';
 
-import { IconButton, Row, space, touchTarget } from '@/components';
+import { IconButton, space, touchTarget } from '@/components';
 import { useWheel } from '@/src/components/display';
 import type { OpenedFile } from '@/src/components/shared';
 import type { Point } from '@/src/libs/geometry';
@@ -23,15 +23,22 @@ import { useScene } from './useScene';
 interface Props {
   file: OpenedFile;
   prepared: PreparedPlot;
-  size: Size;
+  /** For the plot and its tools, which stand along the shorter side. */
+  room: Size;
 }
 
+const TOOLS_WIDTH = 72;
 const OVERSCAN = 120;
 const WHEEL_PAUSE_MS = 120;
 
-/** Starts fitted to its size, so give it a new key when that or the plot changes. */
-export function ZoomablePlot({ file, prepared, size }: Props) {
+/** Starts fitted to its room, so give it a new key when that changes. */
+export function ZoomablePlot({ file, prepared, room: { width, height } }: Props) {
   const { plot } = prepared;
+  const isWide = width > 1.5 * height;
+  const size = useMemo(
+    () => (isWide ? { width: width - TOOLS_WIDTH, height } : { width, height: height - touchTarget }),
+    [isWide, width, height],
+  );
   const area = useMemo(() => areaOf(plot, size), [plot, size]);
   const limits = useMemo(() => viewLimits(plot, area), [plot, area]);
   const [settled, setSettled] = useState(() => fitView(plot, area, 'bulk'));
@@ -61,7 +68,7 @@ export function ZoomablePlot({ file, prepared, size }: Props) {
   });
 
   return (
-    <>
+    <View style={isWide && styles.wide}>
       <View ref={surface} style={size}>
         <GestureDetector gesture={gesture}>
           <View collapsable={false} style={size}>
@@ -76,21 +83,26 @@ export function ZoomablePlot({ file, prepared, size }: Props) {
           </View>
         </GestureDetector>
       </View>
-      <Row gap="xs" style={styles.tools}>
+      <View style={isWide ? styles.toolColumn : styles.toolRow}>
         <IconButton icon={Minus} label="Zoom out" onPress={() => show(zoomed(0.5))} />
         <IconButton icon={Plus} label="Zoom in" onPress={() => show(zoomed(2))} />
         <IconButton icon={Scan} label="Fit" onPress={fit} />
         {plot.frame.farCount > 0 && (
           <TextButton label="Show all" onPress={() => show(fitView(plot, area, 'all'))} />
         )}
-      </Row>
+      </View>
       {sheet}
-    </>
+    </View>
   );
 }
 
-export const TOOLS_HEIGHT = touchTarget;
-
 const styles = StyleSheet.create({
-  tools: { height: TOOLS_HEIGHT, flexDirection: 'row-reverse', paddingHorizontal: space.xs },
+  wide: { flexDirection: 'row' },
+  toolRow: { flexDirection: 'row-reverse', gap: space.xs, paddingHorizontal: space.xs },
+  toolColumn: {
+    width: TOOLS_WIDTH,
+    flexDirection: 'column-reverse',
+    alignItems: 'center',
+    paddingBottom: space.xs,
+  },
 });

@@ -25,7 +25,7 @@ export interface Lattice extends LineNumbers {
   isSparse: boolean;
 }
 
-export type MarkKind = 'dead' | 'hole' | 'stray' | 'duplicate' | 'marked';
+export type MarkKind = 'dead' | 'hole' | 'stray' | 'duplicate' | 'marked' | 'markedGap';
 
 /** Places that are drawn over the rest, large enough to be seen at any zoom. */
 export interface Marks extends Positions {

@@ -25,6 +25,10 @@ const DISCS: Record<MarkKind, [Paint, number][]> = {
     ['paper', 1.3],
     ['duplicate', 1],
   ],
+  markedGap: [
+    ['marked', 1.1],
+    ['paper', 0.65],
+  ],
   marked: [
     ['paper', 1.3],
     ['marked', 1.1],

@@ -1,6 +1,8 @@
 import { cross, least, mean } from 'd3-array';
 import { polygonContains } from 'd3-polygon';
 
+import { spreadIndexes } from '@/src/utils/spreadIndexes';
+
 import type { Point } from '../coordinateSystem';
 import type { MapPlot } from './Plot';
 import { FONT_SIZE, type Rect, rectPath, type Shape, type Size, tenths, textWidth } from './Scene';
@@ -8,6 +10,11 @@ import { toScreen, type View } from './view';
 
 const LINE_HEIGHT = FONT_SIZE + 2;
 const CLEARANCE = 8;
+const SAMPLE = 64;
+
+function around([x, y]: Point): Rect {
+  return { x: x - 5, y: y - 5, width: 10, height: 10 };
+}
 
 function overlaps(a: Rect, b: Rect): boolean {
   return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
@@ -29,10 +36,15 @@ function placesAround([x, y]: Point, { width, height }: Size, area: Size): Rect[
 }
 
 /** Each label stands near its corner, off the survey where there is room, and clear of the other labels. */
-export function drawLandmarks({ landmarks }: MapPlot, view: View, area: Size): Shape[] {
+export function drawLandmarks({ landmarks, layers }: MapPlot, view: View, area: Size): Shape[] {
   const outline = landmarks.map(({ at }) => toScreen(view, at));
   const [middleX, middleY] = [0, 1].map((axis) => mean(outline, (corner) => corner[axis]) ?? 0);
-  const taken: Rect[] = outline.map(([x, y]) => ({ x: x - 5, y: y - 5, width: 10, height: 10 }));
+  // The corners of a survey that has shrunk to a dot cannot be told apart.
+  if (outline.every(([x, y]) => Math.hypot(x - middleX, y - middleY) < CLEARANCE)) return [];
+  const dots = layers.flatMap(({ x, y }) =>
+    spreadIndexes(x.length, SAMPLE).map((at) => around(toScreen(view, [x[at], y[at]]))),
+  );
+  const taken: Rect[] = outline.map(around);
 
   return landmarks.flatMap(({ lines }, index): Shape[] => {
     const [x, y] = outline[index];
@@ -41,12 +53,14 @@ export function drawLandmarks({ landmarks }: MapPlot, view: View, area: Size): S
     const free = placesAround([x, y], size, area).filter(
       (box) => !taken.some((other) => overlaps(box, other)),
     );
-    const box = least(free, ({ x: left, y: top, width, height }) => {
+    const box = least(free, (place) => {
+      const { x: left, y: top, width, height } = place;
       const corners = cross([left - 3, left + width + 3], [top - 3, top + height + 3]);
       const covered = corners.filter((corner) => polygonContains(outline, corner)).length;
       const from = (fromX: number, fromY: number): number =>
         Math.hypot(left + width / 2 - fromX, top + height / 2 - fromY);
-      return 1000 * covered + from(x, y) - 0.4 * from(middleX, middleY);
+      const hidden = dots.filter((dot) => overlaps(place, dot)).length;
+      return 1000 * (covered + hidden) + from(x, y) - 0.4 * from(middleX, middleY);
     });
     if (!box) return [];
     taken.push(box);

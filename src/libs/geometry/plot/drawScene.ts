@@ -55,5 +55,5 @@ export async function drawScene(
 export function describeFar({ frame }: Plot): string | null {
   const { farCount } = frame;
   if (farCount === 0) return null;
-  return `${countOf(farCount, 'point')} ${farCount === 1 ? 'lies' : 'lie'} far outside the frame.`;
+  return `${countOf(farCount, 'point')} ${farCount === 1 ? 'lies' : 'lie'} far from the rest.`;
 }

@@ -21,6 +21,7 @@ const MARK_LABELS: Record<MarkKind, string> = {
   stray: 'Outside its bin',
   duplicate: 'Duplicate',
   marked: 'This finding',
+  markedGap: 'This finding',
 };
 
 function area(label: string, fill: Paint): LegendEntry {

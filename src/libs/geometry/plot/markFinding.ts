@@ -33,12 +33,14 @@ export async function markFinding(plot: Plot, { traces }: PlotSource, found: Fou
   const unplaced = indexes
     .filter((trace) => layer.codes[trace] === 0)
     .map((trace): Cell => [traces.inline[trace], traces.crossline[trace]]);
-  const marks = [await markTraces('marked', layer, indexes, job)];
+  // Hollow, so that an empty cell is not taken for a trace.
+  const kind = found.cells.length > 0 ? 'markedGap' : 'marked';
+  const marks = [await markTraces(kind, layer, indexes, job)];
   if (plot.lattice)
-    marks.push(await markCells('marked', plot.lattice.transform, [...found.cells, ...unplaced], job));
+    marks.push(await markCells(kind, plot.lattice.transform, [...found.cells, ...unplaced], job));
 
   if (marks.every(({ x }) => x.length === 0)) {
     return { ...plot, notes: ['This finding has no place on this plot.', ...plot.notes] };
   }
-  return { ...plot, marks: [...marks, ...plot.marks], legend: [markEntry('marked'), ...plot.legend] };
+  return { ...plot, marks: [...marks, ...plot.marks], legend: [markEntry(kind), ...plot.legend] };
 }
