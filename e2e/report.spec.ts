@@ -28,7 +28,10 @@ test('acceptance 10: the PDF holds the summary, the note and the disclaimer, and
     document.addEventListener(
       'load',
       ({ target }) =>
-        target.contentDocument?.defaultView.addEventListener('beforeprint', () => (window.printed = target.srcdoc)),
+        target.contentDocument?.defaultView.addEventListener(
+          'beforeprint',
+          () => (window.printed = target.srcdoc),
+        ),
       true,
     ),
   );
@@ -81,6 +84,16 @@ test('the inventory is exported as CSV', async ({ page }) => {
     49,
     '1,100,200,452000,6734000,-100,0,50,3600',
   ]);
+});
+
+test('the findings are exported as CSV, with a formula in the name kept as text', async ({ page }) => {
+  await openFile(page, stackFile({ formatCode: 1 }), 'QC', '=1+1.sgy');
+  await page.getByRole('button', { name: 'Export findings as CSV' }).click();
+  const { name, bytes } = await share(page);
+  expect(name).toBe('=1+1 findings.csv');
+  expect(String(bytes).split('\r\n')[1]).toMatch(
+    /^"'=1\+1\.sgy",Sample format,Fail,.*Sample format 1 not decoded/,
+  );
 });
 
 test('the display is exported as PNG', async ({ page }) => {

@@ -3,7 +3,7 @@ import { fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-li
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 
 import { copiedFile } from '@/src/libs/platform/copiedFile';
-import { stackBytes } from '@/src/libs/report/testing/analysedFile';
+import { stackBytes } from '@/src/libs/segy/testing';
 
 import { startServices } from './startServices';
 

@@ -3,9 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Row, space, Text, tones, Touchable } from '@/components';
 import { QcBadge, toneOf } from '@/src/components/shared';
-import { CHECK_TITLES, type Finding, SEVERITY_NAMES } from '@/src/libs/qc';
-
-import { countAffected } from './countAffected';
+import { CHECK_TITLES, countAffected, type Finding, SEVERITY_NAMES } from '@/src/libs/qc';
 
 interface Props {
   finding: Finding;

@@ -5,11 +5,10 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, ErrorState, Panel, Row, Screen, SegmentedControl, Text } from '@/components';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
-import { CHECK_TITLES, type Finding } from '@/src/libs/qc';
+import { CHECK_TITLES, countAffected, type Finding } from '@/src/libs/qc';
 import { formatCount } from '@/src/utils/formatNumber';
 
 import { AffectedTable } from './AffectedTable';
-import { countAffected } from './countAffected';
 import { FindingStatus } from './FindingRows';
 import { PlotExplorer } from './plot/PlotExplorer';
 import { PlotPreview } from './plot/PlotPreview';

@@ -1,7 +1,8 @@
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 
 import { Panel, Screen } from '@/components';
 import { MappingSuggestion } from '@/src/components/inventory';
+import { FindingsExport } from '@/src/components/report';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
 import type { Severity } from '@/src/libs/qc';
 
@@ -38,6 +39,7 @@ export function QcScreen() {
     <WithFile>
       {(file) => (
         <Screen>
+          <Stack.Screen options={{ headerRight: () => <FindingsExport file={file} /> }} />
           <Verdict file={file} />
           <Findings file={file} label="Findings" severities={['fail', 'warn']} row={RaisedRow} />
           <MappingSuggestion file={file} />

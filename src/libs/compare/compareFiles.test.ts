@@ -1,4 +1,5 @@
-import { analysedFile, stackTraces } from '@/src/libs/report/testing/analysedFile';
+import { analysedFile } from '@/src/libs/report/testing/analysedFile';
+import { stackTraces } from '@/src/libs/segy/testing';
 
 import { compareFiles, summaryOf } from '.';
 

@@ -1,6 +1,6 @@
 import { describeSurvey } from '@/src/libs/geometry';
-import { type AnalysedSegy, CHECK_TITLES, SEVERITY_NAMES } from '@/src/libs/qc';
-import { describeFile, formatFindingCount } from '@/src/libs/report';
+import { type AnalysedSegy, CHECK_TITLES, countAffected, SEVERITY_NAMES } from '@/src/libs/qc';
+import { describeFile } from '@/src/libs/report';
 import { describeBinaryHeader, revisionLabel } from '@/src/libs/segy';
 
 import { type Differences, differencesOf, type Side } from './differencesOf';
@@ -36,7 +36,7 @@ function qcSide({ analysis }: ComparedFile): Side {
   const entries = analysis.findings.map((finding) => ({
     label: CHECK_TITLES[finding.check],
     value: SEVERITY_NAMES[finding.severity],
-    meaning: formatFindingCount(finding),
+    meaning: finding.count > 0 ? countAffected(finding) : '',
     identity: `${finding.severity} ${finding.count}`,
   }));
   return { entries, absent: NONE };

@@ -1,4 +1,5 @@
 export { analyse, type AnalysedSegy, type Analysis, ANALYSIS_VERSION } from './analyse';
+export { countAffected } from './countAffected';
 export {
   CHECK_TITLES,
   type CheckId,

@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { parse } from 'papaparse';
 
+import { stackTraces } from '@/src/libs/segy/testing';
 import { CancelledError, createJob } from '@/src/utils/job';
 
 import { exportName, findingsCsv, inventoryCsv } from '.';
-import { analysedFile, pastTheBound, stackTraces } from './testing/analysedFile';
+import { analysedFile, pastTheBound } from './testing/analysedFile';
 
 async function piecesOf(file, job = createJob()) {
   const pieces = [];
@@ -20,8 +21,8 @@ describe('the inventory', () => {
     const csv = (await piecesOf(await analysedFile({ traces: [{ header }, { header }] }))).join('');
     expect(csv.split('\r\n')).toEqual([
       'Trace,Inline,Crossline,CDP X,CDP Y,Coordinate scalar,Offset,Samples,Byte offset',
-      '1,-7,9,-123.45,6734000.01,-100,-250,10,3600',
-      '2,-7,9,-123.45,6734000.01,-100,-250,10,3880',
+      '1,-7,9,-123.45,6734000.01,-100,-250,30,3600',
+      '2,-7,9,-123.45,6734000.01,-100,-250,30,3960',
       '',
     ]);
   });

@@ -2,6 +2,5 @@ export { BOUND_NOTICE, describeFile, formatTraceCount, type SummaryRow } from '.
 export { DISCLAIMER } from './disclaimer';
 export { exportName } from './exportName';
 export { findingsCsv } from './findingsCsv';
-export { formatFindingCount } from './formatFindingCount';
 export { inventoryCsv } from './inventoryCsv';
 export { reportHtml } from './reportHtml';

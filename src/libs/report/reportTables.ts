@@ -1,5 +1,5 @@
 import type { Survey } from '@/src/libs/geometry';
-import { CHECK_TITLES, type Finding, type Severity, SEVERITY_NAMES } from '@/src/libs/qc';
+import { CHECK_TITLES, countAffected, type Finding, type Severity, SEVERITY_NAMES } from '@/src/libs/qc';
 import {
   type BinaryHeaderRow,
   type ByteMapping,
@@ -12,7 +12,6 @@ import {
 } from '@/src/libs/segy';
 
 import type { SummaryRow } from './describeFile';
-import { formatFindingCount } from './formatFindingCount';
 import { type Markup, markup } from './markup';
 
 const SIGNS: Record<Severity, string> = { pass: '✓', warn: '▲', fail: '✕', skipped: '–' };
@@ -47,7 +46,7 @@ export function findingsTable(findings: Finding[]): Markup {
   const rows = findings.map(
     (finding) => markup`<tr>
       <td>${statusBadge(finding.severity)}</td><th scope="row">${CHECK_TITLES[finding.check]}</th>
-      <td class="figure">${formatFindingCount(finding)}</td><td>${finding.message}</td>
+      <td class="figure">${finding.count > 0 && countAffected(finding)}</td><td>${finding.message}</td>
     </tr>`,
   );
   return markup`<table class="findings">

@@ -1,5 +1,5 @@
 import { memoryPlatform } from '@/src/libs/platform/testing';
-import { stackBytes } from '@/src/libs/report/testing/analysedFile';
+import { stackBytes } from '@/src/libs/segy/testing';
 
 import { openLibrary } from '../openLibrary';
 

@@ -1,5 +1,6 @@
-import type { Finding } from '@/src/libs/qc';
 import { countOf } from '@/src/utils/formatNumber';
+
+import type { Finding } from './Finding';
 
 /** "2 traces", or "175 cells". */
 export function countAffected({ check, count }: Finding): string {
