@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { writeSegy } from '../src/libs/synthetic';
 import { importFile, libraryRow, shown, stackFile } from './support/files';
+import { eventIn, expectNear, expectPlot, range, SCALE, wheel } from './support/plot';
 import { expect, test } from './support/test';
 
 async function choose(page: Page, side: string, name: string) {
@@ -50,4 +52,44 @@ test('a comparison is saved, reopened and deleted, and one file is never on both
   await page.goBack();
   await page.getByRole('button', { name: 'Delete the comparison' }).click();
   await expect(saved).toHaveCount(0);
+});
+
+test.describe('the two displays', () => {
+  test.use({ deviceScaleFactor: SCALE });
+
+  /** Ten traces from `delay` to 400 ms, with an event from 180 to 220 ms. */
+  function eventFile(intervalMs: number, delay: number, amplitude: number) {
+    const samples = range((400 - delay) / intervalMs + 1).map((row) =>
+      Math.abs(delay + row * intervalMs - 200) <= 20 ? amplitude : 0,
+    );
+    const traces = range(10).map(() => ({ header: { 109: delay }, samples }));
+    return writeSegy({ samplesPerTrace: samples.length, sampleIntervalUs: 1000 * intervalMs, traces });
+  }
+
+  test('are aligned by time, share a clip level and zoom in step', async ({ page }) => {
+    await compare(page, eventFile(4, 0, -8), eventFile(1, 100, -6));
+    await page.getByRole('radio', { name: 'Displays' }).click();
+    const eventsAre = async (share: number) => {
+      const plots = [];
+      for (const [pane, level] of [1, 0.75].entries()) {
+        plots[pane] = await expectPlot(
+          page,
+          (plot) => {
+            const { top, bottom, y } = eventIn(plot, {
+              quietRow: plot.height - 4,
+              fromRow: 0.27 * plot.height,
+            });
+            expectNear(y, plot.height / 2, 4);
+            expectNear((bottom - top) / plot.height, share, share / 10);
+            expectNear(plot.grey(50, y), 127.5 * (1 + level), 2);
+          },
+          pane,
+        );
+      }
+      return plots[0];
+    };
+    const upper = await eventsAre(0.1);
+    await wheel(page, upper.onPage(0, upper.height / 2), 1, 'Alt');
+    await eventsAre(0.2);
+  });
 });

@@ -44,6 +44,8 @@ export const TILE_CEILING_BYTES = 70_000_000;
 
 /** Cells out of sight are read only for their peak, and a wide bucket is the quickest way to it. */
 const CENSUS_BUCKET = 256;
+/** A redraw costs a slow GPU more than a tile costs to build. */
+const TILES_PER_REDRAW = 4;
 
 /** Reads a first, coarse picture of a section and its amplitudes. The job also serves all later refining. */
 export async function loadPicture<Texture>(
@@ -94,14 +96,16 @@ export async function loadPicture<Texture>(
   }
 
   async function work(): Promise<void> {
-    for (;;) {
+    for (let done = 1; ; done++) {
       const size = bucket;
       const cell = missing();
       const unseen = census.nextUnseen();
       if (cell) cache.set(keyOf(cell, size), store(await build(cell, size)));
       else if (unseen) await build(unseen, CENSUS_BUCKET);
       else return;
-      if (cell || !census.nextUnseen()) notify();
+      const isDue = cell ? !missing() || done % TILES_PER_REDRAW === 0 : !census.nextUnseen();
+      if (!isDue) continue;
+      notify();
       // Only now has the screen been given patches without them.
       releaseEvicted();
     }
