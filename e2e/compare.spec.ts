@@ -76,7 +76,8 @@ test.describe('the two displays', () => {
           page,
           (plot) => {
             const { top, bottom, y } = eventIn(plot, {
-              quietRow: plot.height - 4,
+              quietRow: 0.9 * plot.height,
+              toRow: 0.9 * plot.height,
               fromRow: 0.27 * plot.height,
             });
             expectNear(y, plot.height / 2, 4);

@@ -16,7 +16,7 @@ import type { DrawingTools } from './drawing/Scene';
 import { uploadTile } from './drawing/uploadTile';
 import { openPane, type Pane, type PaneRequest } from './openPane';
 
-export interface LoadedPanes {
+interface LoadedPanes {
   request: PaneRequest;
   tools: DrawingTools;
   panes: Pane[];

@@ -1,5 +1,5 @@
 export type DisplayMode = 'wiggle' | 'wiggleFill' | 'density';
-export type GainType = 'none' | 'constant' | 'agc';
+type GainType = 'none' | 'constant' | 'agc';
 export type ColorMap = 'grey' | 'rwb';
 
 export interface Line {

@@ -9,7 +9,7 @@ export { openSection, type Section, type Selection } from './openSection';
 export { type Part, partsShown } from './partsShown';
 export { type ProbedSample, probeSample } from './probeSample';
 export type { SectionFile } from './SectionFile';
-export { type Placement, SECTION_SHADER, uniformsOf } from './sectionShader';
+export { SECTION_SHADER, uniformsOf } from './sectionShader';
 export { type Shading, shadingOf } from './shadingOf';
 export { columnTicks, timeTicks } from './ticks';
 export * from './viewport';

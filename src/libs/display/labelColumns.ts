@@ -5,7 +5,7 @@ import type { Line } from './displaySettings';
 import { alongAxis, GAP } from './lines';
 
 /** A row of numbers above the traces: a value for each column, NaN in a gap. */
-export interface LabelRow {
+interface LabelRow {
   name: string;
   values: number[];
   /** The most characters that a value takes. */

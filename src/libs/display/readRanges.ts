@@ -2,7 +2,7 @@ import type { ByteSource } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
 
 /** Byte offsets, the end left out. An empty range is skipped. */
-export interface ByteRange {
+interface ByteRange {
   start: number;
   end: number;
 }

@@ -16,7 +16,7 @@ export const NATIVE_FLOAT: SampleFormat = { formatCode: 5, byteOrder: 'little', 
  * Sixteen bits say enough about a sample to place it within a pixel: all of a 16-bit integer, or a float to
  * within 1%. On an interpreter, looking those bits up in a table is much quicker than decoding.
  */
-export interface SampleCodes {
+interface SampleCodes {
   codes: Uint16Array;
   first: number;
   stride: number;

@@ -175,7 +175,7 @@ half4 main(float2 point) {
 `;
 
 /** Where a section lies on the canvas: the column and row at its origin, and how many of each fit in a point. */
-export interface Placement {
+interface Placement {
   column: number;
   row: number;
   columnsPerPoint: number;

@@ -9,7 +9,7 @@ function roundStep(least: number): number {
   return power * (least <= power ? 1 : least <= 2 * power ? 2 : least <= 5 * power ? 5 : 10);
 }
 
-export interface TimeTick {
+interface TimeTick {
   time: number;
   /** Only the major ticks have one. */
   label: string | null;

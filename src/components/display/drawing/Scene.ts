@@ -14,6 +14,7 @@ import {
 export const FONT_SIZE = 11;
 export const LABEL_ROW_HEIGHT = 14;
 const BAR_STEPS = 55;
+const LOWEST_WITH_LEGEND = 150;
 const MARGINS = { left: 54, right: 12, top: 12, bottom: 34 };
 
 export interface Size {
@@ -32,7 +33,7 @@ export interface Mark {
   time?: number;
 }
 
-export interface Stage extends DrawingTools {
+interface Stage extends DrawingTools {
   plot: SkRect;
   bounds: Viewport;
   pixelRatio: number;
@@ -57,10 +58,11 @@ export function plotWidthIn(width: number): number {
   return width - MARGINS.left - MARGINS.right;
 }
 
-/** The room inside the axes. A low canvas gives up rows of labels first. */
+/** The room inside the axes. A low canvas gives up rows of labels, and then the legend, which falls off its foot. */
 export function plotIn({ width, height }: Size, labelRows: number): SkRect {
   const y = MARGINS.top + LABEL_ROW_HEIGHT * Math.min(labelRows, Math.max(1, Math.floor(height / 110)));
-  return { x: MARGINS.left, y, width: plotWidthIn(width), height: Math.max(1, height - y - MARGINS.bottom) };
+  const bottom = height < LOWEST_WITH_LEGEND ? MARGINS.right : MARGINS.bottom;
+  return { x: MARGINS.left, y, width: plotWidthIn(width), height: Math.max(1, height - y - bottom) };
 }
 
 function colorsAlong(stops: Shading['stops']): string[] {

@@ -12,7 +12,8 @@ function drawTimeAxis(
   view: Viewport,
 ): void {
   'worklet';
-  const step = ((view.bottom - view.top) * Math.min(TIME_LABEL_GAP, plot.height / 3)) / plot.height;
+  const gap = Math.max(LABEL_ROW_HEIGHT, Math.min(TIME_LABEL_GAP, plot.height / 3));
+  const step = ((view.bottom - view.top) * gap) / plot.height;
   for (const { time, label } of timeTicks(view, timeUnit === 'ms' ? step : Math.max(1, step))) {
     const y = pen.yOf(time);
     const length = label ? TICK : TICK / 2;
