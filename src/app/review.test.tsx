@@ -18,6 +18,9 @@ jest.mock('expo-print', () => ({
 }));
 
 let library, id;
+// The Library stays mounted underneath, and its swipe gesture does not run on the mock of worklets.
+const routes = { appDir: './app', overrides: { '(tabs)/index': () => null } };
+const openScreen = (name) => renderRouter(routes, { initialUrl: `/file/${id}/${name}` });
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 beforeAll(async () => {
@@ -36,7 +39,7 @@ beforeAll(async () => {
 beforeEach(jest.clearAllMocks);
 
 test('a failed save of a note is shown, keeps the text, and can be tried again', async () => {
-  await renderRouter('./app', { initialUrl: `/file/${id}/notes` });
+  await openScreen('notes');
   jest.spyOn(library.notes, 'save').mockRejectedValueOnce(new Error('full'));
   await fireEvent.changeText(await screen.findByLabelText('Note'), 'Query it');
   expect(await screen.findByText('The note is not saved')).toBeOnTheScreen();
@@ -48,7 +51,7 @@ test('a failed save of a note is shown, keeps the text, and can be tried again',
 
 test('Generate prints the previewed page once, and Share hands that PDF to the system', async () => {
   await library.notes.save(id, 'Accepted');
-  await renderRouter('./app', { initialUrl: `/file/${id}/report` });
+  await openScreen('report');
   await press('Generate');
   await screen.findByText('Report generated');
   await press('Share');
@@ -69,7 +72,7 @@ test('Generate prints the previewed page once, and Share hands that PDF to the s
 });
 
 test('a failed print is shown, and without sharing the app says that the report stays saved', async () => {
-  await renderRouter('./app', { initialUrl: `/file/${id}/report` });
+  await openScreen('report');
   printToFileAsync.mockRejectedValueOnce(new Error('No renderer'));
   await press('Share');
   expect(await screen.findByText('The report was not generated')).toBeOnTheScreen();
