@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 
 import { Button, ErrorState, Screen } from '@/components';
-import { WithFile } from '@/src/components/shared';
+import { WithRecord } from '@/src/components/shared';
 
 import { ComparisonViews } from './ComparisonViews';
 
@@ -18,10 +18,10 @@ export function ComparisonScreen() {
     );
   }
   return (
-    <WithFile id={ids.left}>
+    <WithRecord id={ids.left}>
       {(left) => (
-        <WithFile id={ids.right}>{(right) => <ComparisonViews left={left} right={right} />}</WithFile>
+        <WithRecord id={ids.right}>{(right) => <ComparisonViews left={left} right={right} />}</WithRecord>
       )}
-    </WithFile>
+    </WithRecord>
   );
 }

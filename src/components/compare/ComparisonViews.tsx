@@ -4,7 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { makeStyles, Screen, SegmentedControl, space } from '@/components';
 import { LinkedDisplays } from '@/src/components/display';
-import type { OpenedFile } from '@/src/components/shared';
+import { WithFile } from '@/src/components/shared';
+import type { FileRecord } from '@/src/libs/db';
 
 import { DifferencesView } from './DifferencesView';
 
@@ -13,7 +14,7 @@ const VIEWS = [
   { value: true, label: 'Displays' },
 ];
 
-export function ComparisonViews({ left, right }: { left: OpenedFile; right: OpenedFile }) {
+export function ComparisonViews({ left, right }: { left: FileRecord; right: FileRecord }) {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const [showsDisplays, setShowsDisplays] = useState(false);
@@ -35,9 +36,17 @@ export function ComparisonViews({ left, right }: { left: OpenedFile; right: Open
       <Stack.Screen options={{ headerRight: isWide ? () => switcher : undefined }} />
       {!isWide && switcher}
       {showsDisplays ? (
-        <Screen layout="fill">
-          <LinkedDisplays files={[left, right]} />
-        </Screen>
+        <WithFile id={left.id}>
+          {(upper) => (
+            <WithFile id={right.id}>
+              {(lower) => (
+                <Screen layout="fill">
+                  <LinkedDisplays files={[upper, lower]} />
+                </Screen>
+              )}
+            </WithFile>
+          )}
+        </WithFile>
       ) : (
         <DifferencesView left={left} right={right} />
       )}

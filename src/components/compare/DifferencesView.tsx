@@ -1,16 +1,22 @@
 import { useCallback } from 'react';
 
 import { Button, KeyValue, Notice, Panel, Screen, Text, useToast } from '@/components';
-import { FailureNotice, type OpenedFile, TaskPending, useTask } from '@/src/components/shared';
+import { FailureNotice, TaskPending, useServices, useTask } from '@/src/components/shared';
 import { compareFiles, SECTION_TITLES, type SectionId, summaryOf } from '@/src/libs/compare';
+import type { FileRecord } from '@/src/libs/db';
 import { BOUND_NOTICE } from '@/src/libs/report';
-import { isInventoryTruncated } from '@/src/libs/segy';
 
 import { useSaveComparisonMutation } from './comparisonsApi';
 import { DifferenceRow } from './DifferenceRow';
 
-export function DifferencesView({ left, right }: { left: OpenedFile; right: OpenedFile }) {
-  const task = useTask(useCallback(() => compareFiles(left, right), [left, right]));
+export function DifferencesView({ left, right }: { left: FileRecord; right: FileRecord }) {
+  const { library } = useServices();
+  const task = useTask(
+    useCallback(
+      async () => compareFiles(await library.openOutline(left.id), await library.openOutline(right.id)),
+      [library, left, right],
+    ),
+  );
   const [saveComparison, { error, isLoading }] = useSaveComparisonMutation();
   const toast = useToast();
   const comparison = task.result;
@@ -23,7 +29,7 @@ export function DifferencesView({ left, right }: { left: OpenedFile; right: Open
   }
 
   const save = async (): Promise<void> => {
-    const pair = { leftFileId: left.record.id, rightFileId: right.record.id };
+    const pair = { leftFileId: left.id, rightFileId: right.id };
     if (!(await saveComparison({ ...pair, diffSummary: summaryOf(comparison) })).error)
       toast('Comparison saved');
   };
@@ -39,13 +45,13 @@ export function DifferencesView({ left, right }: { left: OpenedFile; right: Open
       }
     >
       <Panel>
-        {sides.map(([side, { record }]) => (
+        {sides.map(([side, record]) => (
           <KeyValue key={side} label={`File ${side}`} value={record.name} />
         ))}
       </Panel>
       {sides.map(
-        ([side, { segy }]) =>
-          isInventoryTruncated(segy.layout) && (
+        ([side, record]) =>
+          record.inventoryTruncated && (
             <Notice key={side} tone="warn" title={`File ${side} is partial`} message={BOUND_NOTICE} />
           ),
       )}

@@ -1,7 +1,7 @@
 import { describeSurvey } from '@/src/libs/geometry';
-import { type AnalysedSegy, CHECK_TITLES, countAffected, SEVERITY_NAMES } from '@/src/libs/qc';
+import { type Analysis, CHECK_TITLES, countAffected, SEVERITY_NAMES } from '@/src/libs/qc';
 import { describeFile } from '@/src/libs/report';
-import { describeBinaryHeader, revisionLabel } from '@/src/libs/segy';
+import { describeBinaryHeader, revisionLabel, type Segy } from '@/src/libs/segy';
 
 import { type Differences, differencesOf, type Side } from './differencesOf';
 
@@ -12,7 +12,10 @@ export type Comparison = Record<SectionId, Differences>;
 /** How many lines differ in each section. */
 export type DiffSummary = Record<SectionId, number>;
 
-type ComparedFile = Pick<AnalysedSegy, 'segy' | 'analysis'>;
+export interface ComparedFile {
+  segy: Omit<Segy, 'traces'>;
+  analysis: Analysis;
+}
 
 const NONE = { value: '–' };
 

@@ -1,9 +1,9 @@
 export {
   compareFiles,
-  type Comparison,
+  type ComparedFile,
   type DiffSummary,
   SECTION_TITLES,
   type SectionId,
   summaryOf,
 } from './compareFiles';
-export type { Difference, Differences, Reading } from './differencesOf';
+export type { Difference, Reading } from './differencesOf';

@@ -4,7 +4,13 @@ import type { ByteMapping } from '@/src/libs/segy';
 
 import type { Connection } from './connect';
 import type { EncodingChoice, FileRecord, NewFile } from './FileRecord';
-import { readAnalysis, type StoredAnalysis, writeAnalysis } from './storedAnalysis';
+import {
+  readAnalysis,
+  readOutline,
+  type StoredAnalysis,
+  type StoredOutline,
+  writeAnalysis,
+} from './storedAnalysis';
 
 export interface FileRepository {
   /** Newest first. */
@@ -14,6 +20,7 @@ export interface FileRepository {
   /** Stores a mapping and what was derived with it, both or neither. */
   replaceAnalysis(id: string, mapping: ByteMapping, analysed: AnalysedSegy): Promise<void>;
   loadAnalysis(id: string): Promise<StoredAnalysis | null>;
+  loadOutline(id: string): Promise<StoredOutline | null>;
   rename(id: string, name: string): Promise<void>;
   setTextEncoding(id: string, encoding: EncodingChoice): Promise<void>;
   loadDisplaySettings(id: string): Promise<DisplaySettings | null>;
@@ -87,6 +94,7 @@ export function fileRepository({ run, transaction }: Connection): FileRepository
         await writeAnalysis(database, id, analysed);
       }),
     loadAnalysis: (id) => run((database) => readAnalysis(database, id)),
+    loadOutline: (id) => run((database) => readOutline(database, id)),
     rename: (id, name) => update('name', id, name),
     setTextEncoding: (id, encoding) => update('text_encoding', id, encoding),
     async loadDisplaySettings(id) {

@@ -48,19 +48,26 @@ export async function writeAnalysis(
     await writeColumn(database, fileId, name, column);
 }
 
+/** What was derived, without the large columns. */
+export type StoredOutline = Pick<StoredAnalysis, 'layout' | 'analysis'>;
+
 /** Null when there is none of this release's analysis version. */
-export async function readAnalysis(database: SqlDatabase, fileId: string): Promise<StoredAnalysis | null> {
+export async function readOutline(database: SqlDatabase, fileId: string): Promise<StoredOutline | null> {
   const row = await database.getFirstAsync<{ layout: string; analysis: string }>(
     'SELECT layout, analysis FROM analyses WHERE file_id = ? AND version = ?',
     [fileId, ANALYSIS_VERSION],
   );
-  if (!row) return null;
+  return row && { layout: JSON.parse(row.layout), analysis: JSON.parse(row.analysis) };
+}
+
+export async function readAnalysis(database: SqlDatabase, fileId: string): Promise<StoredAnalysis | null> {
+  const outline = await readOutline(database, fileId);
+  if (!outline) return null;
   const columns = await readColumns(database, fileId);
-  const layout: Layout = JSON.parse(row.layout);
+  const { layout } = outline;
   return {
-    layout,
+    ...outline,
     traces: layout.variableLength ? { starts: columns.starts, sampleCounts: columns.sampleCounts } : null,
     inventory: createInventory(scannedCount({ layout }), (name) => columns[name]),
-    analysis: JSON.parse(row.analysis),
   };
 }

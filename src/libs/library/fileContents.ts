@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 
+import type { ComparedFile } from '@/src/libs/compare';
 import type { FileRecord, FileRepository } from '@/src/libs/db';
 import { analyse, type AnalysedSegy } from '@/src/libs/qc';
 import type { ByteMapping } from '@/src/libs/segy';
@@ -16,6 +17,8 @@ export interface FileContents extends AnalysedSegy {
 export interface ContentsStore {
   /** From memory, from the database, or rebuilt from the stored copy if an earlier release derived them. */
   open(id: string): Promise<FileContents>;
+  /** The same without the inventory, which takes most of the time to load. */
+  outline(id: string): Promise<ComparedFile>;
   /** Rebuilds the inventory and findings. If it fails or is cancelled, the old ones stay. */
   remap(id: string, mapping: ByteMapping, options?: JobOptions): Promise<void>;
   forget(id: string): void;
@@ -58,7 +61,7 @@ export function contentsStore(repository: FileRepository, copies: StoredCopies):
     return rebuilt;
   }
 
-  return {
+  const store: ContentsStore = {
     open(id) {
       const cached = cache.get(id);
       if (cached) return cached;
@@ -66,6 +69,12 @@ export function contentsStore(repository: FileRepository, copies: StoredCopies):
       cache.set(id, loading);
       loading.catch(() => cache.peek(id) === loading && cache.delete(id));
       return loading;
+    },
+    async outline(id) {
+      const stored = await repository.loadOutline(id);
+      if (!stored) return store.open(id);
+      const source = await copies.sourceOf(await recordOf(id));
+      return { segy: { source, layout: stored.layout }, analysis: stored.analysis };
     },
     async remap(id, mapping, options) {
       try {
@@ -83,4 +92,5 @@ export function contentsStore(repository: FileRepository, copies: StoredCopies):
     },
     forget: (id) => void cache.delete(id),
   };
+  return store;
 }

@@ -27,6 +27,7 @@ export interface Library extends Preferences {
   listFiles: FileRepository['list'];
   importFile(picked: PickedFile, options: ImportOptions): Promise<string>;
   openFile: ContentsStore['open'];
+  openOutline: ContentsStore['outline'];
   remap: ContentsStore['remap'];
   /** Removes the rows in one transaction, then the copies and their reports. */
   deleteFiles(ids: string[]): Promise<void>;
@@ -55,6 +56,7 @@ export async function openLibrary(platform: Platform): Promise<Library> {
     listFiles: repository.list,
     importFile: (picked, options) => inTurn(importFile, { platform, repository, copies }, picked, options),
     openFile: contents.open,
+    openOutline: contents.outline,
     remap: contents.remap,
     async deleteFiles(ids) {
       await repository.remove(ids);
