@@ -14,7 +14,7 @@ export async function selectIndexes(
 /** The indexes of the values that `isSelected`, which is asked once for each run of equal values. */
 export function selectByValue(
   job: Job,
-  values: Float64Array,
+  values: ArrayLike<number>,
   isSelected: (value: number) => boolean,
 ): Promise<number[]> {
   return selectIndexes(job, values.length, (from, to, selected) => {

@@ -36,19 +36,24 @@ export interface Numbering {
   /** Null when it could not be told. */
   missing: { holes: number; outside: number } | null;
   isGathers: boolean;
+  /** The mapping keys the file by field record and channel, and these fit no grid. */
+  isShots: boolean;
   fold: FoldStatistics;
 }
 
 /** What the scanned headers say of the geometry. Plain data, so it can be stored. */
 export interface Survey {
-  /** The scanned traces, without the auxiliary ones. */
+  /** The scanned traces, without the auxiliary and the unnumbered ones. */
   dataTraces: number;
   auxiliaryTraces: number;
+  unnumberedTraces: number;
   /** Null when the file has no line numbers at the mapped bytes. */
   numbering: Numbering | null;
   grid: FittedGrid | null;
   line: (LineMeasure & { layer: Layer }) | null;
   coordinates: CoordinateSystem;
+  /** X and Y are mapped as integers, but look like floats. Nothing is measured from them. */
+  hasFloatBits: boolean;
   /** The kinds of position that at least one trace has. */
   layers: Layer[];
   /** Revision 0 leaves the default bytes free for a vendor's own use. */

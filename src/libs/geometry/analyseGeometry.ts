@@ -6,6 +6,7 @@ import {
   type Inventory,
   isInventoryTruncated,
   isSameField,
+  isShotKey,
   type Layout,
   type MappedField,
 } from '@/src/libs/segy';
@@ -16,6 +17,7 @@ import { type CoordinateSystem, coordinateSystem, type Point, toPlane } from './
 import { type DataTraces, dataTraces } from './dataTraces';
 import { describeGrid } from './describeGrid';
 import { areGathers } from './duplicates';
+import { areFloatBits, areLineNumbers } from './falsePositions';
 import { findGaps, type Gaps } from './findGaps';
 import { fitGrid, type PlacedTraces } from './fitGrid';
 import { foldStatistics } from './foldStatistics';
@@ -68,7 +70,8 @@ function unitsOf(
 function alongLine(traces: Inventory, bins: Bins): Int32Array {
   const [numbers, range] =
     bins.inlines.count > 1 ? [traces.inline, bins.inlines] : [traces.crossline, bins.crosslines];
-  if (range.isSorted) return bins.firstTrace;
+  // Nor is it worth a table as long as the span when a mistyped number has stretched that.
+  if (range.isSorted || range.count > 4 * bins.count) return bins.firstTrace;
   const byNumber = new Int32Array(range.count).fill(-1);
   for (let bin = 0; bin < bins.count; bin++) {
     const trace = bins.firstTrace[bin];
@@ -82,7 +85,8 @@ function alongLine(traces: Inventory, bins: Bins): Int32Array {
 async function lineOf({ survey, traces, bins }: Geometry, job: Job): Promise<Survey['line']> {
   const { layers, possiblyUnassigned, coordinates, numbering } = survey;
   for (const layer of layers) {
-    if (layer === 'cdp' && possiblyUnassigned.coordinates && layers.length > 1) continue;
+    const isDoubtful = survey.hasFloatBits || (possiblyUnassigned.coordinates && layers.length > 1);
+    if (layer === 'cdp' && isDoubtful) continue;
     const order = bins && layer === 'cdp' && numbering?.shape === 'line' ? alongLine(traces, bins) : null;
     const line = await measureLine(await toPlane(coordinates, positionsOf(traces, layer), job), order, job);
     if (line) return { ...line, layer };
@@ -112,7 +116,10 @@ export async function analyseGeometry(
   }
   const coordinates = unitsOf(traces, layout, samples, doubtsCdp);
   const placed = { ...traces, ...(await toPlane(coordinates, traces, job)) };
-  const transform = bins && shape === 'grid' ? fitGrid(placed, bins) : null;
+  const cdpSample = samples.find(([layer]) => layer === 'cdp')?.[1] ?? [];
+  const hasFloatBits = mapping.x.type !== 'float' && areFloatBits(traces, cdpSample);
+  const isFalse = hasFloatBits || (doubtsCdp && areLineNumbers(traces, cdpSample));
+  const transform = bins && shape === 'grid' && !isFalse ? fitGrid(placed, bins) : null;
   await job.checkpoint(0.7);
 
   const isTruncated = isInventoryTruncated(layout);
@@ -122,7 +129,8 @@ export async function analyseGeometry(
       : null;
   const survey: Survey = {
     dataTraces: traces.count,
-    auxiliaryTraces: inventory.count - traces.count,
+    auxiliaryTraces: traces.auxiliary.length,
+    unnumberedTraces: traces.unnumbered.length,
     numbering: bins &&
       shape && {
         shape,
@@ -130,12 +138,14 @@ export async function analyseGeometry(
         crosslines: bins.crosslines,
         binCount: bins.count,
         missing: gaps && { holes: gaps.holes, outside: gaps.outside },
-        isGathers: await areGathers(traces, bins, job),
+        isGathers: await areGathers(traces, bins, isTruncated, job),
+        isShots: !transform && isShotKey(mapping),
         fold: await foldStatistics(bins, job),
       },
     grid: bins && transform && describeGrid(transform, bins, coordinates),
     line: null,
     coordinates,
+    hasFloatBits,
     layers: samples.map(([layer]) => layer),
     possiblyUnassigned: {
       inline: isFreeByte('inline'),

@@ -1,6 +1,6 @@
 import type { Bins } from './binTraces';
 import { type CoordinateSystem, fromPlane } from './coordinateSystem';
-import { cellPosition, type GridFit, signedCellArea } from './gridTransform';
+import { cellPosition, type GridFit, signedCellArea, squareness } from './gridTransform';
 import type { FittedGrid } from './Survey';
 
 const DEGREES = 180 / Math.PI;
@@ -23,7 +23,7 @@ export function describeGrid(transform: GridFit, bins: Bins, system: CoordinateS
     inlineSpacing,
     crosslineSpacing,
     azimuthDeg: (azimuth + 360) % 360,
-    angleDeg: Math.asin(Math.min(1, binArea / (inlineSpacing * crosslineSpacing))) * DEGREES,
+    angleDeg: Math.asin(squareness(transform)) * DEGREES,
     area: binArea * bins.count,
     corners: corners.map(([inline, crossline]) => ({
       inline,

@@ -58,6 +58,7 @@ function unitsName({ kind, lengthUnit, isMislabelled }: CoordinateSystem): strin
 function kindName({ numbering }: Survey): string {
   if (!numbering) return 'No line numbers';
   if (numbering.shape === 'sparse') return 'Line numbers form no grid';
+  if (numbering.isShots) return 'Records and channels';
   if (numbering.binCount === 1) return numbering.isGathers ? 'One gather' : 'One bin';
   if (numbering.shape === 'line') return numbering.isGathers ? 'Gathers along one line' : 'Single line';
   return numbering.isGathers ? '3D gathers' : '3D volume';
@@ -103,6 +104,7 @@ export function describeSurvey(survey: Survey): SurveyRow[] {
   }
   if (numbering) rows.push(...coverageRows(numbering));
   if (auxiliaryTraces > 0) add('Auxiliary traces left out', formatCount(auxiliaryTraces));
+  if (survey.unnumberedTraces > 0) add('Unnumbered traces left out', formatCount(survey.unnumberedTraces));
   add('Coordinates', layers.length > 0 ? unitsName(coordinates) : 'None');
   grid?.corners.forEach(({ inline, crossline, position }) => {
     add(`Corner ${formatValue(inline)} / ${formatValue(crossline)}`, formatPosition(position, coordinates));

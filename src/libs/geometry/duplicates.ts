@@ -5,9 +5,21 @@ import { selectIndexes } from '@/src/utils/selectIndexes';
 
 import type { Bins } from './binTraces';
 
-/** More than two traces, and most bins hold several at different offsets. */
-export async function areGathers({ offset, count }: Inventory, bins: Bins, job: Job): Promise<boolean> {
-  if (count <= 2 || count - bins.count <= bins.count / 2) return false;
+const LEAST_REVISITED = 100;
+
+/**
+ * More than two traces, and most bins hold several at different offsets. A file written offset by offset may
+ * reach the inventory bound early in its second pass, so there the bins that were revisited decide.
+ */
+export async function areGathers(
+  { offset, count }: Inventory,
+  bins: Bins,
+  isTruncated: boolean,
+  job: Job,
+): Promise<boolean> {
+  const repeats = count - bins.count;
+  const needed = (isTruncated && repeats >= LEAST_REVISITED ? Math.min(repeats, bins.count) : bins.count) / 2;
+  if (count <= 2 || repeats <= needed) return false;
   const hasSeveralOffsets = new Uint8Array(bins.count);
   let gathers = 0;
   await inSlices(job, count, (from, to) => {
@@ -19,7 +31,7 @@ export async function areGathers({ offset, count }: Inventory, bins: Bins, job: 
       gathers++;
     }
   });
-  return gathers > bins.count / 2;
+  return gathers > needed;
 }
 
 async function inSharedGroups(groupOf: Int32Array, size: Int32Array, job: Job): Promise<number[]> {

@@ -1,12 +1,11 @@
 import { inSlices, type Job } from '@/src/utils/job';
 
 import { type Bins, cellCount, type LineNumbers } from './binTraces';
-import type { LineRange } from './lineRange';
 
 export type Cell = [inline: number, crossline: number];
 
 export interface Gaps {
-  /** Cells with traces on both sides along both their lines. A line with no trace at all encloses its cells. */
+  /** Cells that traces enclose, and the cells of lines with no trace at all. */
   holes: number;
   /** Cells beyond a ragged outline. */
   outside: number;
@@ -17,71 +16,107 @@ export interface Gaps {
   outsideCells: Cell[];
 }
 
-/** For each line of one axis: its number of bins, and the first and last line of the other axis that it meets. */
-interface Spans {
-  bins: Int32Array;
-  low: Int32Array;
-  high: Int32Array;
-}
+const [ENCLOSED, FILLED, ON_ABSENT_LINE, OUTSIDE] = [0, 1, 2, 3];
+const CELLS_PER_STEP = 65_536;
 
-const CELLS_PER_STEP = 32_768;
-
-function lineNumber(range: LineRange, index: number): number {
-  return range.first + index * range.step;
-}
-
-async function spansOf(
-  bins: Bins,
-  [along, alongRange]: [Float64Array, LineRange],
-  [across, acrossRange]: [Float64Array, LineRange],
-  job: Job,
-): Promise<Spans> {
-  const spans = {
-    bins: new Int32Array(alongRange.count),
-    low: new Int32Array(alongRange.count),
-    high: new Int32Array(alongRange.count).fill(acrossRange.count - 1),
-  };
+/** A byte for each cell, inline by inline: at most 100 for each trace, since a sparser grid is not searched. */
+async function paintCells(traces: LineNumbers, bins: Bins, job: Job) {
+  const { inlines, crosslines } = bins;
+  const width = crosslines.count;
+  const hasRow = new Uint8Array(inlines.count);
+  const emptyRow = new Uint8Array(width).fill(ON_ABSENT_LINE);
+  const places = new Float64Array(bins.count);
+  let [presentRows, presentColumns] = [0, 0];
   await inSlices(job, bins.count, (from, to) => {
-    const { bins: present, low, high } = spans;
-    const { first, step } = alongRange;
-    const { first: acrossFirst, step: acrossStep } = acrossRange;
+    const { inline, crossline } = traces;
+    const { first: firstRow, step: rowStep } = inlines;
+    const { first: firstColumn, step: columnStep } = crosslines;
     for (let bin = from, { firstTrace } = bins; bin < to; bin++) {
       const trace = firstTrace[bin];
-      const line = (along[trace] - first) / step;
-      const position = (across[trace] - acrossFirst) / acrossStep;
-      if (present[line]++ === 0) low[line] = high[line] = position;
-      else if (position > high[line]) high[line] = position;
-      else if (position < low[line]) low[line] = position;
+      const row = (inline[trace] - firstRow) / rowStep;
+      const column = (crossline[trace] - firstColumn) / columnStep;
+      if (!hasRow[row]) presentRows += hasRow[row] = 1;
+      if (emptyRow[column] !== ENCLOSED) {
+        emptyRow[column] = ENCLOSED;
+        presentColumns++;
+      }
+      places[bin] = row * width + column;
     }
   });
-  return spans;
+
+  const cells = new Uint8Array(cellCount(bins)).fill(ON_ABSENT_LINE);
+  await inSlices(job, inlines.count, (from, to) => {
+    for (let row = from; row < to; row++) if (hasRow[row]) cells.set(emptyRow, row * width);
+  });
+  await inSlices(job, bins.count, (from, to) => {
+    for (let bin = from; bin < to; bin++) cells[places[bin]] = FILLED;
+  });
+  return { cells, absentInlines: inlines.count - presentRows, absentCrosslines: width - presentColumns };
 }
 
-function countAbsent({ bins }: Spans): number {
-  let absent = 0;
-  for (let line = bins.indexOf(0); line >= 0 && line < bins.length; line++) if (bins[line] === 0) absent++;
-  return absent;
+/** Floods the empty cells that can be reached from the grid's edge, a run at a time, and counts them. */
+async function floodOutside(cells: Uint8Array, width: number, job: Job): Promise<number> {
+  const seeds: number[] = [];
+  const seedRuns = (from: number, to: number, step: number): void => {
+    for (let at = from, wasEmpty = false; at < to; at += step) {
+      const isEmpty = cells[at] === ENCLOSED;
+      if (isEmpty && !wasEmpty) seeds.push(at);
+      wasEmpty = isEmpty;
+    }
+  };
+  const height = cells.length / width;
+  // A single line has no outside: each of its empty cells is on an absent line.
+  if (width === 1 || height === 1) return 0;
+  for (const start of [0, cells.length - width]) {
+    await inSlices(job, width, (from, to) => seedRuns(start + from, start + to, 1), CELLS_PER_STEP);
+  }
+  for (const start of [0, width - 1]) {
+    await inSlices(
+      job,
+      height,
+      (from, to) => seedRuns(start + from * width, to * width, width),
+      CELLS_PER_STEP,
+    );
+  }
+
+  let flooded = 0;
+  for (let work = 0; seeds.length > 0; work += 16) {
+    let from = seeds.pop()!;
+    if (cells[from] !== ENCLOSED) continue;
+    const rowStart = from - (from % width);
+    let to = from;
+    while (from > rowStart && cells[from - 1] === ENCLOSED) from--;
+    while (to < rowStart + width && cells[to] === ENCLOSED) to++;
+    cells.fill(OUTSIDE, from, to);
+    flooded += to - from;
+    if (rowStart > 0) seedRuns(from - width, to - width, 1);
+    if (rowStart + width < cells.length) seedRuns(from + width, to + width, 1);
+    if ((work += to - from) < CELLS_PER_STEP) continue;
+    work = 0;
+    await job.checkpoint();
+  }
+  return flooded;
 }
 
 /** The cells that a scan cut off at the bound never reached: the rest of the line that it stopped in. */
-function unreachedCells(traces: LineNumbers, bins: Bins, rows: Spans, columns: Spans) {
-  const byInline = bins.inlines.isSorted;
-  const [slow, fast] = byInline ? [traces.inline, traces.crossline] : [traces.crossline, traces.inline];
-  const [slowRange, fastRange] = byInline ? [bins.inlines, bins.crosslines] : [bins.crosslines, bins.inlines];
-  const { low, high } = byInline ? rows : columns;
-  const last = slow.length - 1;
-  const line = (slow[last] - slowRange.first) / slowRange.step;
-  const start = fast[slow.indexOf(slow[last])];
-  // With one bin read, the line's direction is unknown, so either side may be unreached.
-  const from = fast[last] > start ? 0 : low[line];
-  const to = fast[last] < start ? fastRange.count - 1 : high[line];
-  return {
-    count: fastRange.count - (to - from + 1),
-    has: (row: number, column: number): boolean => {
-      const [onSlow, onFast] = byInline ? [row, column] : [column, row];
-      return onSlow === line && (onFast < from || onFast > to);
-    },
-  };
+function unreachedCells(traces: LineNumbers, { inlines, crosslines }: Bins): number[] {
+  const axes = [
+    { numbers: traces.inline, ...inlines, stride: crosslines.count },
+    { numbers: traces.crossline, ...crosslines, stride: 1 },
+  ];
+  const [slow, fast] = inlines.isSorted ? axes : axes.reverse();
+  if (slow.count === 1 || fast.count === 1) return [];
+  const last = slow.numbers.length - 1;
+  const lineStart = ((slow.numbers[last] - slow.first) / slow.step) * slow.stride;
+  const [began, stopped] = [slow.numbers.indexOf(slow.numbers[last]), last].map(
+    (trace) => (fast.numbers[trace] - fast.first) / fast.step,
+  );
+  const unreached: number[] = [];
+  // With one bin read, the line's direction is unknown, so both sides may be unreached.
+  if (stopped <= began) for (let at = 0; at < stopped; at++) unreached.push(lineStart + at * fast.stride);
+  if (stopped >= began)
+    for (let at = stopped + 1; at < fast.count; at++) unreached.push(lineStart + at * fast.stride);
+  return unreached;
 }
 
 /**
@@ -95,64 +130,44 @@ export async function findGaps(
   job: Job,
 ): Promise<Gaps | null> {
   const { inlines, crosslines } = bins;
-  const gaps: Gaps = {
-    holes: 0,
-    outside: 0,
-    absentInlines: 0,
-    absentCrosslines: 0,
-    holeCells: [],
-    outsideCells: [],
-  };
-  if (cellCount(bins) === bins.count) return gaps;
+  const width = crosslines.count;
+  let missing = cellCount(bins) - bins.count;
+  if (missing === 0)
+    return { holes: 0, outside: 0, absentInlines: 0, absentCrosslines: 0, holeCells: [], outsideCells: [] };
   if (isTruncated && !inlines.isSorted && !crosslines.isSorted) return null;
 
-  const rows = await spansOf(bins, [traces.inline, inlines], [traces.crossline, crosslines], job);
-  const columns = await spansOf(bins, [traces.crossline, crosslines], [traces.inline, inlines], job);
-  const unreached = isTruncated ? unreachedCells(traces, bins, rows, columns) : null;
-  const list = (cells: Cell[], row: number, column: number): void => {
-    cells.push([lineNumber(inlines, row), lineNumber(crosslines, column)]);
+  const { cells, ...absent } = await paintCells(traces, bins, job);
+  let outside = await floodOutside(cells, width, job);
+  for (const at of isTruncated ? unreachedCells(traces, bins) : []) {
+    if (cells[at] !== FILLED) missing--;
+    if (cells[at] === OUTSIDE) outside--;
+    cells[at] = FILLED;
+  }
+
+  async function list(count: number, isOutside: boolean): Promise<Cell[]> {
+    const listed: Cell[] = [];
+    const wanted = Math.min(count, mostListed);
+    const visit = (from: number, to: number): void => {
+      for (let at = from, isDone = listed.length === wanted; at < to && !isDone; at++) {
+        const cell = cells[at];
+        if (cell === FILLED || (cell === OUTSIDE) !== isOutside) continue;
+        const row = Math.floor(at / width);
+        isDone =
+          listed.push([
+            inlines.first + row * inlines.step,
+            crosslines.first + (at - row * width) * crosslines.step,
+          ]) === wanted;
+      }
+    };
+    await inSlices(job, cells.length, visit, CELLS_PER_STEP / 4);
+    return listed;
+  }
+  const holes = missing - outside;
+  return {
+    holes,
+    outside,
+    ...absent,
+    holeCells: await list(holes, false),
+    outsideCells: await list(outside, true),
   };
-
-  /** Counts and lists the gaps among some columns of a row, and returns how many cells the outline encloses. */
-  function visit(row: number, from: number, to: number, listsHoles: boolean): number {
-    const { low, high } = columns;
-    const [rowLow, rowHigh] = [rows.low[row], rows.high[row]];
-    let listsOutside = !listsHoles && gaps.outsideCells.length < mostListed;
-    let enclosed = 0;
-    for (let column = from; column < to; column++) {
-      if (column >= rowLow && column <= rowHigh && low[column] <= row && row <= high[column]) {
-        enclosed++;
-        if (!listsHoles || gaps.holeCells.length >= mostListed) continue;
-        if (bins.binAt(lineNumber(inlines, row), lineNumber(crosslines, column)) < 0)
-          list(gaps.holeCells, row, column);
-      } else if (listsOutside && !unreached?.has(row, column)) {
-        list(gaps.outsideCells, row, column);
-        listsOutside = gaps.outsideCells.length < mostListed;
-      }
-    }
-    return enclosed;
-  }
-
-  for (let row = 0, sinceCheckpoint = 0; row < inlines.count; row++) {
-    if (rows.bins[row] === crosslines.count) continue;
-    let holes = -rows.bins[row];
-    for (const listsHoles of [false, true]) {
-      for (let from = 0; from < crosslines.count; from += CELLS_PER_STEP / 8) {
-        if (listsHoles && (holes === 0 || gaps.holeCells.length >= mostListed)) break;
-        const to = Math.min(crosslines.count, from + CELLS_PER_STEP / 8);
-        const enclosed = visit(row, from, to, listsHoles);
-        if (!listsHoles) holes += enclosed;
-        sinceCheckpoint += (to - from + 16) * (listsHoles ? 8 : 1);
-        if (sinceCheckpoint < CELLS_PER_STEP) continue;
-        sinceCheckpoint = 0;
-        await job.checkpoint();
-      }
-    }
-    gaps.holes += holes;
-  }
-
-  gaps.outside = cellCount(bins) - bins.count - gaps.holes - (unreached?.count ?? 0);
-  gaps.absentInlines = countAbsent(rows);
-  gaps.absentCrosslines = countAbsent(columns);
-  return gaps;
 }

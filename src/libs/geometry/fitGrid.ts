@@ -5,7 +5,7 @@ import { selectIndexes } from '@/src/utils/selectIndexes';
 import { spreadIndexes } from '@/src/utils/spreadIndexes';
 
 import type { Bins, LineNumbers } from './binTraces';
-import { type GridFit, type GridTransform, signedCellArea } from './gridTransform';
+import { type GridFit, type GridTransform, signedCellArea, squareness } from './gridTransform';
 import { type Positions, samplePositioned } from './positions';
 
 /** Traces with their line numbers and their positions on the plane. */
@@ -51,8 +51,9 @@ function leastSquares({ inline, crossline, x, y }: PlacedTraces, traces: number[
     perCrossline: [(cx * rr - rx * rc) / determinant, (cy * rr - ry * rc) / determinant],
   };
   const sides = [Math.hypot(...transform.perInline), Math.hypot(...transform.perCrossline)];
-  const hasArea = Math.abs(signedCellArea(transform)) > LEAST_SINE * sides[0] * sides[1];
-  return hasArea && Math.min(...sides) > 1e-6 * Math.max(...sides) ? transform : null;
+  return squareness(transform) > LEAST_SINE && Math.min(...sides) > 1e-6 * Math.max(...sides)
+    ? transform
+    : null;
 }
 
 /** Writes how far each trace lies from its bin's centre, in bins, along whichever direction is further. */
@@ -109,9 +110,11 @@ function bestOfTrials(sample: PlacedTraces, steps: Steps): GridTransform | null 
         : [Math.SQRT2, Math.E, Math.sqrt(7)].map((by) => choose(trial, by));
     const fit = leastSquares(sample, traces);
     if (!fit) continue;
+    // Any three traces fit some grid, so among a handful the right angle tells the sound ones.
+    const skew = (1 - squareness(fit)) / 2;
     const cost = missesOf(judges, steps, fit).reduce(
       (sum, miss) => sum + (miss < BIN_EDGE ? miss : BIN_EDGE),
-      0,
+      skew,
     );
     if (cost < bestCost) [best, bestCost] = [fit, cost];
     if (bestCost < 0.02 * judges.x.length) break;

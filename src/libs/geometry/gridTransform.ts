@@ -29,3 +29,9 @@ export function cellPosition(transform: GridTransform, inline: number, crossline
 export function signedCellArea({ perInline, perCrossline }: GridTransform): number {
   return perInline[0] * perCrossline[1] - perInline[1] * perCrossline[0];
 }
+
+/** The sine of the angle between inlines and crosslines. */
+export function squareness(transform: GridTransform): number {
+  const sides = Math.hypot(...transform.perInline) * Math.hypot(...transform.perCrossline);
+  return Math.min(1, Math.abs(signedCellArea(transform)) / sides);
+}

@@ -1,7 +1,7 @@
 export { analyseGeometry, type Geometry, MOST_LISTED } from './analyseGeometry';
 export { type Bins, binTraces, cellCount } from './binTraces';
 export { type CoordinateSystem, fromPlane, type Point, toPlane } from './coordinateSystem';
-export { type DataTraces, dataTraces, isDead } from './dataTraces';
+export { type DataTraces, dataTraces, isAuxiliary, isDead } from './dataTraces';
 export {
   describeSurvey,
   formatDistance,

@@ -94,6 +94,14 @@ test('the survey card gives what a load sheet does', async () => {
   });
 });
 
+test.each([0, 1, 2, 3])('in a grid of four, stray trace %d is the one blamed', async (stray) => {
+  const bins = surveyBins({ inlines: 2, crosslines: 2 });
+  const { gridFit } = await checkHeaders(
+    bins.map((bin, at) => binHeader(at === stray ? { ...bin, x: bin.x + 600 } : bin)),
+  );
+  expect(gridFit.traceIndexes).toEqual([stray]);
+});
+
 test('a third of the survey out of place does not bend the fit', async () => {
   const bins = surveyBins({ inlines: 30, crosslines: 60 });
   const result = await checkHeaders(

@@ -134,9 +134,26 @@ describe('line numbers', () => {
     expect(skipped(result)).toEqual(['ilXlGaps', 'gridFit', 'offsets']);
   });
 
-  test('a few unnumbered traces are named as the cause', async () => {
-    const { lineNumbers } = await checkHeaders(changed(stack(), [4, 9], { 189: 0, 193: 0 }));
-    expect(lineNumbers.message).toContain('both 0 in 2 traces');
+  test('blank headers are reported apart, and hide no fault in the rest', async () => {
+    const blanked = changed(stack(), [10, 27], { 29: 2, 71: 0, 181: 0, 185: 0, 189: 0, 193: 0 });
+    const result = await checkHeaders(changed(blanked, [30], { 181: 45_300_000 }));
+    expect(result).toMatchObject({
+      raised: ['lineNumbers', 'ilXlGaps', 'coordZero', 'gridFit', 'deadTraces'],
+      lineNumbers: { traceIndexes: [10, 27] },
+      coordZero: { traceIndexes: [10, 27] },
+      ilXlGaps: {
+        cells: [
+          [101, 202],
+          [103, 203],
+        ],
+      },
+      gridFit: { traceIndexes: [30] },
+    });
+  });
+
+  test.each([6, 1])('a survey of %d inlines may be numbered from 0', async (inlines) => {
+    const result = await checkHeaders(stack({ inlines, firstInline: 0, firstCrossline: 0 }));
+    expect(result).toMatchObject({ raised: [], survey: { numbering: { binCount: inlines * 8 } } });
   });
 });
 
@@ -210,10 +227,18 @@ describe('gaps', () => {
     expect(result.ilXlGaps.message).toContain('1 whole inline');
   });
 
-  function pastTheBound(cellOf) {
+  test('an inlet is outside however it bends, until it is closed', async () => {
+    const inlet = [2, 10, 18, 19, 20];
+    const missing = async (cells) => (await checkHeaders(without(stack(), cells))).survey.numbering.missing;
+    expect(await missing(inlet)).toEqual({ holes: 0, outside: 5 });
+    expect(await missing(inlet.slice(1))).toEqual({ holes: 4, outside: 0 });
+  });
+
+  function pastTheBound(cellOf, offsetOf = () => 0) {
     const trace = writeTrace({ samplesPerTrace: 1 }, {});
     const traceOf = (index) => {
       cellOf(index).forEach((number, axis) => viewOf(trace).setInt32(188 + 4 * axis, number + 1));
+      viewOf(trace).setInt32(36, offsetOf(index));
       return trace;
     };
     return checkSource(
@@ -227,6 +252,14 @@ describe('gaps', () => {
   ])('cells lost only to the inventory bound do not count, sorted by %s', async (_, cellOf, hole) => {
     const { ilXlGaps } = await pastTheBound((index) => cellOf(index < 1000 ? index : index + 1));
     expect(ilXlGaps).toMatchObject({ count: 1, cells: [hole] });
+  });
+
+  test('gathers written offset by offset are no duplicates at the bound', async () => {
+    const { duplicateIlXl } = await pastTheBound(
+      (index) => [Math.floor((index % 200_000) / 400), index % 400],
+      (index) => (index < 200_000 ? 100 : 200),
+    );
+    expect(duplicateIlXl.severity).toBe('pass');
   });
 
   test('past the bound, an unsorted file cannot be checked', async () => {
@@ -254,6 +287,17 @@ describe('offsets', () => {
     expect((await checkHeaders([header])).offsets.severity).toBe(severity);
   });
 
+  test('are not checked when no trace has both positions', async () => {
+    expect(
+      (
+        await checkHeaders([
+          { 37: 5, 73: 900 },
+          { 37: 5, 81: 900 },
+        ])
+      ).offsets.severity,
+    ).toBe('skipped');
+  });
+
   test('are not checked against angles', async () => {
     const header = { 37: 500, 89: 2, 73: 36_000, 77: 180_000, 81: 36_030, 85: 180_000 };
     expect((await checkHeaders([header])).offsets.severity).toBe('skipped');
@@ -277,6 +321,33 @@ describe('without a grid', () => {
       gridFit: { severity: 'skipped' },
       survey: { possiblyUnassigned: { coordinates: true } },
     });
+  });
+
+  test('floats read as integers give no bin size, but a warning and a suggestion', async () => {
+    const floats = surveyBins().map((bin) => ({
+      ...binHeader(bin),
+      71: 1,
+      181: ['f4', bin.x],
+      185: ['f4', bin.y],
+    }));
+    const { survey, gridFit, suggestion } = await checkHeaders(floats);
+    expect([survey.grid, survey.line, suggestion.mapping.x.type]).toEqual([null, null, 'float']);
+    expect(gridFit).toMatchObject({
+      severity: 'warn',
+      message: expect.stringContaining('floats read as integers'),
+    });
+  });
+
+  test('in revision 0, line numbers repeated at 181 are no coordinates', async () => {
+    const headers = stack().map((header) => ({
+      ...header,
+      73: header[181],
+      77: header[185],
+      181: header[189],
+      185: header[193],
+    }));
+    const { survey, suggestion } = await checkHeaders(headers, { revision: 0 });
+    expect([survey.grid, suggestion.mapping.x.startByte]).toEqual([null, 73]);
   });
 
   test('shots keyed by record and channel raise no false alarm', async () => {

@@ -25,7 +25,11 @@ export function extentAt(column: Float64Array, indexes: number[]): [min: number,
 }
 
 /** Names some traces and where they are: "3 traces (inline 101, crosslines 202 to 206)". Indexes rise. */
-export function whereAre(indexes: number[], traces: Inventory | DataTraces, { numbering }: Survey): string {
+export function whereAre(
+  indexes: number[],
+  traces: Inventory | DataTraces,
+  { numbering }: Pick<Survey, 'numbering'>,
+): string {
   const count = indexes.length;
   if (count === traces.count)
     return ['The only trace', 'Both traces'][count - 1] ?? `All ${countOf(count, 'trace')}`;

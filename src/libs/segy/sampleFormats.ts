@@ -21,6 +21,9 @@ export const SAMPLE_FORMATS: Readonly<Record<number, SampleFormat | undefined>> 
   16: { name: '8-bit unsigned integer', bytes: 1, decoded: false },
 };
 
+/** Every size that a sample has in some format, commonest first. */
+export const SAMPLE_SIZES = [4, 2, 1, 8, 3];
+
 export function sampleFormatName(formatCode: number): string {
   return SAMPLE_FORMATS[formatCode]?.name ?? 'Unknown format';
 }

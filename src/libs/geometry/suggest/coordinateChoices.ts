@@ -24,7 +24,7 @@ const SAMPLE = 64;
  * An unscaled integer above a billion is no coordinate, but is what a float looks like. IBM floats of
  * map size read as IEEE floats below 32,768, so those are left alone.
  */
-function areFloats(sample: HeaderSample, fields: FieldMapping[]): boolean {
+function areIeeeFloats(sample: HeaderSample, fields: FieldMapping[]): boolean {
   const [x, y] = fields.map((field) => sample.column({ ...field, type: 'float' }));
   const traces = samplePositioned({ x, y }, SAMPLE);
   return (
@@ -51,7 +51,7 @@ export function coordinateChoices(
   return pairs
     .filter(([x], at) => at === pairs.findIndex(([earlier]) => earlier.startByte === x.startByte))
     .map((pair) => {
-      const asFloats = pair.every(({ length }) => length === 4) && areFloats(sample, pair);
+      const asFloats = pair.every(({ length }) => length === 4) && areIeeeFloats(sample, pair);
       const [x, y] = asFloats ? pair.map((field): FieldMapping => ({ ...field, type: 'float' })) : pair;
       const positions = { x: sample.column(x), y: sample.column(y) };
       return {

@@ -1,8 +1,15 @@
-import { byteRange, type FieldMapping, isSameField, positionOf, TRACE_FIELDS } from '@/src/libs/segy';
+import {
+  byteRange,
+  type FieldMapping,
+  isSameField,
+  isShotKey,
+  positionOf,
+  TRACE_FIELDS,
+} from '@/src/libs/segy';
 
 import { formatLineRange } from '../describeSurvey';
 import type { CoordinateChoice } from './coordinateChoices';
-import { CDP, CHANNEL, type LineChoice, RECORD } from './lineChoices';
+import { CDP, type LineChoice } from './lineChoices';
 import type { NamedBytes } from './namedBytes';
 
 function bytesOf(field: FieldMapping): string {
@@ -22,7 +29,7 @@ export function explainLines(
   const [rows, columns] = [bins.inlines, bins.crosslines].map((range) => about + formatLineRange(range));
 
   let finding = `Bytes ${bytesOf(inline)} step like inlines (${rows}) and bytes ${bytesOf(crossline)} like crosslines (${columns}).`;
-  if (!isFitted && isSameField(inline, RECORD) && isSameField(crossline, CHANNEL)) {
+  if (!isFitted && isShotKey({ inline, crossline })) {
     finding = `These look like shots: field records at bytes ${bytesOf(inline)} (${rows}) and channels at bytes ${bytesOf(crossline)} (${columns}).`;
   } else if (bins.inlines.count === 1 && isSameField(crossline, CDP)) {
     finding = `This looks like a 2D line: the CDP numbers at bytes ${bytesOf(crossline)} (${columns}) can serve as crosslines.`;

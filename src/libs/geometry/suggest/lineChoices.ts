@@ -1,4 +1,12 @@
-import { type ByteMapping, type FieldMapping, isSameField, signedAt, TRACE_FIELDS } from '@/src/libs/segy';
+import {
+  type ByteMapping,
+  type FieldMapping,
+  isSameField,
+  isShotKey,
+  SHOT_KEY,
+  signedAt,
+  TRACE_FIELDS,
+} from '@/src/libs/segy';
 import { isConstant } from '@/src/utils/isConstant';
 import type { Job } from '@/src/utils/job';
 
@@ -17,8 +25,6 @@ export interface LineChoice {
   merit: number;
 }
 
-export const RECORD = signedAt(TRACE_FIELDS.record.start);
-export const CHANNEL = signedAt(TRACE_FIELDS.channel.start);
 export const CDP = signedAt(TRACE_FIELDS.cdp.start);
 
 // Where writers are known to put them, commonest first.
@@ -62,9 +68,14 @@ export async function tryLines(
   // A running trace counter has a number for every bin, so beside another changing field it is no line number.
   const lineCounts = [bins.inlines.count, bins.crosslines.count];
   if (Math.min(...lineCounts) > 1 && Math.max(...lineCounts) > 0.75 * binsInFile) return null;
-  // More traces than cells must be duplicates, wherever they are, unless offsets tell them apart.
-  if (fill > 1.5 && isConstant(traces.offset)) return null;
-  const duplicates = await findDuplicates(traces, bins, await areGathers(traces, bins, job), job);
+  // More traces than cells and offsets to tell them apart must be duplicates, even if none was sampled.
+  if (traces.count * sample.weight > 1.5 * cellCount(bins) * sample.possibleOffsets) return null;
+  const duplicates = await findDuplicates(
+    traces,
+    bins,
+    await areGathers(traces, bins, sample.weight > 1, job),
+    job,
+  );
   if (duplicates.length > traces.count / 2) return null;
 
   const slow = steadiness(numbers.inline, bins.inlines.step);
@@ -72,7 +83,7 @@ export async function tryLines(
   const merit =
     familiarity(inline, INLINE_BYTES, named.inline) +
     familiarity(crossline, CROSSLINE_BYTES, named.crossline) +
-    (inline.startByte === RECORD.startByte && crossline.startByte === CHANNEL.startByte ? 0.1 : 0) +
+    (isShotKey({ inline, crossline }) ? 0.1 : 0) +
     Math.min(1, fill) +
     (slow.changes <= fast.changes ? fast.steady + 0.25 : slow.steady);
   return { inline, crossline, numbers, bins, merit };
@@ -103,24 +114,28 @@ export async function gridChoices(
   return choices.sort((a, b) => b.merit - a.merit);
 }
 
-/** The first way of keying a single line, or a single shot, that holds. */
-export async function singleLineChoice(
+/** The first key that holds of those that need no grid: the named bytes, shots, or the CDP number of a 2D line. */
+export async function gridlessChoice(
   sample: HeaderSample,
   mapping: ByteMapping,
   named: NamedBytes,
   job: Job,
 ): Promise<LineChoice | null> {
   const { sourceX, sourceY, receiverX, receiverY, offset } = sample.traces;
+  const shots = [SHOT_KEY.inline, SHOT_KEY.crossline];
+  const [records, channels, cdps] = [...shots, CDP].map(
+    (field) => steadiness(sample.column(field), 1).changes,
+  );
   const isOneShot =
     isConstant(sourceX) && isConstant(sourceY) && ![offset, receiverX, receiverY].every(isConstant);
+  const isInShotOrder =
+    isOneShot || (records > 0 && records < channels && records < cdps && !isConstant(offset));
   // Where the current inline bytes hold a vendor's changing values, any field that stays put will do instead.
   const inlines = [mapping.inline, ...[...INLINE_BYTES, ...OTHER_BYTES].map((start) => signedAt(start))];
   const steadyInline = inlines.find((field) => isConstant(sample.column(field))) ?? mapping.inline;
   const pairs = [
     ...named.inline.flatMap((inline) => named.crossline.map((crossline) => [inline, crossline])),
-    ...(isOneShot ? [[RECORD, CHANNEL]] : []),
-    [steadyInline, CDP],
-    [RECORD, CHANNEL],
+    ...(isInShotOrder ? [shots, [steadyInline, CDP]] : [[steadyInline, CDP], shots]),
   ];
   for (const pair of pairs) {
     const choice = await tryLines(sample, pair, named, job);

@@ -1,5 +1,6 @@
 import {
   type ByteMapping,
+  createInventory,
   type FieldMapping,
   type HeaderBlock,
   type Inventory,
@@ -14,13 +15,16 @@ import {
 import type { Job } from '@/src/utils/job';
 import { spreadIndexes } from '@/src/utils/spreadIndexes';
 
-import { dataTraces } from '../dataTraces';
+import { isAuxiliary, isDead } from '../dataTraces';
+import { lineRange } from '../lineRange';
 
-/** Runs of neighbouring trace headers from all through the file, without the auxiliary traces. */
+/** Runs of neighbouring trace headers from all through the file, without the dead and auxiliary traces. */
 export interface HeaderSample {
   traces: Inventory;
   /** How many of the scanned traces each sampled one stands for. */
   weight: number;
+  /** The offsets from the least to the greatest at their own step, sampled or not. */
+  possibleOffsets: number;
   column(field: FieldMapping): Float64Array;
 }
 
@@ -57,15 +61,27 @@ export async function sampleHeaders(segy: Segy, mapping: ByteMapping, job: Job):
     }
   }
 
-  const traces = await dataTraces(readInventory(block, mapping), job);
+  const inventory = readInventory(block, mapping);
+  // Dead traces often have blank headers, which would spoil every candidate alike.
+  const isBlank = (trace: number): boolean =>
+    !block.bytes.subarray(trace * TRACE_HEADER_BYTES, (trace + 1) * TRACE_HEADER_BYTES).some(Boolean);
+  const all = spreadIndexes(count, count);
+  const live = all.filter((trace) => {
+    const traceId = inventory.traceId[trace];
+    return traceId === 0 ? !isBlank(trace) : !isDead(traceId) && !isAuxiliary(traceId);
+  });
+  const kept = live.length > 0 ? live : all;
+  const keep = (values: Float64Array): Float64Array =>
+    kept.length === count ? values : Float64Array.from(kept, (trace) => values[trace]);
+  const traces = createInventory(kept.length, (name) => keep(inventory[name]));
   return {
     traces,
     weight: scannedCount(segy) / count,
+    possibleOffsets: (await lineRange(traces.offset, job)).count,
     column(field) {
       const values = new Float64Array(count);
       readColumn(block, positionOf(field), values);
-      if (traces.count === count) return values;
-      return values.map((_, index) => values[traces.traceIndexOf(index)]).subarray(0, traces.count);
+      return keep(values);
     },
   };
 }

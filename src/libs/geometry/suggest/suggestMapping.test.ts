@@ -25,6 +25,7 @@ describe('a 3D volume', () => {
     [221, 21, 81],
     [17, 13, 73],
     [201, 205, 181],
+    [181, 185, 73],
   ])('with inline at %d, crossline at %d and X at %d', async (inline, crossline, x) => {
     for (const grid of [{}, { inlines: 70, crosslines: 96, inlineStep: 2 }]) {
       const headers = volume(
@@ -102,6 +103,18 @@ describe('a 2D line', () => {
     expect(await suggested(line((bin) => ({ 9: 5, 21: bin.crossline, ...position(bin, 73) })))).toBe(
       '189/4 21/4 73/4 77/4',
     );
+  });
+
+  test('of CDP gathers is not taken for a grid of CDP against trace number', async () => {
+    const gathers = line((bin) => ({ 21: bin.crossline, ...position(bin, 181) })).flatMap((header) =>
+      [1, 2, 3, 4].map((trace) => ({ ...header, 25: trace, 37: trace * 100 })),
+    );
+    expect(await suggested(gathers)).toBe('189/4 21/4 181/4 185/4');
+  });
+
+  test('that is stacked is not taken for the shots that it came from', async () => {
+    const stacked = line((bin) => ({ 9: bin.column >> 2, 13: bin.column % 4, 21: bin.crossline }));
+    expect(await suggested(stacked)).toBe('189/4 21/4 181/4 185/4');
   });
 
   test('is never keyed so that most traces are duplicates', async () => {

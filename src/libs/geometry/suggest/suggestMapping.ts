@@ -8,11 +8,13 @@ import {
 } from '@/src/libs/segy';
 import type { Job } from '@/src/utils/job';
 
+import { areLineNumbers } from '../falsePositions';
 import { fitGrid } from '../fitGrid';
+import { samplePositioned } from '../positions';
 import type { Survey } from '../Survey';
 import { type CoordinateChoice, coordinateChoices, likeliestCoordinates } from './coordinateChoices';
 import { explainCoordinates, explainLines } from './explainSuggestion';
-import { gridChoices, type LineChoice, singleLineChoice, tryLines } from './lineChoices';
+import { gridChoices, gridlessChoice, type LineChoice, tryLines } from './lineChoices';
 import { namedBytes } from './namedBytes';
 import { sampleHeaders } from './sampleHeaders';
 
@@ -24,13 +26,23 @@ export interface MappingSuggestion {
 
 const MOST_GRIDS_FITTED = 6;
 
+/** The coordinates that are not just these line numbers again. */
+function apartFrom(lines: LineChoice | null, coordinates: CoordinateChoice[]): CoordinateChoice[] {
+  if (!lines) return coordinates;
+  const taken = [lines.inline.startByte, lines.crossline.startByte];
+  return coordinates.filter(({ x, y, positions }) => {
+    const isRepeat = areLineNumbers({ ...lines.numbers, ...positions }, samplePositioned(positions, 16));
+    return !isRepeat && !taken.includes(x.startByte) && !taken.includes(y.startByte);
+  });
+}
+
 async function firstFitted(
   grids: LineChoice[],
   coordinates: CoordinateChoice[],
   job: Job,
 ): Promise<{ lines: LineChoice; positions: CoordinateChoice } | null> {
   for (const lines of grids.slice(0, MOST_GRIDS_FITTED)) {
-    for (const positions of coordinates.filter(({ varies }) => varies)) {
+    for (const positions of apartFrom(lines, coordinates).filter(({ varies }) => varies)) {
       if (fitGrid({ ...lines.numbers, ...positions.positions }, lines.bins)) return { lines, positions };
       await job.checkpoint();
     }
@@ -58,10 +70,13 @@ export async function suggestMapping(
   const grids = await gridChoices(sample, current, named, job);
   const fitted = await firstFitted(currentLines ? [currentLines, ...grids] : grids, coordinates, job);
   const lines =
-    fitted?.lines ??
-    (keepsLines ? null : (grids[0] ?? (await singleLineChoice(sample, current, named, job))));
+    fitted?.lines ?? (keepsLines ? null : ((await gridlessChoice(sample, current, named, job)) ?? grids[0]));
   const positions =
-    fitted?.positions ?? likeliestCoordinates(coordinates, survey.possiblyUnassigned.coordinates);
+    fitted?.positions ??
+    likeliestCoordinates(
+      apartFrom(lines ?? currentLines, coordinates),
+      survey.possiblyUnassigned.coordinates,
+    );
   // Extension 1 can hold positions that the standard header, and so the sample, lacks.
   const newPositions =
     positions?.isCurrent || (layout.hasExtension && survey.layers.includes('cdp')) ? undefined : positions;

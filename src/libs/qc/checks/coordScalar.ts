@@ -21,8 +21,13 @@ export const coordScalar: Check = async ({ survey, traces }, job) => {
 
   const odd = await selectByValue(job, traces.scalar, (scalar) => scalar !== usual || !isLegalScalar(scalar));
   const found = `${whereAre(odd, traces, survey)} ${agreeing(odd, 'has', 'have')} ${span('scalar', ...extentAt(traces.scalar, odd))}`;
-  const why = isLegalScalar(usual)
-    ? `, where the rest have ${usual}. Each trace is scaled by its own, but a loader that takes one for the file would misplace these.`
-    : `. ${formatValue(usual)} is not a power of ten, so it is probably not a scalar, and ${effectOf(usual)} in error.`;
+  const others = [...counts.keys()].filter((scalar) => scalar !== usual);
+  const illegal = [usual, ...others].find((scalar) => !isLegalScalar(scalar));
+  let why = `, where the rest have ${usual}. Each trace is scaled by its own, but a loader that takes one for the file would misplace these.`;
+  if (illegal !== undefined) {
+    why = `. ${formatValue(illegal)} is not a power of ten, so it is probably not a scalar, and ${effectOf(illegal)} in error.`;
+  } else if ([usual, ...others].every((scalar) => Math.abs(scalar) <= 1)) {
+    why = `, where the rest have ${usual}. Neither changes a coordinate, but the traces may come from different sources.`;
+  }
   return verdict('warn', found + why, affecting(odd, traces));
 };

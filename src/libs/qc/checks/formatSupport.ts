@@ -11,7 +11,7 @@ export const formatSupport: Check = ({ layout, inventory }) => {
   let why = 'No revision of the standard has this code.';
   if (format?.bytes === bytesPerSample) why = `${format.name} samples cannot be displayed.`;
   else if (format)
-    why = `The samples take ${countOf(bytesPerSample, 'byte')} each, so the code must be wrong.`;
+    why = `The samples take ${countOf(bytesPerSample, 'byte')} each, so the code or the sample count is wrong.`;
   const message = `Sample format ${formatCode} not decoded. ${why} The headers and geometry are checked in full.`;
   return verdict('fail', message, affectingAll(inventory));
 };

@@ -1,9 +1,9 @@
 import { cellPosition, findStrays, formatDistance, type GridTransform } from '@/src/libs/geometry';
-import { TRACE_FIELDS } from '@/src/libs/segy';
+import type { Job } from '@/src/utils/job';
+import { selectIndexes } from '@/src/utils/selectIndexes';
 
 import {
   affecting,
-  affectingAll,
   type Check,
   type CheckInput,
   NO_GRID,
@@ -13,22 +13,25 @@ import {
 } from '../Check';
 import { agreeing, whereAre } from '../whereAre';
 
-function withoutGrid({ survey, traces, mapping }: CheckInput): Verdict {
-  if (survey.numbering?.shape === 'line') return verdict('skipped', 'A single line has no grid to fit.');
-  if (!survey.layers.includes('cdp'))
-    return verdict('skipped', 'There are no coordinates at the mapped bytes.');
-  if (survey.possiblyUnassigned.coordinates) {
+async function withoutGrid({ survey, traces }: CheckInput, job: Job): Promise<Verdict> {
+  const { numbering, layers, line, possiblyUnassigned, hasFloatBits } = survey;
+  if (numbering?.shape === 'line' || line?.layer === 'cdp')
+    return verdict('skipped', 'A single line has no grid to fit.');
+  if (!layers.includes('cdp')) return verdict('skipped', 'There are no coordinates at the mapped bytes.');
+  if (possiblyUnassigned.coordinates && !hasFloatBits) {
     return verdict('skipped', 'X and Y fit no grid, and in revision 0 their bytes are possibly unassigned.');
   }
-  if (
-    mapping.inline.startByte === TRACE_FIELDS.record.start &&
-    mapping.crossline.startByte === TRACE_FIELDS.channel.start
-  ) {
+  if (numbering?.isShots && !hasFloatBits) {
     return verdict('skipped', 'Field records and channels need not lie on a grid, and these do not.');
   }
-  const message =
-    'X and Y follow no regular grid with the line numbers. They may be mapped to the wrong bytes, or the file may hold separate 2D lines.';
-  return verdict('warn', message, affectingAll(traces, traces));
+  const positioned = await selectIndexes(job, traces.count, (from, to, selected) => {
+    for (let trace = from; trace < to; trace++)
+      if (traces.x[trace] !== 0 || traces.y[trace] !== 0) selected.push(trace);
+  });
+  const message = hasFloatBits
+    ? 'X and Y are too large to be coordinates, and look like floats read as integers. IEEE floats can be mapped; IBM floats cannot.'
+    : 'X and Y follow no regular grid with the line numbers. They may be mapped to the wrong bytes, or the file may hold separate 2D lines.';
+  return verdict('warn', message, affecting(positioned, traces));
 }
 
 function furthestMiss({ placed }: CheckInput, transform: GridTransform, strays: number[]): number {
@@ -44,7 +47,7 @@ export const gridFit: Check = async (input, job) => {
   const { survey, traces, placed, bins } = input;
   if (!bins) return NO_LINE_NUMBERS;
   if (survey.numbering?.shape === 'sparse') return NO_GRID;
-  if (!survey.grid) return withoutGrid(input);
+  if (!survey.grid) return withoutGrid(input, job);
 
   const { transform } = survey.grid;
   const strays = await findStrays(placed, bins, transform, job);
@@ -57,7 +60,7 @@ export const gridFit: Check = async (input, job) => {
   const howFar =
     strays.length > MOST_MEASURED
       ? `some by ${miss}`
-      : `${agreeing(strays, '', 'up to ')}${miss} from its centre`;
+      : `${agreeing(strays, '', 'up to ')}${miss} from the centre`;
   const message = `${whereAre(strays, traces, survey)} ${agreeing(strays, 'lies outside its', 'lie outside their')} own bin, ${howFar}. Suspect a mistyped coordinate, a wrong scalar or a misnumbered line.`;
   return verdict('warn', message, affecting(strays, traces));
 };

@@ -4,7 +4,6 @@ import { countOf } from '@/src/utils/formatNumber';
 
 import { type Check, NO_GRID, NO_LINE_NUMBERS, verdict } from '../Check';
 import { span } from '../whereAre';
-import { unnumberedHint } from './lineNumbers';
 
 function describeHoles({ holes, holeCells, absentInlines, absentCrosslines }: Gaps): string {
   const [inlines, crosslines] = ['inline', 'crossline'].map((noun, axis) => {
@@ -20,8 +19,7 @@ function describeHoles({ holes, holeCells, absentInlines, absentCrosslines }: Ga
   return `${countOf(holes, 'hole')} inside the survey (${where})${including}: traces were dropped or never recorded.`;
 }
 
-export const ilXlGaps: Check = (input) => {
-  const { survey, gaps } = input;
+export const ilXlGaps: Check = ({ survey, gaps }) => {
   if (!survey.numbering) return NO_LINE_NUMBERS;
   if (survey.numbering.shape === 'sparse') return NO_GRID;
   if (!gaps) {
@@ -35,7 +33,7 @@ export const ilXlGaps: Check = (input) => {
 
   const ragged = `${countOf(outside, 'cell')} outside a ragged outline, which is usual where a survey is not a rectangle.`;
   const parts = [holes > 0 ? describeHoles(gaps) : 'No holes inside the survey.', outside > 0 && ragged];
-  return verdict('warn', parts.filter(Boolean).join(' ') + unnumberedHint(input), {
+  return verdict('warn', parts.filter(Boolean).join(' '), {
     count: holes + outside,
     cells: [...holeCells, ...outsideCells].slice(0, MOST_LISTED),
   });

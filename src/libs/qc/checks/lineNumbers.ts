@@ -1,31 +1,30 @@
 import { formatLineRange } from '@/src/libs/geometry';
-import { countOf, formatValue } from '@/src/utils/formatNumber';
+import { formatValue } from '@/src/utils/formatNumber';
 
-import { affectingAll, type Check, type CheckInput, NO_TRACES, verdict } from '../Check';
+import { affecting, affectingAll, type Check, NO_TRACES, verdict } from '../Check';
+import { whereAre } from '../whereAre';
 
-/** Traces that were never numbered stretch a sound grid out to zero. */
-export function unnumberedHint({ bins }: CheckInput): string {
-  if (!bins || bins.binAt(0, 0) < 0 || bins.binAt(0, bins.crosslines.step) >= 0) return '';
-  if (bins.inlines.first < 0 || bins.binAt(bins.inlines.step, 0) >= 0) return '';
-  return ` Inline and crossline are both 0 in ${countOf(bins.fold[bins.binAt(0, 0)], 'trace')}, which stretches the grid.`;
-}
-
-export const lineNumbers: Check = (input) => {
-  const { survey, traces, mapping, hasSuggestion } = input;
+export const lineNumbers: Check = ({ survey, traces, inventory, mapping, hasSuggestion }) => {
   if (traces.count === 0) return NO_TRACES;
   const { numbering } = survey;
   const bytes = `bytes ${mapping.inline.startByte} and ${mapping.crossline.startByte}`;
   const ranges =
     numbering && `${formatLineRange(numbering.inlines)} and ${formatLineRange(numbering.crosslines)}`;
   if (numbering && numbering.shape !== 'sparse') {
-    return verdict('pass', `Inline and crossline at ${bytes} run ${ranges}.`);
+    const found = `Inline and crossline at ${bytes} run ${ranges}`;
+    const { unnumbered } = traces;
+    if (unnumbered.length === 0) return verdict('pass', `${found}.`);
+    const which = whereAre(unnumbered, inventory, { numbering: null });
+    const message = `${found}, but both are 0 in ${which}: probably padding or blank headers, left out of the grid.`;
+    return verdict('warn', message, affecting(unnumbered));
   }
 
-  const constant = `are ${formatValue(traces.inline[0])} and ${formatValue(traces.crossline[0])} in every trace`;
+  const pair = [traces.inline[0], traces.crossline[0]].map(formatValue);
+  const constant = `are ${pair[0] === pair[1] ? `both ${pair[0]}` : pair.join(' and ')} in every trace`;
   const found = numbering ? `run ${ranges} and fill under 1% of that grid` : constant;
   const next = hasSuggestion
     ? 'See the suggested mapping.'
     : 'If you know where they are, set them in Byte Mapping.';
-  const message = `Inline and crossline at ${bytes} ${found}: not a 3D volume, or numbered elsewhere.${unnumberedHint(input)} ${next}`;
+  const message = `Inline and crossline at ${bytes} ${found}: not a 3D volume, or numbered elsewhere. ${next}`;
   return verdict('warn', message, affectingAll(traces, traces));
 };

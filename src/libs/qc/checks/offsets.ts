@@ -1,3 +1,4 @@
+import { positionsOf, samplePositioned } from '@/src/libs/geometry';
 import { isConstant } from '@/src/utils/isConstant';
 import { formatMeasure } from '@/src/utils/formatNumber';
 import { selectIndexes } from '@/src/utils/selectIndexes';
@@ -11,9 +12,16 @@ const TOLERANCE_SHARE = 0.02;
 export const offsets: Check = async ({ survey, traces }, job) => {
   const { layers, coordinates } = survey;
   if (traces.count === 0) return NO_TRACES;
-  if (!layers.includes('source') || !layers.includes('receiver')) {
-    return verdict('skipped', 'It needs both source and receiver positions.');
-  }
+  const hasBoth = (trace: number): boolean =>
+    Boolean(
+      (traces.sourceX[trace] || traces.sourceY[trace]) &&
+      (traces.receiverX[trace] || traces.receiverY[trace]),
+    );
+  const isComparable =
+    layers.includes('source') &&
+    layers.includes('receiver') &&
+    samplePositioned(positionsOf(traces, 'receiver'), 256).some(hasBoth);
+  if (!isComparable) return verdict('skipped', 'It needs traces with both a source and a receiver position.');
   if (coordinates.kind !== 'length') return verdict('skipped', 'The positions are angles, not lengths.');
   if (traces.offset[0] === 0 && isConstant(traces.offset))
     return verdict('skipped', 'No trace has an offset.');
@@ -34,8 +42,7 @@ export const offsets: Check = async ({ survey, traces }, job) => {
         shortest > 0 &&
         squared < shortest * shortest &&
         squared * (1 + TOLERANCE_SHARE) ** 2 < stated * stated;
-      if (!isFar && !isNear) continue;
-      if ((sourceX[trace] || sourceY[trace]) && (receiverX[trace] || receiverY[trace])) selected.push(trace);
+      if ((isFar || isNear) && hasBoth(trace)) selected.push(trace);
     }
   });
   if (wrong.length === 0)

@@ -29,7 +29,7 @@ function traceCountMismatch({ declared, traceCount, traceCountIsLowerBound }: La
 function countMismatch(input: CheckInput, traces: number[]): string | null {
   if (traces.length === 0) return null;
   const { declared, samplesPerTrace, variableLength } = input.layout;
-  const { text, isUnset } = describeStated(
+  const { text, isUnset, isUniform } = describeStated(
     input,
     input.inventory.statedSamples,
     traces,
@@ -40,6 +40,8 @@ function countMismatch(input: CheckInput, traces: number[]): string | null {
   if (isUnset)
     return `${text}. The binary header says ${binary}; some loaders need the count in every trace.`;
   if (variableLength) return `${text}, against the binary header’s ${binary}.`;
+  if (!isUniform)
+    return `${text}, but the file fits ${formatCount(samplesPerTrace)} in every trace, so those bytes are wrong.`;
   const stale = samplesPerTrace === declared.samplesPerTrace ? 'the trace headers' : 'the binary header';
   return `${text}, but the binary header says ${binary}. The file fits ${formatCount(samplesPerTrace)}, so ${stale} probably kept an old value when the traces were cut.`;
 }

@@ -17,7 +17,9 @@ export const sampleInterval: Check = async (input, job) => {
   }
   const { text, isUnset } = describeStated(input, inventory.statedInterval, traces, 'µs', '117–118');
   let sequel = `, but the binary header says ${inUse}, which is used. Resampled or merged data often keeps an old value.`;
-  if (declared === 0)
+  if (layout.sampleIntervalUs === 0)
+    sequel = ', but the binary header and most traces give none, so times are unknown.';
+  else if (declared === 0)
     sequel = `, and the binary header gives none. The time axis takes the traces’ ${inUse}.`;
   else if (isUnset) sequel = `. The binary header’s ${inUse} is used; some loaders need it in every trace.`;
   return verdict('warn', text + sequel, affecting(traces));

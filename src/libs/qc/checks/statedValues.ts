@@ -31,14 +31,19 @@ export function describeStated(
   traces: number[],
   unit: string,
   bytes: string,
-): { text: string; isUnset: boolean } {
+): { text: string; isUnset: boolean; isUniform: boolean } {
   const who = whereAre(traces, input.inventory, input.survey);
   const [min, max] = extentAt(stated, traces);
   if (max === 0)
-    return { text: `${who} ${agreeing(traces, 'leaves', 'leave')} bytes ${bytes} not set`, isUnset: true };
+    return {
+      text: `${who} ${agreeing(traces, 'leaves', 'leave')} bytes ${bytes} not set`,
+      isUnset: true,
+      isUniform: true,
+    };
   const values = min === max ? formatMeasure(min) : `${formatMeasure(min)} to ${formatMeasure(max)}`;
   return {
     text: `${who} ${agreeing(traces, 'states', 'state')} ${values} ${unit} at bytes ${bytes}`,
     isUnset: false,
+    isUniform: min === max,
   };
 }

@@ -56,3 +56,13 @@ export function mappingProblem({ startByte, length, type }: FieldMapping): strin
 export function describeMapping({ startByte, length, type }: FieldMapping): string {
   return `${startByte}/${length}${type === 'signed' ? '' : ` ${type}`}`;
 }
+
+export const SHOT_KEY = {
+  inline: signedAt(TRACE_FIELDS.record.start),
+  crossline: signedAt(TRACE_FIELDS.channel.start),
+};
+
+/** Whether the line numbers are read from the field record and the channel. */
+export function isShotKey({ inline, crossline }: Pick<ByteMapping, 'inline' | 'crossline'>): boolean {
+  return isSameField(inline, SHOT_KEY.inline) && isSameField(crossline, SHOT_KEY.crossline);
+}

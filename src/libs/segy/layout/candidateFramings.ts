@@ -1,7 +1,7 @@
 import { type ByteSource, viewOf } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
 
-import { SAMPLE_FORMATS } from '../sampleFormats';
+import { SAMPLE_FORMATS, SAMPLE_SIZES } from '../sampleFormats';
 import { FILE_HEADER_BYTES, TEXT_BYTES, TRACE_HEADER_BYTES } from '../sizes';
 import { decodeDetected, looksLikeText } from '../text/detectEncoding';
 import { statedSamples } from '../traceTiming';
@@ -9,14 +9,8 @@ import { type Framing, knownHeaderBytes, traceStride } from './Layout';
 import { declaredValue, type FileHeader } from './readFileHeader';
 import { countTextRecords, countToEndText } from './textRecords';
 
-export interface Candidate extends Framing {
-  /** No header states these values, so the trace headers must vouch for them. */
-  isGuess: boolean;
-}
-
 type Start = Pick<Framing, 'extTextHeaders' | 'firstTraceOffset'>;
 
-const SAMPLE_SIZES = [4, 2, 1, 8, 3];
 const MOST_EXTRA_HEADERS = 255;
 const EXTENSION_NAME = 'SEG00001';
 
@@ -48,25 +42,19 @@ function extraHeaderCounts(header: FileHeader, secondBlockName: string): number[
   return distinct([...declared, ...(secondBlockName === EXTENSION_NAME ? [1] : []), 0]);
 }
 
-/** Sample counts and sizes: those that a header states, then the guesses. */
+/** The sample counts that a header states, at the format's size or, for an unknown format, at any. */
 function sampleShapes(
   header: FileHeader,
   inFirstTrace: number,
-): [count: number, size: number, isGuess: boolean][] {
+): Pick<Framing, 'samplesPerTrace' | 'bytesPerSample'>[] {
   const declared = declaredValue(header, 'samplesPerTrace', 'extendedSamples');
   const stated = distinct([declared, header.value('samplesPerTrace'), inFirstTrace]).filter(
     (count) => count > 0,
   );
-  // Writers older than revision 2 keep only the low 16 bits of a longer count.
-  const wrapped = [1, 2, 3].map((turns) => header.value('samplesPerTrace') + turns * 0x10000);
-  const formatSize = SAMPLE_FORMATS[header.value('formatCode')]?.bytes;
-  const sizes = distinct([formatSize ?? SAMPLE_SIZES[0], ...SAMPLE_SIZES]);
-  return [
-    ...sizes.flatMap((size) =>
-      stated.map((count): [number, number, boolean] => [count, size, size !== (formatSize ?? size)]),
-    ),
-    ...wrapped.map((count): [number, number, boolean] => [count, sizes[0], true]),
-  ];
+  const format = SAMPLE_FORMATS[header.value('formatCode')];
+  return (format ? [format.bytes] : SAMPLE_SIZES).flatMap((bytesPerSample) =>
+    stated.map((samplesPerTrace) => ({ samplesPerTrace, bytesPerSample })),
+  );
 }
 
 function dataEnds(framing: Framing, header: FileHeader, textRecordsAtEnd: number): number[] {
@@ -84,13 +72,13 @@ function dataEnds(framing: Framing, header: FileHeader, textRecordsAtEnd: number
   );
 }
 
-/** Every way that the file could be cut into traces of one length, starting with what its header declares. */
+/** The ways that the headers allow of cutting the file into traces of one length, the declared one first. */
 export async function candidateFramings(
   source: ByteSource,
   header: FileHeader,
   job: Job,
-): Promise<Candidate[]> {
-  const candidates: Candidate[] = [];
+): Promise<Framing[]> {
+  const candidates: Framing[] = [];
   const textRecordsAtEnd = await countTextRecords(
     source,
     source.size,
@@ -99,24 +87,21 @@ export async function candidateFramings(
   );
   for (const start of await startsOf(source, header, job)) {
     const firstTrace = await source.read(start.firstTraceOffset, 2 * TRACE_HEADER_BYTES);
-    if (looksLikeText(firstTrace.subarray(0, TRACE_HEADER_BYTES))) continue;
+    const isText = looksLikeText(firstTrace.subarray(0, TRACE_HEADER_BYTES));
     const name = decodeDetected(firstTrace.subarray(2 * TRACE_HEADER_BYTES - 8)).replace(/[\0 ]/g, '');
 
     for (const extraHeaders of extraHeaderCounts(header, name)) {
       const hasExtension = extraHeaders > 0 && (name === EXTENSION_NAME || name === '');
       const form = { ...start, byteOrder: header.byteOrder, extraHeaders, hasExtension };
       const hasHeader = firstTrace.length >= knownHeaderBytes(form);
-      const shapes = sampleShapes(header, hasHeader ? statedSamples(viewOf(firstTrace), 0, form) : 0);
+      const inFirstTrace = hasHeader ? statedSamples(viewOf(firstTrace), 0, form) : 0;
+      // A header filled with spaces reads as text, but text does not state the sample count.
+      if (isText && inFirstTrace !== header.value('samplesPerTrace')) continue;
 
-      for (const [samplesPerTrace, bytesPerSample, isGuess] of shapes) {
-        const framing = { ...form, samplesPerTrace, bytesPerSample, trailerRecords: 0, dataEnd: source.size };
+      for (const shape of sampleShapes(header, inFirstTrace)) {
+        const framing = { ...form, ...shape, trailerRecords: 0, dataEnd: source.size };
         for (const dataEnd of dataEnds(framing, header, textRecordsAtEnd)) {
-          candidates.push({
-            ...framing,
-            dataEnd,
-            trailerRecords: (source.size - dataEnd) / TEXT_BYTES,
-            isGuess,
-          });
+          candidates.push({ ...framing, dataEnd, trailerRecords: (source.size - dataEnd) / TEXT_BYTES });
         }
       }
     }

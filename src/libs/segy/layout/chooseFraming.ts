@@ -4,7 +4,8 @@ import type { Job } from '@/src/utils/job';
 
 import { NotSegyError } from '../NotSegyError';
 import { SAMPLE_FORMATS } from '../sampleFormats';
-import { type Candidate, candidateFramings } from './candidateFramings';
+import { candidateFramings } from './candidateFramings';
+import { guessedFramings } from './guessedFramings';
 import type { Framing } from './Layout';
 import { otherFormatOf } from './otherFormatOf';
 import { declaredValue, type FileHeader, readFileHeader } from './readFileHeader';
@@ -18,6 +19,8 @@ export interface WeighedFraming {
 
 export interface Framings {
   best: WeighedFraming;
+  /** No header states the best one's trace length. */
+  isGuess: boolean;
   /** All that could be the file's, starting with what its header declares. */
   possible: WeighedFraming[];
 }
@@ -31,20 +34,35 @@ function strength({ headers, dividesExactly, wholeTraces }: Evidence): number {
   return HEADER_WEIGHT[headers] + (dividesExactly ? 1 : 0);
 }
 
-function isAdmissible(header: FileHeader, candidate: Candidate, evidence: Evidence): boolean {
-  const { headers, dividesExactly, wholeTraces } = evidence;
-  if (candidate.isGuess) return headers === 'confirm' && dividesExactly;
+/** A header with no known format, or with its sample count only where its revision has none, needs proof. */
+function isAdmissible({ header, evidence }: WeighedFraming): boolean {
   const isOrdinary =
     SAMPLE_FORMATS[header.value('formatCode')] && (header.revision === 2 || header.value('samplesPerTrace'));
-  return Boolean(isOrdinary) || (isSettled(evidence) && wholeTraces > 0);
+  return !evidence.tracesRunOn && (Boolean(isOrdinary) || (isSettled(evidence) && evidence.wholeTraces > 0));
 }
 
 function beats(challenger: WeighedFraming, holder: WeighedFraming): boolean {
   const [a, b] = [challenger, holder].map(({ framing, evidence }) => ({ ...framing, ...evidence }));
   if (strength(a) !== strength(b)) return strength(a) > strength(b);
-  // A stride of two real traces is confirmed too, so of two proven cuts of the same bytes the finer is right.
-  const isSameSpan = a.firstTraceOffset === b.firstTraceOffset && a.dataEnd === b.dataEnd;
-  return isSameSpan && a.headers === 'confirm' && a.wholeTraces > b.wholeTraces;
+  if (a.headers !== 'confirm') return false;
+  if (a.opensWithReference !== b.opensWithReference) return a.opensWithReference;
+  // Headers are confirmed too when real traces are skipped, or taken two at a time. So the fuller cut is right.
+  if (a.firstTraceOffset !== b.firstTraceOffset)
+    return a.opensWithReference && a.firstTraceOffset < b.firstTraceOffset;
+  return a.dataEnd === b.dataEnd && a.wholeTraces > b.wholeTraces;
+}
+
+async function confirmedGuess(
+  source: ByteSource,
+  declared: WeighedFraming,
+  job: Job,
+): Promise<WeighedFraming | null> {
+  for (const framing of guessedFramings(declared.framing, declared.evidence.reference)) {
+    const evidence = await weighFraming(source, framing);
+    if (evidence.headers === 'confirm' && evidence.wholeTraces > 2) return { ...declared, framing, evidence };
+    await job.checkpoint();
+  }
+  return null;
 }
 
 function isCredible({ header, evidence }: WeighedFraming): boolean {
@@ -68,19 +86,18 @@ export function whyNothingFits(header: FileHeader): string {
 /** Among equally good framings, what the header declares wins. Throws `NotSegyError` if there is none. */
 export async function chooseFraming(source: ByteSource, job: Job): Promise<Framings> {
   const headers = await readFileHeader(source);
-  const weighed: WeighedFraming[] = [];
+  const possible: WeighedFraming[] = [];
   for (const header of headers.filter(statesSamples)) {
-    for (const candidate of await candidateFramings(source, header, job)) {
-      const { isGuess, ...framing } = candidate;
-      if (isGuess && weighed.some(({ evidence }) => evidence.headers === 'confirm')) continue;
-      const evidence = await weighFraming(source, framing);
-      if (isAdmissible(header, candidate, evidence)) weighed.push({ header, framing, evidence });
+    for (const framing of await candidateFramings(source, header, job)) {
+      const weighed = { header, framing, evidence: await weighFraming(source, framing) };
+      if (isAdmissible(weighed)) possible.push(weighed);
       await job.checkpoint();
     }
   }
 
-  const best = weighed.reduce((holder, next) => (beats(next, holder) ? next : holder), weighed[0]);
+  const best = possible.reduce((holder, next) => (beats(next, holder) ? next : holder), possible[0]);
   const otherFormat = best && isCredible(best) ? null : await otherFormatOf(source);
   if (otherFormat || !best) throw new NotSegyError(otherFormat ?? whyNothingFits(headers[0]));
-  return { best, possible: weighed };
+  const guess = isSettled(best.evidence) ? null : await confirmedGuess(source, possible[0], job);
+  return { best: guess ?? best, isGuess: guess !== null, possible };
 }

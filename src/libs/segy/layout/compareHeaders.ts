@@ -23,7 +23,8 @@ export function compareHeaders(known: Uint8Array, other: Uint8Array): Likeness {
     if (other[at] === known[at]) shared++;
     else if (!known[at]) setOnlyInOther++;
   }
-  if (setInOther === 0) return setInKnown === 0 ? 'unclear' : 'blank';
+  if (setInKnown === 0) return setInOther > (2 * TRACE_HEADER_BYTES) / 3 ? 'unlike' : 'unclear';
+  if (setInOther === 0) return 'blank';
 
   const anchors = ANCHORS.filter((at) => known[at] || known[at + 1]);
   const keptAnchors = anchors.filter((at) => other[at] === known[at] && other[at + 1] === known[at + 1]);

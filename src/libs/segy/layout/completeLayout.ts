@@ -1,5 +1,8 @@
+import { mode } from 'd3-array';
+
 import { type ByteSource, viewOf } from '@/src/utils/byteSource';
 import { extentOf } from '@/src/utils/extentOf';
+import { spreadIndexes } from '@/src/utils/spreadIndexes';
 
 import { TEXT_BYTES } from '../sizes';
 import { decodeDetected, detectEncoding } from '../text/detectEncoding';
@@ -21,9 +24,13 @@ async function hasLayoutStanza(source: ByteSource, { header, framing }: Cut): Pr
   return false;
 }
 
-/** The first, middle and last trace headers: more than one, since a dead first trace may state nothing. */
-async function someHeaders(source: ByteSource, { framing, traceCount, traces }: Cut): Promise<DataView[]> {
-  const indexes = traceCount === 0 ? [] : [0, traceCount >> 1, traceCount - 1];
+/** Several, since a dead or auxiliary trace may state nothing, or something else. */
+async function someHeaders(
+  source: ByteSource,
+  { framing, traceCount, traces }: Cut,
+  most: number,
+): Promise<DataView[]> {
+  const indexes = spreadIndexes(traceCount, most);
   const offsets = indexes.map(
     (index) => traces?.starts[index] ?? framing.firstTraceOffset + index * traceStride(framing),
   );
@@ -39,8 +46,8 @@ export async function completeLayout(source: ByteSource, cut: Cut): Promise<Layo
     sampleIntervalUs: declaredValue(header, 'sampleInterval', 'extendedInterval'),
     traceCount: header.revision === 2 ? header.value('traceCount') : 0,
   };
-  const traceHeaders = await someHeaders(source, cut);
-  const tracesInterval = traceHeaders.map((view) => statedInterval(view, 0, framing)).find(Boolean);
+  const traceHeaders = await someHeaders(source, cut, declared.sampleIntervalUs > 0 ? 3 : 64);
+  const tracesInterval = mode(traceHeaders.map((view) => statedInterval(view, 0, framing)).filter(Boolean));
   const delayed = traceHeaders.find((view) => recordingDelayMs(view, 0, framing) !== 0);
 
   const layout = {

@@ -6,9 +6,10 @@ import { NotSegyError } from '../NotSegyError';
 import { INVENTORY_BOUND } from '../sizes';
 import { statedSamples } from '../traceTiming';
 import { type Framings, type WeighedFraming, whyNothingFits } from './chooseFraming';
+import { countSoundTraces } from './countSoundTraces';
 import { knownHeaderBytes, traceStride } from './Layout';
 import { firstTraces, type TraceTable, walkTraces } from './walkTraces';
-import { countSoundTraces, isSettled, likenessAt } from './weighFraming';
+import { isSettled, likenessAt } from './weighFraming';
 
 /** A framing with the traces that it really holds. */
 export interface Cut extends WeighedFraming {
@@ -25,7 +26,7 @@ async function fixedCut(source: ByteSource, weighed: WeighedFraming): Promise<Cu
   const startOf = (index: number): number => framing.firstTraceOffset + index * traceStride(framing);
   const traceCount = evidence.dividesExactly
     ? evidence.wholeTraces
-    : await countSoundTraces(source, evidence.wholeTraces, startOf);
+    : await countSoundTraces(source, evidence.reference, evidence.wholeTraces, startOf);
   return { ...weighed, traceCount, end: startOf(traceCount), traces: null, stoppedAtBound: false };
 }
 
@@ -37,7 +38,8 @@ async function walkable(
 ): Promise<WeighedFraming | null> {
   for (const weighed of possible) {
     const { starts } = await walkTraces(source, weighed.framing, job.part(0, 0), 1);
-    if (starts.length > 1 && (await likenessAt(source, starts[0], starts[1])) !== 'unlike') return weighed;
+    if (starts.length > 1 && (await likenessAt(source, weighed.evidence.reference, starts[1])) !== 'unlike')
+      return weighed;
   }
   return null;
 }
@@ -47,13 +49,23 @@ async function walkedCut(source: ByteSource, possible: WeighedFraming[], job: Jo
   if (!weighed) return null;
   const walked = await walkTraces(source, weighed.framing, job);
   const steps = walked.sampleCounts.length;
-  const reachedEnd = walked.starts[steps] === weighed.framing.dataEnd;
+  const startOf = (index: number): number => walked.starts[index];
+  const reachedEnd = startOf(steps) === weighed.framing.dataEnd;
   const traceCount = reachedEnd
     ? steps
-    : await countSoundTraces(source, steps, (index) => walked.starts[index]);
-  const traces = firstTraces(walked, traceCount);
-  const stoppedAtBound = !reachedEnd && traceCount === INVENTORY_BOUND;
-  return { ...weighed, traceCount, end: traces.starts[traceCount], traces, stoppedAtBound };
+    : await countSoundTraces(source, weighed.evidence.reference, steps, startOf);
+  const end = startOf(traceCount);
+  // The walk may have stopped at a trailer that the header does not count.
+  const { dataEnd, trailerRecords } = (possible.find(({ framing }) => framing.dataEnd === end) ?? weighed)
+    .framing;
+  return {
+    ...weighed,
+    framing: { ...weighed.framing, dataEnd, trailerRecords },
+    traceCount,
+    end,
+    traces: firstTraces(walked, traceCount),
+    stoppedAtBound: end !== dataEnd && traceCount === INVENTORY_BOUND,
+  };
 }
 
 function isBetter(walked: Cut, fixed: Cut): boolean {
@@ -63,7 +75,9 @@ function isBetter(walked: Cut, fixed: Cut): boolean {
     isConstant(traces!.sampleCounts);
   if (isFixedAfterAll) return false;
   if (walked.stoppedAtBound || end === framing.dataEnd) return true;
-  return !fixed.evidence.dividesExactly && traceCount >= fixed.traceCount && end > fixed.end;
+  const { dividesExactly, headers, wholeTraces } = fixed.evidence;
+  const isOnlyCutShort = headers === 'confirm' && fixed.traceCount === wholeTraces;
+  return !dividesExactly && !isOnlyCutShort && traceCount >= fixed.traceCount && end > fixed.end;
 }
 
 /** With nothing after it to vouch for it, a lone trace must at least agree with the binary header. */
@@ -79,9 +93,9 @@ async function isOnlyNoise(source: ByteSource, { framing, evidence, traceCount }
  */
 export async function cutIntoTraces(
   source: ByteSource,
-  { best, possible }: Framings,
+  { best, isGuess, possible }: Framings,
   job: Job,
-  lengthsVary: boolean = best.evidence.lengthsVary || !isSettled(best.evidence),
+  lengthsVary: boolean = isGuess || best.evidence.lengthsVary || !isSettled(best.evidence),
 ): Promise<Cut> {
   const fixed = await fixedCut(source, best);
   const walked = lengthsVary ? await walkedCut(source, possible, job) : null;

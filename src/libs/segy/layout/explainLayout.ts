@@ -49,6 +49,11 @@ const extendedText: Explanation = ({ header, layout: { extTextHeaders } }) => {
   return stated > 0 && header.revision === 0 && `${found}: revision 0 has none, but they are there.`;
 };
 
+const staleOffset: Explanation = ({ header, layout }) =>
+  header.revision === 2 &&
+  ![0, layout.firstTraceOffset].includes(header.value('firstTraceOffset')) &&
+  'The first-trace offset at bytes 3521–3528 does not fit the file, and was not used.';
+
 const firstTrace: Explanation = ({ layout: { firstTraceOffset, textOffset, extTextHeaders } }) =>
   firstTraceOffset !== textOffset + FILE_HEADER_BYTES + extTextHeaders * TEXT_BYTES &&
   `The traces start ${formatCount(firstTraceOffset)} bytes into the file, as bytes 3521–3528 say.`;
@@ -72,7 +77,7 @@ const sampleSize: Explanation = ({ layout: { formatCode, bytesPerSample } }) => 
   if (expected === undefined) return `Format code ${formatCode} is in no revision of the standard; ${fits}.`;
   return (
     expected !== bytesPerSample &&
-    `Format ${formatCode} takes ${countOf(expected, 'byte')} a sample, but ${fits}.`
+    `Format ${formatCode} takes ${countOf(expected, 'byte')} a sample, but at the stated sample count ${fits}.`
   );
 };
 
@@ -129,6 +134,7 @@ const EXPLANATIONS = [
   revision,
   extendedText,
   firstTrace,
+  staleOffset,
   extraHeaders,
   sampleSize,
   sampleCount,

@@ -73,6 +73,19 @@ describe('extended text', () => {
     expect((await wholeLayout(stackBytes({ binary: { 3505: stated } }))).extTextHeaders).toBe(0);
   });
 
+  test('a false count swallows no traces, even where its length is a whole number of them', async () => {
+    await wholeLayout(stackBytes({ samplesPerTrace: 40, traces: stackTraces({}, 40), binary: { 3505: 1 } }));
+  });
+
+  test('a blank record is still a record', async () => {
+    const bytes = stackBytes({ samplesPerTrace: 40, traces: stackTraces({}, 40), extendedText: [[]] }).fill(
+      0,
+      3600,
+      6800,
+    );
+    expect((await wholeLayout(bytes)).extTextHeaders).toBe(1);
+  });
+
   test('a layout stanza is reported, not applied', async () => {
     const { said } = await wholeLayout(
       stackBytes({ revision: 2.1, extendedText: [['((SEG:Layout:text/xml))']] }),
@@ -104,6 +117,26 @@ describe('revision 2', () => {
     await wholeLayout(
       stackBytes({ revision: 2, samplesPerTrace: 40, traces: stackTraces({}, 40), trailer: [['End']] }),
     );
+  });
+
+  test('a declared trailer that was cut off takes no traces with it', async () => {
+    const bytes = stackBytes({ revision: 2, trailer: [['End']] }).subarray(0, 3600 + 40 * STRIDE + 7);
+    expect(await layoutOf(bytes)).toMatchObject({ traceCount: 40, trailerRecords: 0, trailingBytes: 7 });
+  });
+
+  test('an uncounted trailer after traces of varying length', async () => {
+    const traces = withLengths((index) => 20 + (index % 7));
+    const layout = await wholeLayout(
+      stackBytes({ revision: 2, traces, trailer: [['End']], binary: { 3529: -1 } }),
+    );
+    expect(layout.trailerRecords).toBe(1);
+  });
+
+  test('a first-trace offset that would skip real traces is not used', async () => {
+    const { said } = await wholeLayout(
+      stackBytes({ revision: 2, binary: { 3521: ['u8', 3600 + 2 * STRIDE] } }),
+    );
+    expect(said).toContain('was not used');
   });
 
   test('a first-trace offset skips padding', async () => {
@@ -163,6 +196,27 @@ describe('sample counts', () => {
     expect(layout).toMatchObject({ samplesPerTrace: 30, variableLength: false });
   });
 
+  test('a stale count in the binary header and none in the traces', async () => {
+    const traces = withHeader(stackTraces(), { 115: 0 });
+    expect((await wholeLayout(stackBytes({ traces, binary: { 3221: 91 } }))).samplesPerTrace).toBe(30);
+  });
+
+  test.each([
+    ['blank', new Uint8Array(240)],
+    ['rubbish', Uint8Array.from(noise(240))],
+  ])('a first trace header that is %s misleads nothing', async (_, header) => {
+    const damaged = (spec) =>
+      joined(stackBytes(spec).subarray(0, 3600), header, stackBytes(spec).subarray(3840));
+    expect(await layoutOf(damaged({ binary: { 3221: 91 } }))).toMatchObject({
+      traceCount: 48,
+      samplesPerTrace: 30,
+    });
+    expect(await layoutOf(damaged({}).subarray(0, -9))).toMatchObject({
+      traceCount: 47,
+      samplesPerTrace: 30,
+    });
+  });
+
   test('wrong counts in a few traces do not make lengths vary', async () => {
     const layout = await wholeLayout(stackBytes({ traces: withHeader(stackTraces(), { 115: 77 }, [1, 20]) }));
     expect(layout.variableLength).toBe(false);
@@ -211,6 +265,11 @@ describe('damage never invents a trace', () => {
     ['cut in a header', whole.subarray(0, at(47) + 100), 47],
     ['cut in the first trace', whole.subarray(0, at(0) + 250), 0],
     ['padded with zeros', joined(whole, new Uint8Array(2048)), 48],
+    [
+      'with a blank last header and one byte more',
+      joined(whole.slice().fill(0, at(47), at(47) + 240), Uint8Array.of(0x1a)),
+      48,
+    ],
     ['followed by rubbish', joined(whole, Uint8Array.from(noise(1000))), 48],
     [
       'missing bytes in the middle',
@@ -237,7 +296,15 @@ test('a tape label is skipped', async () => {
 
 test('the traces give the interval when the binary header does not', async () => {
   expect(
-    (await wholeLayout(stackBytes({ sampleIntervalUs: 250, binary: { 3217: 0 } }))).sampleIntervalUs,
+    (
+      await wholeLayout(
+        stackBytes({
+          traces: withHeader(stackTraces(), { 117: 99 }, [0]),
+          sampleIntervalUs: 250,
+          binary: { 3217: 0 },
+        }),
+      )
+    ).sampleIntervalUs,
   ).toBe(250);
 });
 

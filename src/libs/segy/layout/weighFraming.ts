@@ -10,8 +10,13 @@ export interface Evidence {
   wholeTraces: number;
   dividesExactly: boolean;
   headers: 'confirm' | 'silent' | 'contradict';
+  /** The header that the others were held against: the first, unless that is blank or damaged. */
+  reference: Uint8Array;
+  opensWithReference: boolean;
   /** The headers looked at do not all state the same sample count. */
   lengthsVary: boolean;
+  /** There is a trace header where the trailer should be. */
+  tracesRunOn: boolean;
 }
 
 /** The headers vouch for the framing, or the size does and no header objects. */
@@ -26,61 +31,52 @@ function probedTraces(headerCount: number): number[] {
   );
 }
 
+function verdictOf(reference: Uint8Array, others: Uint8Array[]): Evidence['headers'] {
+  const likenesses = others.map((other) => compareHeaders(reference, other));
+  const [alike, unlike, blank] = (['alike', 'unlike', 'blank'] as const).map(
+    (kind) => likenesses.filter((likeness) => likeness === kind).length,
+  );
+  if (likenesses[0] === 'unlike' || unlike > alike) return 'contradict';
+  return alike > others.length / 2 || (alike > 1 && alike + blank === others.length) ? 'confirm' : 'silent';
+}
+
 export async function weighFraming(source: ByteSource, framing: Framing): Promise<Evidence> {
   const stride = traceStride(framing);
   const headerBytes = knownHeaderBytes(framing);
   const dataBytes = framing.dataEnd - framing.firstTraceOffset;
+  const startOf = (index: number): number => framing.firstTraceOffset + index * stride;
   // A trace that was cut short still has its header to show.
   const headerCount = Math.floor((dataBytes - headerBytes) / stride) + 1;
   const [first, ...others] = await Promise.all(
-    [0, ...probedTraces(headerCount)].map((index) =>
-      source.read(framing.firstTraceOffset + index * stride, headerBytes),
-    ),
+    [0, ...probedTraces(headerCount)].map((index) => source.read(startOf(index), headerBytes)),
   );
 
-  const likenesses = others.map((other) => compareHeaders(first, other));
-  const alike = likenesses.filter((likeness) => likeness === 'alike').length;
-  const unlike = likenesses.filter((likeness) => likeness === 'unlike').length;
+  // A later header may stand in for the first only if it states this very length: smooth samples are alike too.
   const lengthOf = (header: Uint8Array): number => statedSamples(viewOf(header), 0, framing);
-  const unlessContradicted = likenesses[0] === 'unlike' || unlike > alike ? 'contradict' : 'silent';
+  const byFirst = verdictOf(first, others);
+  const at =
+    byFirst === 'confirm' ? -1 : others.findIndex((other) => lengthOf(other) === framing.samplesPerTrace);
+  const standsIn = at >= 0 && at < 3 && verdictOf(others[at], others.slice(at + 1)) === 'confirm';
+  const reference = standsIn ? others[at] : first;
+
+  const hasTrailer = framing.dataEnd < source.size;
   return {
     wholeTraces: Math.floor(dataBytes / stride),
     dividesExactly: dataBytes % stride === 0,
-    headers: alike > others.length / 2 && likenesses[0] !== 'unlike' ? 'confirm' : unlessContradicted,
+    headers: standsIn ? 'confirm' : byFirst,
+    reference,
+    opensWithReference: !standsIn,
     lengthsVary: others.some((other) => lengthOf(other) !== lengthOf(first)),
+    tracesRunOn:
+      hasTrailer && (await likenessAt(source, reference, startOf(Math.ceil(dataBytes / stride)))) === 'alike',
   };
 }
 
-export async function likenessAt(source: ByteSource, firstOffset: number, offset: number): Promise<Likeness> {
-  const [first, other] = await Promise.all(
-    [firstOffset, offset].map((at) => source.read(at, TRACE_HEADER_BYTES)),
-  );
-  return other.length < TRACE_HEADER_BYTES ? 'unclear' : compareHeaders(first, other);
-}
-
-/**
- * How many of `count` supposed traces are real. Past lost bytes, or in padding, the headers stop being headers,
- * so this steps back from the end to a sound one and then bisects.
- */
-export async function countSoundTraces(
+export async function likenessAt(
   source: ByteSource,
-  count: number,
-  startOf: (index: number) => number,
-): Promise<number> {
-  const isSound = async (index: number): Promise<boolean> =>
-    index === 0 || ['alike', 'unclear'].includes(await likenessAt(source, startOf(0), startOf(index)));
-
-  if (count === 0) return 0;
-  let sound = count - 1;
-  let unsound = count;
-  for (let step = 1; !(await isSound(sound)); step *= 2) {
-    unsound = sound;
-    sound = Math.max(0, sound - step);
-  }
-  while (unsound - sound > 1) {
-    const middle = Math.floor((sound + unsound) / 2);
-    if (await isSound(middle)) sound = middle;
-    else unsound = middle;
-  }
-  return unsound;
+  reference: Uint8Array,
+  offset: number,
+): Promise<Likeness> {
+  const other = await source.read(offset, TRACE_HEADER_BYTES);
+  return other.length < TRACE_HEADER_BYTES ? 'unclear' : compareHeaders(reference, other);
 }
