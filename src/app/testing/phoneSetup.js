@@ -12,11 +12,6 @@ jest.mock('expo-sqlite', () => ({
   openDatabaseAsync: () => require('@/src/libs/platform/testing').openMemoryDatabase(),
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
-// expo-sqlite has no mock of its own, so it gets real SQLite in memory.
-jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: () => require('../../libs/platform/testing').openMemoryDatabase(),
-}));
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 // The router's tests run on fake timers, which would not wait for SQLite's WebAssembly to load.
 beforeAll(() => require('expo-sqlite').openDatabaseAsync());
 // The web view has no mock either, and throws on import without its native half.
