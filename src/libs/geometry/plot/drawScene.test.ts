@@ -191,5 +191,5 @@ test('a finding is marked past auxiliary traces, and in its cell where it has no
   expect(shown.dots('marked').map((dot) => bins.findIndex(({ x, y }) => near(dot, shown.at(x, y))))).toEqual([
     10, 30,
   ]);
-  expect(map!.notes).toEqual(['Not on the map: 1 trace with no CDP position.']);
+  expect(map!.notes).toEqual(['Not on the map: 1 trace with CDP X and Y both zero.']);
 });

@@ -90,17 +90,21 @@ export async function mapPlot(source: PlotSource, shown: Layer[], job: Job): Pro
     .filter(({ unset }) => unset > 0)
     .map(
       ({ name, unset }) =>
-        `Not on the map: ${countOf(unset, 'trace')} with no ${POSITION_NAMES[name]} position.`,
+        `Not on the map: ${countOf(unset, 'trace')} with ${POSITION_NAMES[name]} X and Y both zero.`,
     );
   if (hasCdp && survey.possiblyUnassigned.coordinates) {
     notes.push('CDP X and Y are possibly unassigned in revision 0, so these may not be positions.');
+  }
+  const frame = await frameBulk(layers, job);
+  if (frame.all.left === frame.all.right && frame.all.bottom === frame.all.top && source.traces.count > 1) {
+    notes.push('Every position shown is the same.');
   }
   return {
     kind: 'map',
     layers,
     lattice: fitted?.lattice ?? null,
     marks,
-    frame: await frameBulk(layers, job),
+    frame,
     legend: legendOf(source, layers, marks),
     notes: fitted ? [...notes, ...holeNotes(source)] : notes,
     coordinates: survey.coordinates,
