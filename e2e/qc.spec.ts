@@ -54,7 +54,7 @@ test('a sound file passes, with its survey, both plots and what was not checked'
   await expect(shown(page, '100% of 48 cells')).toBeVisible();
   await expect(plot(page, 'Map').getByText('IL 105')).toHaveCount(2);
   await expect(plot(page, 'Inline/crossline grid').getByText('207')).toBeVisible();
-  await button(page, /^Offsets It needs both source and receiver positions/).click();
+  await button(page, /^Offsets .*source.*receiver/).click();
   await button(page, 'About this check').click();
   await expect(page).toHaveURL(/reference\/check-offsets$/);
 });
