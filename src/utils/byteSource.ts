@@ -6,6 +6,8 @@ export interface ByteSource {
    * The result may be a view into a larger buffer at any alignment, and must not be written to.
    */
   read(offset: number, length: number): Promise<Uint8Array>;
+  /** Hands back a result of `read` that is done with, so that its memory can serve the next. */
+  release?(bytes: Uint8Array): void;
 }
 
 export function memorySource(bytes: Uint8Array): ByteSource {

@@ -41,6 +41,7 @@ export async function readRanges(
       visited = 0;
       await job.checkpoint();
     }
+    source.release?.(bytes);
     await job.checkpoint();
   }
 }

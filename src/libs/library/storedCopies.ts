@@ -40,11 +40,11 @@ export function storedCopies(files: FileStore): StoredCopies {
     throw new LibraryError({ title: UNREADABLE, reason: `The app’s copy of it has changed size. ${advice}` });
   }
 
-  async function read(copy: Copy, offset: number, length: number): Promise<Uint8Array> {
+  async function withFile<Result>(copy: Copy, use: (file: OpenFile) => Promise<Result>): Promise<Result> {
     const opening = handles.get(copy.id) ?? open(copy);
     handles.set(copy.id, opening);
     try {
-      return await (await opening).read(offset, length);
+      return await use(await opening);
     } catch (error) {
       // A retry gets a fresh handle.
       if (handles.peek(copy.id) === opening) handles.delete(copy.id);
@@ -63,8 +63,12 @@ export function storedCopies(files: FileStore): StoredCopies {
 
   return {
     async sourceOf(copy) {
-      await read(copy, 0, 0);
-      return { size: copy.sizeBytes, read: (offset, length) => read(copy, offset, length) };
+      const { release } = await withFile(copy, async (file) => file);
+      return {
+        size: copy.sizeBytes,
+        read: (offset, length) => withFile(copy, (file) => file.read(offset, length)),
+        release,
+      };
     },
     remove,
     async removeAllBut(ids) {

@@ -6,12 +6,29 @@ import type { FileContent, FileStore, OpenFile } from './types';
 /** In the origin's private file system, beside expo-sqlite's own folder. */
 const root = 'store';
 
+const smallestReused = 256 * 1024;
+let spare = new ArrayBuffer(0);
+
+/** Large reads go into the last buffer that was released. New ones would pile up until a garbage collection. */
+async function readRange(range: Blob): Promise<Uint8Array> {
+  if (range.size < smallestReused) return new Uint8Array(await range.arrayBuffer());
+  const into =
+    spare.byteLength >= range.size ? new Uint8Array(spare, 0, range.size) : new Uint8Array(range.size);
+  // Reading moves the buffer into the result, which leaves the spare empty.
+  const { value } = await range.stream().getReader({ mode: 'byob' }).read(into, { min: range.size });
+  return value ?? new Uint8Array(0);
+}
+
 export function openBlob(blob: Blob): OpenFile {
-  return queuedFile({
-    size: blob.size,
-    readSome: async (offset, length) =>
-      new Uint8Array(await blob.slice(offset, offset + length).arrayBuffer()),
-  });
+  return {
+    ...queuedFile({
+      size: blob.size,
+      readSome: (offset, length) => readRange(blob.slice(offset, offset + length)),
+    }),
+    release({ buffer }) {
+      if (buffer.byteLength > spare.byteLength) spare = buffer as ArrayBuffer;
+    },
+  };
 }
 
 /** The folder that holds a path, and the path's name in it. */

@@ -10,7 +10,9 @@ async function* readThrough(
   for (let offset = 0; offset < source.size; offset += copyChunkBytes) {
     signal.throwIfAborted();
     onProgress(offset / source.size);
-    yield await source.read(offset, copyChunkBytes);
+    const chunk = await source.read(offset, copyChunkBytes);
+    yield chunk;
+    source.release?.(chunk);
   }
   signal.throwIfAborted();
 }

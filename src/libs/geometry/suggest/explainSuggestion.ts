@@ -29,7 +29,9 @@ export function explainLines(
   const [rows, columns] = [bins.inlines, bins.crosslines].map((range) => about + formatLineRange(range));
 
   let finding = `Bytes ${bytesOf(inline)} step like inlines (${rows}) and bytes ${bytesOf(crossline)} like crosslines (${columns}).`;
-  if (!isFitted && isShotKey({ inline, crossline })) {
+  if (isShotKey({ inline, crossline }) && bins.crosslines.count === 1) {
+    finding = `This looks like a single-channel profile: the field records at bytes ${bytesOf(inline)} (${rows}) number its traces.`;
+  } else if (!isFitted && isShotKey({ inline, crossline })) {
     finding = `These look like shots: field records at bytes ${bytesOf(inline)} (${rows}) and channels at bytes ${bytesOf(crossline)} (${columns}).`;
   } else if (bins.inlines.count === 1 && isSameField(crossline, CDP)) {
     finding = `This looks like a 2D line: the CDP numbers at bytes ${bytesOf(crossline)} (${columns}) can serve as crosslines.`;

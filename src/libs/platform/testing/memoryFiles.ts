@@ -24,11 +24,13 @@ export function memoryFiles(databaseBytes: () => number): MemoryFiles {
     openCount: 0,
     openBytes(bytes) {
       files.openCount++;
-      return queuedFile({
+      const file = queuedFile({
         size: bytes.length,
-        readSome: async (offset, length) => bytes.subarray(offset, offset + length),
+        readSome: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
         release: () => files.openCount--,
       });
+      // Spoils what is released, so that a later use of it fails a test.
+      return { ...file, release: (spent) => void spent.fill(0xa5) };
     },
     async open(path) {
       const bytes = contents.get(path);

@@ -15,6 +15,6 @@ export const duplicateIlXl: Check = async ({ survey, traces, bins }, job) => {
     duplicates.length > traces.count / 2
       ? 'The data may have been written twice, be gathers without offsets, or be numbered at other bytes.'
       : 'They were probably written twice or misnumbered; a loader would keep only one of each.';
-  const message = `${reading}${whereAre(duplicates, traces, survey)} have the same ${repeated} as another. ${cause}`;
+  const message = `${reading}${whereAre(duplicates, traces, survey)} have the same ${repeated} as ${duplicates.length === 2 ? 'each other' : 'another'}. ${cause}`;
   return verdict('fail', message, affecting(duplicates, traces));
 };

@@ -62,13 +62,15 @@ export async function readHeaderBlock(segy: Segy, first: number, end: number): P
   const bytes = await source.read(start, length);
   if (bytes.length < length) throw new Error('The file is shorter than its stated size.');
   if (!traces) return blockOf(segy, bytes, traceStride(layout), count);
-  return packed(segy, count, (index) => {
+  const block = packed(segy, count, (index) => {
     const at = traces.starts[first + index] - start;
     return bytes.subarray(at, at + headerBytes);
   });
+  source.release?.(bytes);
+  return block;
 }
 
-/** Visits the headers of every trace up to the inventory bound, a block at a time. */
+/** Visits the headers of every trace up to the inventory bound, a block at a time. A block is gone after its visit. */
 export async function forEachHeaderBlock(
   segy: Segy,
   job: Job,
@@ -78,6 +80,7 @@ export async function forEachHeaderBlock(
   for (let first = 0; first < end;) {
     const block = await readHeaderBlock(segy, first, end);
     await visit(block, first);
+    segy.source.release?.(block.bytes);
     first += block.count;
     await job.checkpoint(first / end);
   }

@@ -41,7 +41,8 @@ export async function walkTraces(
 
   while (count < capacity && position + headerBytes <= end) {
     const blockStart = position;
-    const view = viewOf(await source.read(blockStart, length < LONG_TRACE_BYTES ? BLOCK_BYTES : headerBytes));
+    const block = await source.read(blockStart, length < LONG_TRACE_BYTES ? BLOCK_BYTES : headerBytes);
+    const view = viewOf(block);
     if (view.byteLength < headerBytes) throw new Error('The file is shorter than its stated size.');
     const lastHeaderAt = Math.min(view.byteLength, end - blockStart) - headerBytes;
     for (let at = 0; at <= lastHeaderAt && count < capacity; at = position - blockStart) {
@@ -58,6 +59,7 @@ export async function walkTraces(
       sampleCounts[count++] = samples;
       position += length;
     }
+    source.release?.(block);
     await job.checkpoint(Math.max(count / most, position / dataEnd));
   }
   starts[count] = position;
