@@ -1,0 +1,61 @@
+import { readFileSync } from 'node:fs';
+
+import { settingsRepository } from '@/src/libs/db';
+import { memoryPlatform } from '@/src/libs/platform/testing';
+
+import { openLibrary } from '.';
+
+/** A device as a release left it. These fixtures are never remade: a release that stores more adds its own. */
+async function deviceFrom(release) {
+  const read = (name) => readFileSync(`${__dirname}/testing/stored-${release}/${name}`);
+  const platform = memoryPlatform({ database: new Uint8Array(read('library.db')) });
+  const { files, keyValues } = JSON.parse(read('device.json'));
+  for (const [path, base64] of Object.entries(files))
+    await platform.files.write(path, Buffer.from(base64, 'base64'));
+  for (const [key, value] of Object.entries(keyValues)) await platform.keyValues.setItem(key, value);
+  return platform;
+}
+
+test('what release 1.0 stored opens whole', async () => {
+  const platform = await deviceFrom('1.0');
+  const library = await openLibrary(platform);
+  const [final, raw] = await library.listFiles();
+
+  expect(final).toMatchObject({ name: 'final.sgy', isSample: true, traceCount: 6, textEncoding: null });
+  expect(raw).toMatchObject({
+    name: 'Line 7 — raw',
+    sizeBytes: 5760,
+    textEncoding: 'ascii',
+    mapping: { inline: { startByte: 9 } },
+  });
+  expect(raw.importedAt).toMatch(/^2027-01-06T/);
+  const { inventory, analysis } = await library.openFile(raw.id);
+  expect([...inventory.inline]).toEqual([100, 100, 100, 101, 101, 101]);
+  expect(analysis.survey.grid.inlineSpacing).toBeCloseTo(25, 1);
+
+  expect(await library.notes.load(raw.id)).toBe('Query the datum.\nÅsgard “north”');
+  expect(await library.notes.load(final.id)).toBe('Typed as the app closed');
+  expect(await library.loadDisplaySettings(raw.id)).toMatchObject({
+    mode: 'wiggleFill',
+    gainType: 'agc',
+    gainValue: 2,
+    agcWindowMs: 300,
+    clipPct: 97,
+    reversed: true,
+    traceSpacingPx: 12,
+    line: { axis: 'inline', number: 101 },
+    firstTrace: 1,
+    traceWindow: 2,
+    firstTime: 40,
+    colorMap: 'rwb',
+  });
+  expect(await library.comparisons.list()).toMatchObject([
+    { leftFileId: raw.id, rightFileId: final.id, diffSummary: { binary: 1, summary: 2 } },
+  ]);
+  expect([...platform.files.contents.keys()]).toContainEqual(expect.stringMatching(/Line 7 report\.pdf$/));
+  expect(await settingsRepository(platform.keyValues).load()).toMatchObject({
+    mode: 'wiggle',
+    colorMap: 'rwb',
+    textEncoding: 'ebcdic',
+  });
+});
