@@ -43,7 +43,7 @@ function formatArea(area: number, { lengthUnit }: CoordinateSystem): string {
 }
 
 /** Takes X and Y, or longitude and latitude in degrees. */
-export function formatPosition([x, y]: Point, { kind }: CoordinateSystem): string {
+function formatPosition([x, y]: Point, { kind }: CoordinateSystem): string {
   if (kind === 'length')
     return [x, y].map((value) => (Math.round(value * 10) / 10 + 0).toFixed(1)).join(', ');
   return `${Math.abs(y).toFixed(6)}° ${y < 0 ? 'S' : 'N'}, ${Math.abs(x).toFixed(6)}° ${x < 0 ? 'W' : 'E'}`;

@@ -1,9 +1,9 @@
 export { decodeSamples } from './decodeSamples';
 export { type BinaryHeaderRow, describeBinaryHeader } from './describeBinaryHeader';
-export { describeTraceHeader, type TraceHeaderValue } from './describeTraceHeader';
+export { describeTraceHeader } from './describeTraceHeader';
 export { BINARY_FIELDS } from './fields/binaryFields';
 export { EXTENSION_FIELDS } from './fields/extensionFields';
-export { byteRange, type FieldPosition, type HeaderField, sizeOf } from './fields/HeaderField';
+export { byteRange, type HeaderField, sizeOf } from './fields/HeaderField';
 export { TRACE_FIELDS } from './fields/traceFields';
 export * from './inventory/byteMapping';
 export {
@@ -16,11 +16,11 @@ export {
 export { type HeaderRange, headerRanges } from './inventory/headerRanges';
 export * from './inventory/Inventory';
 export { readColumn } from './inventory/readColumn';
-export { readInventory, scanInventory } from './inventory/scanInventory';
+export { readInventory } from './inventory/scanInventory';
 export { knownHeaderBytes, type Layout, traceStride } from './layout/Layout';
 export type { TraceTable } from './layout/walkTraces';
 export { NotSegyError } from './NotSegyError';
-export { type ByteOrder, type Revision, revisionLabel } from './revision';
+export { revisionLabel } from './revision';
 export { isDecoded, SAMPLE_FORMATS, sampleFormatName } from './sampleFormats';
 export { applyScalar, isLegalScalar } from './scalars';
 export { type ScannedSegy, scanSegy } from './scanSegy';
@@ -29,5 +29,5 @@ export { INVENTORY_BOUND, TRACE_HEADER_BYTES } from './sizes';
 export { decodeText, ENCODING_NAMES, type TextEncoding } from './text/characterSets';
 export { detectEncoding } from './text/detectEncoding';
 export { readTextRecord } from './text/readTextRecord';
-export { TEXT_COLUMNS, TEXT_ROWS, textLines } from './text/textLines';
-export { recordingDelayMs, statedInterval } from './traceTiming';
+export { textLines } from './text/textLines';
+export { recordingDelayMs } from './traceTiming';

@@ -1,9 +1,2 @@
-export { binHeader, type SurveyBin, surveyBins, type SurveyGrid } from './surveyGrid';
-export {
-  type HeaderValues,
-  type SegySpec,
-  type TraceSpec,
-  writeFileHeader,
-  writeSegy,
-  writeTrace,
-} from './writeSegy';
+export { binHeader, surveyBins } from './surveyGrid';
+export { type SegySpec, writeFileHeader, writeSegy, writeTrace } from './writeSegy';

@@ -8,12 +8,7 @@ import { type Rect, rectPath, type Shape, tenths, textWidth } from './Scene';
 import { toScreen, type View } from './view';
 
 /** Numbers of real lines from `low` to `high`, at least `gap` apart: the grid's first and last, and round ones between. */
-export function lineTicks(
-  { first, last, step }: LineRange,
-  low: number,
-  high: number,
-  gap: number,
-): number[] {
+function lineTicks({ first, last, step }: LineRange, low: number, high: number, gap: number): number[] {
   const stride = step * Math.max(1, tickStep(0, (1.6 * gap) / step, 1));
   const anchor = first % step === 0 ? 0 : first;
   const [from, to] = [Math.max(low, first), Math.min(high, last)];

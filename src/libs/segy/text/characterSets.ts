@@ -21,7 +21,7 @@ const EBCDIC_CONTROLS: Record<number, string | undefined> = {
 const ASCII_CONTROLS: Record<number, string | undefined> = { 0x09: '\t', 0x0d: '\r', 0x0a: '\n' };
 
 /** Stands for NUL and every other control byte that means nothing in text. */
-export const NOT_TEXT = '\0';
+const NOT_TEXT = '\0';
 
 function ebcdicCharacter(byte: number): string {
   if (byte === 0xff) return NOT_TEXT;

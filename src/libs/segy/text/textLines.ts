@@ -1,7 +1,7 @@
 import { decodeText, type TextEncoding } from './characterSets';
 
-export const TEXT_ROWS = 40;
-export const TEXT_COLUMNS = 80;
+const TEXT_ROWS = 40;
+const TEXT_COLUMNS = 80;
 
 function cards(text: string): string[] {
   return text.match(/[^]{1,80}/g) ?? [''];
