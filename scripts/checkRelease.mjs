@@ -95,9 +95,21 @@ test('both projects have the icon and the splash picture', () => {
   assert.match(android('main/res/values/styles.xml'), /splashscreen_logo/);
 });
 
+const hermesBuild = { linux: 'linux64-bin', darwin: 'osx-bin', win32: 'win64-bin' }[process.platform];
+const skip =
+  process.platform === 'linux' && process.arch !== 'x64' && 'hermesc is not built for this processor';
+
 for (const system of ['ios', 'android']) {
+  const folder = `dist/phones/_expo/static/js/${system}`;
+
+  // Babel lets through syntax that Hermes refuses, such as a regular expression's `v` flag.
+  test(`Hermes compiles the ${system} bundle`, { skip }, () => {
+    const bundle = readdirSync(folder).find((name) => name.endsWith('.js'));
+    const hermesc = join('node_modules/hermes-compiler/hermesc', hermesBuild, 'hermesc');
+    execFileSync(hermesc, ['-w', '-emit-binary', '-out', join(project, 'bundle.hbc'), join(folder, bundle)]);
+  });
+
   test(`no analytics, update or billing library is in the ${system} build`, () => {
-    const folder = `dist/phones/_expo/static/js/${system}`;
     const maps = readdirSync(folder).filter((name) => name.endsWith('.map'));
     const sections = maps.flatMap((name) => JSON.parse(read(folder, name)).sections);
     const sources = sections.flatMap(({ map }) => map.sources);
