@@ -54,6 +54,11 @@ test.each([
   expect(options).toEqual({ mimeType, UTI });
 });
 
+test('a name with brackets gets a URI that java.net.URI accepts', async () => {
+  await createOutput().share('files/1/line [v2] ^|.csv');
+  expect(shareAsync.mock.calls[0][0]).toBe(`${Paths.document.uri}store/files/1/line%20%5Bv2%5D%20%5E%7C.csv`);
+});
+
 test('without sharing, it says so and the file stays', async () => {
   isAvailableAsync.mockResolvedValue(false);
   await phoneFiles.write('a.csv', '1');

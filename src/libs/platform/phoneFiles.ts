@@ -6,12 +6,17 @@ import type { FileContent, FileStore } from './types';
 /** Beside expo-sqlite's own folder, so that no path here can name the database. */
 const root = 'store';
 
+/** Escaped here, because expo-file-system leaves `[`, `]` and `|` in a URI that Android then refuses to parse. */
+function uriOf(path: string): string {
+  return `${Paths.join(Paths.document, root)}/${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
 export function phoneFileAt(path: string): File {
-  return new File(Paths.document, root, path);
+  return new File(uriOf(path));
 }
 
 function folderAt(path: string): Directory {
-  return new Directory(Paths.document, root, path);
+  return new Directory(uriOf(path));
 }
 
 async function fill(file: File, content: FileContent): Promise<void> {
