@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Row } from './Row';
@@ -16,6 +17,10 @@ interface Props {
 export function Notice({ tone = 'info', title, message, action }: Props) {
   const { colors } = useTheme();
   const { icon, color, tint } = tones[tone];
+  // A phone's screen reader does not speak an `alert` when it appears, as a browser's does.
+  useEffect(() => {
+    if (tone === 'fail') AccessibilityInfo.announceForAccessibility(title ? `${title}. ${message}` : message);
+  }, [tone, title, message]);
   return (
     <View
       role={tone === 'fail' ? 'alert' : undefined}

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useTurnToPresent } from './useTurnToPresent';
 
 interface Props {
   /** Android's back button, or Escape in a browser. */
@@ -8,17 +10,21 @@ interface Props {
   children: ReactNode;
 }
 
-/** A clear layer over the whole app. It has no animation, since iOS presents nothing while another is leaving. */
+/** A clear layer over the whole app. It has no animation, so that the next can soon follow. */
 export function Overlay({ onBack, children }: Props) {
   return (
     <Modal
+      visible={useTurnToPresent()}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={() => onBack()}
     >
-      <GestureHandlerRootView style={styles.fill}>{children}</GestureHandlerRootView>
+      {/* Measured afresh: a tab's screen has no bottom inset, but a sheet over it reaches the home bar. */}
+      <SafeAreaProvider>
+        <GestureHandlerRootView style={styles.fill}>{children}</GestureHandlerRootView>
+      </SafeAreaProvider>
     </Modal>
   );
 }

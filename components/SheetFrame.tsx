@@ -8,10 +8,14 @@ import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { makeStyles, space, touchTarget } from './theme';
+import { useBackButton } from './useBackButton';
 
 export interface SheetFrameProps {
   title: string;
-  /** Asked for by the close button, the backdrop and a drag down. Without it only the content can end the sheet. */
+  /**
+   * Asked for by the close button, the backdrop, a drag down and Android's back button. Without it only the content
+   * can end the sheet.
+   */
   onClose?(): void;
   children: ReactNode;
   /** Actions that stay in view while the content scrolls. */
@@ -43,6 +47,7 @@ export function SheetFrame({ title, onClose, children, footer, peek, layout = 'p
       if (translationY > closingDrag) onClose?.();
     },
   });
+  useBackButton(() => onClose?.());
   const margins = { marginTop: insets.top + space.lg, marginLeft: insets.left, marginRight: insets.right };
 
   return (

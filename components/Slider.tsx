@@ -18,12 +18,15 @@ interface Props extends SliderRange {
 export function Slider({ label, value, unit, format = String, onChange, onCommit, ...range }: Props) {
   const { colors } = useTheme();
   const { last, stopOf, valueAt } = sliderStops(range);
+  const spoken = [format(value), unit].join(' ').trim();
   return (
     <View>
       <FieldLabel label={label} value={format(value)} unit={unit} />
       <NativeSlider
         accessibilityLabel={label}
-        aria-valuetext={[format(value), unit].join(' ').trim()}
+        // The native view reads only the first of these, and a browser only the second.
+        accessibilityValue={{ text: spoken }}
+        aria-valuetext={spoken}
         value={stopOf(value)}
         minimumValue={1}
         maximumValue={last}

@@ -1,10 +1,12 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Button, ConfirmDialog, DataTable, ListRow, Sheet, Slider, Text } from '.';
+import { AccessibilityInfo } from 'react-native';
+import { Button, ConfirmDialog, DataTable, ListRow, Notice, Sheet, Slider, Text } from '.';
 import { themes } from './theme';
 
 const pressBack = () =>
   fireEvent(screen.container.queryAll((node) => node.type === 'Modal')[0], 'requestClose');
-const pressBackdrop = () => fireEvent.press(screen.getByTestId('backdrop', { includeHiddenElements: true }));
+const pressBackdrop = async () =>
+  fireEvent.press(await screen.findByTestId('backdrop', { includeHiddenElements: true }));
 
 test('a busy button and a disabled row take no press, and the row says why', async () => {
   const onPress = jest.fn();
@@ -27,7 +29,7 @@ test("a sheet closes by its button, its backdrop and Android's back button", asy
       <Text>Inside</Text>
     </Sheet>,
   );
-  await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Close' }));
   await pressBackdrop();
   await pressBack();
   expect(onClose).toHaveBeenCalledTimes(3);
@@ -71,6 +73,17 @@ test('a slider reports values, not stops', async () => {
   await render(<Slider label="Size" scale="log" min={0.01} max={1000} value={1} onChange={onChange} />);
   await fireEvent(screen.getByLabelText('Size'), 'valueChange', 61);
   expect(onChange).toHaveBeenCalledWith(10);
+  expect(screen.getByLabelText('Size').props.accessibilityValue).toEqual({ text: '1' });
+});
+
+test('a failure is spoken when it appears, and a remark is not', async () => {
+  await render(
+    <>
+      <Notice message="Aside" />
+      <Notice tone="fail" title="Not saved" message="The device is full." />
+    </>,
+  );
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['Not saved. The device is full.']]);
 });
 
 function luminance(hex) {

@@ -38,3 +38,5 @@ export { ToastProvider, useToast } from './Toast';
 export { Toggle } from './Toggle';
 export { tones, type Tone } from './tones';
 export { Touchable } from './Touchable';
+export { useBackButton } from './useBackButton';
+export { useWheel } from './useWheel';

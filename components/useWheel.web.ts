@@ -3,7 +3,7 @@ import type { useWheel as usePhoneWheel } from './useWheel';
 
 const PIXELS_TO_DOUBLE = 300;
 
-/** The wheel zooms about the pointer: only the traces with Shift, and only time with Alt. */
+/** The wheel zooms about the pointer: only across with Shift, and only down with Alt. */
 export const useWheel: typeof usePhoneWheel = (target, onZoom) => {
   useEffect(() => {
     const element = target.current as unknown as HTMLElement;

@@ -5,6 +5,7 @@ import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testi
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 
+import { watchBackButton } from '@/components/testing/watchBackButton';
 import { serveFont } from '@/src/components/display/testing/serveFont';
 import { stackBytes, stackTraces, withHeader } from '@/src/libs/segy/testing';
 
@@ -31,6 +32,7 @@ async function pick(name, bytes) {
 }
 
 test('a file is picked, read, remapped, checked, drawn and deleted through the real routes', async () => {
+  const pressBack = watchBackButton();
   await renderRouter('./app');
   await pick('notes.txt', Buffer.from('Not seismic'));
   await see('Not a valid SEG-Y file');
@@ -53,10 +55,16 @@ test('a file is picked, read, remapped, checked, drawn and deleted through the r
   await press('Trace Inventory');
   await press('Byte Mapping');
   await fireEvent.changeText(await screen.findByLabelText('Inline start byte'), '9');
+  if (Platform.OS === 'android') {
+    await pressBack();
+    await press('Keep editing');
+  }
   await press('Save');
   await press(/^Trace 9, Inline 101, Crossline 200/);
   await see('Field record');
   await press('Show in Display');
+  await press('Controls');
+  await (Platform.OS === 'android' ? pressBack() : press('Close controls'));
   await screen.findByRole('button', { name: 'Controls' }, patient);
   await back();
   await back();
@@ -68,6 +76,7 @@ test('a file is picked, read, remapped, checked, drawn and deleted through the r
 
   await press('Rename or delete line.sgy');
   await press('Delete');
+  await see('Delete line.sgy?');
   await press('Delete');
   await see('No files yet');
   expect(Paths.document.size).toBe(0);

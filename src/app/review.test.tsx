@@ -5,8 +5,6 @@ import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import { copiedFile } from '@/src/libs/platform/copiedFile';
 import { stackBytes } from '@/src/libs/segy/testing';
 
-import { startServices } from './startServices';
-
 jest.mock('expo-sharing', () => ({ isAvailableAsync: jest.fn(async () => true), shareAsync: jest.fn() }));
 jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => {
@@ -17,14 +15,16 @@ jest.mock('expo-print', () => ({
   }),
 }));
 
+// The router's test library swaps Reanimated for a mock that swipeable rows cannot use. So the app is
+// loaded only after this line.
+jest.dontMock('react-native-reanimated');
+
 let library, id;
-// The Library stays mounted underneath, and its swipe gesture does not run on the mock of worklets.
-const routes = { appDir: './app', overrides: { '(tabs)/index': () => null } };
-const openScreen = (name) => renderRouter(routes, { initialUrl: `/file/${id}/${name}` });
+const openScreen = (name) => renderRouter('./app', { initialUrl: `/file/${id}/${name}` });
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 beforeAll(async () => {
-  const { services } = await startServices();
+  const { services } = await require('./startServices').startServices();
   library = services.library;
   const bytes = stackBytes({ formatCode: 1 });
   const open = async () => ({

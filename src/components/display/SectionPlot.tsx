@@ -3,7 +3,7 @@ import { type ComponentRef, useCallback, useEffect, useMemo, useRef } from 'reac
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
-import { useTheme } from '@/components';
+import { useTheme, useWheel } from '@/components';
 import {
   describeSection,
   type SectionPicture,
@@ -17,7 +17,6 @@ import { type DrawingTools, type Mark, plotIn, type Scene, sceneOf, type Size } 
 import { SceneCanvas } from './SceneCanvas';
 import { useSectionGestures } from './useSectionGestures';
 import { useViewportPause } from './useViewportPause';
-import { useWheel } from './useWheel';
 
 interface Props {
   picture: SectionPicture<SkImage>;

@@ -3,4 +3,3 @@ export { loadDrawingTools } from './drawing/loadDrawingTools';
 export { LinkedDisplays } from './LinkedDisplays';
 export { type Snapshot, snapshotSection } from './snapshotSection';
 export { useLoadSettings } from './useLoadSettings';
-export { useWheel } from './useWheel';

@@ -3,7 +3,7 @@ import { WebView } from 'react-native-webview';
 export function ReportPreview({ html }: { html: string }) {
   return (
     <WebView
-      aria-label="Report preview"
+      accessibilityLabel="Report preview"
       source={{ html }}
       javaScriptEnabled={false}
       dataDetectorTypes={['none']}

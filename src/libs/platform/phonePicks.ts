@@ -7,6 +7,9 @@ import { deleteIfPresent, moveTo, openRanges, writing } from './phoneDisk';
 import { phoneFileAt, phoneFiles } from './phoneFiles';
 import type { PickedFile } from './types';
 
+/** The iOS picker answers without waiting until it has slid away, and until then no sheet can be shown. */
+const pickerLeavingMs = 600;
+
 /** Where files that cannot be read by range wait until they are stored or discarded. */
 export function spoolFolder(): Directory {
   return new Directory(Paths.cache, 'incoming');
@@ -62,7 +65,10 @@ async function spooled(original: File, name: string, statedSize?: number): Promi
 export async function pickedDocument({ uri, name, size }: DocumentPickerAsset): Promise<PickedFile> {
   const file = new File(uri);
   // The iOS picker hands over a copy that it made for us. Android's names the user's own file.
-  if (Platform.OS === 'ios') return privateCopy(uri, name, size ?? file.size);
+  if (Platform.OS === 'ios') {
+    await new Promise((resume) => setTimeout(resume, pickerLeavingMs));
+    return privateCopy(uri, name, size ?? file.size);
+  }
   try {
     const probe = openRanges(file);
     await probe.close();

@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { IconButton, makeStyles, Row, space, Text, Touchable } from '@/components';
+import { IconButton, makeStyles, Row, space, Text, Touchable, useBackButton } from '@/components';
 
 interface Props {
   pages: Record<string, ReactNode>;
@@ -15,6 +15,7 @@ export function ControlsSheet({ pages, beside, onClose }: Props) {
   const styles = useStyles();
   const names = Object.keys(pages);
   const [shown, setShown] = useState(names[0]);
+  useBackButton(onClose);
   return (
     <View style={beside ? styles.beside : styles.under}>
       <Row gap="xs" style={styles.head}>

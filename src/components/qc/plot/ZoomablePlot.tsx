@@ -7,8 +7,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { useDebouncedCallback } from 'use-debounce';
 
-import { IconButton, space, touchTarget } from '@/components';
-import { useWheel } from '@/src/components/display';
+import { IconButton, space, touchTarget, useWheel } from '@/components';
 import type { OpenedFile } from '@/src/components/shared';
 import type { Point } from '@/src/libs/geometry';
 import { areaOf, fitView, moveView, type PlotView, type Size, viewLimits } from '@/src/libs/geometry/plot';
