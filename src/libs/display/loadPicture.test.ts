@@ -6,7 +6,7 @@ import { CancelledError, createJob } from '@/src/utils/job';
 import { clipLevel } from './Amplitudes';
 import type { Tile } from './buildTile';
 import { DEFAULT_DISPLAY_SETTINGS } from './displaySettings';
-import { loadPicture, TILE_CEILING_BYTES } from './loadPicture';
+import { loadPicture, OUT_OF_SIGHT_CEILING_BYTES, TILE_CEILING_BYTES } from './loadPicture';
 import { openSection } from './openSection';
 import { sectionFile, traceIn } from './testing/sectionFile';
 
@@ -115,6 +115,17 @@ test('the largest window stays under the ceiling at every zoom, and no patch has
   }
   picture.dispose();
   expect(held.size).toBe(0);
+});
+
+test('panning across the largest window lets go of what is out of sight', async () => {
+  const { picture, held, all } = await pictureOf(withSpike(4, 2000));
+  const heldBytes = () => [...held].reduce((sum, { texels }) => sum + texels.length, 0);
+  const previewBytes = heldBytes();
+  for (let fromColumn = 0; fromColumn < 2000; fromColumn += 500) {
+    await picture.refine({ ...all, fromColumn, toColumn: fromColumn + 500, rowsPerPixel: 1 }, () => {});
+    expect(picture.isSharp()).toBe(true);
+    expect(heldBytes()).toBeLessThan(OUT_OF_SIGHT_CEILING_BYTES + previewBytes);
+  }
 });
 
 test('refining stops when its job is cancelled', async () => {

@@ -41,6 +41,8 @@ export interface SectionPicture<Texture> extends GainedSection {
 
 /** Holds every tile of the largest window in full detail, so nothing in sight is ever evicted. */
 export const TILE_CEILING_BYTES = 70_000_000;
+/** Tiles out of sight go well before that, since each is held twice: in memory and on the GPU. */
+export const OUT_OF_SIGHT_CEILING_BYTES = 40_000_000;
 
 /** Cells out of sight are read only for their peak, and a wide bucket is the quickest way to it. */
 const CENSUS_BUCKET = 256;
@@ -95,6 +97,13 @@ export async function loadPicture<Texture>(
     return tile;
   }
 
+  function dropOutOfSight(): void {
+    const wanted = new Set(inSight.map((cell) => keyOf(cell, bucket)));
+    for (const key of [...cache.rkeys()]) {
+      if (cache.calculatedSize > OUT_OF_SIGHT_CEILING_BYTES && !wanted.has(key)) cache.delete(key);
+    }
+  }
+
   async function work(): Promise<void> {
     for (let done = 1; ; done++) {
       const size = bucket;
@@ -105,6 +114,7 @@ export async function loadPicture<Texture>(
       else return;
       const isDue = cell ? !missing() || done % TILES_PER_REDRAW === 0 : !census.nextUnseen();
       if (!isDue) continue;
+      dropOutOfSight();
       notify();
       // Only now has the screen been given patches without them.
       releaseEvicted();
