@@ -23,11 +23,7 @@ export default function RootLayout() {
           <Stack.Screen name="file/[id]/qc" options={{ title: 'QC' }} />
           <Stack.Screen name="file/[id]/finding" options={{ title: 'Finding' }} />
           <Stack.Screen name="file/[id]/plot" options={{ title: 'Geometry' }} />
-          {/* A swipe across the section pans it, so only the screen's edge goes back. */}
-          <Stack.Screen
-            name="file/[id]/display"
-            options={{ title: 'Display', fullScreenGestureEnabled: false }}
-          />
+          <Stack.Screen name="file/[id]/display" options={{ title: 'Display' }} />
           <Stack.Screen name="file/[id]/notes" options={{ title: 'Notes' }} />
           <Stack.Screen name="file/[id]/report" options={{ title: 'Report' }} />
           <Stack.Screen name="comparison" options={{ title: 'Comparison' }} />

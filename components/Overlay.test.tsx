@@ -1,6 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { ConfirmDialog, Sheet } from '.';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { ConfirmDialog, Sheet, Text } from '.';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -12,4 +13,18 @@ test('on iOS a dialog that takes the place of a sheet waits for it to leave', as
   expect(screen.queryAllByText('Delete?')).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
   await act(() => jest.advanceTimersByTime(100));
   expect(screen.getByText('Delete?')).toBeOnTheScreen();
+});
+
+test('a sheet measures its own safe area, whatever its screen was given', async () => {
+  await render(
+    <SafeAreaInsetsContext value={{ top: 0, left: 0, right: 0, bottom: 99 }}>
+      <Sheet open title="Menu">
+        <SafeAreaInsetsContext.Consumer>
+          {({ bottom }) => <Text>Inset {bottom}</Text>}
+        </SafeAreaInsetsContext.Consumer>
+      </Sheet>
+    </SafeAreaInsetsContext>,
+  );
+  // The mock of the provider measures no insets.
+  expect(await screen.findByText('Inset 0')).toBeOnTheScreen();
 });

@@ -34,6 +34,8 @@ export function AppTabs() {
         headerTitleAllowFontScaling: false,
         headerShadowVisible: false,
         headerStyle: { borderBottomWidth: 1, borderBottomColor: colors.rule },
+        // The bar's height is fixed, so large text would be cut off.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: colors.inkMuted,
         tabBarLabelStyle: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
         tabBarStyle: { height: barHeight + bottom, borderTopWidth: 1, elevation: 0 },

@@ -8,6 +8,8 @@ export function useStackOptions(): NativeStackNavigationOptions {
   return {
     // iOS 26 would otherwise lay the screen under a clear header.
     headerTransparent: false,
+    // It would also go back on any swipe to the right, which here pans sections, plots and tables.
+    fullScreenGestureEnabled: false,
     headerStyle: { backgroundColor: colors.surface },
     headerTintColor: colors.accent,
     headerTitleStyle: { fontFamily, fontSize, color: colors.ink },
