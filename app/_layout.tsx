@@ -1,4 +1,5 @@
 import { Stack } from 'expo-router';
+import { fileScreenOptions } from '@/src/app/fileScreenOptions';
 import { Providers } from '@/src/app/Providers';
 import { ServicesProvider } from '@/src/app/ServicesProvider';
 import { sheetRouteOptions, useStackOptions } from '@/src/app/stackOptions';
@@ -15,15 +16,15 @@ export default function RootLayout() {
         <Stack screenOptions={useStackOptions()}>
           <Stack.Screen name="(tabs)" options={{ headerShown: false, title: 'Library' }} />
           <Stack.Screen name="file/[id]/index" options={{ title: 'File Overview' }} />
-          <Stack.Screen name="file/[id]/text" options={{ title: 'Text Header' }} />
-          <Stack.Screen name="file/[id]/binary" options={{ title: 'Binary Header' }} />
-          <Stack.Screen name="file/[id]/inventory" options={{ title: 'Trace Inventory' }} />
+          <Stack.Screen name="file/[id]/text" options={fileScreenOptions('Text Header')} />
+          <Stack.Screen name="file/[id]/binary" options={fileScreenOptions('Binary Header')} />
+          <Stack.Screen name="file/[id]/inventory" options={fileScreenOptions('Trace Inventory')} />
           <Stack.Screen name="file/[id]/mapping" options={sheetRouteOptions} />
-          <Stack.Screen name="file/[id]/ranges" options={{ title: 'Header Ranges' }} />
-          <Stack.Screen name="file/[id]/qc" options={{ title: 'QC' }} />
-          <Stack.Screen name="file/[id]/finding" options={{ title: 'Finding' }} />
-          <Stack.Screen name="file/[id]/plot" options={{ title: 'Geometry' }} />
-          <Stack.Screen name="file/[id]/display" options={{ title: 'Display' }} />
+          <Stack.Screen name="file/[id]/ranges" options={fileScreenOptions('Header Ranges')} />
+          <Stack.Screen name="file/[id]/qc" options={fileScreenOptions('QC')} />
+          <Stack.Screen name="file/[id]/finding" options={fileScreenOptions('Finding')} />
+          <Stack.Screen name="file/[id]/plot" options={fileScreenOptions('Geometry')} />
+          <Stack.Screen name="file/[id]/display" options={fileScreenOptions('Display')} />
           <Stack.Screen name="file/[id]/notes" options={{ title: 'Notes' }} />
           <Stack.Screen name="file/[id]/report" options={{ title: 'Report' }} />
           <Stack.Screen name="comparison" options={{ title: 'Comparison' }} />

@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   pair: { columnGap: space.lg, rowGap: 0, minHeight: 24 },
   shrink: { flexShrink: 1 },
-  value: { flexGrow: 1, flexShrink: 1 },
+  value: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

@@ -1,4 +1,5 @@
 export { Button } from './Button';
+export { CancelButton } from './CancelButton';
 export { ConfirmDialog } from './ConfirmDialog';
 export { DataTable, type DataTableHandle } from './DataTable';
 export type { Column } from './DataTableRow';

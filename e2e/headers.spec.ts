@@ -74,6 +74,7 @@ test('the inventory reaches its last row at the bound, and says that it stops th
   await openFile(page, path);
   await expect(shown(page, 'The inventory stops at 250,000 traces')).toBeVisible();
   await expect(page.getByRole('button', { name: /^QC/ })).toContainText('Pass, partial');
+  await expect(shown(page, '100 to 599 (partial)')).toBeVisible();
   await openScreen(page, 'Trace Inventory');
   await page.getByLabel('Go to trace').fill('250000');
   await expect(tableRow(page, 250_000)).toBeInViewport();

@@ -63,7 +63,7 @@ test('Cancel stops an import and keeps nothing', async ({ page }, testInfo) => {
   truncateSync(path, 3600 + 4000 * 150_000);
   await pickFile(page, 'large.sgy', path);
   await expect(page.getByRole('progressbar', { name: 'Copying the file' })).toBeVisible();
-  await page.getByRole('button', { name: 'Cancel' }).dispatchEvent('click');
+  await page.getByRole('button', { name: 'Cancel' }).click();
   await expect(page.getByRole('progressbar')).toBeHidden();
   await expect(shown(page, 'No files yet')).toBeVisible();
   expect(await usedBytes(page)).toBeLessThan(1e6);

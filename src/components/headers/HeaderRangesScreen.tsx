@@ -50,8 +50,8 @@ function HeaderRanges({ file: { segy, inventory } }: { file: OpenedFile }) {
 
   const isPartial = isInventoryTruncated(segy.layout);
   const groups = [
-    { label: 'Fields that change', ranges: task.result.filter(({ min, max }) => min !== max) },
-    { label: 'Fields that do not', ranges: task.result.filter(({ min, max }) => min === max) },
+    { label: 'Changing fields', ranges: task.result.filter(({ min, max }) => min !== max) },
+    { label: 'Constant fields', ranges: task.result.filter(({ min, max }) => min === max) },
   ];
   const titleOf = ({ field }: HeaderRange): string => `${field.name}, ${byteRange(field)}`;
   return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Button, ProgressBar } from '@/components';
+import { CancelButton, ProgressBar } from '@/components';
 import { FailureNotice } from '@/src/components/shared';
 
 import type { Remap } from './useRemap';
@@ -15,7 +15,7 @@ export function RemapStatus({ remap, children }: { remap: Remap; children: React
   ) : (
     <>
       <ProgressBar label="Rebuilding the inventory and QC" fraction={remap.progress} />
-      <Button variant="secondary" label="Cancel" onPress={remap.cancel} />
+      <CancelButton onPress={remap.cancel} />
     </>
   );
 }

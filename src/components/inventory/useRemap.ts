@@ -19,7 +19,14 @@ export function useRemap(fileId: string): Remap {
   const dispatch = useDispatch();
   const running = useRef<AbortController>(null);
   const [state, setState] = useState<Pick<Remap, 'progress' | 'failure'>>({});
-  useEffect(() => () => running.current?.abort(), []);
+  const isOnScreen = useRef(false);
+  useEffect(() => {
+    isOnScreen.current = true;
+    return () => {
+      isOnScreen.current = false;
+      running.current?.abort();
+    };
+  }, []);
 
   async function apply(mapping: ByteMapping, onSaved?: () => void): Promise<void> {
     if (running.current) return;
@@ -27,7 +34,8 @@ export function useRemap(fileId: string): Remap {
     setState({ progress: 0 });
     try {
       await library.remap(fileId, mapping, { signal, onProgress: (progress) => setState({ progress }) });
-      if (!signal.aborted) onSaved?.();
+      // Also after a Cancel that came too late, so that the user knows what is stored.
+      if (isOnScreen.current) onSaved?.();
       dispatch(filesChanged());
       setState({});
     } catch (error) {

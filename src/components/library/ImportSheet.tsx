@@ -1,6 +1,6 @@
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Button, ProgressBar, Sheet, Text } from '@/components';
+import { Button, CancelButton, ProgressBar, Sheet, Text } from '@/components';
 import { FailureNotice } from '@/src/components/shared';
 
 import { importDismissed, selectImport } from './importSlice';
@@ -20,7 +20,11 @@ export function ImportSheet({ onCancel }: { onCancel(): void }) {
       title={failed ? 'Not imported' : 'Importing'}
       onClose={failed ? dismiss : undefined}
       footer={
-        <Button variant="secondary" label={failed ? 'OK' : 'Cancel'} onPress={failed ? dismiss : onCancel} />
+        failed ? (
+          <Button variant="secondary" label="OK" onPress={dismiss} />
+        ) : (
+          <CancelButton onPress={onCancel} />
+        )
       }
     >
       <Text variant="strong">{state.name}</Text>

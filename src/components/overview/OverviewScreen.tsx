@@ -6,14 +6,13 @@ import { MappingSuggestion } from '@/src/components/inventory';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
 import { formatLineRange } from '@/src/libs/geometry';
 import { BOUND_NOTICE, describeFile, DISCLAIMER } from '@/src/libs/report';
-import { isInventoryTruncated } from '@/src/libs/segy';
 import { formatDate } from '@/src/utils/formatDate';
 
 import { DetailLinks, ReviewLinks } from './FileLinks';
 
 function Overview({ file }: { file: OpenedFile }) {
   const { record, segy, analysis } = file;
-  const { numbering, possiblyUnassigned } = analysis.survey;
+  const { numbering, possiblyUnassigned, isPartial } = analysis.survey;
   const lines = numbering && [
     { label: 'Inlines', range: numbering.inlines, isDoubtful: possiblyUnassigned.inline },
     { label: 'Crosslines', range: numbering.crosslines, isDoubtful: possiblyUnassigned.crossline },
@@ -30,7 +29,7 @@ function Overview({ file }: { file: OpenedFile }) {
         </Text>
       </View>
       <ReviewLinks file={file} />
-      {isInventoryTruncated(segy.layout) && <Notice tone="warn" message={BOUND_NOTICE} />}
+      {isPartial && <Notice tone="warn" message={BOUND_NOTICE} />}
       <Panel label="Summary">
         {describeFile(segy.layout).map((row) => (
           <KeyValue key={row.label} {...row} />
@@ -39,7 +38,7 @@ function Overview({ file }: { file: OpenedFile }) {
           <KeyValue
             key={label}
             label={label}
-            value={formatLineRange(range)}
+            value={formatLineRange(range, isPartial)}
             note={isDoubtful ? 'Possibly unassigned in revision 0' : undefined}
           />
         ))}

@@ -22,7 +22,7 @@ function tallyOf(findings: Finding[]): string {
 }
 
 /** The status, over the three figures that every load sheet has. */
-export function Verdict({ file: { record, segy, analysis } }: { file: OpenedFile }) {
+export function Verdict({ file: { segy, analysis } }: { file: OpenedFile }) {
   const { colors } = useTheme();
   const { numbering } = analysis.survey;
   const status = qcStatusOf(analysis.findings);
@@ -46,9 +46,6 @@ export function Verdict({ file: { record, segy, analysis } }: { file: OpenedFile
         <Icon icon={icon} color={color} size={28} />
         <Text role="heading" variant="title" color={color}>
           {`${SEVERITY_NAMES[status]}${isPartial ? ', partial' : ''}`}
-        </Text>
-        <Text variant="captionStrong" align="right" numberOfLines={2} style={styles.fill}>
-          {record.name}
         </Text>
       </Row>
       <Text variant="caption">{tallyOf(analysis.findings)}</Text>
@@ -74,7 +71,6 @@ export function Verdict({ file: { record, segy, analysis } }: { file: OpenedFile
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: radius },
-  fill: { flex: 1 },
   figures: { marginTop: space.xs, paddingTop: space.sm, borderTopWidth: 1 },
   figure: { flexGrow: 1 },
 });

@@ -1,4 +1,5 @@
 export { FailureNotice } from './FailureNotice';
+export { FileTitle } from './FileTitle';
 export { QcBadge, toneOf } from './QcBadge';
 export { type Services, ServicesContext, useServices } from './services';
 export { settingsSlice, useSettings } from './settingsSlice';

@@ -45,6 +45,8 @@ export interface Numbering {
 export interface Survey {
   /** The scanned traces, without the auxiliary and the unnumbered ones. */
   dataTraces: number;
+  /** The inventory bound was reached, so the file may go on beyond all of this. */
+  isPartial: boolean;
   auxiliaryTraces: number;
   unnumberedTraces: number;
   /** Null when the file has no line numbers at the mapped bytes. */

@@ -84,8 +84,10 @@ function alongLine(traces: Inventory, bins: Bins): Int32Array {
 
 async function lineOf({ survey, traces, bins }: Geometry, job: Job): Promise<Survey['line']> {
   const { layers, possiblyUnassigned, coordinates, numbering } = survey;
+  // In shots, the mapped X and Y are usually those of the source or the receiver, which say so themselves.
+  const isSecondBest = possiblyUnassigned.coordinates || numbering?.isShots;
   for (const layer of layers) {
-    const isDoubtful = survey.hasFloatBits || (possiblyUnassigned.coordinates && layers.length > 1);
+    const isDoubtful = survey.hasFloatBits || (isSecondBest && layers.length > 1);
     if (layer === 'cdp' && isDoubtful) continue;
     const order = bins && layer === 'cdp' && numbering?.shape === 'line' ? alongLine(traces, bins) : null;
     const line = await measureLine(await toPlane(coordinates, positionsOf(traces, layer), job), order, job);
@@ -129,6 +131,7 @@ export async function analyseGeometry(
       : null;
   const survey: Survey = {
     dataTraces: traces.count,
+    isPartial: isTruncated,
     auxiliaryTraces: traces.auxiliary.length,
     unnumberedTraces: traces.unnumbered.length,
     numbering: bins &&

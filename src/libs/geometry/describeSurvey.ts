@@ -21,9 +21,9 @@ const ANGLE_NAMES = {
   packedDegrees: 'Degrees, minutes, seconds',
 };
 
-export function formatLineRange({ first, last, step }: LineRange): string {
-  if (first === last) return formatValue(first);
-  return `${formatValue(first)} to ${formatValue(last)}${step > 1 ? `, step ${formatValue(step)}` : ''}`;
+export function formatLineRange({ first, last, step }: LineRange, isPartial: boolean = false): string {
+  const range = first === last ? formatValue(first) : `${formatValue(first)} to ${formatValue(last)}`;
+  return `${range}${step > 1 ? `, step ${formatValue(step)}` : ''}${isPartial ? ' (partial)' : ''}`;
 }
 
 export function formatDistance(
@@ -94,8 +94,8 @@ export function describeSurvey(survey: Survey): SurveyRow[] {
   const add = (label: string, value: string): number => rows.push({ label, value });
 
   if (numbering) {
-    add('Inlines', formatLineRange(numbering.inlines));
-    add('Crosslines', formatLineRange(numbering.crosslines));
+    add('Inlines', formatLineRange(numbering.inlines, survey.isPartial));
+    add('Crosslines', formatLineRange(numbering.crosslines, survey.isPartial));
   }
   if (grid) rows.push(...gridRows(grid, coordinates));
   if (line) {

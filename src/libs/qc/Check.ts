@@ -8,7 +8,7 @@ export interface CheckInput extends Geometry {
   layout: Layout;
   inventory: Inventory;
   mapping: ByteMapping;
-  hasSuggestion: boolean;
+  suggested?: ByteMapping;
 }
 
 export type Verdict = Omit<Finding, 'check'>;

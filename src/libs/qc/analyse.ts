@@ -54,7 +54,7 @@ export async function analyse(source: ByteSource, mapping: ByteMapping, job: Job
   const geometry = await analyseGeometry(segy.layout, inventory, mapping, job.part(0.75, 0.9));
   const suggestion = await suggestMapping(segy, mapping, geometry.survey, job);
 
-  const input = { ...geometry, layout: segy.layout, inventory, mapping, hasSuggestion: suggestion !== null };
+  const input = { ...geometry, layout: segy.layout, inventory, mapping, suggested: suggestion?.mapping };
   const checks = Object.keys(CHECKS) as CheckId[];
   const findings: Finding[] = [];
   for (const check of checks) {

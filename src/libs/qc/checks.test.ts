@@ -350,6 +350,22 @@ describe('without a grid', () => {
     expect([survey.grid, suggestion.mapping.x.startByte]).toEqual([null, 73]);
   });
 
+  test('shots mapped to their sources measure a source line, not a line of traces', async () => {
+    const shots = stack().map((header) => ({
+      9: header[189],
+      13: header[193],
+      73: header[189] * 50,
+      81: header[193] * 25,
+    }));
+    const { survey, gridFit } = await checkHeaders(
+      shots,
+      {},
+      { inline: signedAt(9), crossline: signedAt(13), x: signedAt(73), y: signedAt(77) },
+    );
+    expect(survey.line).toEqual({ layer: 'source', length: 250, spacing: 50 });
+    expect(gridFit.message).toContain('Field records and channels');
+  });
+
   test('shots keyed by record and channel raise no false alarm', async () => {
     const shots = stack().map((header) => ({
       9: header[189],

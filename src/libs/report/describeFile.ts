@@ -39,6 +39,7 @@ export function describeFile(layout: Layout): SummaryRow[] {
       label: 'Record length',
       value: sampleIntervalUs > 0 ? `${upTo}${formatMeasure(recordMs, 3)} ms` : 'unknown',
     },
+    { label: 'First trace starts at', value: `${formatMeasure(layout.firstSampleMs, 3)} ms` },
     { label: 'Trace count', value: formatTraceCount(layout) },
     { label: 'Extended textual headers', value: formatCount(layout.extTextHeaders) },
     { label: 'Inventory bound reached', value: isInventoryTruncated(layout) ? 'yes' : 'no' },

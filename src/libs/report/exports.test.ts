@@ -77,6 +77,11 @@ describe('an exported name', () => {
     ['v1.2 Bjørn', 'v1.2 Bjørn findings.csv'],
   ])('of %j is %j', (name, expected) => expect(exportName(name, 'findings.csv')).toBe(expected));
 
+  test('keeps long names apart that differ only at their ends', () => {
+    const name = exportName(`${'SURVEY_'.repeat(12)}NEAR.seg`, 'report');
+    expect(name).toMatch(/^SURVEY_.+….+_NEAR report$/);
+  });
+
   test('is always one short, visible path segment that keeps its ending', () => {
     const names = fc.oneof(fc.string({ unit: 'binary', size: 'large' }), fc.string({ size: 'large' }));
     fc.assert(

@@ -86,7 +86,7 @@ export async function reportHtml(content: ReportContent, job: Job): Promise<stri
   </div>
   ${layout.notes.length > 0 && section('How this file was read', markup`${layout.notes.map((line) => markup`<p>${line}</p>`)}`)}
   ${longSection(scoped('QC findings'), findingsTable(findings))}
-  ${longSection('Note', note.trim() ? markup`<p class="note">${note.trim()}</p>` : remark('No note.'))}
+  ${longSection('Notes', note.trim() ? markup`<p class="note">${note.trim()}</p>` : remark('No note.'))}
   ${section(scoped(map?.kind === 'grid' ? 'Inline/crossline grid' : 'Map'), map ? { trusted: map.svg } : remark('The traces have no positions or line numbers to draw.'))}
   ${section('Display', picture(content))}
   ${section('Binary header', binaryTable(await describeBinaryHeader(file.segy)))}

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { writeSegy } from '@/src/libs/synthetic';
 import { viewOf } from '@/src/utils/byteSource';
 
-import { decodeSamples, inventoryRow, isDecoded, locateTrace, readTraceHeader, recordingDelayMs } from '.';
+import { decodeSamples, inventoryRow, isDecoded, locateTrace } from '.';
 import { noise, scan, stackBytes, stackTraces, withHeader } from './testing';
 
 const int32 = fc.integer({ min: -(2 ** 31), max: 2 ** 31 - 1 });
@@ -138,5 +138,5 @@ test.each([
   [300, -2536, 300],
 ])('a delay of %d with time scalar %d is %d ms', async (delay, scalar, expected) => {
   const { segy } = await scan(stackBytes({ traces: withHeader(stackTraces(), { 109: delay, 215: scalar }) }));
-  expect(recordingDelayMs(viewOf(await readTraceHeader(segy, 0)), 0, segy.layout)).toBe(expected);
+  expect(segy.layout.firstSampleMs).toBe(expected);
 });

@@ -14,10 +14,11 @@ import type { PlotSource } from './plotSource';
 
 const POSITION_NAMES: Record<Layer, string> = { cdp: 'CDP', source: 'source', receiver: 'receiver' };
 
-/** The CDPs, unless they are zero or possibly unassigned and the file has other positions. */
-export function defaultLayers({ layers, possiblyUnassigned }: Survey): Layer[] {
+/** The CDPs, unless the file has other positions and these are zero, possibly unassigned or those of shots. */
+export function defaultLayers({ layers, possiblyUnassigned, numbering }: Survey): Layer[] {
   const others = layers.filter((layer) => layer !== 'cdp');
-  const trustsCdp = layers.includes('cdp') && (!possiblyUnassigned.coordinates || others.length === 0);
+  const isDoubtful = possiblyUnassigned.coordinates || numbering?.isShots;
+  const trustsCdp = layers.includes('cdp') && (!isDoubtful || others.length === 0);
   return trustsCdp ? ['cdp'] : others;
 }
 

@@ -10,7 +10,10 @@ over more than two traces of a revision 0 file. Duplicates, missing cells, fold 
 checked.
 
 It also warns when the pairs fill under 1% of the grid that they span. Then only missing cells and the grid
-fit are not checked.`,
+fit are not checked.
+
+When only some traces have both numbers zero, in a survey that does not reach there, it warns of those traces.
+They are padding or blank headers, and are left out of the grid so that they hide none of its faults.`,
     causes: [
       'The line numbers are at other bytes.',
       'The file is a 2D line or shot records, which have no inlines.',

@@ -30,6 +30,8 @@ export interface Layout extends Framing {
   formatCode: number;
   /** 0 when no header gives one. */
   sampleIntervalUs: number;
+  /** The first trace's recording delay. */
+  firstSampleMs: number;
   /** From bytes 3255-3256. */
   lengthUnit: 'm' | 'ft' | null;
   traceCount: number;

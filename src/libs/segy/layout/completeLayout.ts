@@ -59,6 +59,7 @@ export async function completeLayout(source: ByteSource, cut: Cut): Promise<Layo
     revisionMinor: header.revisionMinor,
     formatCode: header.value('formatCode'),
     sampleIntervalUs: declared.sampleIntervalUs || (tracesInterval ?? 0),
+    firstSampleMs: traceHeaders.length > 0 ? recordingDelayMs(traceHeaders[0], 0, framing) : 0,
     lengthUnit: LENGTH_UNITS[header.value('measurementSystem')] ?? null,
     traceCount: cut.traceCount,
     traceCountIsLowerBound: cut.stoppedAtBound,

@@ -316,6 +316,7 @@ test.each([
   ['a PDF', joined(Buffer.from('%PDF-1.7\n'), Uint8Array.from(noise(9000))), 'PDF'],
   ['SEG-2', joined(Uint8Array.of(0x55, 0x3a, 1, 0), Uint8Array.from(noise(9000))), 'SEG-2'],
   ['Seismic Unix', stackBytes({ byteOrder: 'little' }).subarray(3600), 'Seismic Unix'],
+  ['Seismic Unix with no interval', stackBytes({ sampleIntervalUs: 0 }).subarray(3600), 'Seismic Unix'],
   ['noise', Uint8Array.from(noise(90_000)), 'no sample format'],
   ['zeros', new Uint8Array(9000), '0 samples per trace'],
   ['no sample count', stackBytes({ binary: { 3221: 0 } }), '0 samples per trace'],

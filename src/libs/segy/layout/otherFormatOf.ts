@@ -1,6 +1,6 @@
 import { type ByteSource, viewOf } from '@/src/utils/byteSource';
 
-import { type HeaderField, readField } from '../fields/HeaderField';
+import { readField } from '../fields/HeaderField';
 import { TRACE_FIELDS } from '../fields/traceFields';
 import { FILE_HEADER_BYTES, TRACE_HEADER_BYTES } from '../sizes';
 import { decodeDetected, looksLikeText } from '../text/detectEncoding';
@@ -24,13 +24,15 @@ const SIGNATURES: [magic: string, verdict: string][] = [
   ['version https://git-lfs', 'It is a Git LFS pointer to a file, not the file itself.'],
 ];
 
-/** A Seismic Unix file opens with a trace header: mostly zeros, no words, and a sample count and interval. */
-function isSeismicUnix(start: Uint8Array): boolean {
+/** A Seismic Unix file opens with a trace header: mostly zeros, no words, and a sample count. */
+function isSeismicUnix(start: Uint8Array, size: number): boolean {
   const header = start.subarray(0, TRACE_HEADER_BYTES);
   if (header.length < TRACE_HEADER_BYTES || /[a-z]{4}/i.test(decodeDetected(header))) return false;
-  const isSet = (field: HeaderField): boolean => readField(viewOf(header), field, true) !== 0;
+  const counts = [true, false].map((little) => readField(viewOf(header), TRACE_FIELDS.samples, little));
+  const dividesFile = counts.some((count) => size % (TRACE_HEADER_BYTES + 4 * count) === 0);
+  const hasInterval = readField(viewOf(header), TRACE_FIELDS.sampleInterval, true) !== 0;
   const zeros = header.filter((byte) => byte === 0).length;
-  return zeros > TRACE_HEADER_BYTES / 2 && isSet(TRACE_FIELDS.samples) && isSet(TRACE_FIELDS.sampleInterval);
+  return zeros > TRACE_HEADER_BYTES / 2 && counts[0] > 0 && (dividesFile || hasInterval);
 }
 
 /** Says what the file looks like, if that is something other than SEG-Y. */
@@ -39,7 +41,7 @@ export async function otherFormatOf(source: ByteSource): Promise<string | null> 
   const opening = String.fromCharCode(...start.subarray(0, 32));
   const signature = SIGNATURES.find(([magic]) => opening.startsWith(magic));
   if (signature) return signature[1];
-  if (isSeismicUnix(start)) {
+  if (isSeismicUnix(start, source.size)) {
     return `It looks like a Seismic Unix file: traces with no file header. ${CONVERT}`;
   }
   // A SEG-Y file opens with text too, but its binary header is mostly zero bytes.
