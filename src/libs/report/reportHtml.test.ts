@@ -28,7 +28,7 @@ test('holds each part, with the values that the file was written with', async ()
     'Pass Duplicate inline/crossline',
     '3217–3218 Sample interval 2000 2 ms',
     'Trace sorting 77 ▲ Out of range.',
-    'Note Query it',
+    'Notes Query it',
     'C 1 CLIENT',
     DISCLAIMER,
   ]) {
