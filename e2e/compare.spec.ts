@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { writeSegy } from '../src/libs/synthetic';
+import { binHeader, surveyBins, writeSegy } from '../src/libs/synthetic';
 import { importFile, libraryRow, shown, stackFile } from './support/files';
 import { eventIn, expectNear, expectPlot, range, SCALE, wheel } from './support/plot';
 import { expect, test } from './support/test';
@@ -51,6 +51,9 @@ test('a comparison is saved, reopened and deleted, and one file is never on both
   await expect(page.getByRole('group', { name: 'Job number differs' })).toBeVisible();
   await page.goBack();
   await page.getByRole('button', { name: 'Delete the comparison' }).click();
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Delete the comparison' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await expect(saved).toHaveCount(0);
 });
 
@@ -65,6 +68,37 @@ test.describe('the two displays', () => {
     const traces = range(10).map(() => ({ header: { 109: delay }, samples }));
     return writeSegy({ samplesPerTrace: samples.length, sampleIntervalUs: 1000 * intervalMs, traces });
   }
+
+  test('are labelled, aligned by line number and given room on a small phone', async ({ page }) => {
+    const volume = (firstCrossline: number) => {
+      const traces = surveyBins({ firstCrossline, crosslines: 240 - firstCrossline }).map((bin) => ({
+        header: binHeader(bin),
+        samples: range(20).map((row) => (bin.crossline === 230 && row > 10 ? -1 : 0)),
+      }));
+      return writeSegy({ samplesPerTrace: 20, traces });
+    };
+    await page.setViewportSize({ width: 360, height: 640 });
+    await compare(page, volume(200), volume(220));
+    await page.getByRole('radio', { name: 'Displays' }).click();
+    await expect(page.getByRole('heading', { name: 'File B: final.sgy' })).toBeVisible();
+    await page.getByRole('button', { name: 'Controls' }).click();
+    for (const [width, height] of [
+      [360, 640],
+      [844, 390],
+    ]) {
+      await page.setViewportSize({ width, height });
+      for (const pane of [0, 1]) {
+        await expectPlot(
+          page,
+          (plot) => {
+            expectNear(eventIn(plot).x, (30.5 / 40) * plot.width, 2);
+            expect(plot.height / SCALE).toBeGreaterThan(110);
+          },
+          pane,
+        );
+      }
+    }
+  });
 
   test('are aligned by time, share a clip level and zoom in step', async ({ page }) => {
     await compare(page, eventFile(4, 0, -8), eventFile(1, 100, -6));

@@ -139,7 +139,7 @@ test('acceptance 6: reversed polarity turns every peak into a trough', async ({ 
     });
   await choose(page, 'Picture', 'Wiggle');
   await swingsTo(1);
-  await choose(page, 'Picture', 'Reversed');
+  await choose(page, 'Picture', 'Reversed polarity');
   await swingsTo(-1);
 });
 

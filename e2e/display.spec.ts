@@ -2,7 +2,17 @@ import type { Page } from '@playwright/test';
 
 import { binHeader, surveyBins, writeSegy } from '../src/libs/synthetic';
 import { openFile, openScreen, shown, stackFile } from './support/files';
-import { choose, eventIn, expectNear, expectPlot, range, SCALE, sections, touch } from './support/plot';
+import {
+  choose,
+  eventIn,
+  expectNear,
+  expectPlot,
+  range,
+  SCALE,
+  sections,
+  touch,
+  wheel,
+} from './support/plot';
 import { expect, test } from './support/test';
 
 test.use({ deviceScaleFactor: SCALE });
@@ -121,7 +131,7 @@ test('mode, constant gain, clip, polarity and colours read no sample, and are ke
   const { reads } = await work();
   expect(reads).toBeGreaterThan(0);
 
-  await choose(page, 'Picture', 'Red-white-blue', 'Reversed', 'Wiggle with fill');
+  await choose(page, 'Picture', 'Red-white-blue', 'Reversed polarity', 'Wiggle with fill');
   await choose(page, 'Gain', 'Constant');
   await press(page, 'Controls');
   await page.getByRole('slider', { name: 'Trace spacing' }).click();
@@ -178,6 +188,7 @@ test('later traces are reached by paging, by number and by a link', async ({ pag
   await expect(page.getByRole('alert').getByText('Enter 1 to 2,000.')).toBeVisible();
   await page.getByLabel('Trace count').fill('50');
   await page.getByLabel('First trace').fill('4480');
+  await page.keyboard.press('Enter');
   await expect(shown(page, 'Traces 4,480–4,500 of 4,500')).toBeVisible();
 
   await page.goto(`${page.url()}?trace=3000`);
@@ -199,7 +210,46 @@ test('the end of a long trace is reached by paging', async ({ page }) => {
   await expectPlot(page, (plot) => expectNear(eventIn(plot).y, 0.75 * plot.height, 2));
 });
 
-test('a file with no traces says so', async ({ page }) => {
+test('only what the user changes is saved, and at once', async ({ page }) => {
+  const traces = surveyBins({ inlines: 5, crosslines: 40 }).map((bin) => ({
+    header: binHeader(bin),
+    samples: [-1, 1],
+  }));
+  await openFile(page, writeSegy({ samplesPerTrace: 2, traces }), 'Display');
+  await press(page, 'Next inline');
+  const display = page.url();
+  await page.reload();
+  await expect(shown(page, 'Inline 103')).toBeVisible();
+
+  await page.goto(`${display}?trace=7`);
+  await choose(page, 'Picture', 'Reversed polarity');
+  await wheel(page, [200, 300], 1);
+  await page.waitForTimeout(1000);
+  await page.goto('/settings');
+  await page.getByRole('radio', { name: 'Red-white-blue' }).click();
+
+  await page.goto(display);
+  await expect(shown(page, 'Inline 103')).toBeVisible();
+  await press(page, 'Controls');
+  for (const name of ['Reversed', 'Red-white-blue'])
+    await expect(page.getByRole('radio', { name })).toBeChecked();
+});
+
+test('on a small phone every picture control is in sight, and a lower one shows that they scroll', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await openFile(page, stackFile(), 'Display');
+  await expect(page.getByRole('button', { name: 'Export' })).toBeVisible();
+  await press(page, 'Controls');
+  await expect(page.getByRole('slider', { name: 'Trace spacing' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('more-controls')).toBeHidden();
+  await page.setViewportSize({ width: 360, height: 520 });
+  await expect(page.getByTestId('more-controls')).toBeVisible();
+});
+
+test('a file with no traces says so, and offers nothing to do with them', async ({ page }) => {
   await openFile(page, writeSegy({ samplesPerTrace: 10, traces: [] }), 'Display');
   await expect(page.getByRole('heading', { name: 'No traces' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^(Fit|Controls|Export)/ })).toHaveCount(0);
 });

@@ -18,6 +18,7 @@ export function ComparisonViews({ left, right }: { left: FileRecord; right: File
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const [showsDisplays, setShowsDisplays] = useState(false);
+  const [isCramped, setIsCramped] = useState(false);
   // On its side a phone has no height to spare, but its header has room.
   const isWide = width > height;
   const switcher = (
@@ -34,14 +35,14 @@ export function ComparisonViews({ left, right }: { left: FileRecord; right: File
   return (
     <>
       <Stack.Screen options={{ headerRight: isWide ? () => switcher : undefined }} />
-      {!isWide && switcher}
+      {!isWide && !isCramped && switcher}
       {showsDisplays ? (
         <WithFile id={left.id}>
           {(upper) => (
             <WithFile id={right.id}>
               {(lower) => (
                 <Screen layout="fill">
-                  <LinkedDisplays files={[upper, lower]} />
+                  <LinkedDisplays files={[upper, lower]} onCramped={setIsCramped} />
                 </Screen>
               )}
             </WithFile>

@@ -1,7 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { sum } from 'd3-array';
+import { useState } from 'react';
 
-import { IconButton, ListRow, Panel } from '@/components';
+import { ConfirmDialog, IconButton, ListRow, Panel } from '@/components';
 import { FailureNotice } from '@/src/components/shared';
 import { formatDate } from '@/src/utils/formatDate';
 import { countOf } from '@/src/utils/formatNumber';
@@ -12,6 +13,8 @@ import { openComparison } from './openComparison';
 export function SavedComparisons() {
   const { data: saved = [], error } = useComparisonsQuery();
   const [remove, removal] = useDeleteComparisonMutation();
+  const [askedId, setAskedId] = useState<string | null>(null);
+  const asked = saved.find(({ id }) => id === askedId);
   return (
     <>
       <FailureNotice error={error ?? removal.error} />
@@ -28,12 +31,25 @@ export function SavedComparisons() {
                   icon={Trash}
                   color="fail"
                   label={`Delete the comparison of ${leftName} and ${rightName}`}
-                  onPress={() => remove(id)}
+                  onPress={() => setAskedId(id)}
                 />
               }
             />
           ))}
         </Panel>
+      )}
+      {asked && (
+        <ConfirmDialog
+          open
+          title="Delete this comparison?"
+          message={`${asked.leftName} and ${asked.rightName} stay in the Library.`}
+          confirmLabel="Delete"
+          onConfirm={() => {
+            setAskedId(null);
+            remove(asked.id);
+          }}
+          onCancel={() => setAskedId(null)}
+        />
       )}
     </>
   );

@@ -8,7 +8,8 @@ import { Stepper } from './Stepper';
 interface Props {
   parts: Part[];
   onChange(change: Partial<DisplaySettings>): void;
-  onFit(): void;
+  /** Left out while there is no picture. */
+  onFit?(): void;
   /** Left out while the controls are open. */
   onOpenControls?(): void;
 }
@@ -23,7 +24,7 @@ export function DisplayBar({ parts, onChange, onFit, onOpenControls }: Props) {
           <Stepper key={part.noun} part={part} onChange={onChange} />
         ))}
       </View>
-      <IconButton icon={Maximize} label="Fit to screen" onPress={onFit} />
+      {onFit && <IconButton icon={Maximize} label="Fit to screen" onPress={onFit} />}
       {onOpenControls && <IconButton icon={SlidersHorizontal} label="Controls" onPress={onOpenControls} />}
     </Row>
   );

@@ -1,24 +1,22 @@
 import { Stack, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useCallback, useRef } from 'react';
-import { useDebouncedCallback } from 'use-debounce';
-import { Screen, useToast } from '@/components';
-import { type OpenedFile, TaskPending, useServices, useTask, WithFile } from '@/src/components/shared';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
+import { Screen } from '@/components';
+import { type OpenedFile, TaskPending, useTask, WithFile } from '@/src/components/shared';
 import { type DisplaySettings, settingsAtTrace, type Viewport } from '@/src/libs/display';
 import type { Job } from '@/src/utils/job';
 import { SectionViewer } from './SectionViewer';
 import { type Snapshot, snapshotSection } from './snapshotSection';
 import { useLoadSettings } from './useLoadSettings';
+import { useSaveSettings } from './useSaveSettings';
 
 interface Props {
-  /** A button for the header. It is given the file, and a function that takes a snapshot of what is on screen. */
+  /** A button for the header while there is a picture. It is given the file, and a function that takes a snapshot. */
   headerAction?(file: OpenedFile, snapshot: (job: Job) => Promise<Snapshot | null>): ReactNode;
 }
 
-const SAVE_PAUSE_MS = 400;
-
 function FileDisplay({ file, trace, headerAction }: Props & { file: OpenedFile; trace?: number }) {
-  const { library } = useServices();
-  const toast = useToast();
+  const [hasPicture, setHasPicture] = useState(false);
+  const save = useSaveSettings(file.record.id);
   const loadSettings = useLoadSettings();
   const changed = useRef<DisplaySettings | null>(null);
   const view = useRef<Viewport | undefined>(undefined);
@@ -32,31 +30,24 @@ function FileDisplay({ file, trace, headerAction }: Props & { file: OpenedFile; 
     }, [loadSettings, file, trace]),
   );
 
-  const save = useDebouncedCallback(
-    (settings: DisplaySettings) => {
-      library
-        .saveDisplaySettings(file.record.id, settings)
-        .catch(() => toast('Display settings could not be saved'));
-    },
-    SAVE_PAUSE_MS,
-    { flushOnExit: true },
-  );
-
   if (!task.result) return <TaskPending title="Reading traces" task={task} />;
   const { files, initial } = task.result;
   const snapshot = (job: Job) =>
     snapshotSection(file, changed.current ?? initial, { view: view.current, job });
   return (
     <>
-      {headerAction && <Stack.Screen options={{ headerRight: () => headerAction(file, snapshot) }} />}
+      {headerAction && (
+        <Stack.Screen options={{ headerRight: () => hasPicture && headerAction(file, snapshot) }} />
+      )}
       <SectionViewer
         files={files}
         initial={initial}
         markedTrace={trace}
         onViewport={(shown) => void (view.current = shown)}
-        onSettings={(settings) => {
+        onHasPicture={setHasPicture}
+        onSettings={(settings, change) => {
           changed.current = settings;
-          save(settings);
+          save(settings, change);
         }}
       />
     </>

@@ -5,7 +5,7 @@ import type { Size } from './drawing/Scene';
 import type { Problem } from './openPane';
 
 interface Props {
-  title?: string;
+  title?: ReactNode;
   problem?: Problem;
   /** Said over the picture. */
   remark?: string;
@@ -18,11 +18,7 @@ export function PaneFrame({ title, problem, remark, onSize, children }: Props) {
   const styles = useStyles();
   return (
     <View style={styles.fill}>
-      {title !== undefined && (
-        <Text variant="captionStrong" numberOfLines={1} style={styles.title}>
-          {title}
-        </Text>
-      )}
+      {title}
       <View
         testID="pane"
         style={styles.fill}
@@ -53,7 +49,6 @@ export function PaneFrame({ title, problem, remark, onSize, children }: Props) {
 
 const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
-  title: { paddingHorizontal: space.md, paddingVertical: space.xs, backgroundColor: colors.sunken },
   middle: {
     flex: 1,
     alignItems: 'center',

@@ -33,8 +33,27 @@ test('draws the side that is decoded, says why not the other, and reports change
   expect(await screen.findByLabelText('Seismic section. Traces 1–2 of 2')).toBeOnTheScreen();
 
   await fireEvent.press(screen.getByRole('button', { name: 'Controls' }));
-  await fireEvent.press(screen.getByRole('radio', { name: 'Reversed' }));
-  expect(onSettings).toHaveBeenLastCalledWith({ ...DEFAULT_DISPLAY_SETTINGS, reversed: true });
+  await fireEvent.press(screen.getByRole('radio', { name: 'Reversed polarity' }));
+  expect(onSettings).toHaveBeenLastCalledWith(
+    { ...DEFAULT_DISPLAY_SETTINGS, reversed: true },
+    { reversed: true },
+  );
+});
+
+test('a typed number applies when its field is left or closed, and a refused one never', async () => {
+  const onSettings = await view([await sectionFile(spec)]);
+  await fireEvent.press(await screen.findByRole('button', { name: 'Controls' }));
+  await fireEvent.press(screen.getByRole('tab', { name: 'Traces' }));
+  const count = screen.getByLabelText('Trace count');
+  for (const text of ['5', '50', '500', '5000']) await fireEvent.changeText(count, text);
+  await fireEvent(count, 'blur');
+  expect(count).toHaveDisplayValue('2000');
+
+  await fireEvent.changeText(count, '50');
+  await fireEvent(count, 'blur');
+  await fireEvent.changeText(screen.getByLabelText('First trace'), '2');
+  await fireEvent.press(screen.getByRole('button', { name: 'Close controls' }));
+  expect(onSettings.mock.calls.map(([, change]) => change)).toEqual([{ traceWindow: 50 }, { firstTrace: 1 }]);
 });
 
 test('a failed read is shown and can be tried again', async () => {

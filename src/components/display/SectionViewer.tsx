@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '@/components';
 import { type OpenedFile, TaskPending } from '@/src/components/shared';
@@ -23,7 +23,9 @@ import { TraceControls } from './controls/TraceControls';
 import { DisplayBar } from './DisplayBar';
 import { plotWidthIn, type Size } from './drawing/Scene';
 import { glideTo } from './glideTo';
+import { displayProblem } from './openPane';
 import { PaneFrame } from './PaneFrame';
+import { PaneTitle } from './PaneTitle';
 import { SectionPlot } from './SectionPlot';
 import { TappedTraceSheet } from './TappedTraceSheet';
 import { usePanes } from './usePanes';
@@ -33,21 +35,29 @@ import { useViewport } from './useViewport';
 import { useViewportPause } from './useViewportPause';
 
 interface Props {
-  /** Stacked and kept in step. A new array loads them afresh. */
+  /** Kept in step. A new array loads them afresh. */
   files: OpenedFile[];
-  titles?: string[];
+  names?: string[];
   initial: DisplaySettings;
   /** A trace of the first file to point out, within the initial window. */
   markedTrace?: number;
-  onSettings?(settings: DisplaySettings): void;
+  /** Told all the settings, and those of them that the user has just changed. */
+  onSettings?(settings: DisplaySettings, change: Partial<DisplaySettings>): void;
+  onHasPicture?(hasPicture: boolean): void;
+  /** Told when the sections need all the height that can be spared. */
+  onCramped?(isCramped: boolean): void;
   /** Told the viewport whenever it comes to rest. */
   onViewport?(view: Viewport): void;
 }
 
+/** Under this height, two sections and the controls leave no room for anything else. */
+const LOW_SCREEN = 750;
+
 const isNear = (a: number, b: number): boolean => Math.abs(a / b - 1) < 0.002;
 
 /** Sections with their gestures and controls. */
-export function SectionViewer({ files, titles, initial, markedTrace, onSettings, onViewport }: Props) {
+export function SectionViewer(props: Props) {
+  const { files, names, initial, markedTrace, onSettings, onViewport, onHasPicture, onCramped } = props;
   const styles = useStyles();
   const screen = useWindowDimensions();
   const [size, setSize] = useState<Size | null>(null);
@@ -90,6 +100,17 @@ export function SectionViewer({ files, titles, initial, markedTrace, onSettings,
     if (hasControls) catchUp();
   });
 
+  const beside = screen.width > screen.height;
+  const isCramped = hasControls && files.length > 1 && !beside && screen.height < LOW_SCREEN;
+  const hasPicture = !failure && sections.length > 0;
+  useEffect(() => void onCramped?.(isCramped), [onCramped, isCramped]);
+  useEffect(() => void onHasPicture?.(hasPicture), [onHasPicture, hasPicture]);
+
+  function openControls(): void {
+    catchUp();
+    setHasControls(true);
+  }
+
   function lineInView(axis: Line['axis']): Line {
     const file = files.find(({ analysis }) => analysis.survey.numbering)!;
     const { left, right } = viewport.get() ?? { left: 0, right: 0 };
@@ -101,7 +122,6 @@ export function SectionViewer({ files, titles, initial, markedTrace, onSettings,
   if (failure || !loaded)
     return <TaskPending title="Reading traces" task={{ failure, progress: 0, retry }} />;
 
-  const beside = screen.width > screen.height;
   const controls = { settings, onChange: change };
   const totalColumns = Math.max(
     0,
@@ -112,46 +132,43 @@ export function SectionViewer({ files, titles, initial, markedTrace, onSettings,
   return (
     <View style={[styles.viewer, beside && styles.row]}>
       <View style={styles.fill}>
-        {loaded.panes.map(({ picture, problem }, index) => (
-          <PaneFrame
-            key={index}
-            title={titles?.[index]}
-            problem={problem}
-            remark={
-              isLoading ? 'Reading traces…' : loaded.amplitudes[index]?.peak === 0 ? ALL_ZERO : undefined
-            }
-            onSize={index === 0 ? setSize : undefined}
-          >
-            {picture && limits && size && (
-              <SectionPlot
-                {...{ picture, shading, viewport, limits, size }}
-                tools={loaded.tools}
-                labelRows={Math.max(...sections.map(({ labels }) => labels.length))}
-                mark={marks[index]}
-                onTap={(column, time) => tap(index, column, time)}
-                onRefined={checkAmplitudes}
-                onError={fail}
-              />
-            )}
-          </PaneFrame>
-        ))}
-        <DisplayBar
-          parts={parts}
-          onChange={change}
-          onFit={() => limits && glideTo(viewport, fit(limits))}
-          onOpenControls={
-            hasControls
-              ? undefined
-              : () => {
-                  catchUp();
-                  setHasControls(true);
-                }
-          }
-        />
+        <View style={[styles.fill, beside && styles.row]}>
+          {loaded.panes.map(({ picture, problem }, index) => (
+            <PaneFrame
+              key={index}
+              title={names && <PaneTitle {...{ names, index }} width={width ?? 0} />}
+              problem={problem}
+              remark={
+                isLoading ? 'Reading traces…' : loaded.amplitudes[index]?.peak === 0 ? ALL_ZERO : undefined
+              }
+              onSize={index === 0 ? setSize : undefined}
+            >
+              {picture && limits && size && (
+                <SectionPlot
+                  {...{ picture, shading, viewport, limits, size }}
+                  tools={loaded.tools}
+                  labelRows={Math.max(...sections.map(({ labels }) => labels.length))}
+                  mark={marks[index]}
+                  onTap={(column, time) => tap(index, column, time)}
+                  onRefined={checkAmplitudes}
+                  onError={fail}
+                />
+              )}
+            </PaneFrame>
+          ))}
+        </View>
+        {!isCramped && !files.every(displayProblem) && (
+          <DisplayBar
+            parts={parts}
+            onChange={change}
+            onFit={limits ? () => glideTo(viewport, fit(limits)) : undefined}
+            onOpenControls={hasControls ? undefined : openControls}
+          />
+        )}
       </View>
       {hasControls && (
         <ControlsSheet
-          beside={beside}
+          place={beside ? 'beside' : isCramped ? 'low' : 'under'}
           onClose={() => setHasControls(false)}
           pages={{
             Picture: <PictureControls {...controls} spacing={spacing} />,

@@ -9,7 +9,7 @@ import {
   type Selection,
   type Textures,
 } from '@/src/libs/display';
-import { isDecoded, sampleFormatName } from '@/src/libs/segy';
+import { isDecoded } from '@/src/libs/segy';
 import type { Job } from '@/src/utils/job';
 
 export interface Problem {
@@ -26,11 +26,11 @@ export interface PaneRequest extends Selection {
 }
 
 /** Why no setting could draw this file, or null. */
-function displayProblem({ segy: { layout } }: SectionFile): Problem | null {
+export function displayProblem({ segy: { layout } }: SectionFile): Problem | null {
   if (!isDecoded(layout)) {
     return {
       title: `Sample format ${layout.formatCode} not decoded`,
-      message: `${sampleFormatName(layout.formatCode)} samples are not drawn. The headers and QC cover the file in full.`,
+      message: 'Samples in this format cannot be drawn. The headers and QC cover the file in full.',
     };
   }
   return layout.traceCount === 0 ? { title: 'No traces', message: 'The file ends after its headers.' } : null;
@@ -41,11 +41,12 @@ export async function openPane(
   request: PaneRequest,
   textures: Textures<SkImage>,
   job: Job,
+  linked = [file],
 ): Promise<Pane> {
   const problem = displayProblem(file);
   if (problem) return { problem };
 
-  const section = await openSection(file, request, job);
+  const section = await openSection(file, request, job, linked);
   if (section.rows === 0 || section.traces.every((trace) => trace === GAP)) {
     const isAbsent = request.line && section.totalColumns === 0;
     const title = isAbsent ? `${describeLine(request.line!)} is not in this file` : 'No traces in this part';

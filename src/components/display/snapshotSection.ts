@@ -12,6 +12,7 @@ import {
   openingView,
   type SectionFile,
   shadingOf,
+  shorten,
   sightOf,
   type Viewport,
 } from '@/src/libs/display';
@@ -46,11 +47,6 @@ interface Options {
 
 const PIXEL_RATIO = 2;
 const CAPTION_HEIGHT = 3 * LABEL_ROW_HEIGHT + 8;
-
-/** Keeps the end, where file names differ. */
-function shorten(text: string, most: number): string {
-  return text.length <= most ? text : `${text.slice(0, most - 13)}…${text.slice(-12)}`;
-}
 
 function drawPage(
   canvas: SkCanvas,

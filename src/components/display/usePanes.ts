@@ -14,7 +14,7 @@ import { CancelledError, createJob } from '@/src/utils/job';
 import { loadDrawingTools } from './drawing/loadDrawingTools';
 import type { DrawingTools } from './drawing/Scene';
 import { uploadTile } from './drawing/uploadTile';
-import { openPane, type Pane, type PaneRequest } from './openPane';
+import { displayProblem, openPane, type Pane, type PaneRequest } from './openPane';
 
 interface LoadedPanes {
   request: PaneRequest;
@@ -65,7 +65,8 @@ export function usePanes(files: SectionFile[], settings: DisplaySettings) {
     const panes: Pane[] = [];
     async function load(): Promise<void> {
       const tools = await loadDrawingTools();
-      for (const file of files) panes.push(await openPane(file, request, textures, job));
+      const linked = files.filter((file) => !displayProblem(file));
+      for (const file of files) panes.push(await openPane(file, request, textures, job, linked));
       await job.checkpoint();
       setLoaded({ request, tools, panes, amplitudes: amplitudesOf(panes) });
     }

@@ -24,6 +24,14 @@ test('a different sample interval is one binary field, with both meanings', asyn
   ]);
 });
 
+test('the summary does not repeat a binary field that differs', async () => {
+  const { summary } = await compare(
+    { revision: 1 },
+    { revision: 2, sampleIntervalUs: 1000, samplesPerTrace: 77, formatCode: 3 },
+  );
+  expect(summary.rows.map(({ label }) => label)).toEqual(['Record length']);
+});
+
 test('byte order changes no value', async () => {
   const spec = { revision: 2, binary: { 3201: 70_000 } };
   const comparison = await compare(spec, { ...spec, byteOrder: 'little' });

@@ -51,11 +51,16 @@ export async function compareFiles(left: ComparedFile, right: ComparedFile): Pro
     differencesOf(sideOf(left), sideOf(right));
   const binary = differencesOf(await binarySide(left), await binarySide(right));
   binary.rows.sort((a, b) => parseInt(a.bytes!, 10) - parseInt(b.bytes!, 10));
+  // The summary restates some of the binary header, and a difference is listed once.
+  const listed = new Set(binary.rows.map(({ label }) => label));
   return {
     binary,
     qc: compare(qcSide),
     survey: compare(({ analysis }) => ({ entries: describeSurvey(analysis.survey), absent: NONE })),
-    summary: compare(({ segy }) => ({ entries: describeFile(segy.layout), absent: NONE })),
+    summary: compare(({ segy }) => ({
+      entries: describeFile(segy.layout).filter(({ label }) => !listed.has(label)),
+      absent: NONE,
+    })),
   };
 }
 

@@ -1,4 +1,4 @@
-import { DEFAULT_DISPLAY_SETTINGS, type DisplaySettings } from '@/src/libs/display';
+import type { DisplaySettings } from '@/src/libs/display';
 import { type AnalysedSegy, ANALYSIS_VERSION } from '@/src/libs/qc';
 import type { ByteMapping } from '@/src/libs/segy';
 
@@ -23,8 +23,10 @@ export interface FileRepository {
   loadOutline(id: string): Promise<StoredOutline | null>;
   rename(id: string, name: string): Promise<void>;
   setTextEncoding(id: string, encoding: EncodingChoice): Promise<void>;
-  loadDisplaySettings(id: string): Promise<DisplaySettings | null>;
-  saveDisplaySettings(id: string, settings: DisplaySettings): Promise<void>;
+  /** Only the settings that were ever changed for this file. */
+  loadDisplaySettings(id: string): Promise<Partial<DisplaySettings> | null>;
+  /** Adds to those already stored. */
+  saveDisplaySettings(id: string, change: Partial<DisplaySettings>): Promise<void>;
   /** Removes the files with every row that refers to them, all or none. */
   remove(ids: string[]): Promise<void>;
 }
@@ -50,11 +52,7 @@ function recordOf(row: FileRow): FileRecord {
 }
 
 export function fileRepository({ run, transaction }: Connection): FileRepository {
-  async function update(
-    column: 'name' | 'text_encoding' | 'display_settings',
-    id: string,
-    value: string,
-  ): Promise<void> {
+  async function update(column: 'name' | 'text_encoding', id: string, value: string): Promise<void> {
     await run((database) => database.runAsync(`UPDATE files SET ${column} = ? WHERE id = ?`, [value, id]));
   }
 
@@ -104,10 +102,18 @@ export function fileRepository({ run, transaction }: Connection): FileRepository
           [id],
         ),
       );
-      // A setting that a later release adds starts at its default.
-      return row?.saved ? { ...DEFAULT_DISPLAY_SETTINGS, ...JSON.parse(row.saved) } : null;
+      return row?.saved ? JSON.parse(row.saved) : null;
     },
-    saveDisplaySettings: (id, settings) => update('display_settings', id, JSON.stringify(settings)),
+    async saveDisplaySettings(id, change) {
+      const entries = Object.entries(change);
+      await run((database) =>
+        database.runAsync(
+          `UPDATE files SET display_settings =
+             json_set(ifnull(display_settings, '{}')${', ?, json(?)'.repeat(entries.length)}) WHERE id = ?`,
+          [...entries.flatMap(([key, value]) => [`$.${key}`, JSON.stringify(value)]), id],
+        ),
+      );
+    },
     remove: (ids) =>
       transaction(async (database) => {
         for (const id of ids) await database.runAsync('DELETE FROM files WHERE id = ?', [id]);

@@ -11,5 +11,6 @@ export { type ProbedSample, probeSample } from './probeSample';
 export type { SectionFile } from './SectionFile';
 export { SECTION_SHADER, uniformsOf } from './sectionShader';
 export { type Shading, shadingOf } from './shadingOf';
+export { shorten } from './shorten';
 export { columnTicks, timeTicks } from './ticks';
 export * from './viewport';

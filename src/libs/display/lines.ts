@@ -1,3 +1,4 @@
+import { gcd } from '@/src/libs/geometry';
 import type { Inventory } from '@/src/libs/segy';
 
 import type { Line } from './displaySettings';
@@ -13,22 +14,38 @@ export function alongAxis(axis: Line['axis']): Line['axis'] {
   return axis === 'inline' ? 'crossline' : 'inline';
 }
 
-/** A line's traces from one side of the survey to the other, with a `GAP` for each empty bin. */
-export function tracesOfLine({ inventory, analysis }: SectionFile, { axis, number }: Line): number[] {
-  const { numbering } = analysis.survey;
-  if (!numbering) return [];
+/** A file's traces on a line, in order along it, and a cursor that walks them. */
+function walkOf(file: SectionFile, { axis, number }: Line) {
+  const { inventory, analysis } = file;
+  const range = analysis.survey.numbering?.[`${alongAxis(axis)}s`];
   const lines = inventory[axis];
   const along = inventory[alongAxis(axis)];
   const members: number[] = [];
   for (let trace = 0, count = inventory.count; trace < count; trace++) {
     if (lines[trace] === number) members.push(trace);
   }
-  if (members.length === 0) return [];
   if (members.some((trace, index) => along[trace] < along[members[index - 1]])) {
     members.sort((a, b) => along[a] - along[b] || a - b);
   }
+  return range && members.length > 0 ? { file, range, along, members, at: 0 } : null;
+}
 
-  const { first, last, step } = numbering[`${alongAxis(axis)}s`];
+/**
+ * A line's traces from one side of the survey to the other, with a `GAP` for each empty bin. The `linked` files, of
+ * which this is one, get the same bin in every column: a bin is as wide as the largest of their gathers there.
+ */
+export function tracesOfLine(file: SectionFile, line: Line, linked = [file]): number[] {
+  const walks = linked.flatMap((each) => walkOf(each, line) ?? []);
+  if (!walks.some((walk) => walk.file === file)) return [];
+  const first = Math.min(...walks.map(({ range }) => range.first));
+  const last = Math.max(...walks.map(({ range }) => range.last));
+  // A file with one bin on the line has no step of its own.
+  const steps = walks.flatMap(({ range }) => [
+    range.last > range.first ? range.step : 0,
+    range.first - first,
+  ]);
+  const step = steps.reduce(gcd) || 1;
+
   const traces: number[] = [];
   let reached = first - step;
   function advanceTo(position: number): void {
@@ -36,8 +53,19 @@ export function tracesOfLine({ inventory, analysis }: SectionFile, { axis, numbe
     for (let gap = 0; gap < missing; gap++) traces.push(GAP);
     reached = position;
   }
-  for (const trace of members) {
-    advanceTo(along[trace]);
+  for (;;) {
+    let position = Infinity;
+    for (const { along, members, at } of walks) {
+      if (at < members.length && along[members[at]] < position) position = along[members[at]];
+    }
+    if (position === Infinity) break;
+    advanceTo(position);
+    let trace = GAP;
+    for (const walk of walks) {
+      if (walk.along[walk.members[walk.at]] !== position) continue;
+      if (walk.file === file) trace = walk.members[walk.at];
+      walk.at += 1;
+    }
     traces.push(trace);
   }
   advanceTo(last + step);

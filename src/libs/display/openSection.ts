@@ -38,8 +38,12 @@ export interface Section extends ColumnLabels {
   interval: number;
 }
 
-function selectTraces(file: SectionFile, { line, firstTrace, traceWindow }: Selection) {
-  const all = line && tracesOfLine(file, line);
+function selectTraces(
+  file: SectionFile,
+  { line, firstTrace, traceWindow }: Selection,
+  linked: SectionFile[],
+) {
+  const all = line && tracesOfLine(file, line, linked);
   const totalColumns = all ? all.length : file.segy.layout.traceCount;
   const length = Math.max(0, Math.min(traceWindow, totalColumns - firstTrace));
   const traces = Array.from({ length }, (_, column) =>
@@ -63,10 +67,15 @@ async function readColumnHeaders(segy: Segy, traces: number[], job: Job): Promis
   return { bytes, stride, count: traces.length, little: byteOrder === 'little', hasExtension };
 }
 
-/** Chooses the traces and reads their headers, but no sample. */
-export async function openSection(file: SectionFile, selection: Selection, job: Job): Promise<Section> {
+/** Chooses the traces and reads their headers, but no sample. Along a line, `linked` files share columns. */
+export async function openSection(
+  file: SectionFile,
+  selection: Selection,
+  job: Job,
+  linked = [file],
+): Promise<Section> {
   const { segy } = file;
-  const { traces, totalColumns } = selectTraces(file, selection);
+  const { traces, totalColumns } = selectTraces(file, selection, linked);
   await job.checkpoint();
   const headers = await readColumnHeaders(segy, traces, job);
   const view = viewOf(headers.bytes);

@@ -1,3 +1,5 @@
+import { least } from 'd3-array';
+
 import { isDead } from '@/src/libs/geometry';
 
 import { DEFAULT_DISPLAY_SETTINGS, type DisplaySettings, type Line, MAX_TRACES } from './displaySettings';
@@ -6,34 +8,38 @@ import type { SectionFile } from './SectionFile';
 
 const SHORTEST_OPENING_LINE = 30;
 
-/** A volume is first seen by its middlemost live inline, unless that is too short to make a picture. */
-function openingLine(file: SectionFile): Line | null {
-  const { inventory, analysis } = file;
-  const { numbering } = analysis.survey;
-  if (numbering?.shape !== 'grid') return null;
-  const { first, last } = numbering.inlines;
-  const middle = (first + last) / 2;
-  let number = first;
-  for (let trace = 0, nearest = Infinity; trace < inventory.count; trace++) {
-    const away = Math.abs(inventory.inline[trace] - middle);
-    if (away >= nearest || isDead(inventory.traceId[trace])) continue;
-    nearest = away;
-    number = inventory.inline[trace];
+function liveInlines({ inventory: { inline, traceId, count } }: SectionFile): Set<number> {
+  const numbers = new Set<number>();
+  for (let trace = 0, last = NaN; trace < count; trace++) {
+    if (inline[trace] !== last && !isDead(traceId[trace])) numbers.add((last = inline[trace]));
   }
-  const line: Line = { axis: 'inline', number };
-  return tracesOfLine(file, line).filter((trace) => trace !== GAP).length >= SHORTEST_OPENING_LINE
-    ? line
-    : null;
+  return numbers;
 }
 
-/** For files that have no saved settings. A line is chosen only if it suits them all. */
+/** Volumes are first seen by the middlemost live inline that they share, unless it is too short to make a picture. */
+function openingLine(files: SectionFile[]): Line | null {
+  const ranges = files.flatMap(({ analysis: { survey } }) =>
+    survey.numbering?.shape === 'grid' ? survey.numbering.inlines : [],
+  );
+  if (ranges.length < files.length) return null;
+  const first = Math.max(...ranges.map((range) => range.first));
+  const middle = (first + Math.min(...ranges.map((range) => range.last))) / 2;
+  const [own, ...others] = files.map(liveInlines);
+  const shared = [...own].filter((number) => others.every((numbers) => numbers.has(number)));
+  const line: Line = {
+    axis: 'inline',
+    number: least(shared, (number) => Math.abs(number - middle)) ?? first,
+  };
+  const lengths = files.map((file) => tracesOfLine(file, line).filter((trace) => trace !== GAP).length);
+  return Math.min(...lengths) > 0 && Math.max(...lengths) >= SHORTEST_OPENING_LINE ? line : null;
+}
+
+/** The first view of one file, or of several seen in step. */
 export function openingSettings(
   files: SectionFile[],
   { mode, colorMap }: Pick<DisplaySettings, 'mode' | 'colorMap'>,
 ): DisplaySettings {
-  const [line, ...others] = files.map(openingLine);
-  const isShared = others.every((other) => other?.number === line?.number);
-  return { ...DEFAULT_DISPLAY_SETTINGS, mode, colorMap, line: isShared ? line : null };
+  return { ...DEFAULT_DISPLAY_SETTINGS, mode, colorMap, line: openingLine(files) };
 }
 
 /** Saved settings made to fit the file as it is now: a new byte mapping may have taken their line away. */

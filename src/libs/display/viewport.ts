@@ -40,8 +40,11 @@ export function limitsOf(sections: Section[], mode: DisplayMode, plotWidth: numb
     bottom: Math.max(...sections.map(({ topTime, interval, rows }) => topTime + (rows - 0.5) * interval)),
   };
   const finest = Math.min(...sections.map(({ interval }) => interval));
-  const { traces, breaks } = sections[0];
-  const forGathers = breaks.length > 0 ? (GATHER_WIDTH * (breaks.length + 1)) / traces.length : 0;
+  const forGathers = Math.max(
+    ...sections.map(({ traces, breaks }) =>
+      breaks.length > 0 ? (GATHER_WIDTH * (breaks.length + 1)) / traces.length : 0,
+    ),
+  );
   return {
     bounds,
     plotWidth,

@@ -10,3 +10,4 @@ export { cellPosition, type GridTransform } from './gridTransform';
 export { type Layer, positionsOf, samplePositioned } from './positions';
 export { type MappingSuggestion, suggestMapping } from './suggest/suggestMapping';
 export type { Survey } from './Survey';
+export { gcd } from './lineRange';

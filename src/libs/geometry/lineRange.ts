@@ -12,7 +12,7 @@ export interface LineRange {
   isSorted: boolean;
 }
 
-function gcd(a: number, b: number): number {
+export function gcd(a: number, b: number): number {
   while (b !== 0) [a, b] = [b, a % b];
   return Math.abs(a);
 }

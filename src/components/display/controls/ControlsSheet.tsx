@@ -1,23 +1,24 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton, makeStyles, Row, space, Text, Touchable, useBackButton } from '@/components';
+import { ControlsPage } from './ControlsPage';
 
 interface Props {
   pages: Record<string, ReactNode>;
-  /** Beside the section instead of under it, for a screen on its side. */
-  beside: boolean;
+  /** Beside the section for a screen on its side, or under it, and lower where height is short. */
+  place: 'beside' | 'under' | 'low';
   onClose(): void;
 }
 
 /** A sheet that takes its room from the section instead of covering it, so all of it stays in view and in reach. */
-export function ControlsSheet({ pages, beside, onClose }: Props) {
+export function ControlsSheet({ pages, place, onClose }: Props) {
   const styles = useStyles();
   const names = Object.keys(pages);
   const [shown, setShown] = useState(names[0]);
   useBackButton(onClose);
   return (
-    <View style={beside ? styles.beside : styles.under}>
+    <View style={styles[place]}>
       <Row gap="xs" style={styles.head}>
         <View role="tablist" style={styles.tabs}>
           {names.map((name) => (
@@ -36,15 +37,14 @@ export function ControlsSheet({ pages, beside, onClose }: Props) {
         </View>
         <IconButton icon={X} label="Close controls" color="inkMuted" onPress={onClose} />
       </Row>
-      <ScrollView key={shown} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.page}>
-        {pages[shown]}
-      </ScrollView>
+      <ControlsPage key={shown}>{pages[shown]}</ControlsPage>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  under: { height: 310, maxHeight: '48%', borderTopWidth: 1, borderColor: colors.rule },
+  under: { height: 310, maxHeight: '50%', borderTopWidth: 1, borderColor: colors.rule },
+  low: { height: '37%', borderTopWidth: 1, borderColor: colors.rule },
   beside: { width: 320, borderLeftWidth: 1, borderColor: colors.rule },
   head: { paddingHorizontal: space.xs, borderBottomWidth: 1, borderColor: colors.rule },
   tabs: { flex: 1, flexDirection: 'row' },
@@ -56,5 +56,4 @@ const useStyles = makeStyles(({ colors }) => ({
     borderColor: 'transparent',
   },
   shown: { borderColor: colors.accent },
-  page: { paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs, gap: space.sm },
 }));

@@ -5,8 +5,8 @@ import { optionsOf } from '@/src/utils/optionsOf';
 import type { ControlsProps } from './ControlsProps';
 
 const POLARITIES = [
-  { value: false, label: 'Normal' },
-  { value: true, label: 'Reversed' },
+  { value: false, label: 'Normal polarity' },
+  { value: true, label: 'Reversed polarity' },
 ];
 
 export function PictureControls({ settings, onChange, spacing }: ControlsProps & { spacing: number }) {
@@ -30,6 +30,7 @@ export function PictureControls({ settings, onChange, spacing }: ControlsProps &
       )}
       <SegmentedControl
         label="Polarity"
+        hideLabel
         options={POLARITIES}
         value={settings.reversed}
         onChange={(reversed) => onChange({ reversed })}

@@ -61,6 +61,11 @@ export function TraceControls({ settings, onChange, files, totalColumns, lineInV
           onChange={(traceWindow) => onChange({ traceWindow })}
         />
       </Row>
+      {line && totalColumns > 0 && (
+        <Text variant="caption" color="inkMuted">
+          First trace is a position along this line, 1 to {formatCount(totalColumns)}, not a trace number.
+        </Text>
+      )}
       {line && partial && (
         <Text variant="caption" color="inkMuted">
           Lines hold only the first {formatCount(partial.inventory.count)} traces. File order reaches the

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { TextField } from '@/components';
 import { formatCount } from '@/src/utils/formatNumber';
 
@@ -10,7 +10,7 @@ interface Props {
   onChange(value: number): void;
 }
 
-/** Applies each number as it is typed. Anything out of range is explained and not applied. */
+/** Applies a number when the field is left, by its Done key or otherwise. One out of range is explained and dropped. */
 export function WholeNumberField({ label, value, min, max, onChange }: Props) {
   const [draft, setDraft] = useState<{ text: string; over: number } | null>(null);
   const isValid = (text: string): boolean =>
@@ -18,11 +18,13 @@ export function WholeNumberField({ label, value, min, max, onChange }: Props) {
   // A value that was changed from elsewhere replaces what was typed.
   const text = draft?.over === value ? draft.text : String(value);
 
-  function edit(typed: string): void {
-    const tidy = typed.trim();
-    setDraft({ text: tidy, over: isValid(tidy) ? Number(tidy) : value });
-    if (isValid(tidy)) onChange(Number(tidy));
+  function apply(): void {
+    if (isValid(text) && Number(text) !== value) onChange(Number(text));
   }
+  // On a phone, closing the controls removes the field without a blur.
+  const applyOnRemoval = useEffectEvent(apply);
+  useEffect(() => () => applyOnRemoval(), []);
+
   return (
     <TextField
       grow
@@ -32,8 +34,11 @@ export function WholeNumberField({ label, value, min, max, onChange }: Props) {
       selectTextOnFocus
       value={text}
       error={isValid(text) ? undefined : `Enter ${formatCount(min)} to ${formatCount(max)}.`}
-      onChangeText={edit}
-      onBlur={() => setDraft(null)}
+      onChangeText={(typed) => setDraft({ text: typed.trim(), over: value })}
+      onBlur={() => {
+        apply();
+        setDraft(null);
+      }}
     />
   );
 }

@@ -14,7 +14,7 @@ import {
 export const FONT_SIZE = 11;
 export const LABEL_ROW_HEIGHT = 14;
 const BAR_STEPS = 55;
-const LOWEST_WITH_LEGEND = 150;
+const LOWEST_WITH_LEGEND = 170;
 const MARGINS = { left: 54, right: 12, top: 12, bottom: 34 };
 
 export interface Size {
@@ -50,6 +50,7 @@ export interface Scene
   isSharp: boolean;
   /** The most characters in any column's label. */
   labelLength: number;
+  /** The colour bar's ends. A wiggle's swing is a size, whatever the polarity. */
   endLabels: string[];
   barColors: string[];
 }
@@ -74,6 +75,7 @@ function colorsAlong(stops: Shading['stops']): string[] {
 export function sceneOf(picture: SectionPicture<SkImage>, stage: Stage): Scene {
   const { breaks, topTime, interval, timeUnit } = picture.section;
   const labels = picture.section.labels.slice(0, (stage.plot.y - MARGINS.top) / LABEL_ROW_HEIGHT);
+  const { mode, ends } = stage.shading;
   return {
     ...stage,
     labels,
@@ -84,7 +86,7 @@ export function sceneOf(picture: SectionPicture<SkImage>, stage: Stage): Scene {
     patches: picture.patches(),
     isSharp: picture.isSharp(),
     labelLength: Math.max(...labels.map(({ longest }) => longest)),
-    endLabels: stage.shading.ends.map(formatAmplitude),
+    endLabels: ends.map((end) => formatAmplitude(mode === 'density' ? end : Math.abs(end))),
     barColors: colorsAlong(stage.shading.stops),
   };
 }
