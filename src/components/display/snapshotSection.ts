@@ -12,11 +12,11 @@ import {
   openingView,
   type SectionFile,
   shadingOf,
-  shorten,
   sightOf,
   type Viewport,
 } from '@/src/libs/display';
 import { createJob, type Job } from '@/src/utils/job';
+import { shortenMiddle } from '@/src/utils/shortenMiddle';
 import { CHARACTER_WIDTH, createPen } from './drawing/createPen';
 import { drawScene } from './drawing/drawScene';
 import { loadDrawingTools } from './drawing/loadDrawingTools';
@@ -61,7 +61,7 @@ function drawPage(
   drawScene(canvas, scene, view);
   const pen = createPen(canvas, scene, view);
   caption.forEach((line, row) => {
-    const text = shorten(line, Math.floor(plot.width / CHARACTER_WIDTH));
+    const text = shortenMiddle(line, Math.floor(plot.width / CHARACTER_WIDTH));
     pen.write(
       row === 0 ? colors.ink : colors.inkMuted,
       text,

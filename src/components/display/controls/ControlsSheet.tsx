@@ -44,7 +44,7 @@ export function ControlsSheet({ pages, place, onClose }: Props) {
 
 const useStyles = makeStyles(({ colors }) => ({
   under: { height: 310, maxHeight: '50%', borderTopWidth: 1, borderColor: colors.rule },
-  low: { height: '37%', borderTopWidth: 1, borderColor: colors.rule },
+  low: { height: 212, maxHeight: '50%', borderTopWidth: 1, borderColor: colors.rule },
   beside: { width: 320, borderLeftWidth: 1, borderColor: colors.rule },
   head: { paddingHorizontal: space.xs, borderBottomWidth: 1, borderColor: colors.rule },
   tabs: { flex: 1, flexDirection: 'row' },
