@@ -32,6 +32,8 @@ export async function importFile(page: Page, name: string, bytes: Uint8Array | s
 /** From the File Overview, opens the screen whose button starts with `title`. */
 export async function openScreen(page: Page, title: string) {
   await page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
+  // Until it has gone, a locator could settle on one of its buttons, which stay mounted.
+  await expect(page.getByRole('heading', { name: 'File Overview' })).toBeHidden();
 }
 
 /** Starts the app, imports a file and opens its Overview, or the screen named `title`. */
