@@ -7,7 +7,6 @@ export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { KeyValue } from './KeyValue';
 export { ListRow } from './ListRow';
-export { Motif } from './Motif';
 export { Notice } from './Notice';
 export { Panel } from './Panel';
 export { ProgressBar } from './ProgressBar';

@@ -14,7 +14,7 @@ export function sections(page: Page) {
 export type Plot = Awaited<ReturnType<typeof plotOf>>;
 
 /** The pixels inside a section's frame, which is found in the screenshot and not asked of the app. */
-export async function plotOf(page: Page, pane = 0) {
+async function plotOf(page: Page, pane = 0) {
   const section = sections(page).nth(pane);
   const box = (await section.boundingBox())!;
   const image = PNG.sync.read(await section.screenshot());
