@@ -14,6 +14,18 @@ export function memorySource(bytes: Uint8Array): ByteSource {
   return { size: bytes.length, read: async (offset, length) => bytes.subarray(offset, offset + length) };
 }
 
+/** Reads a range that the caller knows to hold `least` bytes or more, and throws if it does not. */
+export async function readAtLeast(
+  source: ByteSource,
+  offset: number,
+  length: number,
+  least: number = length,
+): Promise<Uint8Array> {
+  const bytes = await source.read(offset, length);
+  if (bytes.length < least) throw new Error('The file is shorter than its stated size.');
+  return bytes;
+}
+
 export function viewOf(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
 }

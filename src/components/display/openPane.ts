@@ -9,7 +9,7 @@ import {
   type Selection,
   type Textures,
 } from '@/src/libs/display';
-import { isDecoded } from '@/src/libs/segy';
+import { isDecoded, notDecodedMessage } from '@/src/libs/segy';
 import type { Job } from '@/src/utils/job';
 
 export interface Problem {
@@ -29,7 +29,7 @@ export interface PaneRequest extends Selection {
 export function displayProblem({ segy: { layout } }: SectionFile): Problem | null {
   if (!isDecoded(layout)) {
     return {
-      title: `Sample format ${layout.formatCode} not decoded`,
+      title: notDecodedMessage(layout.formatCode),
       message: 'Samples in this format cannot be drawn. The headers and QC cover the file in full.',
     };
   }

@@ -12,7 +12,7 @@ import Type from 'lucide-react-native/icons/type';
 import { ListRow, Panel } from '@/components';
 import { type OpenedFile, QcBadge } from '@/src/components/shared';
 import { CHECK_TITLES, type Finding, qcStatusOf } from '@/src/libs/qc';
-import { isDecoded, isInventoryTruncated } from '@/src/libs/segy';
+import { isDecoded, isInventoryTruncated, notDecodedMessage } from '@/src/libs/segy';
 import { countOf } from '@/src/utils/formatNumber';
 
 function qcDetail(findings: Finding[]): string {
@@ -41,7 +41,7 @@ export function ReviewLinks({ file }: { file: OpenedFile }) {
       <ListRow
         {...linkTo(file, 'display', 'Display', AudioWaveform)}
         detail="Wiggle or variable density"
-        disabledReason={isDecoded(layout) ? undefined : `Sample format ${layout.formatCode} not decoded`}
+        disabledReason={isDecoded(layout) ? undefined : notDecodedMessage(layout.formatCode)}
       />
     </Panel>
   );

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, radius, Row, space, Text, tones, useTheme } from '@/components';
 import type { OpenedFile } from '@/src/components/shared';
 import { formatLineRange } from '@/src/libs/geometry';
-import { type Finding, qcStatusOf, type Severity, SEVERITY_NAMES } from '@/src/libs/qc';
+import { type Finding, qcStatusOf, type Severity, statusLabel } from '@/src/libs/qc';
 import { BOUND_NOTICE, formatTraceCount } from '@/src/libs/report';
 import { isInventoryTruncated } from '@/src/libs/segy';
 
@@ -45,7 +45,7 @@ export function Verdict({ file: { segy, analysis } }: { file: OpenedFile }) {
       <Row>
         <Icon icon={icon} color={color} size={28} />
         <Text role="heading" variant="title" color={color}>
-          {`${SEVERITY_NAMES[status]}${isPartial ? ', partial' : ''}`}
+          {statusLabel(status, isPartial)}
         </Text>
       </Row>
       <Text variant="caption">{tallyOf(analysis.findings)}</Text>

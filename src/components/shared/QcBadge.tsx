@@ -1,5 +1,5 @@
 import { StatusBadge, type Tone } from '@/components';
-import { type Severity, SEVERITY_NAMES } from '@/src/libs/qc';
+import { type Severity, statusLabel } from '@/src/libs/qc';
 
 interface Props {
   status: Severity | 'pending';
@@ -13,7 +13,5 @@ export function toneOf(status: Props['status']): Tone {
 
 export function QcBadge({ status, partial }: Props) {
   if (status === 'pending') return <StatusBadge tone="neutral" label="Pending" />;
-  return (
-    <StatusBadge tone={toneOf(status)} label={`${SEVERITY_NAMES[status]}${partial ? ', partial' : ''}`} />
-  );
+  return <StatusBadge tone={toneOf(status)} label={statusLabel(status, partial)} />;
 }

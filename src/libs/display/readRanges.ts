@@ -1,4 +1,4 @@
-import type { ByteSource } from '@/src/utils/byteSource';
+import { type ByteSource, readAtLeast } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
 
 /** Byte offsets, the end left out. An empty range is skipped. */
@@ -29,8 +29,7 @@ export async function readRanges(
       end = range.end;
     }
 
-    const bytes = await source.read(start, end - start);
-    if (bytes.length < end - start) throw new Error('The file is shorter than its stated size.');
+    const bytes = await readAtLeast(source, start, end - start);
     const block = bytes.byteOffset % 2 === 0 ? bytes : new Uint8Array(bytes);
     for (let index = first, visited = 0; index < next; index++) {
       const range = ranges[index];

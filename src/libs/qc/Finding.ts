@@ -27,6 +27,11 @@ export const SEVERITY_NAMES: Record<Severity, string> = {
   skipped: 'Not checked',
 };
 
+/** "Warn", or "Warn, partial" for a file that goes on past the inventory bound. */
+export function statusLabel(severity: Severity, isPartial: boolean = false): string {
+  return `${SEVERITY_NAMES[severity]}${isPartial ? ', partial' : ''}`;
+}
+
 export interface Finding {
   check: CheckId;
   severity: Severity;

@@ -8,4 +8,5 @@ export {
   qcStatusOf,
   type Severity,
   SEVERITY_NAMES,
+  statusLabel,
 } from './Finding';

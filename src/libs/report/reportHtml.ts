@@ -9,6 +9,7 @@ import {
   ENCODING_NAMES,
   isDecoded,
   isInventoryTruncated,
+  notDecodedMessage,
   readTextRecord,
   type TextEncoding,
   textLines,
@@ -50,7 +51,7 @@ function picture({ file, snapshot }: ReportContent): Markup {
   return remark(
     isDecoded(layout)
       ? 'There are no traces to draw.'
-      : `Sample format ${layout.formatCode} not decoded, so no traces are drawn.`,
+      : `${notDecodedMessage(layout.formatCode)}, so no traces are drawn.`,
   );
 }
 

@@ -1,5 +1,5 @@
 import type { Survey } from '@/src/libs/geometry';
-import { CHECK_TITLES, countAffected, type Finding, type Severity, SEVERITY_NAMES } from '@/src/libs/qc';
+import { CHECK_TITLES, countAffected, type Finding, type Severity, statusLabel } from '@/src/libs/qc';
 import {
   type BinaryHeaderRow,
   type ByteMapping,
@@ -17,7 +17,7 @@ import { type Markup, markup } from './markup';
 const SIGNS: Record<Severity, string> = { pass: '✓', warn: '▲', fail: '✕', skipped: '–' };
 
 export function statusBadge(severity: Severity, isPartial: boolean = false): Markup {
-  return markup`<span class="status ${severity}">${SIGNS[severity]} ${SEVERITY_NAMES[severity]}${isPartial && ', partial'}</span>`;
+  return markup`<span class="status ${severity}">${SIGNS[severity]} ${statusLabel(severity, isPartial)}</span>`;
 }
 
 export function valueTable(rows: SummaryRow[]): Markup {

@@ -4,7 +4,7 @@ import type { Job } from '@/src/utils/job';
 import { chooseFraming } from './layout/chooseFraming';
 import { completeLayout } from './layout/completeLayout';
 import { cutIntoTraces } from './layout/cutIntoTraces';
-import { knownHeaderBytes, type Layout, traceStride } from './layout/Layout';
+import { fixedTraceStart, knownHeaderBytes, type Layout } from './layout/Layout';
 import type { TraceTable } from './layout/walkTraces';
 
 /** A SEG-Y file whose traces can be found. */
@@ -34,7 +34,7 @@ export async function openSegy(source: ByteSource, job: Job, lengthsVary?: boole
 }
 
 export function traceStart({ layout, traces }: Omit<Segy, 'source'>, index: number): number {
-  return traces ? traces.starts[index] : layout.firstTraceOffset + index * traceStride(layout);
+  return traces ? traces.starts[index] : fixedTraceStart(layout, index);
 }
 
 export function locateTrace(segy: Omit<Segy, 'source'>, index: number): TraceLocation {

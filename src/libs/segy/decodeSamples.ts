@@ -1,4 +1,5 @@
 import type { Layout } from './layout/Layout';
+import { notDecodedMessage } from './sampleFormats';
 
 /**
  * Decodes `count` samples that begin at byte `at` into `out`, taking every `step`th. Values are as stored, NaN
@@ -28,6 +29,6 @@ export function decodeSamples(
       for (let i = 0; i < count; i++, at += step) out[i] = view.getInt8(at);
       return;
     default:
-      throw new Error(`Sample format ${layout.formatCode} not decoded`);
+      throw new Error(notDecodedMessage(layout.formatCode));
   }
 }

@@ -21,7 +21,7 @@ export { knownHeaderBytes, type Layout, traceStride } from './layout/Layout';
 export type { TraceTable } from './layout/walkTraces';
 export { NotSegyError } from './NotSegyError';
 export { revisionLabel } from './revision';
-export { isDecoded, SAMPLE_FORMATS, sampleFormatName } from './sampleFormats';
+export { isDecoded, notDecodedMessage, SAMPLE_FORMATS, sampleFormatName } from './sampleFormats';
 export { applyScalar, isLegalScalar } from './scalars';
 export { type ScannedSegy, scanSegy } from './scanSegy';
 export * from './Segy';

@@ -33,3 +33,7 @@ export function isDecoded(layout: { formatCode: number; bytesPerSample: number }
   const format = SAMPLE_FORMATS[layout.formatCode];
   return format !== undefined && format.decoded && format.bytes === layout.bytesPerSample;
 }
+
+export function notDecodedMessage(formatCode: number): string {
+  return `Sample format ${formatCode} not decoded`;
+}

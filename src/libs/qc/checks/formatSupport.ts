@@ -1,4 +1,4 @@
-import { isDecoded, SAMPLE_FORMATS } from '@/src/libs/segy';
+import { isDecoded, notDecodedMessage, SAMPLE_FORMATS } from '@/src/libs/segy';
 import { countOf } from '@/src/utils/formatNumber';
 
 import { affectingAll, type Check, verdict } from '../Check';
@@ -12,6 +12,6 @@ export const formatSupport: Check = ({ layout, inventory }) => {
   if (format?.bytes === bytesPerSample) why = `${format.name} samples cannot be displayed.`;
   else if (format)
     why = `The samples take ${countOf(bytesPerSample, 'byte')} each, so the code or the sample count is wrong.`;
-  const message = `Sample format ${formatCode} not decoded. ${why} The headers and geometry are checked in full.`;
+  const message = `${notDecodedMessage(formatCode)}. ${why} The headers and geometry are checked in full.`;
   return verdict('fail', message, affectingAll(inventory));
 };

@@ -1,3 +1,4 @@
+import { readAtLeast } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
 
 import { knownHeaderBytes, type Layout, traceStride } from '../layout/Layout';
@@ -59,8 +60,7 @@ export async function readHeaderBlock(segy: Segy, first: number, end: number): P
   while (traceStart(segy, first + count - 1) - start > 2 * BLOCK_BYTES) count = Math.ceil(count / 2);
   const headerBytes = knownHeaderBytes(layout);
   const length = traceStart(segy, first + count - 1) - start + headerBytes;
-  const bytes = await source.read(start, length);
-  if (bytes.length < length) throw new Error('The file is shorter than its stated size.');
+  const bytes = await readAtLeast(source, start, length);
   if (!traces) return blockOf(segy, bytes, traceStride(layout), count);
   const block = packed(segy, count, (index) => {
     const at = traces.starts[first + index] - start;

@@ -52,6 +52,11 @@ export function traceStride({ extraHeaders, samplesPerTrace, bytesPerSample }: F
   return TRACE_HEADER_BYTES * (1 + extraHeaders) + samplesPerTrace * bytesPerSample;
 }
 
+/** Where a trace starts if all are of one length. */
+export function fixedTraceStart(framing: Framing, index: number): number {
+  return framing.firstTraceOffset + index * traceStride(framing);
+}
+
 /** The bytes at the start of a trace that hold fields we know. */
 export function knownHeaderBytes({ hasExtension }: Pick<Framing, 'hasExtension'>): number {
   return TRACE_HEADER_BYTES * (hasExtension ? 2 : 1);

@@ -5,7 +5,7 @@ import { SAMPLE_FORMATS, SAMPLE_SIZES } from '../sampleFormats';
 import { FILE_HEADER_BYTES, TEXT_BYTES, TRACE_HEADER_BYTES } from '../sizes';
 import { decodeDetected, looksLikeText } from '../text/detectEncoding';
 import { statedSamples } from '../traceTiming';
-import { type Framing, knownHeaderBytes, traceStride } from './Layout';
+import { fixedTraceStart, type Framing, knownHeaderBytes } from './Layout';
 import { declaredValue, type FileHeader } from './readFileHeader';
 import { countTextRecords, countToEndText } from './textRecords';
 
@@ -61,7 +61,7 @@ function dataEnds(framing: Framing, header: FileHeader, textRecordsAtEnd: number
   const fileSize = framing.dataEnd;
   const trailers = header.revision === 2 ? header.value('trailerRecords') : 0;
   const traces = header.value('traceCount');
-  const afterDeclaredTraces = framing.firstTraceOffset + traces * traceStride(framing);
+  const afterDeclaredTraces = fixedTraceStart(framing, traces);
   return distinct([
     fileSize - Math.max(0, trailers) * TEXT_BYTES,
     ...(trailers === -1 && traces > 0 ? [afterDeclaredTraces] : []),

@@ -10,7 +10,7 @@ import { readTextRecord } from '../text/readTextRecord';
 import { recordingDelayMs, statedInterval, timeScalarOf } from '../traceTiming';
 import type { Cut } from './cutIntoTraces';
 import { explainLayout } from './explainLayout';
-import { knownHeaderBytes, type Layout, traceStride } from './Layout';
+import { fixedTraceStart, knownHeaderBytes, type Layout } from './Layout';
 import { declaredValue } from './readFileHeader';
 
 const LENGTH_UNITS: Record<number, Layout['lengthUnit'] | undefined> = { 1: 'm', 2: 'ft' };
@@ -31,9 +31,7 @@ async function someHeaders(
   most: number,
 ): Promise<DataView[]> {
   const indexes = spreadIndexes(traceCount, most);
-  const offsets = indexes.map(
-    (index) => traces?.starts[index] ?? framing.firstTraceOffset + index * traceStride(framing),
-  );
+  const offsets = indexes.map((index) => traces?.starts[index] ?? fixedTraceStart(framing, index));
   return Promise.all(
     offsets.map(async (offset) => viewOf(await source.read(offset, knownHeaderBytes(framing)))),
   );

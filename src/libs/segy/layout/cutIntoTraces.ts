@@ -7,7 +7,7 @@ import { INVENTORY_BOUND } from '../sizes';
 import { statedSamples } from '../traceTiming';
 import { type Framings, type WeighedFraming, whyNothingFits } from './chooseFraming';
 import { countSoundTraces } from './countSoundTraces';
-import { knownHeaderBytes, traceStride } from './Layout';
+import { fixedTraceStart, knownHeaderBytes, traceStride } from './Layout';
 import { firstTraces, type TraceTable, walkTraces } from './walkTraces';
 import { isSettled, likenessAt } from './weighFraming';
 
@@ -23,7 +23,7 @@ export interface Cut extends WeighedFraming {
 
 async function fixedCut(source: ByteSource, weighed: WeighedFraming): Promise<Cut> {
   const { framing, evidence } = weighed;
-  const startOf = (index: number): number => framing.firstTraceOffset + index * traceStride(framing);
+  const startOf = (index: number): number => fixedTraceStart(framing, index);
   const traceCount = evidence.dividesExactly
     ? evidence.wholeTraces
     : await countSoundTraces(source, evidence.reference, evidence.wholeTraces, startOf);

@@ -1,4 +1,4 @@
-import { type ByteSource, viewOf } from '@/src/utils/byteSource';
+import { type ByteSource, readAtLeast, viewOf } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
 
 import { afterStandardHeader, EXTENSION_FIELDS } from '../fields/extensionFields';
@@ -41,9 +41,9 @@ export async function walkTraces(
 
   while (count < capacity && position + headerBytes <= end) {
     const blockStart = position;
-    const block = await source.read(blockStart, length < LONG_TRACE_BYTES ? BLOCK_BYTES : headerBytes);
+    const wanted = length < LONG_TRACE_BYTES ? BLOCK_BYTES : headerBytes;
+    const block = await readAtLeast(source, blockStart, wanted, headerBytes);
     const view = viewOf(block);
-    if (view.byteLength < headerBytes) throw new Error('The file is shorter than its stated size.');
     const lastHeaderAt = Math.min(view.byteLength, end - blockStart) - headerBytes;
     for (let at = 0; at <= lastHeaderAt && count < capacity; at = position - blockStart) {
       const stated = hasExtension ? statedSamples(view, at, framing) : view.getUint16(at + SAMPLES, little);

@@ -3,7 +3,7 @@ import { type ByteSource, viewOf } from '@/src/utils/byteSource';
 import { TRACE_HEADER_BYTES } from '../sizes';
 import { statedSamples } from '../traceTiming';
 import { compareHeaders, type Likeness } from './compareHeaders';
-import { type Framing, knownHeaderBytes, traceStride } from './Layout';
+import { fixedTraceStart, type Framing, knownHeaderBytes, traceStride } from './Layout';
 
 /** What the file's size and a few trace headers say of a framing. */
 export interface Evidence {
@@ -44,7 +44,7 @@ export async function weighFraming(source: ByteSource, framing: Framing): Promis
   const stride = traceStride(framing);
   const headerBytes = knownHeaderBytes(framing);
   const dataBytes = framing.dataEnd - framing.firstTraceOffset;
-  const startOf = (index: number): number => framing.firstTraceOffset + index * stride;
+  const startOf = (index: number): number => fixedTraceStart(framing, index);
   // A trace that was cut short still has its header to show.
   const headerCount = Math.floor((dataBytes - headerBytes) / stride) + 1;
   const [first, ...others] = await Promise.all(
