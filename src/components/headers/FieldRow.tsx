@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Icon, makeStyles, monoAdvance, Row, space, Text, tones, typography } from '@/components';
@@ -9,6 +10,8 @@ interface Props {
   name: string;
   /** Under the name, in the monospace font. */
   detail?: string;
+  /** Under the name. It tints the row. */
+  mark?: ReactNode;
   value: string;
   meaning?: string;
   /** Why the value is out of range. It highlights the row. */
@@ -24,6 +27,7 @@ export function FieldRow({
   bytesChars = 7,
   name,
   detail,
+  mark,
   value,
   meaning,
   problem,
@@ -34,7 +38,10 @@ export function FieldRow({
   const { fontScale } = useWindowDimensions();
   const width = Math.ceil(bytesChars * typography.monoSmall.fontSize * monoAdvance * fontScale) + 1;
   return (
-    <View accessible style={[styles.row, ruled && styles.ruled, !!problem && styles.problem]}>
+    <View
+      accessible
+      style={[styles.row, ruled && styles.ruled, !!mark && styles.marked, !!problem && styles.problem]}
+    >
       <View style={styles.columns}>
         <Text variant="monoSmall" color="inkMuted" style={[styles.bytes, { width }]}>
           {bytes}
@@ -48,6 +55,7 @@ export function FieldRow({
               {detail}
             </Text>
           ) : null}
+          {mark}
         </View>
         <View style={styles.value}>
           <Text selectable variant="mono" color={isUnset ? 'inkMuted' : 'ink'} align="right">
@@ -75,6 +83,7 @@ export function FieldRow({
 const useStyles = makeStyles(({ colors }) => ({
   row: { paddingHorizontal: space.lg, paddingVertical: space.sm, gap: space.xs },
   ruled: { borderTopWidth: 1, borderColor: colors.rule },
+  marked: { backgroundColor: colors.accentTint },
   problem: { backgroundColor: colors.warnTint },
   columns: { flexDirection: 'row', gap: space.md },
   bytes: { paddingTop: 2 },

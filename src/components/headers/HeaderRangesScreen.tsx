@@ -7,6 +7,8 @@ import { BOUND_NOTICE, formatTraceCount } from '@/src/libs/report';
 import { byteRange, type HeaderRange, headerRanges, isInventoryTruncated } from '@/src/libs/segy';
 import { countOf, formatValue } from '@/src/utils/formatNumber';
 
+import { MappedMark } from './MappedMark';
+
 function Figure({ name, value }: { name: string; value: number }) {
   return (
     <Row style={styles.fill}>
@@ -36,9 +38,9 @@ function Figures({ range: { min, max, first, last } }: { range: HeaderRange }) {
   );
 }
 
-function HeaderRanges({ file: { segy, inventory } }: { file: OpenedFile }) {
+function HeaderRanges({ file: { segy, inventory, mapping } }: { file: OpenedFile }) {
   const [plotted, setPlotted] = useState<HeaderRange>();
-  const task = useTask(useCallback((job) => headerRanges(segy, job), [segy]));
+  const task = useTask(useCallback((job) => headerRanges(segy, mapping, job), [segy, mapping]));
   const traces = countOf(inventory.count, 'trace');
   if (!task.result)
     return <TaskPending title={`Reading ${countOf(inventory.count, 'trace header')}`} task={task} />;
@@ -54,10 +56,16 @@ function HeaderRanges({ file: { segy, inventory } }: { file: OpenedFile }) {
     { label: 'Constant fields', ranges: task.result.filter(({ min, max }) => min === max) },
   ];
   const titleOf = ({ field }: HeaderRange): string => `${field.name}, ${byteRange(field)}`;
+  const detailOf = (range: HeaderRange) => (
+    <View>
+      {range.field.mappedAs && <MappedMark mapping={mapping} field={range.field.mappedAs} />}
+      <Figures range={range} />
+    </View>
+  );
   return (
     <>
       <Text variant="caption" color="inkMuted">
-        {`Raw values over ${isPartial ? `the first ${traces} of ${formatTraceCount(segy.layout)}` : traces}, for each field that is not zero throughout. Tap one to plot it.`}
+        {`Raw values over ${isPartial ? `the first ${traces} of ${formatTraceCount(segy.layout)}` : traces}, for each field that is mapped or not zero throughout. Tap one to plot it.`}
       </Text>
       {isPartial && <Notice tone="warn" message={BOUND_NOTICE} />}
       {groups.map(
@@ -66,9 +74,9 @@ function HeaderRanges({ file: { segy, inventory } }: { file: OpenedFile }) {
             <Panel key={label} label={label}>
               {ranges.map((range) => (
                 <ListRow
-                  key={range.field.start}
+                  key={`${range.field.start} ${range.field.mappedAs}`}
                   title={titleOf(range)}
-                  detail={<Figures range={range} />}
+                  detail={detailOf(range)}
                   onPress={() => setPlotted(range)}
                 />
               ))}
@@ -87,7 +95,7 @@ function HeaderRanges({ file: { segy, inventory } }: { file: OpenedFile }) {
               Trace number
             </Text>
           </View>
-          <Figures range={plotted} />
+          {detailOf(plotted)}
         </Sheet>
       )}
     </>

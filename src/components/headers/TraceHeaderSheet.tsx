@@ -5,10 +5,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Row, Sheet, space, Text, Toggle } from '@/components';
 import { type OpenedFile, TaskPending, useTask } from '@/src/components/shared';
-import { describeTraceHeader, isDecoded, readTraceHeader, traceStart } from '@/src/libs/segy';
+import { describeTraceHeader, isDecoded, traceStart } from '@/src/libs/segy';
 import { formatCount, formatValue } from '@/src/utils/formatNumber';
 
 import { FieldRow } from './FieldRow';
+import { MappedMark } from './MappedMark';
 
 interface Props {
   file: OpenedFile;
@@ -21,17 +22,12 @@ interface Props {
   children?: ReactNode;
 }
 
-function HeaderValues({ file: { segy }, trace }: { file: OpenedFile; trace: number }) {
+function HeaderValues({ file: { segy, mapping }, trace }: { file: OpenedFile; trace: number }) {
   const [showsZeros, setShowsZeros] = useState(false);
-  const task = useTask(
-    useCallback(
-      async () => describeTraceHeader(await readTraceHeader(segy, trace), segy.layout),
-      [segy, trace],
-    ),
-  );
+  const task = useTask(useCallback(() => describeTraceHeader(segy, mapping, trace), [segy, mapping, trace]));
   if (!task.result) return <TaskPending title="Reading the header" task={task} />;
 
-  const values = task.result.filter(({ raw }) => showsZeros || raw !== 0);
+  const values = task.result.filter(({ field, raw }) => showsZeros || raw !== 0 || field.mappedAs);
   return (
     <View>
       <Row style={styles.bar}>
@@ -43,12 +39,13 @@ function HeaderValues({ file: { segy }, trace }: { file: OpenedFile; trace: numb
       </Row>
       {values.map(({ field, inExtension, bytes, hex, raw, meaning, possiblyUnassigned }) => (
         <FieldRow
-          key={`${inExtension} ${bytes}`}
+          key={`${inExtension} ${bytes} ${field.mappedAs}`}
           ruled
           isUnset={raw === 0}
           bytes={bytes}
           name={inExtension ? `${field.name} (extension 1)` : field.name}
           detail={possiblyUnassigned && raw !== 0 ? `${hex} · possibly unassigned` : hex}
+          mark={field.mappedAs && <MappedMark mapping={mapping} field={field.mappedAs} />}
           value={formatValue(raw)}
           meaning={meaning}
         />

@@ -2,10 +2,11 @@ import { writeSegy } from '@/src/libs/synthetic';
 import { createJob } from '@/src/utils/job';
 
 import {
+  DEFAULT_MAPPING,
   describeBinaryHeader,
   describeTraceHeader,
   headerRanges,
-  readTraceHeader,
+  signedAt,
   sizeOf,
   TRACE_FIELDS,
 } from '.';
@@ -68,7 +69,7 @@ test('the trace header fields cover all 240 bytes once', () => {
 test('a trace header shows hex, raw and scaled values', async () => {
   const traces = withHeader(stackTraces(), { 29: 2, 41: 1234, 69: -10, 109: 25, 215: 10 });
   const { segy } = await scan(stackBytes({ revision: 0, traces }));
-  const values = describeTraceHeader(await readTraceHeader(segy, 0), segy.layout);
+  const values = await describeTraceHeader(segy, DEFAULT_MAPPING, 0);
   expect(Object.fromEntries(values.map((value) => [value.bytes, value]))).toMatchObject({
     '29–30': { raw: 2, meaning: 'Dead', possiblyUnassigned: false },
     '41–44': { hex: '00 00 04 D2', meaning: '123.4' },
@@ -82,7 +83,7 @@ test('header ranges cover the fields in use, and their profile keeps a single od
     header: { 21: 100 + index, 37: index === 4500 ? -7 : 0 },
   }));
   const { segy } = await scan(writeSegy({ samplesPerTrace: 1, traces }));
-  const ranges = await headerRanges(segy, createJob());
+  const ranges = await headerRanges(segy, DEFAULT_MAPPING, createJob());
   expect(ranges.map(({ field, min, max, first, last }) => [field.start, min, max, first, last])).toEqual([
     [21, 100, 9099, 100, 9099],
     [29, 1, 1, 1, 1],
@@ -92,4 +93,54 @@ test('header ranges cover the fields in use, and their profile keeps a single od
   ]);
   const { lows } = ranges[2].profile;
   expect([...lows.keys()].filter((stretch) => lows[stretch] !== 0)).toEqual([lows.length / 2]);
+});
+
+describe.each(['big', 'little'])('with a saved mapping, in a %s-endian file', (byteOrder) => {
+  const mapping = {
+    ...DEFAULT_MAPPING,
+    inline: signedAt(9),
+    crossline: { startByte: 23, length: 2, type: 'unsigned' },
+    x: { startByte: 181, length: 4, type: 'float' },
+    scalar: signedAt(69, 2),
+  };
+  const traces = [0, 1, 2].map((index) => ({
+    header: {
+      9: 7 + index,
+      23: ['i2', -1 - index],
+      69: -10,
+      71: 100,
+      73: 55,
+      181: ['f4', 4_520_005 + index],
+      185: 61_000_005,
+    },
+  }));
+  const opened = async () => (await scan(writeSegy({ byteOrder, samplesPerTrace: 1, traces }), mapping)).segy;
+
+  test('a trace header gives the mapped values and marks their bytes', async () => {
+    const values = await describeTraceHeader(await opened(), mapping, 1);
+    const rowsAt = (bytes) => values.filter((value) => value.bytes === bytes);
+    expect(['9–12', '23–24', '69–70', '73–76', '181–184', '185–188'].flatMap(rowsAt)).toMatchObject([
+      { raw: 8, field: { name: 'Field record', mappedAs: 'inline' } },
+      { raw: 65_534, field: { name: 'Crossline', mappedAs: 'crossline' } },
+      { raw: -10, field: { mappedAs: 'scalar' } },
+      { raw: 55, meaning: '5.5' },
+      { raw: 4_520_006, meaning: '452000.6', field: { name: 'CDP X', mappedAs: 'x' } },
+      { raw: 61_000_005, meaning: '6100000.5' },
+    ]);
+    expect(values.filter(({ field }) => field.mappedAs)).toHaveLength(4);
+    // Half of this field is not mapped, so it stays.
+    expect(rowsAt('21–24')).toHaveLength(1);
+  });
+
+  test('header ranges cover the mapped values', async () => {
+    const ranges = await headerRanges(await opened(), mapping, createJob());
+    const mapped = ranges.filter(({ field }) => field.mappedAs || field.start === 181);
+    expect(mapped.map(({ field, min, max }) => [field.mappedAs, min, max])).toEqual([
+      ['inline', 7, 9],
+      ['crossline', 65_533, 65_535],
+      ['scalar', -10, -10],
+      ['x', 4_520_005, 4_520_007],
+    ]);
+    expect([...mapped[3].profile.highs]).toEqual([4_520_005, 4_520_006, 4_520_007]);
+  });
 });

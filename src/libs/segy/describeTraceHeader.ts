@@ -3,15 +3,20 @@ import { formatValue } from '@/src/utils/formatNumber';
 import { toHex } from '@/src/utils/toHex';
 
 import { EXTENSION_FIELDS } from './fields/extensionFields';
-import { byteRange, type HeaderField, readField, sizeOf } from './fields/HeaderField';
+import { byteRange, readField, sizeOf } from './fields/HeaderField';
 import { TRACE_FIELDS } from './fields/traceFields';
-import type { Layout } from './layout/Layout';
+import type { ByteMapping } from './inventory/byteMapping';
+import { readHeaders } from './inventory/headerBlocks';
+import { type TraceField, traceFieldsUnder } from './inventory/mappedFields';
+import { readColumn } from './inventory/readColumn';
+import { readInventory } from './inventory/scanInventory';
 import { applyScalar } from './scalars';
+import type { Segy } from './Segy';
 import { TRACE_HEADER_BYTES } from './sizes';
 import { timeScalarOf } from './traceTiming';
 
 export interface TraceHeaderValue {
-  field: HeaderField;
+  field: TraceField;
   inExtension: boolean;
   bytes: string;
   hex: string;
@@ -22,31 +27,46 @@ export interface TraceHeaderValue {
   possiblyUnassigned: boolean;
 }
 
-/** Every field of a header from `readTraceHeader`. */
-export function describeTraceHeader(header: Uint8Array, layout: Layout): TraceHeaderValue[] {
-  const little = layout.byteOrder === 'little';
-  const standard = viewOf(header);
+/** Every field of a trace's header. What the mapping reads is read as the inventory reads it, so the two agree. */
+export async function describeTraceHeader(
+  segy: Segy,
+  mapping: ByteMapping,
+  trace: number,
+): Promise<TraceHeaderValue[]> {
+  const { layout } = segy;
+  const block = await readHeaders(segy, [trace]);
+  const standard = viewOf(block.bytes);
+  const row = readInventory(block, mapping);
 
-  function meaningOf({ codes, scaledBy, unit }: HeaderField, raw: number): string {
+  function scalarOf({ scaledBy }: TraceField): number {
+    if (scaledBy === 'coordinateScalar') return row.scalar[0];
+    if (scaledBy === 'timeScalar') return timeScalarOf(standard, 0, layout);
+    return scaledBy ? readField(standard, TRACE_FIELDS[scaledBy], block.little) : 0;
+  }
+
+  function meaningOf(field: TraceField, raw: number): string {
+    const { codes, mappedAs, unit } = field;
     if (codes) return codes[raw] ?? '';
-    const scalar =
-      scaledBy === 'timeScalar'
-        ? timeScalarOf(standard, 0, layout)
-        : scaledBy && readField(standard, TRACE_FIELDS[scaledBy], little);
-    const value = applyScalar(raw, scalar ?? 0);
-    if (raw === 0 || (value === raw && !unit)) return '';
+    const value = mappedAs ? row[mappedAs][0] : applyScalar(raw, scalarOf(field));
+    if (value === 0 || (value === raw && !unit)) return '';
     return unit ? `${formatValue(value)} ${unit}` : formatValue(value);
   }
 
-  function describe(fields: Record<string, HeaderField>, inExtension: boolean): TraceHeaderValue[] {
-    const block = header.subarray(inExtension ? TRACE_HEADER_BYTES : 0);
-    return Object.values(fields).map((field) => {
-      const raw = readField(viewOf(block), field, little);
+  function mappedValue(field: TraceField): number {
+    const values = new Float64Array(1);
+    readColumn(block, field, values);
+    return values[0];
+  }
+
+  function describe(fields: TraceField[], inExtension: boolean): TraceHeaderValue[] {
+    const header = block.bytes.subarray(inExtension ? TRACE_HEADER_BYTES : 0);
+    return fields.map((field) => {
+      const raw = field.mappedAs ? mappedValue(field) : readField(viewOf(header), field, block.little);
       return {
         field,
         inExtension,
         bytes: byteRange(field),
-        hex: toHex(block.subarray(field.start - 1, field.start - 1 + sizeOf(field.type))),
+        hex: toHex(header.subarray(field.start - 1, field.start - 1 + sizeOf(field.type))),
         raw,
         meaning: meaningOf(field, raw),
         possiblyUnassigned: !inExtension && (field.since ?? 0) > layout.revision,
@@ -54,5 +74,8 @@ export function describeTraceHeader(header: Uint8Array, layout: Layout): TraceHe
     });
   }
 
-  return [...describe(TRACE_FIELDS, false), ...(layout.hasExtension ? describe(EXTENSION_FIELDS, true) : [])];
+  return [
+    ...describe(traceFieldsUnder(mapping), false),
+    ...(layout.hasExtension ? describe(Object.values(EXTENSION_FIELDS), true) : []),
+  ];
 }

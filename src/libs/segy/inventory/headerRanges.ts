@@ -2,15 +2,15 @@ import { extentOf } from '@/src/utils/extentOf';
 import type { Job } from '@/src/utils/job';
 
 import { afterStandardHeader, EXTENSION_FIELDS } from '../fields/extensionFields';
-import type { HeaderField } from '../fields/HeaderField';
-import { TRACE_FIELDS } from '../fields/traceFields';
 import type { Segy } from '../Segy';
+import type { ByteMapping } from './byteMapping';
 import { forEachHeaderBlock, scannedCount } from './headerBlocks';
+import { type TraceField, traceFieldsUnder } from './mappedFields';
 import { readColumn } from './readColumn';
 
 /** The raw values that a field takes over the scanned traces. Its `start` is counted from the trace's start. */
 export interface HeaderRange {
-  field: HeaderField;
+  field: TraceField;
   min: number;
   max: number;
   first: number;
@@ -21,20 +21,20 @@ export interface HeaderRange {
 
 const MOST_STRETCHES = 500;
 
-function fieldsOf({ layout }: Segy): HeaderField[] {
+function fieldsOf({ layout }: Segy, mapping: ByteMapping): TraceField[] {
   const extension = Object.values(EXTENSION_FIELDS).map((field) => ({
     ...field,
     ...afterStandardHeader(field),
     name: `${field.name} (extension 1)`,
   }));
-  return [...Object.values(TRACE_FIELDS), ...(layout.hasExtension ? extension : [])];
+  return [...traceFieldsUnder(mapping), ...(layout.hasExtension ? extension : [])];
 }
 
-/** The range of each trace header field that is not zero throughout. */
-export async function headerRanges(segy: Segy, job: Job): Promise<HeaderRange[]> {
+/** The range of each trace header field that is mapped, or is not zero throughout. */
+export async function headerRanges(segy: Segy, mapping: ByteMapping, job: Job): Promise<HeaderRange[]> {
   const count = scannedCount(segy);
   const stretches = Math.min(count, MOST_STRETCHES);
-  const ranges = fieldsOf(segy).map((field) => ({
+  const ranges = fieldsOf(segy, mapping).map((field) => ({
     field,
     first: 0,
     last: 0,
@@ -74,5 +74,5 @@ export async function headerRanges(segy: Segy, job: Job): Promise<HeaderRange[]>
       min: extentOf(range.profile.lows).min,
       max: extentOf(range.profile.highs).max,
     }))
-    .filter(({ min, max }) => min < 0 || max > 0);
+    .filter(({ field, min, max }) => min < 0 || max > 0 || (field.mappedAs && count > 0));
 }
