@@ -1,8 +1,8 @@
-import { drawScene } from '@/src/components/display/drawing/drawScene';
+import { drawSection } from '@/src/components/display/drawing/drawSection';
 import { record } from '@/src/components/display/drawing/record';
 import { glideTo } from '@/src/components/display/glideTo';
 import { fit, pan, zoom } from '@/src/libs/display';
-import { moveView } from '@/src/libs/geometry/plot';
+import { moveView } from '@/src/libs/plot';
 
 /** What the UI thread could not use: a plain function, or a name captured before it had a value. */
 function unusableIn(worklet, path = worklet.name) {
@@ -15,7 +15,7 @@ function unusableIn(worklet, path = worklet.name) {
 
 // A browser and these tests run worklets as ordinary functions, so nothing else would notice.
 test('all that gestures and drawing call on the UI thread is a worklet', () => {
-  expect([drawScene, record, fit, pan, zoom, moveView].flatMap((root) => unusableIn(root))).toEqual([]);
+  expect([drawSection, record, fit, pan, zoom, moveView].flatMap((root) => unusableIn(root))).toEqual([]);
   expect(glideTo.__workletHash).toEqual(expect.any(Number));
   expect(unusableIn(function plain() {})).toEqual(['plain']);
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, space, Text } from '@/components';
-import type { Size } from './drawing/Scene';
+import type { Size } from './drawing/SectionScene';
 import type { Problem } from './openPane';
 
 interface Props {

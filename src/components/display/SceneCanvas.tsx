@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
 import type { Viewport } from '@/src/libs/display';
-import { drawScene } from './drawing/drawScene';
+import { drawSection } from './drawing/drawSection';
 import { record } from './drawing/record';
-import type { Scene } from './drawing/Scene';
+import type { SectionScene } from './drawing/SectionScene';
 
 interface Props {
-  scene: SharedValue<Scene | null>;
+  scene: SharedValue<SectionScene | null>;
   viewport: SharedValue<Viewport | null>;
 }
 
@@ -25,7 +25,7 @@ export const SceneCanvas = memo(function SceneCanvas({ scene, viewport }: Props)
     () => ({ shown: scene.get(), view: viewport.get() }),
     ({ shown, view }) => {
       const picture = record((canvas) => {
-        if (shown && view) drawScene(canvas, shown, view);
+        if (shown && view) drawSection(canvas, shown, view);
       });
       const [previous, stale] = recent.get();
       frame.set(picture);

@@ -8,12 +8,19 @@ import {
   describeSection,
   type SectionPicture,
   type Shading,
-  sightOf,
+  visibleAreaOf,
   type ViewLimits,
   type Viewport,
   zoom,
 } from '@/src/libs/display';
-import { type DrawingTools, type Mark, plotIn, type Scene, sceneOf, type Size } from './drawing/Scene';
+import {
+  type DrawingTools,
+  type Mark,
+  plotIn,
+  type SectionScene,
+  sceneOf,
+  type Size,
+} from './drawing/SectionScene';
 import { SceneCanvas } from './SceneCanvas';
 import { useSectionGestures } from './useSectionGestures';
 import { useViewportPause } from './useViewportPause';
@@ -42,7 +49,7 @@ export function SectionPlot(props: Props) {
   const { colors } = useTheme();
   const pixelRatio = PixelRatio.get();
   const plot = useMemo(() => plotIn(size, labelRows), [size, labelRows]);
-  const scene = useSharedValue<Scene | null>(null);
+  const scene = useSharedValue<SectionScene | null>(null);
 
   const show = useCallback(() => {
     scene.set(sceneOf(picture, { ...tools, plot, bounds: limits.bounds, pixelRatio, colors, shading, mark }));
@@ -50,7 +57,9 @@ export function SectionPlot(props: Props) {
   }, [picture, tools, plot, limits, pixelRatio, colors, shading, mark, scene, onRefined]);
   const refine = useCallback(
     (view: Viewport) =>
-      void picture.refine(sightOf(picture.section, view, plot.height * pixelRatio), show).catch(onError),
+      void picture
+        .refine(visibleAreaOf(picture.section, view, plot.height * pixelRatio), show)
+        .catch(onError),
     [picture, plot, pixelRatio, show, onError],
   );
   useEffect(() => {

@@ -21,7 +21,7 @@ import { GainControls } from './controls/GainControls';
 import { PictureControls } from './controls/PictureControls';
 import { TraceControls } from './controls/TraceControls';
 import { DisplayBar } from './DisplayBar';
-import { plotWidthIn, type Size } from './drawing/Scene';
+import { plotWidthIn, type Size } from './drawing/SectionScene';
 import { glideTo } from './glideTo';
 import { displayProblem } from './openPane';
 import { PaneFrame } from './PaneFrame';

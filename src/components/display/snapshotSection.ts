@@ -12,17 +12,17 @@ import {
   openingView,
   type SectionFile,
   shadingOf,
-  sightOf,
+  visibleAreaOf,
   type Viewport,
 } from '@/src/libs/display';
 import { createJob, type Job } from '@/src/utils/job';
 import { shortenMiddle } from '@/src/utils/shortenMiddle';
 import { CHARACTER_WIDTH, createPen } from './drawing/createPen';
-import { drawScene } from './drawing/drawScene';
+import { drawSection } from './drawing/drawSection';
 import { loadDrawingTools } from './drawing/loadDrawingTools';
 import { rasterise } from './drawing/rasterise';
 import { record } from './drawing/record';
-import { LABEL_ROW_HEIGHT, plotIn, type Scene, sceneOf } from './drawing/Scene';
+import { LABEL_ROW_HEIGHT, plotIn, type SectionScene, sceneOf } from './drawing/SectionScene';
 import { uploadTile } from './drawing/uploadTile';
 import { openPane } from './openPane';
 
@@ -50,7 +50,7 @@ const CAPTION_HEIGHT = 3 * LABEL_ROW_HEIGHT + 8;
 
 function drawPage(
   canvas: SkCanvas,
-  scene: Scene,
+  scene: SectionScene,
   view: Viewport,
   caption: string[],
   captionTop: number,
@@ -58,7 +58,7 @@ function drawPage(
   const { colors, plot } = scene;
   canvas.drawColor(Skia.Color(colors.surface));
   canvas.scale(PIXEL_RATIO, PIXEL_RATIO);
-  drawScene(canvas, scene, view);
+  drawSection(canvas, scene, view);
   const pen = createPen(canvas, scene, view);
   caption.forEach((line, row) => {
     const text = shortenMiddle(line, Math.floor(plot.width / CHARACTER_WIDTH));
@@ -96,7 +96,7 @@ export async function snapshotSection(
     const plot = plotIn({ width, height: height - CAPTION_HEIGHT }, section.labels.length);
     const limits = limitsOf([section], settings.mode, plot.width);
     const view = asked ? constrain(asked, limits) : openingView(limits, automaticSpacing(limits));
-    await picture.refine(sightOf(section, view, plot.height * PIXEL_RATIO), () => {});
+    await picture.refine(visibleAreaOf(section, view, plot.height * PIXEL_RATIO), () => {});
 
     const amplitudes = picture.amplitudes()!;
     const shading = shadingOf(settings, [amplitudes]);

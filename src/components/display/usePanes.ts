@@ -12,7 +12,7 @@ import {
 import { failureOf } from '@/src/libs/library';
 import { CancelledError, createJob } from '@/src/utils/job';
 import { loadDrawingTools } from './drawing/loadDrawingTools';
-import type { DrawingTools } from './drawing/Scene';
+import type { DrawingTools } from './drawing/SectionScene';
 import { uploadTile } from './drawing/uploadTile';
 import { displayProblem, openPane, type Pane, type PaneRequest } from './openPane';
 

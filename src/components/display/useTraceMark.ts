@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { GAP, type ProbedSample, probeSample, type Section } from '@/src/libs/display';
-import type { Mark } from './drawing/Scene';
+import type { Mark } from './drawing/SectionScene';
 import type { Pane } from './openPane';
 
 export interface TappedTrace {

@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { constrain, openingView, spacingOf, type ViewLimits, type Viewport } from '@/src/libs/display';
 
-interface Framing {
+interface ViewportSettings {
   /** Null until there is a section and a size. */
   limits: ViewLimits | null;
   spacing: number;
@@ -13,7 +13,12 @@ interface Framing {
 }
 
 /** The one value that gestures move and every canvas draws. It follows the settings and keeps its place. */
-export function useViewport({ limits, spacing, firstColumn, focus }: Framing): SharedValue<Viewport | null> {
+export function useViewport({
+  limits,
+  spacing,
+  firstColumn,
+  focus,
+}: ViewportSettings): SharedValue<Viewport | null> {
   const viewport = useSharedValue<Viewport | null>(null);
   const last = useRef<{ limits: ViewLimits; spacing: number; firstColumn: number } | null>(null);
 

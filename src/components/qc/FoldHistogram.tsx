@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { makeStyles, Row, space, Text } from '@/components';
 import type { FoldStatistics } from '@/src/libs/geometry';
-import { foldBars } from '@/src/libs/geometry/plot';
+import { foldBars } from '@/src/libs/plot';
 import { countOf, formatCount } from '@/src/utils/formatNumber';
 
 import { usePalette } from './plot/usePalette';

@@ -4,7 +4,7 @@ import type { Job } from '@/src/utils/job';
 
 import { type Amplitudes, createTally } from './Amplitudes';
 import { buildTile, type Tile, type TileGeometry } from './buildTile';
-import { createCensus } from './createCensus';
+import { createAmplitudeCorrector } from './createAmplitudeCorrector';
 import { type GainedSection, runFormat } from './readRuns';
 import { type Area, bucketFor, cellsOf, overlaps, previewRegion, regionOf } from './tileGrid';
 
@@ -20,7 +20,7 @@ export interface Patch<Texture> extends Area {
 }
 
 /** What is on the screen, and how many rows share one of its physical pixels. */
-export interface Sight extends Area {
+export interface VisibleArea extends Area {
   rowsPerPixel: number;
 }
 
@@ -34,7 +34,7 @@ export interface SectionPicture<Texture> extends GainedSection {
    * Loads what is in sight, calling `onChange` whenever the picture changes, and then looks at any samples not yet seen.
    * A later call redirects the same work, and both resolve when it is done.
    */
-  refine(sight: Sight, onChange: () => void): Promise<void>;
+  refine(visible: VisibleArea, onChange: () => void): Promise<void>;
   /** Releases every texture. Cancel the job first. */
   dispose(): void;
 }
@@ -45,7 +45,7 @@ export const TILE_CEILING_BYTES = 70_000_000;
 export const OUT_OF_SIGHT_CEILING_BYTES = 40_000_000;
 
 /** Cells out of sight are read only for their peak, and a wide bucket is the quickest way to it. */
-const CENSUS_BUCKET = 256;
+const PEAK_BUCKET = 256;
 /** A redraw costs a slow GPU more than a tile costs to build. */
 const TILES_PER_REDRAW = 4;
 
@@ -66,7 +66,7 @@ export async function loadPicture<Texture>(
   const whole = previewRegion(section);
   const tally = createTally(runFormat(gained, whole.rowStep));
   const coarse = await buildTile(gained, whole, 1, job, tally.add);
-  const census = createCensus(gained, whole, tally.amplitudes(), cells);
+  const corrector = createAmplitudeCorrector(gained, whole, tally.amplitudes(), cells);
   const preview = store(coarse);
 
   const cache = new LRUCache<string, Stored>({
@@ -79,7 +79,7 @@ export async function loadPicture<Texture>(
   const keyOf = (cell: Area, size: number): string =>
     `${cell.fromColumn} ${size > 1 ? 0 : cell.fromRow} ${size}`;
   const tileOf = (cell: Area, size: number): Stored | undefined =>
-    size === 1 && census.isWhole ? preview : cache.peek(keyOf(cell, size));
+    size === 1 && corrector.isWhole ? preview : cache.peek(keyOf(cell, size));
 
   const buckets = new Set([1]);
 
@@ -92,8 +92,8 @@ export async function loadPicture<Texture>(
   async function build(cell: Area, size: number): Promise<Tile> {
     const region = regionOf(section, cell, size);
     if (size === 1) return buildTile(gained, region, size, job);
-    const tile = await buildTile(gained, region, size, job, (run) => census.addRun(cell, run));
-    census.finishCell(cell, tile.range);
+    const tile = await buildTile(gained, region, size, job, (run) => corrector.addRun(cell, run));
+    corrector.finishCell(cell, tile.range);
     return tile;
   }
 
@@ -108,11 +108,11 @@ export async function loadPicture<Texture>(
     for (let done = 1; ; done++) {
       const size = bucket;
       const cell = missing();
-      const unseen = census.nextUnseen();
+      const unseen = corrector.nextUnseen();
       if (cell) cache.set(keyOf(cell, size), store(await build(cell, size)));
-      else if (unseen) await build(unseen, CENSUS_BUCKET);
+      else if (unseen) await build(unseen, PEAK_BUCKET);
       else return;
-      const isDue = cell ? !missing() || done % TILES_PER_REDRAW === 0 : !census.nextUnseen();
+      const isDue = cell ? !missing() || done % TILES_PER_REDRAW === 0 : !corrector.nextUnseen();
       if (!isDue) continue;
       dropOutOfSight();
       notify();
@@ -123,7 +123,7 @@ export async function loadPicture<Texture>(
 
   return {
     ...gained,
-    amplitudes: census.amplitudes,
+    amplitudes: corrector.amplitudes,
     isSharp: () => !missing(),
     patches() {
       const distance = (size: number): number => Math.abs(Math.log2(size / bucket));
@@ -133,11 +133,11 @@ export async function loadPicture<Texture>(
         ...(nearestFirst.map((size) => tileOf(cell, size)).find(Boolean) ?? preview),
       }));
     },
-    refine(sight, onChange) {
+    refine(visible, onChange) {
       const before = { bucket, isSharp: !missing() };
-      bucket = bucketFor(sight.rowsPerPixel);
+      bucket = bucketFor(visible.rowsPerPixel);
       buckets.add(bucket);
-      inSight = cells.filter((cell) => overlaps(cell, sight));
+      inSight = cells.filter((cell) => overlaps(cell, visible));
       for (const cell of inSight) cache.get(keyOf(cell, bucket));
       notify = onChange;
       if (bucket !== before.bucket || !missing() !== before.isSharp) notify();

@@ -1,6 +1,6 @@
 import { type DisplayMode, SETTING_RANGES } from './displaySettings';
 import type { Section } from './openSection';
-import type { Sight } from './loadPicture';
+import type { VisibleArea } from './loadPicture';
 
 /** What the plot shows. Across, a trace stands at its column's number; down is time. */
 export interface Viewport {
@@ -133,7 +133,7 @@ export function rowAt({ topTime, interval }: Pick<Section, 'topTime' | 'interval
   return (time - topTime) / interval;
 }
 
-export function sightOf(section: Section, view: Viewport, plotPixels: number): Sight {
+export function visibleAreaOf(section: Section, view: Viewport, plotPixels: number): VisibleArea {
   const fromRow = rowAt(section, view.top) + 0.5;
   const toRow = rowAt(section, view.bottom) + 0.5;
   const rowsPerPixel = (toRow - fromRow) / plotPixels;

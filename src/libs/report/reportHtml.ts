@@ -1,7 +1,7 @@
 import prettyBytes from 'pretty-bytes';
 
 import { describeSurvey } from '@/src/libs/geometry';
-import { geometrySvg } from '@/src/libs/geometry/plot';
+import { geometrySvg } from '@/src/libs/plot';
 import { type AnalysedSegy, qcStatusOf } from '@/src/libs/qc';
 import {
   type ByteMapping,

@@ -1,14 +1,14 @@
 import { Skia, type SkCanvas } from '@shopify/react-native-skia';
 import { monoAdvance } from '@/components';
 import type { Viewport } from '@/src/libs/display';
-import { FONT_SIZE, type Scene } from './Scene';
+import { FONT_SIZE, type SectionScene } from './SectionScene';
 
 export const CHARACTER_WIDTH = FONT_SIZE * monoAdvance;
 
 export type Pen = ReturnType<typeof createPen>;
 
 /** Rectangles and words on a canvas, and where a column or a time falls on it. Dispose of its paint. */
-export function createPen(canvas: SkCanvas, { plot, pixelRatio, font }: Scene, view: Viewport) {
+export function createPen(canvas: SkCanvas, { plot, pixelRatio, font }: SectionScene, view: Viewport) {
   'worklet';
   const paint = Skia.Paint();
   const snap = (points: number): number => Math.round(points * pixelRatio) / pixelRatio;

@@ -1,11 +1,14 @@
 import { CHARACTER_WIDTH, type Pen } from './createPen';
-import type { Scene } from './Scene';
+import type { SectionScene } from './SectionScene';
 
 const BAR = { width: 110, height: 9 };
 const GAP = 6;
 
 /** Under the plot: the colour bar, or what a wiggle's full swing stands for. */
-export function drawLegend(pen: Pen, { plot, colors, shading, endLabels, barColors, isSharp }: Scene): void {
+export function drawLegend(
+  pen: Pen,
+  { plot, colors, shading, endLabels, barColors, isSharp }: SectionScene,
+): void {
   'worklet';
   const [low, high] = endLabels;
   const right = plot.x + plot.width;

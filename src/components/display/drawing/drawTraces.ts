@@ -1,7 +1,7 @@
 import { ClipOp, FilterMode, MipmapMode, Skia, type SkCanvas, TileMode } from '@shopify/react-native-skia';
 import { marginOf, rowAt, uniformsOf, type Viewport } from '@/src/libs/display';
 import type { Pen } from './createPen';
-import type { Scene } from './Scene';
+import type { SectionScene } from './SectionScene';
 
 const PAPER = '#FFFFFF';
 /** In neither colour map, so a missing trace cannot pass for an amplitude. */
@@ -14,7 +14,7 @@ const CLOSEST_BREAKS = 6;
 const CLOSEST_RULED_BREAKS = 24;
 const NOTCH = 8;
 
-function drawPatches(canvas: SkCanvas, pen: Pen, scene: Scene, view: Viewport): void {
+function drawPatches(canvas: SkCanvas, pen: Pen, scene: SectionScene, view: Viewport): void {
   'worklet';
   const { plot, shading, topTime, interval, patches } = scene;
   const columnsPerPoint = (view.right - view.left) / plot.width;
@@ -54,7 +54,7 @@ function drawPatches(canvas: SkCanvas, pen: Pen, scene: Scene, view: Viewport): 
   }
 }
 
-function drawMark(pen: Pen, { plot, mark }: Scene): void {
+function drawMark(pen: Pen, { plot, mark }: SectionScene): void {
   'worklet';
   if (!mark) return;
   const x = pen.xOf(mark.column);
@@ -65,7 +65,7 @@ function drawMark(pen: Pen, { plot, mark }: Scene): void {
 }
 
 /** Everything inside the axes. */
-export function drawTraces(canvas: SkCanvas, pen: Pen, scene: Scene, view: Viewport): void {
+export function drawTraces(canvas: SkCanvas, pen: Pen, scene: SectionScene, view: Viewport): void {
   'worklet';
   const { plot, breaks } = scene;
   canvas.save();

@@ -1,7 +1,7 @@
 import { IBMPlexMono_400Regular } from '@expo-google-fonts/ibm-plex-mono/400Regular';
 import { loadData, Skia } from '@shopify/react-native-skia';
 import { SECTION_SHADER } from '@/src/libs/display';
-import { type DrawingTools, FONT_SIZE } from './Scene';
+import { type DrawingTools, FONT_SIZE } from './SectionScene';
 
 let tools: DrawingTools | undefined;
 

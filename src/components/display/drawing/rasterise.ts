@@ -1,6 +1,6 @@
 import { ClipOp, Skia, type SkImage, type SkPicture } from '@shopify/react-native-skia';
 import { inSlices, type Job } from '@/src/utils/job';
-import type { Size } from './Scene';
+import type { Size } from './SectionScene';
 
 /** The shader is slow on the CPU, so only this many rows of pixels are drawn between checkpoints. */
 const BAND = 8;

@@ -1,6 +1,6 @@
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import type { Plot, PlotView, Rect, Size } from '@/src/libs/geometry/plot';
+import type { Plot, PlotView, Rect, Size } from '@/src/libs/plot';
 
 import { PlotPicture } from './PlotPicture';
 import { Shapes } from './Shapes';

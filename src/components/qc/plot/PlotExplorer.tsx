@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Row, space, Toggle } from '@/components';
 import { type OpenedFile, TaskPending } from '@/src/components/shared';
 import type { Layer } from '@/src/libs/geometry';
-import { defaultLayers } from '@/src/libs/geometry/plot';
+import { defaultLayers } from '@/src/libs/plot';
 
 import { type SidePanel, SidePanelLayout } from '../SidePanelLayout';
 import { PlotLegend } from './PlotLegend';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Row, space, Text } from '@/components';
-import { describeFar, type Plot, SWATCH } from '@/src/libs/geometry/plot';
+import { describeFar, type Plot, SWATCH } from '@/src/libs/plot';
 
 import { Shapes } from './Shapes';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Plot, Rect } from '@/src/libs/geometry/plot';
+import type { Plot, Rect } from '@/src/libs/plot';
 
 import { PLOT_TITLES } from './usePlot';
 

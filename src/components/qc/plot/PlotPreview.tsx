@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { type OpenedFile, TaskPending } from '@/src/components/shared';
 import type { Point } from '@/src/libs/geometry';
-import { areaOf, fitView, heightFor } from '@/src/libs/geometry/plot';
+import { areaOf, fitView, heightFor } from '@/src/libs/plot';
 
 import { PlotLegend } from './PlotLegend';
 import { PlotPicture } from './PlotPicture';

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 
 import { fonts } from '@/components';
-import { FONT_SIZE, type Shape, type Size } from '@/src/libs/geometry/plot';
+import { FONT_SIZE, type Shape, type Size } from '@/src/libs/plot';
 
 import { usePalette } from './usePalette';
 

@@ -10,7 +10,7 @@ import { useDebouncedCallback } from 'use-debounce';
 import { IconButton, space, touchTarget, useWheel } from '@/components';
 import type { OpenedFile } from '@/src/components/shared';
 import type { Point } from '@/src/libs/geometry';
-import { areaOf, fitView, moveView, type PlotView, type Size, viewLimits } from '@/src/libs/geometry/plot';
+import { areaOf, fitView, moveView, type PlotView, type Size, viewLimits } from '@/src/libs/plot';
 
 import { TextButton } from '../TextButton';
 import { MovingScene } from './MovingScene';

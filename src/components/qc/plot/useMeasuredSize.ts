@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 
-import type { Size } from '@/src/libs/geometry/plot';
+import type { Size } from '@/src/libs/plot';
 
 /** A view's size, and its `onLayout`. In a browser a covered screen has no size, which must not redraw its plots. */
 export function useMeasuredSize(): [Size | undefined, (event: LayoutChangeEvent) => void] {

@@ -1,5 +1,5 @@
 import { useTheme } from '@/components';
-import { type Palette, PALETTES } from '@/src/libs/geometry/plot';
+import { type Palette, PALETTES } from '@/src/libs/plot';
 
 export function usePalette(): Palette {
   return useTheme().dark ? PALETTES.dark : PALETTES.light;

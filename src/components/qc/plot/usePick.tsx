@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useToast } from '@/components';
 import type { OpenedFile } from '@/src/components/shared';
 import type { Point } from '@/src/libs/geometry';
-import { pickAt, type PlotView } from '@/src/libs/geometry/plot';
+import { pickAt, type PlotView } from '@/src/libs/plot';
 import { formatValue } from '@/src/utils/formatNumber';
 import { createJob } from '@/src/utils/job';
 

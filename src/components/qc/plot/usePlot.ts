@@ -10,7 +10,7 @@ import {
   type Plot,
   type PlotSource,
   plotSource,
-} from '@/src/libs/geometry/plot';
+} from '@/src/libs/plot';
 import type { Analysis, Finding } from '@/src/libs/qc';
 import { createJob } from '@/src/utils/job';
 

@@ -10,7 +10,7 @@ import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Point } from '@/src/libs/geometry';
-import { moveView, type PlotView, type Rect, type ViewLimits } from '@/src/libs/geometry/plot';
+import { moveView, type PlotView, type Rect, type ViewLimits } from '@/src/libs/plot';
 
 interface Handlers {
   onSettle(): void;

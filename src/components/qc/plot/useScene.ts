@@ -1,9 +1,9 @@
 import { useCallback, useState } from 'react';
 
 import { useTask } from '@/src/components/shared';
-import { drawScene, type Plot, type PlotView, type Rect, type Scene } from '@/src/libs/geometry/plot';
+import { drawPlot, type Plot, type PlotView, type Rect, type PlotScene } from '@/src/libs/plot';
 
-export interface DrawnScene extends Scene {
+export interface DrawnScene extends PlotScene {
   view: PlotView;
 }
 
@@ -13,7 +13,7 @@ export function useScene(plot: Plot, view: PlotView, area: Rect, overscan?: numb
   useTask(
     useCallback(
       async (job) => {
-        const drawn = await drawScene(plot, view, area, job, overscan);
+        const drawn = await drawPlot(plot, view, area, job, overscan);
         // Throws if a newer view has taken over.
         await job.checkpoint();
         setScene({ ...drawn, view });

@@ -1,0 +1,14 @@
+export { describeFar, drawPlot } from './drawPlot';
+export { foldBars } from './foldBars';
+export { type GeometryPicture, geometrySvg } from './geometrySvg';
+export { gridPlot } from './gridPlot';
+export { SWATCH } from './legend';
+export { defaultLayers, mapPlot } from './mapPlot';
+export { markFinding } from './markFinding';
+export { moveView, type ViewLimits, viewLimits } from './moveView';
+export { type Palette, PALETTES } from './palette';
+export { pickAt } from './pickAt';
+export type { Plot } from './Plot';
+export { type PlotSource, plotSource } from './plotSource';
+export { FONT_SIZE, type Rect, type PlotScene, type Shape, type Size } from './Shape';
+export { areaOf, fitView, heightFor, type View as PlotView } from './view';

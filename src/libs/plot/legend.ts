@@ -1,0 +1,54 @@
+import { countOf, formatCount } from '@/src/utils/formatNumber';
+
+import { dotShapes, markShapes } from './dotShapes';
+import { PLAIN_PAINT } from './foldClasses';
+import type { Paint } from './palette';
+import type { MarkKind, Marks, PlotLayer } from './Plot';
+import type { PlotSource } from './plotSource';
+import { rectPath, type Shape } from './Shape';
+
+export interface LegendEntry {
+  label: string;
+  /** Drawn in a square of `SWATCH` points. */
+  swatch: Shape[];
+}
+
+export const SWATCH = 14;
+const CENTRE = `M${SWATCH / 2} ${SWATCH / 2}h0`;
+const MARK_LABELS: Record<MarkKind, string> = {
+  dead: 'Dead',
+  hole: 'Hole',
+  stray: 'Outside its bin',
+  duplicate: 'Duplicate',
+  marked: 'This finding',
+  markedGap: 'This finding',
+};
+
+function area(label: string, fill: Paint): LegendEntry {
+  return { label, swatch: [{ d: rectPath({ x: 1, y: 1, width: SWATCH - 2, height: SWATCH - 2 }), fill }] };
+}
+
+export function markEntry(kind: MarkKind): LegendEntry {
+  return { label: MARK_LABELS[kind], swatch: markShapes(kind, CENTRE, 9) };
+}
+
+export function legendOf({ folds, dead }: PlotSource, layers: PlotLayer[], marks: Marks[]): LegendEntry[] {
+  const ofLayers = layers.flatMap(({ name }): LegendEntry[] => {
+    if (name !== 'cdp') {
+      return [{ label: name === 'source' ? 'Source' : 'Receiver', swatch: dotShapes(name, CENTRE, 8) }];
+    }
+    if (folds.length === 0) return [area('CDP', PLAIN_PAINT)];
+    return folds.map(({ label, paint }, index) => area(index === 0 ? `Fold ${label}` : label, paint));
+  });
+  const ofMarks = marks.filter(({ x }) => x.length > 0).map(({ kind }) => markEntry(kind));
+  const hasOnlyDeadAreas = dead.length > 0 && !ofMarks.some(({ label }) => label === MARK_LABELS.dead);
+  return [...ofLayers, ...(hasOnlyDeadAreas ? [area(MARK_LABELS.dead, 'dead')] : []), ...ofMarks];
+}
+
+export function holeNotes({ holes, survey }: PlotSource): string[] {
+  const count = survey.numbering?.missing?.holes ?? 0;
+  if (count <= holes.length) return [];
+  return [
+    `The first ${formatCount(holes.length)} of ${countOf(count, 'hole')} are marked; the rest are blank.`,
+  ];
+}
