@@ -11,10 +11,12 @@ import {
   inventoryRow,
   isDecoded,
   isInventoryTruncated,
+  type LayoutOverrides,
   locateTrace,
   MAPPED_FIELDS,
   mappingProblem,
   NotSegyError,
+  overridesProblem,
   readTextRecord,
   readTraceHeader,
   recordingDelayMs,
@@ -78,8 +80,13 @@ function gridSummary({ grid, numbering }: Survey): object | null {
   return { ...steps, holes: numbering.missing?.holes ?? null, inlineSpacing, crosslineSpacing, azimuthDeg };
 }
 
-async function inspect(source: ByteSource, mapping: ByteMapping, withSamples: boolean): Promise<object> {
-  const analysed = await analyse(source, mapping, createJob());
+async function inspect(
+  source: ByteSource,
+  mapping: ByteMapping,
+  withSamples: boolean,
+  overrides: LayoutOverrides,
+): Promise<object> {
+  const analysed = await analyse(source, mapping, createJob(), overrides);
   const { segy, inventory, analysis } = analysed;
   const { layout } = segy;
   const suggested = analysis.suggestion?.mapping;
@@ -117,14 +124,27 @@ async function main(): Promise<void> {
   const options = {
     samples: { type: 'boolean', default: false },
     map: { type: 'string', default: '' },
+    format: { type: 'string' },
+    'samples-per-trace': { type: 'string' },
+    'interval-us': { type: 'string' },
+    'byte-order': { type: 'string' },
   } as const;
   const { values, positionals } = parseArgs({ options, allowPositionals: true });
   if (positionals.length === 0) throw new Error('Name at least one file.');
   const mapping = parseMapping(values.map);
+  const numberOf = (text?: string): number | undefined => (text === undefined ? undefined : Number(text));
+  const overrides = {
+    formatCode: numberOf(values.format),
+    samplesPerTrace: numberOf(values['samples-per-trace']),
+    sampleIntervalUs: numberOf(values['interval-us']),
+    byteOrder: values['byte-order'] as LayoutOverrides['byteOrder'],
+  };
+  const problem = overridesProblem(overrides);
+  if (problem) throw new Error(problem);
   for (const file of positionals) {
-    const result = await withFileSource(file, (source) => inspect(source, mapping, values.samples)).catch(
-      refusal,
-    );
+    const result = await withFileSource(file, (source) =>
+      inspect(source, mapping, values.samples, overrides),
+    ).catch(refusal);
     console.log(JSON.stringify({ file, ...result }));
   }
 }

@@ -34,7 +34,7 @@ const FREE_UP = 'Delete files from the Library or from the device, then try agai
 async function lookAtHeaders(picked: PickedFile, signal: AbortSignal): Promise<void> {
   const original = await picked.open();
   try {
-    await refuseUnlessSegy(original, createJob({ signal }));
+    await refuseUnlessSegy(original, {}, createJob({ signal }));
   } finally {
     await original.close();
   }

@@ -1,5 +1,5 @@
 import { analyseGeometry, type MappingSuggestion, suggestMapping, type Survey } from '@/src/libs/geometry';
-import { type ByteMapping, type ScannedSegy, scanSegy } from '@/src/libs/segy';
+import { type ByteMapping, type LayoutOverrides, type ScannedSegy, scanSegy } from '@/src/libs/segy';
 import type { ByteSource } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
 
@@ -49,8 +49,13 @@ const CHECKS: Record<CheckId, Check> = {
 };
 
 /** Reads a file's headers and makes every check, or throws `NotSegyError`. */
-export async function analyse(source: ByteSource, mapping: ByteMapping, job: Job): Promise<AnalysedSegy> {
-  const { segy, inventory } = await scanSegy(source, mapping, job.part(0, 0.75));
+export async function analyse(
+  source: ByteSource,
+  mapping: ByteMapping,
+  job: Job,
+  overrides?: LayoutOverrides,
+): Promise<AnalysedSegy> {
+  const { segy, inventory } = await scanSegy(source, mapping, job.part(0, 0.75), overrides);
   const geometry = await analyseGeometry(segy.layout, inventory, mapping, job.part(0.75, 0.9));
   const suggestion = await suggestMapping(segy, mapping, geometry.survey, job);
 

@@ -5,6 +5,7 @@ import { chooseFraming } from './layout/chooseFraming';
 import { completeLayout } from './layout/completeLayout';
 import { cutIntoTraces } from './layout/cutIntoTraces';
 import { fixedTraceStart, knownHeaderBytes, type Layout } from './layout/Layout';
+import type { LayoutOverrides } from './layout/LayoutOverrides';
 import type { TraceTable } from './layout/walkTraces';
 
 /** A SEG-Y file whose traces can be found. */
@@ -23,14 +24,23 @@ export interface TraceLocation {
 }
 
 /** Throws `NotSegyError` after a few small reads if the file is to be refused. */
-export async function refuseUnlessSegy(source: ByteSource, job: Job): Promise<void> {
-  await chooseFraming(source, job);
+export async function refuseUnlessSegy(
+  source: ByteSource,
+  overrides: LayoutOverrides,
+  job: Job,
+): Promise<void> {
+  await chooseFraming(source, overrides, job);
 }
 
 /** Works out the file's layout, or throws `NotSegyError`. */
-export async function openSegy(source: ByteSource, job: Job, lengthsVary?: boolean): Promise<Segy> {
-  const cut = await cutIntoTraces(source, await chooseFraming(source, job), job, lengthsVary);
-  return { source, layout: await completeLayout(source, cut), traces: cut.traces };
+export async function openSegy(
+  source: ByteSource,
+  overrides: LayoutOverrides,
+  job: Job,
+  lengthsVary?: boolean,
+): Promise<Segy> {
+  const cut = await cutIntoTraces(source, await chooseFraming(source, overrides, job), job, lengthsVary);
+  return { source, layout: await completeLayout(source, cut, overrides), traces: cut.traces };
 }
 
 export function traceStart({ layout, traces }: Omit<Segy, 'source'>, index: number): number {

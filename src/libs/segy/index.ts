@@ -18,6 +18,7 @@ export * from './inventory/Inventory';
 export { readColumn } from './inventory/readColumn';
 export { readInventory } from './inventory/scanInventory';
 export { knownHeaderBytes, type Layout, traceStride } from './layout/Layout';
+export { type LayoutOverrides, overridesProblem } from './layout/LayoutOverrides';
 export type { TraceTable } from './layout/walkTraces';
 export { NotSegyError } from './NotSegyError';
 export { revisionLabel } from './revision';

@@ -5,6 +5,7 @@ import type { Job } from '@/src/utils/job';
 import type { ByteMapping } from './inventory/byteMapping';
 import type { Inventory } from './inventory/Inventory';
 import { scanInventory } from './inventory/scanInventory';
+import type { LayoutOverrides } from './layout/LayoutOverrides';
 import { openSegy, type Segy } from './Segy';
 
 export interface ScannedSegy {
@@ -13,13 +14,18 @@ export interface ScannedSegy {
 }
 
 /** Opens a file and scans its trace headers, or throws `NotSegyError`. */
-export async function scanSegy(source: ByteSource, mapping: ByteMapping, job: Job): Promise<ScannedSegy> {
-  const segy = await openSegy(source, job.part(0, 0.3));
+export async function scanSegy(
+  source: ByteSource,
+  mapping: ByteMapping,
+  job: Job,
+  overrides: LayoutOverrides = {},
+): Promise<ScannedSegy> {
+  const segy = await openSegy(source, overrides, job.part(0, 0.3));
   const inventory = await scanInventory(segy, mapping, job.part(segy.traces ? 0.3 : 0, 1));
   if (segy.traces || isConstant(inventory.statedSamples)) return { segy, inventory };
 
   // A longer and a shorter trace can cancel out between the few headers that opening looks at.
-  const walked = await openSegy(source, job.part(1, 1), true);
+  const walked = await openSegy(source, overrides, job.part(1, 1), true);
   if (!walked.traces) return { segy, inventory };
   return { segy: walked, inventory: await scanInventory(walked, mapping, job.part(1, 1)) };
 }

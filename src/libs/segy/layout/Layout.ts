@@ -1,6 +1,7 @@
 import type { ByteOrder, Revision } from '../revision';
 import { TRACE_HEADER_BYTES } from '../sizes';
 import type { TextEncoding } from '../text/characterSets';
+import type { LayoutOverrides } from './LayoutOverrides';
 
 /** One way of cutting a file into traces. */
 export interface Framing {
@@ -27,7 +28,10 @@ export interface Layout extends Framing {
   textEncoding: TextEncoding;
   revision: Revision;
   revisionMinor: number;
+  /** The binary header's code. */
   formatCode: number;
+  /** The code in use: the user's, else the header's. */
+  sampleFormat: number;
   /** 0 when no header gives one. */
   sampleIntervalUs: number;
   /** The first trace's recording delay. */
@@ -44,6 +48,7 @@ export interface Layout extends Framing {
   trailingBytes: number;
   /** What the binary header claims, 0 where it is silent. */
   declared: { samplesPerTrace: number; sampleIntervalUs: number; traceCount: number };
+  overrides: LayoutOverrides;
   /** Everything that was inferred, in words for the user. */
   notes: string[];
 }

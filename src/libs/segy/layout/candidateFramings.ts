@@ -6,6 +6,7 @@ import { FILE_HEADER_BYTES, TEXT_BYTES, TRACE_HEADER_BYTES } from '../sizes';
 import { decodeDetected, looksLikeText } from '../text/detectEncoding';
 import { statedSamples } from '../traceTiming';
 import { fixedTraceStart, type Framing, knownHeaderBytes } from './Layout';
+import type { LayoutOverrides } from './LayoutOverrides';
 import { declaredValue, type FileHeader } from './readFileHeader';
 import { countTextRecords, countToEndText } from './textRecords';
 
@@ -46,12 +47,13 @@ function extraHeaderCounts(header: FileHeader, secondBlockName: string): number[
 function sampleShapes(
   header: FileHeader,
   inFirstTrace: number,
+  { samplesPerTrace: given, formatCode = header.value('formatCode') }: LayoutOverrides,
 ): Pick<Framing, 'samplesPerTrace' | 'bytesPerSample'>[] {
   const declared = declaredValue(header, 'samplesPerTrace', 'extendedSamples');
-  const stated = distinct([declared, header.value('samplesPerTrace'), inFirstTrace]).filter(
+  const stated = distinct(given ? [given] : [declared, header.value('samplesPerTrace'), inFirstTrace]).filter(
     (count) => count > 0,
   );
-  const format = SAMPLE_FORMATS[header.value('formatCode')];
+  const format = SAMPLE_FORMATS[formatCode];
   return (format ? [format.bytes] : SAMPLE_SIZES).flatMap((bytesPerSample) =>
     stated.map((samplesPerTrace) => ({ samplesPerTrace, bytesPerSample })),
   );
@@ -76,6 +78,7 @@ function dataEnds(framing: Framing, header: FileHeader, textRecordsAtEnd: number
 export async function candidateFramings(
   source: ByteSource,
   header: FileHeader,
+  overrides: LayoutOverrides,
   job: Job,
 ): Promise<Framing[]> {
   const candidates: Framing[] = [];
@@ -85,7 +88,10 @@ export async function candidateFramings(
     header.textOffset + FILE_HEADER_BYTES,
     job,
   );
-  for (const start of await startsOf(source, header, job)) {
+  const { firstTraceOffset } = overrides;
+  for (const start of firstTraceOffset
+    ? [{ firstTraceOffset, extTextHeaders: 0 }]
+    : await startsOf(source, header, job)) {
     const firstTrace = await source.read(start.firstTraceOffset, 2 * TRACE_HEADER_BYTES);
     const isText = looksLikeText(firstTrace.subarray(0, TRACE_HEADER_BYTES));
     const name = decodeDetected(firstTrace.subarray(2 * TRACE_HEADER_BYTES - 8)).replace(/[\0 ]/g, '');
@@ -98,7 +104,7 @@ export async function candidateFramings(
       // A header filled with spaces reads as text, but text does not state the sample count.
       if (isText && inFirstTrace !== header.value('samplesPerTrace')) continue;
 
-      for (const shape of sampleShapes(header, inFirstTrace)) {
+      for (const shape of sampleShapes(header, inFirstTrace, overrides)) {
         const framing = { ...form, ...shape, trailerRecords: 0, dataEnd: source.size };
         for (const dataEnd of dataEnds(framing, header, textRecordsAtEnd)) {
           candidates.push({ ...framing, dataEnd, trailerRecords: (source.size - dataEnd) / TEXT_BYTES });

@@ -7,6 +7,7 @@ import { SAMPLE_FORMATS } from '../sampleFormats';
 import { candidateFramings } from './candidateFramings';
 import { guessedFramings } from './guessedFramings';
 import type { Framing } from './Layout';
+import type { LayoutOverrides } from './LayoutOverrides';
 import { otherFormatOf } from './otherFormatOf';
 import { declaredValue, type FileHeader, readFileHeader } from './readFileHeader';
 import { type Evidence, isSettled, weighFraming } from './weighFraming';
@@ -84,20 +85,24 @@ export function whyNothingFits(header: FileHeader): string {
 }
 
 /** Among equally good framings, what the header declares wins. Throws `NotSegyError` if there is none. */
-export async function chooseFraming(source: ByteSource, job: Job): Promise<Framings> {
-  const headers = await readFileHeader(source);
+export async function chooseFraming(
+  source: ByteSource,
+  overrides: LayoutOverrides,
+  job: Job,
+): Promise<Framings> {
+  const headers = await readFileHeader(source, overrides);
   const possible: WeighedFraming[] = [];
-  for (const header of headers.filter(statesSamples)) {
-    for (const framing of await candidateFramings(source, header, job)) {
+  for (const header of headers.filter((one) => overrides.samplesPerTrace || statesSamples(one))) {
+    for (const framing of await candidateFramings(source, header, overrides, job)) {
       const weighed = { header, framing, evidence: await weighFraming(source, framing) };
-      if (isAdmissible(weighed)) possible.push(weighed);
+      if (overrides.samplesPerTrace || isAdmissible(weighed)) possible.push(weighed);
       await job.checkpoint();
     }
   }
 
   const best = possible.reduce((holder, next) => (beats(next, holder) ? next : holder), possible[0]);
   const otherFormat = best && isCredible(best) ? null : await otherFormatOf(source);
-  if (otherFormat || !best) throw new NotSegyError(otherFormat ?? whyNothingFits(headers[0]));
+  if (otherFormat || !best) throw new NotSegyError(otherFormat ?? whyNothingFits(headers[0]), !otherFormat);
   const guess = isSettled(best.evidence) ? null : await confirmedGuess(source, possible[0], job);
   return { best: guess ?? best, isGuess: guess !== null, possible };
 }

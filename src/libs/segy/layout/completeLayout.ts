@@ -11,6 +11,7 @@ import { recordingDelayMs, statedInterval, timeScalarOf } from '../traceTiming';
 import type { Cut } from './cutIntoTraces';
 import { explainLayout } from './explainLayout';
 import { fixedTraceStart, knownHeaderBytes, type Layout } from './Layout';
+import type { LayoutOverrides } from './LayoutOverrides';
 import { declaredValue } from './readFileHeader';
 
 const LENGTH_UNITS: Record<number, Layout['lengthUnit'] | undefined> = { 1: 'm', 2: 'ft' };
@@ -37,7 +38,11 @@ async function someHeaders(
   );
 }
 
-export async function completeLayout(source: ByteSource, cut: Cut): Promise<Layout> {
+export async function completeLayout(
+  source: ByteSource,
+  cut: Cut,
+  overrides: LayoutOverrides,
+): Promise<Layout> {
   const { header, framing, traces } = cut;
   const declared = {
     samplesPerTrace: declaredValue(header, 'samplesPerTrace', 'extendedSamples'),
@@ -56,7 +61,8 @@ export async function completeLayout(source: ByteSource, cut: Cut): Promise<Layo
     revision: header.revision,
     revisionMinor: header.revisionMinor,
     formatCode: header.value('formatCode'),
-    sampleIntervalUs: declared.sampleIntervalUs || (tracesInterval ?? 0),
+    sampleFormat: overrides.formatCode ?? header.value('formatCode'),
+    sampleIntervalUs: overrides.sampleIntervalUs ?? (declared.sampleIntervalUs || (tracesInterval ?? 0)),
     firstSampleMs: traceHeaders.length > 0 ? recordingDelayMs(traceHeaders[0], 0, framing) : 0,
     lengthUnit: LENGTH_UNITS[header.value('measurementSystem')] ?? null,
     traceCount: cut.traceCount,
@@ -65,6 +71,7 @@ export async function completeLayout(source: ByteSource, cut: Cut): Promise<Layo
     maxSamples: traces ? extentOf(traces.sampleCounts).max : framing.samplesPerTrace,
     trailingBytes: cut.stoppedAtBound ? 0 : framing.dataEnd - cut.end,
     declared,
+    overrides,
   };
   const notes = explainLayout({
     layout,

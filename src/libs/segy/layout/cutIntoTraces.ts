@@ -100,6 +100,6 @@ export async function cutIntoTraces(
   const fixed = await fixedCut(source, best);
   const walked = lengthsVary ? await walkedCut(source, possible, job) : null;
   if (walked && isBetter(walked, fixed)) return walked;
-  if (await isOnlyNoise(source, fixed)) throw new NotSegyError(whyNothingFits(fixed.header));
+  if (await isOnlyNoise(source, fixed)) throw new NotSegyError(whyNothingFits(fixed.header), true);
   return fixed;
 }

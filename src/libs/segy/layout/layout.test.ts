@@ -362,7 +362,7 @@ describe('large files', () => {
   });
 
   test('offsets past 4 GiB work', async () => {
-    const segy = await openSegy(numberedFile(30_000, 100_000), createJob());
+    const segy = await openSegy(numberedFile(30_000, 100_000), {}, createJob());
     expect(segy.layout.fileSize).toBeGreaterThan(2 ** 32);
     expect(viewOf(await readTraceHeader(segy, 99_999)).getInt32(192)).toBe(99_999);
   });

@@ -8,6 +8,7 @@ import { type ByteOrder, parseRevision, type RevisionStamp } from '../revision';
 import { SAMPLE_FORMATS } from '../sampleFormats';
 import { FILE_HEADER_BYTES, TAPE_LABEL_BYTES } from '../sizes';
 import { decodeText } from '../text/characterSets';
+import type { LayoutOverrides } from './LayoutOverrides';
 import { otherFormatOf } from './otherFormatOf';
 
 /** The textual and binary headers, read in one byte order. */
@@ -39,7 +40,7 @@ export function fileHeaderOf(bytes: Uint8Array, textOffset: number, byteOrder: B
 }
 
 /** The file's header in each byte order that it could have, the likelier first. */
-export async function readFileHeader(source: ByteSource): Promise<FileHeader[]> {
+export async function readFileHeader(source: ByteSource, overrides: LayoutOverrides): Promise<FileHeader[]> {
   const start = await source.read(0, TAPE_LABEL_BYTES + FILE_HEADER_BYTES);
   const textOffset = TAPE_LABEL.test(decodeText(start.subarray(0, 15), 'ascii')) ? TAPE_LABEL_BYTES : 0;
   if (source.size < textOffset + FILE_HEADER_BYTES) {
@@ -57,6 +58,7 @@ export async function readFileHeader(source: ByteSource): Promise<FileHeader[]> 
   // A format code is known in one order at most. It agrees with the constant unless a tool swapped
   // the file's fields without knowing of the constant, and then it is the code that is right.
   const settled =
+    both.find((header) => header.byteOrder === overrides.byteOrder) ??
     both.find((header) => SAMPLE_FORMATS[header.value('formatCode')]) ??
     both.find((header) => header.orderEvidence === 'constant');
   return settled ? [settled] : both;
