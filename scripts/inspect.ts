@@ -28,13 +28,13 @@ import { createJob } from '@/src/utils/job';
 
 import { withFileSource } from './fileSource';
 
-const USAGE = 'Usage: npm run -s inspect -- [--samples] [--map inline=9/4,x=181/4f] FILE...';
-const TYPES: Record<string, FieldMapping['type']> = { '': 'signed', u: 'unsigned', f: 'float' };
+const USAGE = 'Usage: npm run -s inspect -- [--samples] [--decode] [--map inline=9/4,x=181/4f] FILE...';
+const TYPES: Record<string, FieldMapping['type']> = { '': 'signed', u: 'unsigned', f: 'float', i: 'ibm' };
 
 function parseMapping(text: string): ByteMapping {
   const mapping = { ...DEFAULT_MAPPING };
   for (const entry of text.split(',').filter(Boolean)) {
-    const [, key, start, length, type] = /^(\w+)=(\d+)\/([24])([uf]?)$/.exec(entry.trim()) ?? [];
+    const [, key, start, length, type] = /^(\w+)=(\d+)\/([24])([ufi]?)$/.exec(entry.trim()) ?? [];
     const name = MAPPED_FIELDS.find((field) => field === key);
     if (!name)
       throw new Error(
@@ -85,8 +85,9 @@ async function inspect(
   mapping: ByteMapping,
   withSamples: boolean,
   overrides: LayoutOverrides,
+  decode: boolean,
 ): Promise<object> {
-  const analysed = await analyse(source, mapping, createJob(), overrides);
+  const analysed = await analyse(source, mapping, createJob(), overrides, decode);
   const { segy, inventory, analysis } = analysed;
   const { layout } = segy;
   const suggested = analysis.suggestion?.mapping;
@@ -94,6 +95,7 @@ async function inspect(
     revision: layout.revision,
     byteOrder: layout.byteOrder,
     formatCode: layout.formatCode,
+    decodedAs: layout.decodedAs,
     sampleIntervalUs: layout.sampleIntervalUs,
     samplesPerTrace: layout.samplesPerTrace,
     traceCount: layout.traceCount,
@@ -123,6 +125,7 @@ function refusal(error: Error): object {
 async function main(): Promise<void> {
   const options = {
     samples: { type: 'boolean', default: false },
+    decode: { type: 'boolean', default: false },
     map: { type: 'string', default: '' },
     format: { type: 'string' },
     'samples-per-trace': { type: 'string' },
@@ -143,7 +146,7 @@ async function main(): Promise<void> {
   if (problem) throw new Error(problem);
   for (const file of positionals) {
     const result = await withFileSource(file, (source) =>
-      inspect(source, mapping, values.samples, overrides),
+      inspect(source, mapping, values.samples, overrides, values.decode),
     ).catch(refusal);
     console.log(JSON.stringify({ file, ...result }));
   }

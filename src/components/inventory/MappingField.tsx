@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Row, SegmentedControl, space, Text, TextField } from '@/components';
-import { type FieldMapping, mappingProblem } from '@/src/libs/segy';
+import { type FieldMapping, isFloatType, mappingProblem } from '@/src/libs/segy';
 import { parseWholeNumber } from '@/src/utils/parseWholeNumber';
 
 /** A field's mapping as it is being typed. */
@@ -28,6 +28,7 @@ const TYPES = [
   { value: 'signed', label: 'Signed' },
   { value: 'unsigned', label: 'Unsigned' },
   { value: 'float', label: 'IEEE float' },
+  { value: 'ibm', label: 'IBM float' },
 ] as const;
 
 export function MappingField({ name, draft, preview, onChange }: Props) {
@@ -59,7 +60,7 @@ export function MappingField({ name, draft, preview, onChange }: Props) {
         label={`${name} type`}
         options={TYPES}
         value={draft.type}
-        onChange={(type) => onChange({ ...draft, type, length: type === 'float' ? 4 : draft.length })}
+        onChange={(type) => onChange({ ...draft, type, length: isFloatType(type) ? 4 : draft.length })}
       />
       {problem ? (
         <Text role="alert" variant="caption" color="fail">

@@ -37,7 +37,7 @@ export async function buildTile(
   onRun?: (run: SampleRun) => void,
 ): Promise<Tile> {
   const format = runFormat(gained, region.rowStep);
-  const isCopied = bucket === 1 && format.formatCode === 5;
+  const isCopied = bucket === 1 && format.decodedAs === 5;
   const bigEndian = isCopied && format.byteOrder === 'big';
   const texelsFor = (samples: number): number => (bucket === 1 ? samples : 2 * Math.ceil(samples / bucket));
   const rowsPerTexel = bucket === 1 ? region.rowStep : bucket / 2;

@@ -1,7 +1,7 @@
-import { decodeSamples, type Layout } from '@/src/libs/segy';
+import { decodeSamples, type SampleEncoding } from '@/src/libs/segy';
 import { viewOf } from '@/src/utils/byteSource';
 
-export type SampleFormat = Pick<Layout, 'formatCode' | 'byteOrder' | 'bytesPerSample'>;
+export type SampleFormat = SampleEncoding;
 
 /** Part of a trace in memory. */
 export interface SampleRun {
@@ -10,7 +10,7 @@ export interface SampleRun {
 }
 
 /** What a Float32Array holds: every device that runs the app is little-endian. */
-export const NATIVE_FLOAT: SampleFormat = { formatCode: 5, byteOrder: 'little', bytesPerSample: 4 };
+export const NATIVE_FLOAT: SampleFormat = { decodedAs: 5, byteOrder: 'little', bytesPerSample: 4 };
 
 /**
  * Sixteen bits say enough about a sample to place it within a pixel: all of a 16-bit integer, or a float to
@@ -22,8 +22,8 @@ interface SampleCodes {
   stride: number;
 }
 
-export function hasCodes({ formatCode }: SampleFormat): boolean {
-  return formatCode === 5 || formatCode === 3;
+export function hasCodes({ decodedAs }: SampleFormat): boolean {
+  return decodedAs === 5 || decodedAs === 3;
 }
 
 export function codesOf({ bytes, format }: SampleRun): SampleCodes {
@@ -37,7 +37,7 @@ const tables = new Map<string, Float32Array>();
 
 /** The value of each code, with zero for those that are not finite. */
 export function codeValues(format: SampleFormat): Float32Array {
-  const key = `${format.formatCode} ${format.byteOrder}`;
+  const key = `${format.decodedAs} ${format.byteOrder}`;
   const known = tables.get(key);
   if (known) return known;
 

@@ -4,6 +4,7 @@ import {
   type ByteMapping,
   DEFAULT_MAPPING,
   type Inventory,
+  isFloatType,
   isInventoryTruncated,
   isSameField,
   isShotKey,
@@ -119,7 +120,7 @@ export async function analyseGeometry(
   const coordinates = unitsOf(traces, layout, samples, doubtsCdp);
   const placed = { ...traces, ...(await toPlane(coordinates, traces, job)) };
   const cdpSample = samples.find(([layer]) => layer === 'cdp')?.[1] ?? [];
-  const hasFloatBits = mapping.x.type !== 'float' && areFloatBits(traces, cdpSample);
+  const hasFloatBits = !isFloatType(mapping.x.type) && areFloatBits(traces, cdpSample);
   const isFalse = hasFloatBits || (doubtsCdp && areLineNumbers(traces, cdpSample));
   const transform = bins && shape === 'grid' && !isFalse ? fitGrid(placed, bins) : null;
   await job.checkpoint(0.7);

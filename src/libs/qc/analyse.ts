@@ -19,7 +19,7 @@ import { sampleInterval } from './checks/sampleInterval';
 import { type CheckId, type Finding, worstFirst } from './Finding';
 
 /** Raise this whenever reading or checking changes, so that stored results are rebuilt from their files. */
-export const ANALYSIS_VERSION = 1;
+export const ANALYSIS_VERSION = 2;
 
 /** Plain data, so it can be stored. */
 export interface Analysis {
@@ -54,8 +54,9 @@ export async function analyse(
   mapping: ByteMapping,
   job: Job,
   overrides?: LayoutOverrides,
+  decode?: boolean,
 ): Promise<AnalysedSegy> {
-  const { segy, inventory } = await scanSegy(source, mapping, job.part(0, 0.75), overrides);
+  const { segy, inventory } = await scanSegy(source, mapping, job.part(0, 0.75), overrides, decode);
   const geometry = await analyseGeometry(segy.layout, inventory, mapping, job.part(0.75, 0.9));
   const suggestion = await suggestMapping(segy, mapping, geometry.survey, job);
 

@@ -29,7 +29,7 @@ const mutation = fc.record({
 const fieldMapping = fc.record({
   startByte: fc.integer({ min: 1, max: 237 }),
   length: fc.constant(4),
-  type: fc.constantFrom('signed', 'unsigned', 'float'),
+  type: fc.constantFrom('signed', 'unsigned', 'float', 'ibm'),
 });
 const mappings = fc.oneof(
   fc.constant({}),

@@ -39,7 +39,10 @@ test('a row gives the field’s storage and its codes in order', () => {
   expect(bodyOf('binary-header')).toContain('`-1` Other&#10;`0` Unknown&#10;`1` As recorded');
 });
 
-test('the format table says that exactly codes 2, 3, 5 and 8 are drawn', () => {
-  const drawn = Array.from(bodyOf('sample-formats').matchAll(/^\| (\d+) .*Decoded/gm), ([, code]) => code);
+test('the format table says that exactly codes 2, 3, 5 and 8 are decoded on import', () => {
+  const drawn = Array.from(
+    bodyOf('sample-formats').matchAll(/^\| (\d+) .*Decoded on import/gm),
+    ([, code]) => code,
+  );
   expect(drawn).toEqual(['2', '3', '5', '8']);
 });

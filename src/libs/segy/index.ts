@@ -1,4 +1,3 @@
-export { decodeSamples } from './decodeSamples';
 export { type BinaryHeaderRow, describeBinaryHeader } from './describeBinaryHeader';
 export { describeTraceHeader } from './describeTraceHeader';
 export { BINARY_FIELDS } from './fields/binaryFields';
@@ -22,7 +21,8 @@ export { type LayoutOverrides, overridesProblem } from './layout/LayoutOverrides
 export type { TraceTable } from './layout/walkTraces';
 export { NotSegyError } from './NotSegyError';
 export { revisionLabel } from './revision';
-export { isDecoded, notDecodedMessage, SAMPLE_FORMATS, sampleFormatName } from './sampleFormats';
+export { notDecodedMessage, SAMPLE_FORMATS, type SampleFormat, sampleFormatName } from './sampleFormats';
+export * from './samples';
 export { applyScalar, isLegalScalar } from './scalars';
 export { type ScannedSegy, scanSegy } from './scanSegy';
 export * from './Segy';

@@ -1,24 +1,46 @@
+import type { Extent } from '@/src/utils/extentOf';
+
+import { type Decoder, ibmFloats, integers24, integers64, nativeValues } from './samples/decoders';
+
 export interface SampleFormat {
   name: string;
   bytes: number;
-  decoded: boolean;
+  /** Null for a format that cannot be decoded. */
+  decoder: Decoder | null;
+  /** Import decodes it unasked; the others wait for the user. */
+  isDecodedOnImport?: true;
+  /** What an integer format can hold. */
+  limits?: Extent;
 }
 
+function signed(bits: number, decoder: Decoder): SampleFormat {
+  const limits = { min: -(2 ** (bits - 1)), max: 2 ** (bits - 1) - 1 };
+  return { name: `${bits}-bit integer`, bytes: bits / 8, decoder, limits };
+}
+
+function unsigned(bits: number, decoder: Decoder): SampleFormat {
+  const limits = { min: 0, max: 2 ** bits - 1 };
+  return { name: `${bits}-bit unsigned integer`, bytes: bits / 8, decoder, limits };
+}
+
+export const IBM_FLOAT = 1;
+export const IEEE_FLOAT = 5;
+
 export const SAMPLE_FORMATS: Readonly<Record<number, SampleFormat | undefined>> = {
-  1: { name: 'IBM float', bytes: 4, decoded: false },
-  2: { name: '32-bit integer', bytes: 4, decoded: true },
-  3: { name: '16-bit integer', bytes: 2, decoded: true },
-  4: { name: 'Fixed point with gain', bytes: 4, decoded: false },
-  5: { name: 'IEEE float', bytes: 4, decoded: true },
-  6: { name: 'IEEE double', bytes: 8, decoded: false },
-  7: { name: '24-bit integer', bytes: 3, decoded: false },
-  8: { name: '8-bit integer', bytes: 1, decoded: true },
-  9: { name: '64-bit integer', bytes: 8, decoded: false },
-  10: { name: '32-bit unsigned integer', bytes: 4, decoded: false },
-  11: { name: '16-bit unsigned integer', bytes: 2, decoded: false },
-  12: { name: '64-bit unsigned integer', bytes: 8, decoded: false },
-  15: { name: '24-bit unsigned integer', bytes: 3, decoded: false },
-  16: { name: '8-bit unsigned integer', bytes: 1, decoded: false },
+  1: { name: 'IBM float', bytes: 4, decoder: ibmFloats },
+  2: { ...signed(32, nativeValues('Int32')), isDecodedOnImport: true },
+  3: { ...signed(16, nativeValues('Int16')), isDecodedOnImport: true },
+  4: { name: 'Fixed point with gain', bytes: 4, decoder: null },
+  5: { name: 'IEEE float', bytes: 4, decoder: nativeValues('Float32'), isDecodedOnImport: true },
+  6: { name: 'IEEE double', bytes: 8, decoder: nativeValues('Float64') },
+  7: signed(24, integers24({ isSigned: true })),
+  8: { ...signed(8, nativeValues('Int8')), isDecodedOnImport: true },
+  9: signed(64, integers64('i8')),
+  10: unsigned(32, nativeValues('Uint32')),
+  11: unsigned(16, nativeValues('Uint16')),
+  12: unsigned(64, integers64('u8')),
+  15: unsigned(24, integers24({ isSigned: false })),
+  16: unsigned(8, nativeValues('Uint8')),
 };
 
 /** Every size that a sample has in some format, commonest first. */
@@ -26,12 +48,6 @@ export const SAMPLE_SIZES = [4, 2, 1, 8, 3];
 
 export function sampleFormatName(formatCode: number): string {
   return SAMPLE_FORMATS[formatCode]?.name ?? 'Unknown format';
-}
-
-/** False too when the samples are not the size that the code implies, since the code is then wrong. */
-export function isDecoded(layout: { formatCode: number; bytesPerSample: number }): boolean {
-  const format = SAMPLE_FORMATS[layout.formatCode];
-  return format !== undefined && format.decoded && format.bytes === layout.bytesPerSample;
 }
 
 export function notDecodedMessage(formatCode: number): string {

@@ -6,6 +6,7 @@ import type { ByteMapping } from './inventory/byteMapping';
 import type { Inventory } from './inventory/Inventory';
 import { scanInventory } from './inventory/scanInventory';
 import type { LayoutOverrides } from './layout/LayoutOverrides';
+import { chooseDecoding } from './samples';
 import { openSegy, type Segy } from './Segy';
 
 export interface ScannedSegy {
@@ -19,13 +20,19 @@ export async function scanSegy(
   mapping: ByteMapping,
   job: Job,
   overrides: LayoutOverrides = {},
+  decode: boolean = false,
 ): Promise<ScannedSegy> {
-  const segy = await openSegy(source, overrides, job.part(0, 0.3));
+  async function open(part: Job, lengthsVary?: boolean): Promise<Segy> {
+    const opened = await openSegy(source, overrides, part, lengthsVary);
+    const isFormatGiven = overrides.formatCode !== undefined;
+    return { ...opened, layout: await chooseDecoding(opened, { decode, isFormatGiven }, part) };
+  }
+  const segy = await open(job.part(0, 0.3));
   const inventory = await scanInventory(segy, mapping, job.part(segy.traces ? 0.3 : 0, 1));
   if (segy.traces || isConstant(inventory.statedSamples)) return { segy, inventory };
 
   // A longer and a shorter trace can cancel out between the few headers that opening looks at.
-  const walked = await openSegy(source, overrides, job.part(1, 1), true);
+  const walked = await open(job.part(1, 1), true);
   if (!walked.traces) return { segy, inventory };
   return { segy: walked, inventory: await scanInventory(walked, mapping, job.part(1, 1)) };
 }

@@ -1,15 +1,18 @@
-import { INVENTORY_BOUND, SAMPLE_FORMATS } from '@/src/libs/segy';
+import { INVENTORY_BOUND, SAMPLE_FORMATS, type SampleFormat } from '@/src/libs/segy';
 import { formatCount } from '@/src/utils/formatNumber';
 
 import type { ArticleText } from '../Article';
 import { markdownTable } from '../markdownTable';
 
+function whenDecoded({ decoder, isDecodedOnImport }: SampleFormat): string {
+  if (!decoder) return '*Headers only*';
+  return isDecodedOnImport ? 'Decoded on import' : '*Decoded when you ask*';
+}
+
 const formatTable = markdownTable(
   ['#Code', 'Stored as', '#Bytes'],
   Object.entries(SAMPLE_FORMATS).flatMap(([code, format]) =>
-    format
-      ? [[code, [format.name, format.decoded ? 'Decoded and drawn' : '*Headers only*'], format.bytes]]
-      : [],
+    format ? [[code, [format.name, whenDecoded(format)], format.bytes]] : [],
   ),
 );
 

@@ -1,5 +1,7 @@
-/** Signed, unsigned or floating point, and the size in bytes. */
-export type ValueType = 'i2' | 'i4' | 'i8' | 'u1' | 'u2' | 'u4' | 'u8' | 'f4' | 'f8';
+import { ibmValue } from '../samples/ibmFloat';
+
+/** Signed, unsigned, IEEE float or IBM's hexadecimal float, and the size in bytes. */
+export type ValueType = 'i2' | 'i4' | 'i8' | 'u1' | 'u2' | 'u4' | 'u8' | 'f4' | 'f8' | 'h4';
 
 export interface FieldPosition {
   /** Counted from 1, as the standard does: from the file's start for the binary header, else from the header's. */
@@ -52,6 +54,8 @@ export function readValue(view: DataView, offset: number, type: ValueType, littl
       return view.getUint8(offset);
     case 'f4':
       return view.getFloat32(offset, little);
+    case 'h4':
+      return ibmValue(view.getInt32(offset, little));
     case 'f8':
       return view.getFloat64(offset, little);
     case 'i8':

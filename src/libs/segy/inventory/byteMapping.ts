@@ -8,7 +8,7 @@ export type MappedField = (typeof MAPPED_FIELDS)[number];
 export interface FieldMapping {
   startByte: number;
   length: 2 | 4;
-  type: 'signed' | 'unsigned' | 'float';
+  type: 'signed' | 'unsigned' | 'float' | 'ibm';
 }
 
 export type ByteMapping = Record<MappedField, FieldMapping>;
@@ -34,8 +34,12 @@ export const DEFAULT_MAPPING: ByteMapping = {
   scalar: signedAt(TRACE_FIELDS.coordinateScalar.start, 2),
 };
 
+export function isFloatType(type: FieldMapping['type']): boolean {
+  return type === 'float' || type === 'ibm';
+}
+
 export function positionOf({ startByte, length, type }: FieldMapping): FieldPosition {
-  if (type === 'float') return { start: startByte, type: 'f4' };
+  if (isFloatType(type)) return { start: startByte, type: type === 'ibm' ? 'h4' : 'f4' };
   return { start: startByte, type: type === 'signed' ? `i${length}` : `u${length}` };
 }
 
@@ -49,12 +53,13 @@ export function mappingProblem({ startByte, length, type }: FieldMapping): strin
   if (!Number.isInteger(startByte) || startByte < 1 || startByte > lastStart) {
     return `Enter a start byte from 1 to ${lastStart}, so that ${length} bytes fit in the 240-byte header.`;
   }
-  return type === 'float' && length !== 4 ? 'An IEEE float is 4 bytes long.' : null;
+  if (!isFloatType(type) || length === 4) return null;
+  return `An ${type === 'ibm' ? 'IBM' : 'IEEE'} float is 4 bytes long.`;
 }
 
 /** "189/4", or "181/4 float" where the type is not the usual one. */
 export function describeMapping({ startByte, length, type }: FieldMapping): string {
-  return `${startByte}/${length}${type === 'signed' ? '' : ` ${type}`}`;
+  return `${startByte}/${length}${type === 'signed' ? '' : ` ${type === 'ibm' ? 'IBM float' : type}`}`;
 }
 
 export const SHOT_KEY = {

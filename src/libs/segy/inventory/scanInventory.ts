@@ -6,7 +6,7 @@ import type { FieldPosition } from '../fields/HeaderField';
 import { TRACE_FIELDS } from '../fields/traceFields';
 import { applyScalar } from '../scalars';
 import type { Segy } from '../Segy';
-import { type ByteMapping, positionOf } from './byteMapping';
+import { type ByteMapping, isFloatType, positionOf } from './byteMapping';
 import { forEachHeaderBlock, type HeaderBlock, scannedCount } from './headerBlocks';
 import { createInventory, type Inventory, INVENTORY_COLUMNS, type InventoryColumn } from './Inventory';
 import { readColumn } from './readColumn';
@@ -87,7 +87,7 @@ export function readInventory(
   );
 
   for (const name of ['inline', 'crossline'] as const) {
-    if (mapping[name].type === 'float') into[name].set(into[name].map((value) => Math.round(value) || 0));
+    if (isFloatType(mapping[name].type)) into[name].set(into[name].map((value) => Math.round(value) || 0));
   }
   const hasOneScalar = constant.has('scalar') || isConstant(into.scalar);
   for (const name of COORDINATES) {

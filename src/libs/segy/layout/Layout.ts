@@ -32,6 +32,8 @@ export interface Layout extends Framing {
   formatCode: number;
   /** The code in use: the user's, else the header's. */
   sampleFormat: number;
+  /** The format that samples are read as, or null if they are not decoded. `chooseDecoding` sets it. */
+  decodedAs: number | null;
   /** 0 when no header gives one. */
   sampleIntervalUs: number;
   /** The first trace's recording delay. */

@@ -62,6 +62,7 @@ export async function completeLayout(
     revisionMinor: header.revisionMinor,
     formatCode: header.value('formatCode'),
     sampleFormat: overrides.formatCode ?? header.value('formatCode'),
+    decodedAs: null,
     sampleIntervalUs: overrides.sampleIntervalUs ?? (declared.sampleIntervalUs || (tracesInterval ?? 0)),
     firstSampleMs: traceHeaders.length > 0 ? recordingDelayMs(traceHeaders[0], 0, framing) : 0,
     lengthUnit: LENGTH_UNITS[header.value('measurementSystem')] ?? null,
