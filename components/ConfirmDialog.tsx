@@ -12,16 +12,15 @@ interface Props {
   message: string;
   /** Names the act, such as "Delete". */
   confirmLabel: string;
-  cancelLabel?: string;
   /** The act is under way: nothing can be pressed. */
   busy?: boolean;
   onConfirm(): void;
   onCancel(): void;
 }
 
-/** Asks before something is lost. To ask over an open `Sheet`, put it among that sheet's children. */
+/** Asks before something is lost. Never put it in a sheet, which asks through its own `unsaved`. */
 export function ConfirmDialog(props: Props) {
-  const { open, title, message, confirmLabel, cancelLabel = 'Cancel', busy, onConfirm, onCancel } = props;
+  const { open, title, message, confirmLabel, busy, onConfirm, onCancel } = props;
   const styles = useStyles();
   if (!open) return null;
   const cancel = () => !busy && onCancel();
@@ -38,7 +37,7 @@ export function ConfirmDialog(props: Props) {
             <Text color="inkMuted">{message}</Text>
           </ScrollView>
           <Row>
-            <Button grow variant="secondary" label={cancelLabel} disabled={busy} onPress={onCancel} />
+            <Button grow variant="secondary" label="Cancel" disabled={busy} onPress={onCancel} />
             <Button grow variant="danger" label={confirmLabel} busy={busy} onPress={onConfirm} />
           </Row>
         </View>

@@ -1,8 +1,9 @@
-import { useImperativeHandle, useMemo, useRef, type Ref } from 'react';
+import { useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
 import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { cellPadding, DataTableHead, DataTableRow, rowPadding, type Column } from './DataTableRow';
-import { monoAdvance, touchTarget, typography } from './theme';
+import { DataTableHead, DataTableRow, type Column } from './DataTableRow';
+import { touchTarget } from './theme';
 import type { Tone } from './tones';
+import { useColumnWidths } from './useColumnWidths';
 
 export interface DataTableHandle {
   /** Brings a row to the top, or as near as the table's end allows. */
@@ -21,26 +22,13 @@ interface Props {
   ref?: Ref<DataTableHandle>;
 }
 
-/** A title wraps between its words, so a column is as wide as the longest, with room for capitals. */
-function charsOf({ title, chars }: Column): number {
-  return Math.max(chars, ...title.split(' ').map((word) => Math.max(5, word.length)));
-}
-
 /** A virtualised table that fills its parent, which must have a height: not a scrolling screen or sheet. */
 export function DataTable({ label, columns, rowCount, cell, rowTone, onRowPress, ref }: Props) {
   const list = useRef<FlatList<undefined>>(null);
-  const { fontScale } = useWindowDimensions();
+  const { fontScale, width: windowWidth } = useWindowDimensions();
   const height = Math.ceil(touchTarget * Math.max(1, fontScale));
-  const charWidth = typography.monoSmall.fontSize * monoAdvance * fontScale;
-  const sized = useMemo(
-    () =>
-      columns.map((column) => ({
-        ...column,
-        width: Math.ceil(charsOf(column) * charWidth) + 2 * cellPadding + 1,
-      })),
-    [columns, charWidth],
-  );
-  const width = sized.reduce((sum, column) => sum + column.width, 2 * rowPadding);
+  const [room, setRoom] = useState(windowWidth);
+  const { sized, width, widen } = useColumnWidths(columns, room);
   const rows = useMemo<ArrayLike<undefined>>(() => ({ length: rowCount }), [rowCount]);
 
   useImperativeHandle(ref, () => ({
@@ -51,6 +39,7 @@ export function DataTable({ label, columns, rowCount, cell, rowTone, onRowPress,
     <ScrollView
       horizontal
       bounces={false}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
       keyboardShouldPersistTaps="handled"
       style={styles.fill}
       contentContainerStyle={styles.grow}
@@ -70,6 +59,7 @@ export function DataTable({ label, columns, rowCount, cell, rowTone, onRowPress,
               cell={cell}
               tone={rowTone?.(index)}
               onPress={onRowPress}
+              onOverflow={widen}
             />
           )}
           initialNumToRender={20}

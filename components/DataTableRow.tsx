@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 import { makeStyles, space, useTheme } from './theme';
@@ -7,17 +7,19 @@ import { Touchable } from './Touchable';
 
 export interface Column {
   title: string;
-  /** The most characters that a cell holds. Spare width is shared out; too little scrolls sideways. */
+  /** Takes the title's place where the table is too wide for its screen. */
+  shortTitle?: string;
+  /** The characters that a cell is expected to hold. A longer figure widens its column as it comes into view. */
   chars: number;
   /** Words are left-aligned in the text face. Anything else is a figure: monospace and right-aligned. */
   words?: boolean;
   muted?: boolean;
 }
 
-export type SizedColumn = Column & { width: number };
+export type SizedColumn = Column & { heading: string; width: number };
 
-export const cellPadding = space.sm;
-export const rowPadding = space.sm;
+export const cellPadding = 6;
+export const rowPadding = space.lg - cellPadding;
 
 interface Props {
   row: number;
@@ -26,6 +28,7 @@ interface Props {
   cell(row: number, column: number): string;
   tone?: Tone;
   onPress?(row: number): void;
+  onOverflow(column: number, chars: number): void;
 }
 
 function cellLayout({ width, words }: SizedColumn) {
@@ -43,17 +46,23 @@ export function DataTableHead({ columns }: { columns: SizedColumn[] }) {
     <View style={[styles.row, styles.head]}>
       {columns.map((column, index) => (
         <Text key={index} variant="captionStrong" color="inkMuted" style={cellLayout(column)}>
-          {column.title}
+          {column.heading}
         </Text>
       ))}
     </View>
   );
 }
 
-export const DataTableRow = memo(function DataTableRow({ row, height, columns, cell, tone, onPress }: Props) {
+export const DataTableRow = memo(function DataTableRow(props: Props) {
+  const { row, height, columns, cell, tone, onPress, onOverflow } = props;
   const styles = useStyles();
   const { colors } = useTheme();
   const texts = columns.map((_, index) => cell(row, index));
+  useLayoutEffect(() => {
+    columns.forEach(({ chars, words }, index) => {
+      if (!words && texts[index].length > chars) onOverflow(index, texts[index].length);
+    });
+  });
   const shared = {
     accessible: true,
     'aria-label': columns.map(({ title }, index) => `${title} ${texts[index]}`).join(', '),

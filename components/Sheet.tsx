@@ -1,12 +1,25 @@
 import { Overlay } from './Overlay';
-import { SheetFrame, type SheetFrameProps } from './SheetFrame';
+import { SheetBody, type SheetProps } from './SheetBody';
+import { useBackButton } from './useBackButton';
+import { useClosing } from './useClosing';
 
-/** A bottom sheet over the whole app. Its content is mounted only while it is open. */
-export function Sheet({ open, ...frame }: SheetFrameProps & { open: boolean }) {
-  if (!open) return null;
+function OpenSheet(props: SheetProps) {
+  const closing = useClosing(!!props.unsaved, props.onClose);
   return (
-    <Overlay onBack={() => frame.onClose?.()}>
-      <SheetFrame {...frame} />
+    <Overlay onBack={closing.request}>
+      <SheetBody {...props} closing={closing} />
     </Overlay>
   );
+}
+
+/** A bottom sheet over the whole app. Its content is mounted only while it is open, and holds no sheet or dialog. */
+export function Sheet({ open, ...props }: SheetProps & { open: boolean }) {
+  return open ? <OpenSheet {...props} /> : null;
+}
+
+/** A bottom sheet that fills its parent: the body of a `transparentModal` route. Elsewhere use `Sheet`. */
+export function SheetFrame(props: SheetProps) {
+  const closing = useClosing(!!props.unsaved, props.onClose);
+  useBackButton(closing.request);
+  return <SheetBody {...props} closing={closing} />;
 }

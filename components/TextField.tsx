@@ -10,9 +10,8 @@ const keypads = {
   text: {},
   search: { inputMode: 'search', enterKeyHint: 'search', autoCapitalize: 'none', autoCorrect: false },
   digits: { inputMode: 'numeric' },
-  decimal: { inputMode: 'decimal' },
-  // iOS's number pads have no minus sign.
-  signed: { keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric', autoCorrect: false },
+  // iOS's number pads have no minus sign, and in many countries no point.
+  number: { keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric', autoCorrect: false },
 } satisfies Record<string, TextInputProps>;
 
 interface Props extends Omit<TextInputProps, 'style' | 'keyboardType' | 'inputMode' | 'onFocus' | 'onBlur'> {

@@ -8,6 +8,8 @@ const pressBack = () =>
 const pressBackdrop = async () =>
   fireEvent.press(await screen.findByTestId('backdrop', { includeHiddenElements: true }));
 
+beforeEach(jest.clearAllMocks);
+
 test('a busy button and a disabled row take no press, and the row says why', async () => {
   const onPress = jest.fn();
   await render(
@@ -33,6 +35,21 @@ test("a sheet closes by its button, its backdrop and Android's back button", asy
   await pressBackdrop();
   await pressBack();
   expect(onClose).toHaveBeenCalledTimes(3);
+});
+
+test('a sheet with unsaved work asks in its own modal, and only Discard closes it', async () => {
+  const onClose = jest.fn();
+  await render(<Sheet open title="Form" unsaved={{ title: 'Lose it?', message: '' }} onClose={onClose} />);
+  await pressBackdrop();
+  await fireEvent.press(screen.getByRole('button', { name: 'Keep editing' }));
+  expect(screen.queryByText('Lose it?')).toBeNull();
+  await pressBack();
+  await pressBack();
+  await fireEvent.press(screen.getByRole('button', { name: 'Close' }));
+  expect(onClose).not.toHaveBeenCalled();
+  expect(screen.container.queryAll((node) => node.type === 'Modal')).toHaveLength(1);
+  await fireEvent.press(screen.getByRole('button', { name: 'Discard' }));
+  expect(onClose).toHaveBeenCalledTimes(1);
 });
 
 test.each([

@@ -79,7 +79,7 @@ test('the inventory reaches its last row at the bound, and says that it stops th
   await page.getByLabel('Go to trace').fill('250000');
   await expect(tableRow(page, 250_000)).toBeInViewport();
   await expect(tableRow(page, 250_000)).toHaveAccessibleName(/Inline 599, Crossline 699/);
-  await page.getByLabel('Go to trace').fill('250500');
-  await page.keyboard.press('Enter');
+  await page.getByLabel('Go to trace').fill('250 500');
+  await page.getByRole('button', { name: 'Open trace 250,500' }).click();
   await expect(page.getByRole('heading', { name: 'Trace 250,500' })).toBeVisible();
 });

@@ -35,6 +35,39 @@ test('a start byte that does not fit is refused beside its field, and can be res
   await expect(page.getByLabel('Inline start byte')).toHaveValue('189');
 });
 
+test('saving a mapping keeps the inline filter, which then selects by the new numbers', async ({ page }) => {
+  await openFile(page, inlineAtByte9, 'Trace Inventory');
+  await page.getByLabel('Inline from').fill('104');
+  await expect(shown(page, 'No trace in that range')).toBeVisible();
+  await openMapping(page);
+  await page.getByLabel('Inline start byte').fill('9');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(shown(page, 'Showing 16 of 48 traces')).toBeVisible();
+  await expect(page.getByLabel('Inline from')).toHaveValue('104');
+});
+
+test('applying the suggestion in the sheet keeps what was typed in other fields', async ({ page }) => {
+  await openFile(page, inlineAtByte9, 'Trace Inventory');
+  await openMapping(page);
+  await page.getByLabel('Crossline start byte').fill('9');
+  await page.getByRole('button', { name: 'Apply' }).click();
+  await expect(page.getByLabel('Inline start byte')).toHaveValue('9');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(firstRow(page)).toHaveAccessibleName(/Inline 100, Crossline 100,/);
+});
+
+test('Byte Mapping asks inside its sheet before it discards', async ({ page }) => {
+  await openFile(page, inlineAtByte9, 'Trace Inventory');
+  await openMapping(page);
+  await page.getByLabel('Inline start byte').fill('9');
+  await page.getByRole('button', { name: 'Close', exact: true }).last().click();
+  await expect(shown(page, 'Discard your changes?')).toBeVisible();
+  await expect(page.locator('[aria-modal=true]')).toHaveCount(0);
+  await page.getByRole('button', { name: 'Discard' }).click();
+  await expect(page.getByLabel('Inline start byte')).toBeHidden();
+  await expect(firstRow(page)).toHaveAccessibleName(/Inline 0,/);
+});
+
 test('a suggestion waits for a tap', async ({ page }) => {
   await openFile(page, inlineAtByte9);
   await expect(shown(page, 'Bytes 9–12 step like inlines (100 to 105)')).toBeVisible();

@@ -47,13 +47,17 @@ test('a typed number applies when its field is left or closed, and a refused one
   const count = screen.getByLabelText('Trace count');
   for (const text of ['5', '50', '500', '5000']) await fireEvent.changeText(count, text);
   await fireEvent(count, 'blur');
-  expect(count).toHaveDisplayValue('2000');
+  expect(count).toHaveDisplayValue('5000');
+  expect(screen.getByText('Enter 1 to 2,000.')).toBeOnTheScreen();
 
-  await fireEvent.changeText(count, '50');
+  await fireEvent.changeText(count, '1,000');
   await fireEvent(count, 'blur');
   await fireEvent.changeText(screen.getByLabelText('First trace'), '2');
   await fireEvent.press(screen.getByRole('button', { name: 'Close controls' }));
-  expect(onSettings.mock.calls.map(([, change]) => change)).toEqual([{ traceWindow: 50 }, { firstTrace: 1 }]);
+  expect(onSettings.mock.calls.map(([, change]) => change)).toEqual([
+    { traceWindow: 1000 },
+    { firstTrace: 1 },
+  ]);
 });
 
 test('a failed read is shown and can be tried again', async () => {

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { Button, ConfirmDialog, SheetFrame, Text, useToast } from '@/components';
+import { Button, SheetFrame, Text, useToast } from '@/components';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
 import {
   DEFAULT_MAPPING,
@@ -13,16 +13,18 @@ import {
 } from '@/src/libs/segy';
 
 import { draftOf, MappingField, mappingOf } from './MappingField';
-import { MappingSuggestion } from './MappingSuggestion';
 import { RemapStatus } from './RemapStatus';
+import { SuggestionPanel } from './SuggestionPanel';
 import { useMappingPreview } from './useMappingPreview';
 import { useRemap } from './useRemap';
 
+const DISCARD = { title: 'Discard your changes?', message: 'The file keeps the mapping that it has now.' };
+
 function mapFields<From, To>(
   fields: Record<MappedField, From>,
-  convert: (field: From) => To,
+  convert: (field: From, name: MappedField) => To,
 ): Record<MappedField, To> {
-  return Object.fromEntries(MAPPED_FIELDS.map((name) => [name, convert(fields[name])])) as Record<
+  return Object.fromEntries(MAPPED_FIELDS.map((name) => [name, convert(fields[name], name)])) as Record<
     MappedField,
     To
   >;
@@ -32,7 +34,6 @@ function ByteMappingForm({ file }: { file: OpenedFile }) {
   const toast = useToast();
   const remap = useRemap(file.record.id);
   const [drafts, setDrafts] = useState(() => mapFields(file.mapping, draftOf));
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const mapping = mapFields(drafts, mappingOf);
   const preview = useMappingPreview(file, mapping);
   const isChanged = MAPPED_FIELDS.some((name) => !isSameField(mapping[name], file.mapping[name]));
@@ -46,14 +47,30 @@ function ByteMappingForm({ file }: { file: OpenedFile }) {
   return (
     <SheetFrame
       title="Byte Mapping"
-      onClose={() => (isChanged ? setIsDiscarding(true) : router.back())}
+      onClose={router.back}
+      unsaved={isChanged ? DISCARD : undefined}
       footer={
         <RemapStatus remap={remap}>
           <Button label="Save" disabled={!isChanged || !isValid} onPress={save} />
         </RemapStatus>
       }
     >
-      <MappingSuggestion file={file} onApplied={router.back} />
+      <SuggestionPanel file={file}>
+        {(suggested, changed) => (
+          <Button
+            variant="secondary"
+            label="Apply to the fields below"
+            disabled={changed.every((name) => isSameField(mapping[name], suggested[name]))}
+            onPress={() =>
+              setDrafts(
+                mapFields(drafts, (draft, name) =>
+                  changed.includes(name) ? draftOf(suggested[name]) : draft,
+                ),
+              )
+            }
+          />
+        )}
+      </SuggestionPanel>
       <Text variant="caption" color="inkMuted">
         {preview.caption}
       </Text>
@@ -70,15 +87,6 @@ function ByteMappingForm({ file }: { file: OpenedFile }) {
         variant="secondary"
         label="Reset to revision default"
         onPress={() => setDrafts(mapFields(DEFAULT_MAPPING, draftOf))}
-      />
-      <ConfirmDialog
-        open={isDiscarding}
-        title="Discard your changes?"
-        message="The file keeps the mapping that it has now."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={router.back}
-        onCancel={() => setIsDiscarding(false)}
       />
     </SheetFrame>
   );

@@ -9,11 +9,12 @@ import {
   type DataTableHandle,
   EmptyState,
   makeStyles,
+  Notice,
+  NumberField,
   Row,
   Screen,
   space,
   Text,
-  TextField,
 } from '@/components';
 import { TraceHeaderSheet } from '@/src/components/headers';
 import { InventoryExport } from '@/src/components/report';
@@ -21,10 +22,10 @@ import { type OpenedFile, WithFile } from '@/src/components/shared';
 import { formatTraceCount } from '@/src/libs/report';
 import { isInventoryTruncated } from '@/src/libs/segy';
 import { countOf, formatCount } from '@/src/utils/formatNumber';
-import { parseWholeNumber } from '@/src/utils/parseWholeNumber';
+import { readNumber } from '@/src/utils/readNumber';
 
 import { inventoryColumns } from './inventoryColumns';
-import { EVERY_INLINE, useInlineFilter } from './useInlineFilter';
+import { EVERY_INLINE, INLINE_BOUND, useInlineFilter } from './useInlineFilter';
 
 function describeRows({ segy, inventory, analysis }: OpenedFile, matching?: number): string {
   const { inline, crossline, coordinates } = analysis.survey.possiblyUnassigned;
@@ -40,7 +41,7 @@ function Inventory({ file }: { file: OpenedFile }) {
   const styles = useStyles();
   const { inventory, segy, record } = file;
   const table = useRef<DataTableHandle>(null);
-  const { range, setRange, problem, traces } = useInlineFilter(inventory);
+  const { range, setRange, isReversed, traces } = useInlineFilter(inventory);
   const [soughtText, setSoughtText] = useState('');
   const [opened, setOpened] = useState<number | null>(null);
   const columns = useMemo(() => inventoryColumns(file), [file]);
@@ -51,14 +52,10 @@ function Inventory({ file }: { file: OpenedFile }) {
   );
   const openRow = useCallback((row: number) => setOpened(traceAt(row)), [traceAt]);
 
-  const sought = parseWholeNumber(soughtText) - 1;
-  const exists = sought >= 0 && sought < segy.layout.traceCount;
-  useEffect(() => table.current?.scrollToRow(exists && !traces ? sought : 0), [exists, sought, traces]);
-  let soughtProblem =
-    soughtText.trim() && !exists ? `Traces run from 1 to ${formatCount(segy.layout.traceCount)}.` : undefined;
-  if (exists && sought >= inventory.count)
-    soughtProblem = 'That trace is beyond the inventory. Press Go to see its header.';
-  const error = problem ?? soughtProblem;
+  const soughtRule = { min: 1, max: segy.layout.traceCount, optional: true };
+  const sought = (readNumber(soughtText, soughtRule).value ?? 0) - 1;
+  const isBeyond = sought >= inventory.count;
+  useEffect(() => table.current?.scrollToRow(traces ? 0 : Math.max(0, sought)), [sought, traces]);
 
   const filterBy = (change: Partial<typeof range>): void => {
     setSoughtText('');
@@ -69,41 +66,43 @@ function Inventory({ file }: { file: OpenedFile }) {
       <Stack.Screen options={{ headerRight: () => <InventoryExport file={file} /> }} />
       <View style={styles.tools}>
         <Row>
-          <TextField
+          <NumberField
             grow
             label="Inline from"
-            keypad="signed"
+            rule={INLINE_BOUND}
             value={range.from}
             onChangeText={(from) => filterBy({ from })}
           />
-          <TextField
+          <NumberField
             grow
             label="Inline to"
-            keypad="signed"
+            rule={INLINE_BOUND}
             value={range.to}
+            error={isReversed ? 'It is below the first inline.' : undefined}
             onChangeText={(to) => filterBy({ to })}
           />
-          <TextField
+          <NumberField
             grow
             label="Go to trace"
-            keypad="digits"
+            rule={soughtRule}
             returnKeyType="go"
             value={soughtText}
             onChangeText={(text) => {
               setRange(EVERY_INLINE);
               setSoughtText(text);
             }}
-            onSubmitEditing={() => exists && sought >= inventory.count && setOpened(sought)}
+            onSubmitEditing={() => isBeyond && setOpened(sought)}
           />
         </Row>
+        {isBeyond && (
+          <Notice
+            message="That trace is beyond the inventory, so it has no row."
+            action={{ label: `Open trace ${formatCount(sought + 1)}`, onPress: () => setOpened(sought) }}
+          />
+        )}
         <Row>
-          <Text
-            role={error ? 'alert' : undefined}
-            variant="caption"
-            color={error ? 'fail' : 'inkMuted'}
-            style={styles.fill}
-          >
-            {error ?? describeRows(file, traces?.length)}
+          <Text variant="caption" color="inkMuted" style={styles.fill}>
+            {describeRows(file, traces?.length)}{' '}
           </Text>
           <Button
             variant="secondary"

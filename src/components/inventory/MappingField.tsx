@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Row, SegmentedControl, space, Text, TextField } from '@/components';
 import { type FieldMapping, isFloatType, mappingProblem } from '@/src/libs/segy';
-import { parseWholeNumber } from '@/src/utils/parseWholeNumber';
+import { readNumber } from '@/src/utils/readNumber';
 
 /** A field's mapping as it is being typed. */
 export type FieldDraft = Omit<FieldMapping, 'startByte'> & { startByte: string };
@@ -12,7 +12,7 @@ export function draftOf(field: FieldMapping): FieldDraft {
 }
 
 export function mappingOf(draft: FieldDraft): FieldMapping {
-  return { ...draft, startByte: parseWholeNumber(draft.startByte) };
+  return { ...draft, startByte: readNumber(draft.startByte).value ?? NaN };
 }
 
 interface Props {
@@ -40,7 +40,6 @@ export function MappingField({ name, draft, preview, onChange }: Props) {
           grow
           label={`${name} start byte`}
           keypad="digits"
-          maxLength={3}
           selectTextOnFocus
           value={draft.startByte}
           onChangeText={(startByte) => onChange({ ...draft, startByte })}

@@ -1,7 +1,6 @@
 import type { Column } from '@/components';
 import type { OpenedFile } from '@/src/components/shared';
 import { inventoryRow, type TraceHeaderRow } from '@/src/libs/segy';
-import { extentOf } from '@/src/utils/extentOf';
 import { formatValue } from '@/src/utils/formatNumber';
 import { spreadIndexes } from '@/src/utils/spreadIndexes';
 
@@ -15,7 +14,7 @@ function decimalsOf(value: number): number {
   return formatValue(value).split('.')[1]?.length ?? 0;
 }
 
-/** The table's columns, each as wide as its values and with one number of decimals, so that digits line up. */
+/** The table's columns, each with one number of decimals, so that digits line up. */
 export function inventoryColumns({ segy, inventory, analysis }: OpenedFile): InventoryColumn[] {
   const doubts = analysis.survey.possiblyUnassigned;
   const sample = spreadIndexes(inventory.count, 200);
@@ -29,10 +28,7 @@ export function inventoryColumns({ segy, inventory, analysis }: OpenedFile): Inv
     const decimals = Math.min(MOST_DECIMALS, Math.max(...sample.map((trace) => decimalsOf(values[trace]))));
     const format = (value: number): string =>
       decimalsOf(value) < decimals ? value.toFixed(decimals) : formatValue(value);
-    const { min, max } = extentOf(values);
-    const chars = Math.max(
-      ...[min, max, ...sample.map((trace) => values[trace])].map((value) => format(value).length),
-    );
+    const chars = Math.max(...sample.map((trace) => format(values[trace]).length));
     return { title, chars, muted, text: (trace) => format(values[trace]) };
   }
 
@@ -43,8 +39,8 @@ export function inventoryColumns({ segy, inventory, analysis }: OpenedFile): Inv
       muted: true,
       text: (trace) => String(trace + 1),
     },
-    column('Inline', 'inline', doubts.inline),
-    column('Crossline', 'crossline', doubts.crossline),
+    { ...column('Inline', 'inline', doubts.inline), shortTitle: 'IL' },
+    { ...column('Crossline', 'crossline', doubts.crossline), shortTitle: 'XL' },
     column('CDP X', 'x', doubts.coordinates),
     column('CDP Y', 'y', doubts.coordinates),
     column('Scalar', 'scalar'),

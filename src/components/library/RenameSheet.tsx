@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, ConfirmDialog, Sheet, TextField } from '@/components';
+import { Button, Sheet, TextField } from '@/components';
 import { FailureNotice, storedApi } from '@/src/components/shared';
 import type { FileRecord } from '@/src/libs/db';
 
@@ -17,11 +17,11 @@ const { useRenameFileMutation } = storedApi.injectEndpoints({
 });
 
 const LONGEST_NAME = 255;
+const DISCARD = { title: 'Discard the new name?', message: 'The file keeps the name that it has now.' };
 
 export function RenameSheet({ file, onClose }: { file: FileRecord; onClose(): void }) {
   const [text, setText] = useState(file.name);
   const [rename, { error, isLoading }] = useRenameFileMutation();
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const name = text.trim();
   const save = async (): Promise<void> => {
     if (name && !(await rename({ id: file.id, name })).error) onClose();
@@ -31,7 +31,8 @@ export function RenameSheet({ file, onClose }: { file: FileRecord; onClose(): vo
     <Sheet
       open
       title="Rename"
-      onClose={() => (name && name !== file.name ? setIsDiscarding(true) : onClose())}
+      onClose={onClose}
+      unsaved={name && name !== file.name ? DISCARD : undefined}
       footer={<Button label="Save" disabled={!name} busy={isLoading} onPress={save} />}
     >
       <TextField
@@ -47,15 +48,6 @@ export function RenameSheet({ file, onClose }: { file: FileRecord; onClose(): vo
         hint="Only the name in the Library changes."
       />
       <FailureNotice error={error} />
-      <ConfirmDialog
-        open={isDiscarding}
-        title="Discard the new name?"
-        message="The file keeps the name that it has now."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onCancel={() => setIsDiscarding(false)}
-      />
     </Sheet>
   );
 }

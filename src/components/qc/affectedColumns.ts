@@ -33,8 +33,11 @@ const EVIDENCE: Partial<Record<CheckId, Field[]>> = {
   deadTraces: [stored('Code', 'traceId')],
 };
 
+const SHORT_TITLES: Record<string, string> = { Inline: 'IL', Crossline: 'XL' };
+
 function filled(title: string, texts: string[], words?: boolean): FilledColumn {
-  return { title, texts, words, chars: Math.max(...texts.map((text) => text.length)) };
+  const chars = Math.max(...texts.map((text) => text.length));
+  return { title, shortTitle: SHORT_TITLES[title], texts, words, chars };
 }
 
 /** The table of a finding's traces, or of its missing cells. */

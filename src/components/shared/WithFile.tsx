@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactNode, useCallback, useMemo } from 'react';
+import { type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { Button, ErrorState, Screen } from '@/components';
@@ -56,9 +56,11 @@ function WithContents({ record, children }: { record: FileRecord; children(file:
       return { contents, version };
     }, [library, dispatch, id, qcStatus, version]),
   );
-  const contents = task.result?.contents;
+  // The last contents stay until the next are open, so that a screen keeps its filter and its place.
+  const [contents, setContents] = useState<FileContents>();
+  if (task.result && task.result.contents !== contents) setContents(task.result.contents);
   const file = useMemo(() => contents && { ...contents, record }, [contents, record]);
-  if (file) return children(file);
+  if (file && !task.failure) return children(file);
   return (
     <Screen>
       <TaskPending title="Opening the file" task={task}>
@@ -71,6 +73,12 @@ function WithContents({ record, children }: { record: FileRecord; children(file:
 /** Opens a file for a screen, with the loading and error states that every such screen needs. */
 export function WithFile({ id, children }: Props<OpenedFile>) {
   return (
-    <WithRecord id={id}>{(record) => <WithContents record={record}>{children}</WithContents>}</WithRecord>
+    <WithRecord id={id}>
+      {(record) => (
+        <WithContents key={record.id} record={record}>
+          {children}
+        </WithContents>
+      )}
+    </WithRecord>
   );
 }

@@ -4,7 +4,7 @@ import { isInventoryTruncated } from '@/src/libs/segy';
 import { formatCount } from '@/src/utils/formatNumber';
 import { optionsOf } from '@/src/utils/optionsOf';
 import type { ControlsProps } from './ControlsProps';
-import { WholeNumberField } from './WholeNumberField';
+import { NumberSetting } from './NumberSetting';
 
 interface Props extends ControlsProps {
   files: SectionFile[];
@@ -39,7 +39,8 @@ export function TraceControls({ settings, onChange, files, totalColumns, lineInV
       )}
       <Row>
         {line && (
-          <WholeNumberField
+          <NumberSetting
+            key={line.axis}
             label={AXIS_NAMES[line.axis]}
             value={line.number}
             min={Math.min(...ranges.map(({ first }) => first))}
@@ -47,14 +48,14 @@ export function TraceControls({ settings, onChange, files, totalColumns, lineInV
             onChange={(number) => onChange({ line: { ...line, number }, firstTrace: 0 })}
           />
         )}
-        <WholeNumberField
+        <NumberSetting
           label="First trace"
           value={settings.firstTrace + 1}
           min={1}
           max={Math.max(totalColumns, settings.firstTrace + 1)}
           onChange={(first) => onChange({ firstTrace: first - 1 })}
         />
-        <WholeNumberField
+        <NumberSetting
           label="Trace count"
           value={settings.traceWindow}
           {...SETTING_RANGES.traceWindow}

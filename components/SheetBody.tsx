@@ -5,18 +5,21 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from './Backdrop';
+import { DiscardQuestion, type Question } from './DiscardQuestion';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { makeStyles, space, touchTarget } from './theme';
-import { useBackButton } from './useBackButton';
+import type { Closing } from './useClosing';
 
-export interface SheetFrameProps {
+export interface SheetProps {
   title: string;
   /**
    * Asked for by the close button, the backdrop, a drag down and Android's back button. Without it only the content
    * can end the sheet.
    */
   onClose?(): void;
+  /** Give it while closing would lose something. The sheet then asks this first. */
+  unsaved?: Question;
   children: ReactNode;
   /** Actions that stay in view while the content scrolls. */
   footer?: ReactNode;
@@ -29,8 +32,8 @@ export interface SheetFrameProps {
 const settle = { duration: 220, easing: Easing.out(Easing.cubic) };
 const closingDrag = 80;
 
-/** A bottom sheet that fills its parent: the body of a `transparentModal` route. Elsewhere use `Sheet`. */
-export function SheetFrame({ title, onClose, children, footer, peek, layout = 'padded' }: SheetFrameProps) {
+export function SheetBody(props: SheetProps & { closing: Closing }) {
+  const { title, onClose, unsaved, closing, children, peek, layout = 'padded' } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
@@ -44,19 +47,24 @@ export function SheetFrame({ title, onClose, children, footer, peek, layout = 'p
     onUpdate: ({ translationY }) => drop.set(Math.max(0, translationY)),
     onDeactivate: ({ translationY }) => {
       drop.set(withTiming(0, settle));
-      if (translationY > closingDrag) onClose?.();
+      if (translationY > closingDrag) closing.request();
     },
   });
-  useBackButton(() => onClose?.());
+  const footer =
+    closing.isAsking && unsaved && onClose ? (
+      <DiscardQuestion {...unsaved} onDiscard={onClose} onKeep={closing.request} />
+    ) : (
+      props.footer
+    );
   const margins = { marginTop: insets.top + space.lg, marginLeft: insets.left, marginRight: insets.right };
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-      <Backdrop onPress={onClose} clear={peek} />
+      <Backdrop onPress={closing.request} clear={peek} />
       <View style={[styles.stage, margins]}>
         <Animated.View
           accessibilityViewIsModal
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={closing.request}
           style={[
             styles.sheet,
             layout === 'fill' && styles.fill,
@@ -71,7 +79,7 @@ export function SheetFrame({ title, onClose, children, footer, peek, layout = 'p
               <Text role="heading" variant="heading" numberOfLines={2} style={styles.fill}>
                 {title}
               </Text>
-              {onClose && <IconButton icon={X} label="Close" color="inkMuted" onPress={onClose} />}
+              {onClose && <IconButton icon={X} label="Close" color="inkMuted" onPress={closing.request} />}
             </View>
           </GestureDetector>
           {layout === 'fill' ? (

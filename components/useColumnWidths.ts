@@ -1,0 +1,37 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { cellPadding, rowPadding, type Column, type SizedColumn } from './DataTableRow';
+import { monoAdvance, typography } from './theme';
+
+interface Widths {
+  sized: SizedColumn[];
+  /** The least that shows every figure whole. Spare room is shared out; too little scrolls sideways. */
+  width: number;
+  widen(column: number, chars: number): void;
+}
+
+/** A heading wraps between its words, so a column is as wide as the longest, with room for a short one's capitals. */
+function charsOf(heading: string): number {
+  return Math.max(...heading.split(' ').map(({ length }) => (length < 5 ? length + 1 : length)));
+}
+
+export function useColumnWidths(columns: Column[], room: number): Widths {
+  const charWidth = typography.monoSmall.fontSize * monoAdvance * useWindowDimensions().fontScale;
+  const [longest, setLongest] = useState<Record<number, number>>({});
+  const widen = useCallback((column: number, chars: number) => {
+    setLongest((seen) => (seen[column] >= chars ? seen : { ...seen, [column]: chars }));
+  }, []);
+
+  return useMemo(() => {
+    function fit(headingOf: (column: Column) => string): Widths {
+      const sized = columns.map((column, index) => {
+        const [heading, chars] = [headingOf(column), Math.max(column.chars, longest[index] ?? 0)];
+        const width = Math.ceil(Math.max(chars, charsOf(heading)) * charWidth) + 2 * cellPadding + 1;
+        return { ...column, heading, chars, width };
+      });
+      return { sized, width: sized.reduce((sum, { width }) => sum + width, 2 * rowPadding), widen };
+    }
+    const full = fit(({ title }) => title);
+    return full.width <= room ? full : fit(({ title, shortTitle }) => shortTitle ?? title);
+  }, [columns, longest, charWidth, room, widen]);
+}
