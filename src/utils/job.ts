@@ -1,3 +1,5 @@
+import { nextTurn } from './nextTurn';
+
 /** Long work calls back through this, so that it shares the thread, shows progress and can be stopped. */
 export interface Job {
   /** Reports the fraction done, yields if the slice has had its time, and throws once cancelled. */
@@ -31,8 +33,7 @@ export function createJob({ signal, onProgress }: JobOptions = {}): Job {
         if (done !== undefined) progress = Math.max(progress, start + width * done);
         if (Date.now() - sliceStart >= SLICE_MS) {
           onProgress?.(progress);
-          // A timer, because a resolved promise lets no touch through.
-          await new Promise((resume) => setTimeout(resume, 0));
+          await nextTurn();
           sliceStart = Date.now();
         }
         if (signal?.aborted) throw new CancelledError();

@@ -16,3 +16,5 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 beforeAll(() => require('expo-sqlite').openDatabaseAsync());
 // The web view has no mock either, and throws on import without its native half.
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+// React Native has this, and its Jest preset does not.
+globalThis.requestIdleCallback = (callback) => setTimeout(callback, 0);

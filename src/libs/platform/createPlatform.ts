@@ -6,6 +6,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { createOutput } from './createOutput';
 import { createStorage } from './createStorage';
+import { stayAwake } from './stayAwake';
 import type { Platform } from './types';
 
 /** The real system, on a phone or in a browser. Call it once, at start-up. */
@@ -29,6 +30,7 @@ export function createPlatform(): Platform {
       await claim();
       return openDatabaseAsync('library.db');
     },
+    stayAwake,
     newId: randomUUID,
     async copyText(text) {
       if (!(await setStringAsync(text))) throw new Error('The clipboard did not take the text.');

@@ -82,6 +82,8 @@ export interface Platform extends Output {
   /** A bundled asset, given as `require('….sgy')`, as if the user had picked it. */
   pickAsset(assetModule: number, name: string): Promise<PickedFile>;
   openDatabase(): Promise<SqlDatabase>;
+  /** Keeps the screen from locking, which would stop the app, until `work` settles. Calls may overlap. */
+  stayAwake<T>(work: () => Promise<T>): Promise<T>;
   newId(): string;
   copyText(text: string): Promise<void>;
 }

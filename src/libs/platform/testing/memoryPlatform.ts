@@ -53,6 +53,7 @@ export function memoryPlatform({ database, asset }: Options = {}): MemoryPlatfor
       return platform.pickedFrom(name, asset(name, assetModule));
     },
     openDatabase: async () => (connection = await openMemoryDatabase(connection?.exportBytes() ?? database)),
+    stayAwake: (work) => work(),
     newId: () => randomUUID(),
     copyText: async (text) => void (platform.clipboard = text),
   };
