@@ -4,7 +4,7 @@ export {
   type NewComparison,
   type SavedComparison,
 } from './comparisonRepository';
-export { connect } from './connect';
+export { connect, type Connection } from './connect';
 export type { EncodingChoice, FileRecord } from './FileRecord';
 export { type FileRepository, fileRepository } from './fileRepository';
 export { NOTE_MAX_LENGTH, type NoteRepository, noteRepository } from './noteRepository';

@@ -1,5 +1,8 @@
 import type { SqlDatabase } from '@/src/libs/platform';
 
+/** The tables that hold what a user named or wrote. They are small, and are rewritten after each delete. */
+export const USER_TABLES = ['files', 'notes', 'comparisons', 'reports'];
+
 /** Step N takes a database from `user_version` N to N + 1. A released step is never edited: add another. */
 const MIGRATIONS = [
   `

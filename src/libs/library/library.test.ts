@@ -1,8 +1,10 @@
 import { DEFAULT_DISPLAY_SETTINGS } from '@/src/libs/display';
+import { memoryPlatform } from '@/src/libs/platform/testing';
 import { DEFAULT_MAPPING, readTraceHeader, signedAt } from '@/src/libs/segy';
 import { noise, stackBytes, stackTraces } from '@/src/libs/segy/testing';
 import { CancelledError } from '@/src/utils/job';
 
+import { openLibrary } from '.';
 import { breakableDevice, unwatched } from './testing';
 
 const SWAPPED = { ...DEFAULT_MAPPING, inline: signedAt(193), crossline: signedAt(189) };
@@ -150,4 +152,28 @@ test('a Library from a later release is refused, and its files are left alone', 
   await device.database.execAsync('PRAGMA user_version = 99');
   await expect(device.restart()).rejects.toThrow('newer version');
   expect(await device.disk.files.list('files')).toEqual([id]);
+});
+
+test('the screen is kept awake through each kind of long work', async () => {
+  const platform = memoryPlatform();
+  const awake = jest.spyOn(platform, 'stayAwake');
+  const library = await openLibrary(platform);
+  const id = await library.importFile(platform.pickedFrom('a.sgy', stackBytes()), unwatched);
+  await library.openFile(id);
+  await library.remap(id, SWAPPED);
+  await library.saveReport(id, 'report', 'page');
+  await library.saveExport(id, 'a.csv', '1');
+  expect(awake).toHaveBeenCalledTimes(5);
+});
+
+test('when the journal has no room, a delete makes room with the copy, and keeps its journal on disk', async () => {
+  const [kept, id] = [await device.add(), await device.add()];
+  const { database, disk } = device;
+  const { runAsync } = database;
+  const statements = jest.spyOn(database, 'execAsync');
+  database.runAsync = async (...given) =>
+    (await disk.files.exists(`files/${id}`)) ? Promise.reject(new Error('full')) : runAsync(...given);
+  await device.library.deleteFiles([id]);
+  expect(await device.owners()).toEqual({ rows: [kept], folders: [kept] });
+  expect(statements).not.toHaveBeenCalledWith(expect.stringContaining('journal_mode'));
 });

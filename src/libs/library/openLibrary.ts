@@ -14,6 +14,7 @@ import type { PickedFile, Platform } from '@/src/libs/platform';
 import { type ContentsStore, contentsStore } from './fileContents';
 import { importFile, type ImportOptions } from './importFile';
 import { type Notes, openNotes } from './openNotes';
+import { removeRows } from './removeRows';
 import { storedCopies } from './storedCopies';
 import { type StoredOutputs, storedOutputs } from './storedOutputs';
 
@@ -29,7 +30,7 @@ export interface Library extends Preferences {
   openFile: ContentsStore['open'];
   openOutline: ContentsStore['outline'];
   remap: ContentsStore['remap'];
-  /** Removes the rows in one transaction, then the copies and their reports. */
+  /** Removes the rows in one transaction, then the copies, their reports and what is left of their text. */
   deleteFiles(ids: string[]): Promise<void>;
   notes: Omit<Notes, 'forget'>;
   comparisons: ComparisonRepository;
@@ -48,20 +49,30 @@ export async function openLibrary(platform: Platform): Promise<Library> {
   // Leftovers only take space, so failing to remove one neither stops the start nor fails a delete.
   await copies.removeAllBut(stored.map(({ id }) => id)).catch(() => {});
   await Promise.allSettled(stored.map(({ id }) => outputs.tidy(id)));
+  // Also at each start: release 1.0, a kill or a full disk may have left deleted text behind.
+  await connection.scrub().catch(() => {});
+
+  const awake =
+    <Given extends unknown[], Result>(work: (...given: Given) => Promise<Result>) =>
+    (...given: Given): Promise<Result> =>
+      platform.stayAwake(() => work(...given));
 
   // One import at a time, so that each sees the space and the names that the last one took.
   const inTurn = pLimit(1);
   const { rename, setTextEncoding, loadDisplaySettings, saveDisplaySettings } = repository;
   return {
     listFiles: repository.list,
-    importFile: (picked, options) => inTurn(importFile, { platform, repository, copies }, picked, options),
-    openFile: contents.open,
-    openOutline: contents.outline,
-    remap: contents.remap,
+    importFile: awake((picked, options) =>
+      inTurn(importFile, { platform, repository, copies }, picked, options),
+    ),
+    openFile: awake(contents.open),
+    openOutline: awake(contents.outline),
+    remap: awake(contents.remap),
     async deleteFiles(ids) {
-      await repository.remove(ids);
+      await removeRows({ connection, repository, copies }, ids);
       ids.forEach(contents.forget);
       await Promise.allSettled([notes.forget(ids), ...ids.map(copies.remove)]);
+      await connection.scrub().catch(() => {});
     },
     rename,
     setTextEncoding,
@@ -69,7 +80,7 @@ export async function openLibrary(platform: Platform): Promise<Library> {
     saveDisplaySettings,
     notes,
     comparisons: comparisonRepository(connection, platform.newId),
-    saveReport: outputs.saveReport,
-    saveExport: outputs.saveExport,
+    saveReport: awake(outputs.saveReport),
+    saveExport: awake(outputs.saveExport),
   };
 }
