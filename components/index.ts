@@ -14,7 +14,6 @@ export { ProgressBar } from './ProgressBar';
 export { Row } from './Row';
 export { Screen } from './Screen';
 export { SegmentedControl } from './SegmentedControl';
-export { SeriesPlot } from './SeriesPlot';
 export { Sheet, SheetFrame } from './Sheet';
 export { Slider } from './Slider';
 export { EmptyState, ErrorState, LoadingState } from './states';

@@ -1,8 +1,10 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { EmptyState, ListRow, Notice, Panel, Row, Screen, SeriesPlot, Sheet, Text } from '@/components';
+import { EmptyState, ListRow, Notice, Panel, Row, Screen, Sheet, Text } from '@/components';
+import { ChartView } from '@/src/components/plot';
 import { type OpenedFile, TaskPending, useTask, WithFile } from '@/src/components/shared';
+import { headerChart } from '@/src/libs/plot';
 import { BOUND_NOTICE, formatTraceCount } from '@/src/libs/report';
 import { byteRange, type HeaderRange, headerRanges, isInventoryTruncated } from '@/src/libs/segy';
 import { countOf, formatValue } from '@/src/utils/formatNumber';
@@ -85,16 +87,7 @@ function HeaderRanges({ file: { segy, inventory, mapping } }: { file: OpenedFile
       )}
       {plotted && (
         <Sheet open title={titleOf(plotted)} onClose={() => setPlotted(undefined)}>
-          <View>
-            <SeriesPlot
-              label={`${plotted.field.name} against trace number`}
-              itemCount={inventory.count}
-              {...plotted.profile}
-            />
-            <Text variant="caption" color="inkMuted" align="center">
-              Trace number
-            </Text>
-          </View>
+          <ChartView chart={headerChart(plotted, inventory.count)} />
           {detailOf(plotted)}
         </Sheet>
       )}

@@ -1,7 +1,9 @@
-import { KeyValue, Panel } from '@/components';
-import { describeSurvey, type Survey } from '@/src/libs/geometry';
+import { StyleSheet, View } from 'react-native';
 
-import { FoldHistogram } from './FoldHistogram';
+import { KeyValue, Panel, space } from '@/components';
+import { ChartView } from '@/src/components/plot';
+import { describeSurvey, type Survey } from '@/src/libs/geometry';
+import { foldChart } from '@/src/libs/plot';
 
 export function SurveyCard({ survey }: { survey: Survey }) {
   const fold = survey.numbering?.fold;
@@ -12,7 +14,13 @@ export function SurveyCard({ survey }: { survey: Survey }) {
       {describeSurvey(survey).map((row) => (
         <KeyValue key={row.label} {...row} />
       ))}
-      {fold && fold.min < fold.max && <FoldHistogram fold={fold} />}
+      {fold && fold.min < fold.max && (
+        <View style={styles.chart}>
+          <ChartView chart={foldChart(fold)} height={150} />
+        </View>
+      )}
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({ chart: { paddingHorizontal: space.lg, paddingVertical: space.sm } });

@@ -29,6 +29,10 @@ export interface Rect extends Size {
   y: number;
 }
 
+export interface Picture extends Size {
+  shapes: Shape[];
+}
+
 /** A plot as a few shapes, which the screen and the report both draw. */
 export interface PlotScene {
   /** The data, measured from the corner of the plot's area and clipped to it. */

@@ -1,7 +1,10 @@
+export type { Chart, ChartAxis, Series } from './chart/Chart';
+export { chartSvg, drawChart } from './chart/drawChart';
 export { describeFar, drawPlot } from './drawPlot';
-export { foldBars } from './foldBars';
+export { foldChart } from './foldChart';
 export { type GeometryPicture, geometrySvg } from './geometrySvg';
 export { gridPlot } from './gridPlot';
+export { headerChart } from './headerChart';
 export { SWATCH } from './legend';
 export { defaultLayers, mapPlot } from './mapPlot';
 export { markFinding } from './markFinding';

@@ -5,12 +5,12 @@ import { PLAIN_PAINT } from './foldClasses';
 import type { Paint } from './palette';
 import type { MarkKind, Marks, PlotLayer } from './Plot';
 import type { PlotSource } from './plotSource';
-import { rectPath, type Shape } from './Shape';
+import { type PathShape, rectPath } from './Shape';
 
 export interface LegendEntry {
   label: string;
   /** Drawn in a square of `SWATCH` points. */
-  swatch: Shape[];
+  swatch: PathShape[];
 }
 
 export const SWATCH = 14;
@@ -24,8 +24,12 @@ const MARK_LABELS: Record<MarkKind, string> = {
   markedGap: 'This finding',
 };
 
-function area(label: string, fill: Paint): LegendEntry {
+export function areaEntry(label: string, fill: Paint): LegendEntry {
   return { label, swatch: [{ d: rectPath({ x: 1, y: 1, width: SWATCH - 2, height: SWATCH - 2 }), fill }] };
+}
+
+export function dotEntry(label: string, paint: Paint): LegendEntry {
+  return { label, swatch: dotShapes(paint, CENTRE, 8) };
 }
 
 export function markEntry(kind: MarkKind): LegendEntry {
@@ -34,15 +38,13 @@ export function markEntry(kind: MarkKind): LegendEntry {
 
 export function legendOf({ folds, dead }: PlotSource, layers: PlotLayer[], marks: Marks[]): LegendEntry[] {
   const ofLayers = layers.flatMap(({ name }): LegendEntry[] => {
-    if (name !== 'cdp') {
-      return [{ label: name === 'source' ? 'Source' : 'Receiver', swatch: dotShapes(name, CENTRE, 8) }];
-    }
-    if (folds.length === 0) return [area('CDP', PLAIN_PAINT)];
-    return folds.map(({ label, paint }, index) => area(index === 0 ? `Fold ${label}` : label, paint));
+    if (name !== 'cdp') return [dotEntry(name === 'source' ? 'Source' : 'Receiver', name)];
+    if (folds.length === 0) return [areaEntry('CDP', PLAIN_PAINT)];
+    return folds.map(({ label, paint }, index) => areaEntry(index === 0 ? `Fold ${label}` : label, paint));
   });
   const ofMarks = marks.filter(({ x }) => x.length > 0).map(({ kind }) => markEntry(kind));
   const hasOnlyDeadAreas = dead.length > 0 && !ofMarks.some(({ label }) => label === MARK_LABELS.dead);
-  return [...ofLayers, ...(hasOnlyDeadAreas ? [area(MARK_LABELS.dead, 'dead')] : []), ...ofMarks];
+  return [...ofLayers, ...(hasOnlyDeadAreas ? [areaEntry(MARK_LABELS.dead, 'dead')] : []), ...ofMarks];
 }
 
 export function holeNotes({ holes, survey }: PlotSource): string[] {

@@ -15,6 +15,9 @@ const light = {
   stray: '#F0A202',
   duplicate: '#C81E1E',
   marked: '#B5179E',
+  series1: '#00587A',
+  series2: '#D9570A',
+  series3: '#B5179E',
 };
 
 export type Paint = keyof typeof light;
@@ -37,9 +40,14 @@ const dark: Palette = {
   stray: '#FFD84D',
   duplicate: '#FF6B61',
   marked: '#FF7DE9',
+  series1: '#62C6EC',
+  series2: '#FF9A4D',
+  series3: '#FF7DE9',
 };
 
 export const PALETTES = { light, dark };
+
+export const SERIES_PAINTS = ['series1', 'series2', 'series3'] as const;
 
 export const FOLD_PAINTS = ['fold1', 'fold2', 'fold3', 'fold4', 'fold5'] as const;
 

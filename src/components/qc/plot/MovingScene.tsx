@@ -1,9 +1,9 @@
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
+import { Shapes } from '@/src/components/plot';
 import type { Plot, PlotView, Rect, Size } from '@/src/libs/plot';
 
 import { PlotPicture } from './PlotPicture';
-import { Shapes } from './Shapes';
 import type { DrawnScene } from './useScene';
 
 interface Props {

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Row, space, Toggle } from '@/components';
+import { useMeasuredSize } from '@/src/components/plot';
 import { type OpenedFile, TaskPending } from '@/src/components/shared';
 import type { Layer } from '@/src/libs/geometry';
 import { defaultLayers } from '@/src/libs/plot';
 
 import { type SidePanel, SidePanelLayout } from '../SidePanelLayout';
 import { PlotLegend } from './PlotLegend';
-import { useMeasuredSize } from './useMeasuredSize';
 import { type PlotChoice, usePlot } from './usePlot';
 import { ZoomablePlot } from './ZoomablePlot';
 

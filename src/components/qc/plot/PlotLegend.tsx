@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Row, space, Text } from '@/components';
+import { Shapes } from '@/src/components/plot';
 import { describeFar, type Plot, SWATCH } from '@/src/libs/plot';
-
-import { Shapes } from './Shapes';
 
 /** The key to a plot, and what it leaves out. */
 export function PlotLegend({ plot }: { plot: Plot }) {

@@ -1,14 +1,13 @@
 import { useMemo, useRef } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { Shapes, useMeasuredSize } from '@/src/components/plot';
 import { type OpenedFile, TaskPending } from '@/src/components/shared';
 import type { Point } from '@/src/libs/geometry';
 import { areaOf, fitView, heightFor } from '@/src/libs/plot';
 
 import { PlotLegend } from './PlotLegend';
 import { PlotPicture } from './PlotPicture';
-import { Shapes } from './Shapes';
-import { useMeasuredSize } from './useMeasuredSize';
 import { usePick } from './usePick';
 import { type PlotChoice, type PreparedPlot, usePlot } from './usePlot';
 import { useScene } from './useScene';

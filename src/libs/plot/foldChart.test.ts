@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 import fc from 'fast-check';
 
-import { foldBars } from './foldBars';
+import { foldChart } from './foldChart';
 import { foldClasses } from './foldClasses';
 
 function statistics(folds) {
@@ -20,9 +20,9 @@ test('every fold has one colour, and every bin one bar', () => {
       expect(new Set(classes.map(({ paint }) => paint)).size).toBe(classes.length);
       for (const fold of folds)
         expect(classes.filter(({ least, most }) => least <= fold && fold <= most)).toHaveLength(1);
-      const bars = foldBars(statistics(folds));
+      const bars = foldChart(statistics(folds)).series.flatMap(({ y }) => Array.from(y));
       expect(bars.length).toBeLessThanOrEqual(32);
-      expect(sum(bars, ({ bins }) => bins)).toBe(folds.length);
+      expect(sum(bars)).toBe(folds.length);
     }),
     { seed: 4 },
   );

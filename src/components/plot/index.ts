@@ -1,0 +1,3 @@
+export { ChartView } from './ChartView';
+export { Shapes } from './Shapes';
+export { useMeasuredSize } from './useMeasuredSize';
