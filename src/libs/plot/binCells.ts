@@ -23,7 +23,6 @@ interface Blocks {
 
 const FINEST_BLOCK = 1.5;
 const MOST_BLOCKS = 600;
-const MOST_RUNS = 12_000;
 const LEAST_RULED_CELL = 7;
 
 function blocksOf(lines: LineRange, inView: number[], step: Point, leastSize: number): Blocks {
@@ -59,11 +58,15 @@ function rulesOf([x, y]: Point, blocks: Blocks, across: Blocks): string {
   ).join('');
 }
 
-/** Fills the cells in view, a rectangle for each run of one colour. Memory follows the screen, not the line numbers. */
+/**
+ * Fills the cells in view, a rectangle for each run of one colour, in blocks that widen until `mostRuns` are enough.
+ * Memory follows the screen, not the line numbers.
+ */
 export async function binCells(
   lattice: Lattice,
   view: View,
   window: Rect,
+  mostRuns: number,
   job: Job,
   leastSize: number = FINEST_BLOCK,
 ): Promise<{ areas: PathShape[]; rules: string }> {
@@ -86,7 +89,7 @@ export async function binCells(
   const runs = CODED_PAINTS.map((): string[] => []);
   let runCount = 0;
   const fillRows = (from: number, to: number): void => {
-    for (let row = from; row < to && runCount <= MOST_RUNS; row++) {
+    for (let row = from; row < to && runCount <= mostRuns; row++) {
       const height = Math.min(1, rows.end - row);
       for (let column = 0, width = columns.count, start = row * width; column < width;) {
         const first = column;
@@ -100,7 +103,7 @@ export async function binCells(
     }
   };
   await inSlices(job, rows.count, fillRows, 16);
-  if (runCount > MOST_RUNS) return binCells(lattice, view, window, job, leastSize * 1.5);
+  if (runCount > mostRuns) return binCells(lattice, view, window, mostRuns, job, leastSize * 1.5);
 
   const origin = cellOnScreen(lattice, view, rows.edge, columns.edge);
   const transform = `matrix(${[...columns.onScreen, ...rows.onScreen, ...origin].map((value) => value.toFixed(5)).join(' ')})`;

@@ -9,20 +9,23 @@ export interface Dots {
   /** A path for each code, to be stroked with round ends. */
   paths: string[];
   count: number;
+  /** The side of a bin, in points. */
+  pitch: number;
 }
 
 // Points closer than this overlap as dots, so one of them stands for all.
 const FINEST_PITCH = 2;
-const MOST_STROKES = 12_000;
 
 /**
  * Bins points to the screen, and joins neighbours along each row of bins into one stroke, so that a path grows
- * with the screen and never with the traces. Without codes, every point has code 1.
+ * with the screen and never with the traces. The bins widen until `mostStrokes` are enough.
+ * Without codes, every point has code 1.
  */
 export async function binDots(
   points: Positions & { codes?: Uint8Array },
   view: View,
   window: Rect,
+  mostStrokes: number,
   job: Job,
   pitch: number = FINEST_PITCH,
 ): Promise<Dots> {
@@ -57,7 +60,7 @@ export async function binDots(
   let count = 0;
   let strokeCount = 0;
   const strokeRows = (from: number, to: number): void => {
-    for (let row = from; row < to && strokeCount <= MOST_STROKES; row++) {
+    for (let row = from; row < to && strokeCount <= mostStrokes; row++) {
       if (!rowHasDots[row]) continue;
       for (let bin = row * columns, end = bin + columns, codes = codeAt; bin < end; bin++) {
         const code = codes[bin];
@@ -71,6 +74,6 @@ export async function binDots(
     }
   };
   await inSlices(job, rows, strokeRows, 16);
-  if (strokeCount > MOST_STROKES) return binDots(points, view, window, job, pitch * 1.5);
-  return { paths: strokes.map((parts) => parts.join('')), count };
+  if (strokeCount > mostStrokes) return binDots(points, view, window, mostStrokes, job, pitch * 1.5);
+  return { paths: strokes.map((parts) => parts.join('')), count, pitch };
 }

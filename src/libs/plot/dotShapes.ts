@@ -35,6 +35,10 @@ const DISCS: Record<MarkKind, [Paint, number][]> = {
   ],
 };
 
+export function discCount(kind: MarkKind): number {
+  return DISCS[kind].length;
+}
+
 export function markShapes(kind: MarkKind, d: string, size: number): PathShape[] {
   return DISCS[kind].flatMap(([paint, share]) => dotShapes(paint, d, size * share));
 }

@@ -1,18 +1,29 @@
+import { sort, sum } from 'd3-array';
+
 import type { Job } from '@/src/utils/job';
 
 import { binCells } from './binCells';
 import { binDots } from './binDots';
-import { dotShapes, markShapes } from './dotShapes';
+import { discCount, dotShapes, markShapes } from './dotShapes';
 import { FEW_MARKS } from './marks';
 import { CODED_PAINTS } from './palette';
-import type { Plot, PlotLayer } from './Plot';
-import { type Rect, type Shape, tenths } from './Shape';
+import type { Marks, Plot, PlotLayer } from './Plot';
+import { type PathShape, type Rect, tenths } from './Shape';
 import { cellSides, toScreen, type View } from './view';
 
 /** On the map, bins further apart than this are drawn as points, each where its header puts it. */
 const LEAST_DOTTED_CELL = 7;
 const LEAST_SPARSE_CELL = 3;
 const LEAST_DOT = 4.5;
+/**
+ * For the whole picture. react-native-svg parses, outlines and rasterises every stroke on the UI thread, in software,
+ * and no touch is answered meanwhile.
+ */
+const MOST_STROKES = 3000;
+/** A rectangle has no curves, and needs no outlining. */
+const FILLS_PER_STROKE = 3;
+/** Kept back for the outline and the rules between cells, which cannot be thinned. */
+const RULE_STROKES = 400;
 
 const clamp = (value: number, least: number, most: number): number => Math.min(most, Math.max(least, value));
 
@@ -26,40 +37,64 @@ async function drawLayer(
   cell: number,
   view: View,
   window: Rect,
+  strokes: number,
   job: Job,
-): Promise<Shape[]> {
+): Promise<PathShape[]> {
   const lattice = layer.name === 'cdp' ? plot.lattice : null;
   if (lattice && showsCells(plot, cell)) {
-    const { areas, rules } = await binCells(lattice, view, window, job);
+    const { areas, rules } = await binCells(lattice, view, window, strokes * FILLS_PER_STROKE, job);
     return [...areas, ...dotShapes('paper', rules, 1)];
   }
-  const { paths, count } = await binDots(layer, view, window, job);
-  const diameter =
+  const { paths, count, pitch } = await binDots(layer, view, window, strokes, job);
+  const wanted =
     lattice && plot.kind === 'map' ? clamp(0.72 * cell, 5, 11) : clamp(60 / Math.sqrt(count), LEAST_DOT, 9);
+  // Dots narrower than their bins would show gaps that the survey does not have.
+  const diameter = Math.max(wanted, pitch);
   if (layer.name === 'cdp') return paths.flatMap((d, code) => dotShapes(CODED_PAINTS[code], d, diameter));
   // A source often stands on a receiver's station, and must show around it.
   const isUnder = layer.name === 'source' && plot.layers.some(({ name }) => name === 'receiver');
   return dotShapes(layer.name, paths[1], isUnder ? 1.5 * diameter : diameter);
 }
 
-function drawOutline(plot: Plot, view: View): Shape[] {
+async function drawMarks(
+  marks: Marks,
+  cell: number,
+  view: View,
+  window: Rect,
+  strokes: number,
+  job: Job,
+): Promise<PathShape[]> {
+  const { paths, count } = await binDots(marks, view, window, strokes / discCount(marks.kind), job);
+  const size = clamp(0.6 * cell, count <= FEW_MARKS / 10 ? 9 : count <= FEW_MARKS ? 6 : LEAST_DOT, 14);
+  // A finding's marks lie under the others, and must show around them.
+  const rim = marks.kind.startsWith('marked') && count <= FEW_MARKS / 10 ? 8 : 0;
+  return markShapes(marks.kind, paths[1], size + rim);
+}
+
+function strokesIn(shapes: PathShape[]): number {
+  return sum(shapes, ({ d, stroke }) => (d.split('M').length - 1) / (stroke ? 1 : FILLS_PER_STROKE));
+}
+
+function drawOutline(plot: Plot, view: View): PathShape[] {
   if (plot.kind !== 'map' || !plot.lattice) return [];
   const corners = plot.landmarks.map(({ at }) => toScreen(view, at).map(tenths).join(' '));
   return [{ d: `M${corners.join('L')}z`, stroke: 'inkMuted', strokeWidth: 0.6 }];
 }
 
 /** The layers and marks that fall in a window on the screen. */
-export async function drawData(plot: Plot, view: View, window: Rect, job: Job): Promise<Shape[]> {
+export async function drawData(plot: Plot, view: View, window: Rect, job: Job): Promise<PathShape[]> {
   const cell = plot.lattice ? Math.min(...cellSides(plot.lattice, view)) : 0;
-  const shapes = drawOutline(plot, view);
-  for (const layer of plot.layers) shapes.push(...(await drawLayer(plot, layer, cell, view, window, job)));
-  for (const marks of plot.marks) {
-    if (marks.x.length === 0) continue;
-    const { paths, count } = await binDots(marks, view, window, job);
-    const size = clamp(0.6 * cell, count <= FEW_MARKS / 10 ? 9 : count <= FEW_MARKS ? 6 : LEAST_DOT, 14);
-    // A finding's marks lie under the others, and must show around them.
-    const rim = marks.kind.startsWith('marked') && count <= FEW_MARKS / 10 ? 8 : 0;
-    shapes.push(...markShapes(marks.kind, paths[1], size + rim));
+  const parts = [...plot.layers, ...plot.marks].filter(({ x }) => x.length > 0);
+  const drawn = new Map<PlotLayer | Marks, PathShape[]>();
+  let left = MOST_STROKES - RULE_STROKES;
+  // Each part may take an equal share of what is left. The smallest go first, so that what they spare is passed on.
+  for (const part of sort(parts, ({ x }) => x.length)) {
+    const share = left / (parts.length - drawn.size);
+    const shapes = await ('kind' in part
+      ? drawMarks(part, cell, view, window, share, job)
+      : drawLayer(plot, part, cell, view, window, share, job));
+    drawn.set(part, shapes);
+    left -= Math.min(share, strokesIn(shapes));
   }
-  return shapes;
+  return [...drawOutline(plot, view), ...parts.flatMap((part) => drawn.get(part)!)];
 }
