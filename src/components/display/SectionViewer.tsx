@@ -30,7 +30,7 @@ import { SectionPlot } from './SectionPlot';
 import { TappedTraceSheet } from './TappedTraceSheet';
 import { usePanes } from './usePanes';
 import { useTraceMark } from './useTraceMark';
-import { useViewerSettings } from './useViewerSettings';
+import { useViewerState } from './useViewerState';
 import { useViewport } from './useViewport';
 import { useViewportPause } from './useViewportPause';
 
@@ -61,8 +61,7 @@ export function SectionViewer(props: Props) {
   const styles = useStyles();
   const screen = useWindowDimensions();
   const [size, setSize] = useState<Size | null>(null);
-  const [hasControls, setHasControls] = useState(false);
-  const { settings, change, note, catchUp, notedSpacing } = useViewerSettings(initial, onSettings);
+  const { store, settings, hasControls, apply } = useViewerState(initial, onSettings);
   const { loaded, isLoading, failure, fail, retry, checkAmplitudes } = usePanes(files, settings);
   const { panes, amplitudes } = loaded ?? {};
   const { marks, tapped, tap, closeTapped } = useTraceMark(panes, markedTrace);
@@ -86,7 +85,7 @@ export function SectionViewer(props: Props) {
 
   const automatic = limits ? automaticSpacing(limits) : 1;
   const spacing = settings.traceSpacingPx ?? automatic;
-  const viewport = useViewport({
+  const viewport = useViewport(store, {
     limits,
     spacing,
     firstColumn: request?.firstTrace ?? 0,
@@ -95,9 +94,8 @@ export function SectionViewer(props: Props) {
   useViewportPause(viewport, (view) => {
     onViewport?.(view);
     const reached = limits && spacingOf(view, limits);
-    if (!reached || isNear(reached, notedSpacing() ?? automatic)) return;
-    note({ traceSpacingPx: isNear(reached, automatic) ? null : reached });
-    if (hasControls) catchUp();
+    if (!reached || isNear(reached, store.getState().latest.traceSpacingPx ?? automatic)) return;
+    apply('pinched', { traceSpacingPx: isNear(reached, automatic) ? null : reached });
   });
 
   const beside = screen.width > screen.height;
@@ -106,10 +104,7 @@ export function SectionViewer(props: Props) {
   useEffect(() => void onCramped?.(isCramped), [onCramped, isCramped]);
   useEffect(() => void onHasPicture?.(hasPicture), [onHasPicture, hasPicture]);
 
-  function openControls(): void {
-    catchUp();
-    setHasControls(true);
-  }
+  const change = (changed: Partial<DisplaySettings>): void => apply('changed', changed);
 
   function lineInView(axis: Line['axis']): Line {
     const file = files.find(({ analysis }) => analysis.survey.numbering)!;
@@ -162,14 +157,14 @@ export function SectionViewer(props: Props) {
             parts={parts}
             onChange={change}
             onFit={limits ? () => glideTo(viewport, fit(limits)) : undefined}
-            onOpenControls={hasControls ? undefined : openControls}
+            onOpenControls={hasControls ? undefined : () => store.dispatch({ type: 'controlsOpened' })}
           />
         )}
       </View>
       {hasControls && (
         <ControlsSheet
           place={beside ? 'beside' : isCramped ? 'low' : 'under'}
-          onClose={() => setHasControls(false)}
+          onClose={() => store.dispatch({ type: 'controlsClosed' })}
           pages={{
             Picture: <PictureControls {...controls} spacing={spacing} />,
             Gain: (

@@ -1,6 +1,7 @@
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { constrain, openingView, spacingOf, type ViewLimits, type Viewport } from '@/src/libs/display';
+import type { ViewerStore } from './viewerStore';
 
 interface ViewportSettings {
   /** Null until there is a section and a size. */
@@ -13,21 +14,18 @@ interface ViewportSettings {
 }
 
 /** The one value that gestures move and every canvas draws. It follows the settings and keeps its place. */
-export function useViewport({
-  limits,
-  spacing,
-  firstColumn,
-  focus,
-}: ViewportSettings): SharedValue<Viewport | null> {
+export function useViewport(
+  store: ViewerStore,
+  { limits, spacing, firstColumn, focus }: ViewportSettings,
+): SharedValue<Viewport | null> {
   const viewport = useSharedValue<Viewport | null>(null);
-  const last = useRef<{ limits: ViewLimits; spacing: number; firstColumn: number } | null>(null);
 
   useEffect(() => {
     if (!limits) return;
     const { bounds, plotWidth } = limits;
-    const before = last.current;
+    const before = store.getState().laidOut;
     const view = viewport.get();
-    last.current = { limits, spacing, firstColumn };
+    store.dispatch({ type: 'laidOut', layout: { limits, spacing, firstColumn } });
     if (!view || !before) return viewport.set(openingView(limits, spacing, focus));
 
     const old = before.limits.bounds;
@@ -37,7 +35,7 @@ export function useViewport({
     const left = staysLeft ? bounds.left : (view.left + view.right - width) / 2;
     const { top, bottom } = old.top === bounds.top && old.bottom === bounds.bottom ? view : bounds;
     viewport.set(constrain({ left, right: left + width, top, bottom }, limits));
-  }, [viewport, limits, spacing, firstColumn, focus]);
+  }, [store, viewport, limits, spacing, firstColumn, focus]);
 
   return viewport;
 }
