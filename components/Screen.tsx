@@ -1,4 +1,4 @@
-import { useRef, useState, type ComponentRef, type ReactNode } from 'react';
+import { useRef, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, readingWidth, space } from './theme';
@@ -12,10 +12,12 @@ interface Props {
   layout?: 'scroll' | 'column' | 'fill';
   /** Actions pinned under the thumb, and above the keyboard when it is open. */
   footer?: ReactNode;
+  /** The scroll view of the `scroll` layout. */
+  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
 }
 
 /** The body of a screen under a navigation header: safe areas, the keyboard and the reading width. */
-export function Screen({ children, layout = 'scroll', footer }: Props) {
+export function Screen({ children, layout = 'scroll', footer, scrollRef }: Props) {
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
   const frame = useRef<ComponentRef<typeof View>>(null);
@@ -32,7 +34,11 @@ export function Screen({ children, layout = 'scroll', footer }: Props) {
     >
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={top} style={styles.fill}>
         {layout === 'scroll' ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.grow, edges]}>
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.grow, edges]}
+          >
             <View style={[styles.grow, styles.column]}>{children}</View>
           </ScrollView>
         ) : (

@@ -33,6 +33,13 @@ test('a byte number finds its field, whose table fits a small phone', async ({ p
   expect(field.x + field.width).toBeLessThan(360);
 });
 
+test('a question about a byte opens the article at that field’s row', async ({ page }) => {
+  await page.goto('/reference');
+  await page.getByLabel('Search the reference').fill('what does byte 189 mean');
+  await page.getByRole('button', { name: /^Inline.*189–192/ }).click();
+  await expect(page.getByRole('row', { name: /^189–192/ })).toBeInViewport({ ratio: 1 });
+});
+
 test('a search that finds nothing says what to try, and can be cleared', async ({ page }) => {
   await page.goto('/reference');
   await page.getByLabel('Search the reference').fill('zzzz');

@@ -8,6 +8,7 @@ import Markdown, {
 import { fonts, makeStyles, radius, space, Text, typography } from '@/components';
 import { openArticle } from './openArticle';
 import { holdsFigures, TableCell } from './TableCell';
+import { TableRow } from './TableRow';
 
 // An image is the one thing in markdown that would reach for the network.
 const parser = MarkdownIt().disable('image');
@@ -59,9 +60,9 @@ const rules: RenderRules = {
     </View>
   ),
   tr: (node, children, [section], styles) => (
-    <View key={node.key} role="row" style={[styles.tr, section.type === 'tbody' && styles.ruled]}>
+    <TableRow key={node.key} row={node} style={[styles.tr, section.type === 'tbody' && styles.ruled]}>
       {children}
-    </View>
+    </TableRow>
   ),
   th: cell,
   td: cell,

@@ -12,7 +12,7 @@ export function FieldList({ fields }: { fields: FieldMatch[] }) {
           title={name}
           detail={`${article.title}: ${storage}`}
           trailing={<Text variant="monoSmall">{bytes}</Text>}
-          onPress={() => openArticle(article.id)}
+          onPress={() => openArticle(article.id, bytes)}
         />
       ))}
     </Panel>

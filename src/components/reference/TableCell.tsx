@@ -15,8 +15,8 @@ export function holdsFigures(cell: ASTNode): boolean {
   return cell.attributes.style === 'text-align:right';
 }
 
-function lengthOf({ content = '', children }: ASTNode): number {
-  return children.reduce((length, child) => length + lengthOf(child), content.length);
+export function textOf({ content = '', children }: ASTNode): string {
+  return content + children.map(textOf).join('');
 }
 
 /** A column of figures is as wide as its longest, so that none wraps. Columns of words share the rest. */
@@ -31,7 +31,7 @@ export function TableCell({ cell, table, children }: Props) {
     );
   }
   const rows = table.children.flatMap((section) => section.children);
-  const characters = max(rows, (row) => lengthOf(row.children[cell.index])) ?? 0;
+  const characters = max(rows, (row) => textOf(row.children[cell.index]).length) ?? 0;
   const width = Math.ceil(characters * monoAdvance * typography.monoSmall.fontSize * fontScale) + space.xs;
   return (
     <View role={role} style={{ width }}>

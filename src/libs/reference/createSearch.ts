@@ -1,4 +1,4 @@
-import MiniSearch, { type Options } from 'minisearch';
+import MiniSearch, { type Options, type SearchOptions } from 'minisearch';
 
 import { byteRange, type HeaderField, sizeOf } from '@/src/libs/segy';
 
@@ -7,6 +7,7 @@ import { ARTICLES } from './articles';
 import { FIELDS_BY_ARTICLE, storageOf } from './fieldTables';
 import { LINK_TARGET } from './links';
 import { LINE_BREAK } from './markdownTable';
+import { bytesAskedIn, isFiller, ungrouped } from './readQuery';
 
 export interface FieldMatch {
   bytes: string;
@@ -23,23 +24,37 @@ export interface SearchResults {
   articles: Article[];
 }
 
-const BYTE_QUERY = /^\s*(?:bytes?\s*)?(\d+)(?:\s*[-–]\s*(\d*))?\s*$/i;
-const FILLER = new Set('a an and are do does how in is my of or the to what where which why'.split(' '));
-
 const isWord = (term: string): boolean => !/^\d+$/.test(term);
 
 const INDEXING = {
   tokenize: (text) =>
-    text
+    ungrouped(text)
       .replace(LINK_TARGET, ' ')
       .replaceAll(LINE_BREAK, ' ')
-      .replace(/(\d),(?=\d{3})/g, '$1')
       .split(/[^a-z0-9]+/i),
-  processTerm: (term) => !FILLER.has(term.toLowerCase()) && term.toLowerCase(),
+  processTerm: (term) => !isFiller(term) && term.toLowerCase(),
 } satisfies Partial<Options>;
 
-/** Finds items by the words of their texts, best first. Each text's weight is given by its name. */
-function indexOf<Item>(items: Item[], boost: Partial<Record<keyof Item, number>>): (query: string) => Item[] {
+/** A word without its ending, which as a prefix finds its other forms. */
+const stemOf = (term: string): string | false =>
+  INDEXING.processTerm(term) && term.toLowerCase().replace(/^(.{4,}?)(ed|ing|s)$/, '$1');
+
+const EVERY_WORD: SearchOptions[] = [
+  { processTerm: stemOf },
+  // Misspellings come second, since "fold" is one letter from "hold".
+  { fuzzy: (term) => isWord(term) && 0.2 },
+];
+const ANY_WORD: SearchOptions = { processTerm: stemOf, combineWith: 'OR' };
+
+/**
+ * Finds items by the words of their texts, best first. Each text's weight is given by its name.
+ * The first attempt that finds anything gives the answer.
+ */
+function indexOf<Item>(
+  items: Item[],
+  boost: Partial<Record<keyof Item, number>>,
+  attempts: SearchOptions[],
+): (query: string) => Item[] {
   const index = new MiniSearch({
     ...INDEXING,
     fields: Object.keys(boost),
@@ -47,10 +62,11 @@ function indexOf<Item>(items: Item[], boost: Partial<Record<keyof Item, number>>
   });
   index.addAll(items.map((item, id) => ({ ...item, id })));
   return (query) => {
-    const exact = index.search(query);
-    // Misspellings are a last resort, since "fold" is one letter from "hold".
-    const found = exact.length ? exact : index.search(query, { fuzzy: (term) => isWord(term) && 0.2 });
-    return found.map(({ id }) => items[id]);
+    for (const options of attempts) {
+      const found = index.search(query, options);
+      if (found.length > 0) return found.map(({ id }) => items[id]);
+    }
+    return [];
   };
 }
 
@@ -69,18 +85,19 @@ export function createSearch(): (query: string) => SearchResults {
       storage: storageOf(field),
     })),
   );
-  const articlesFor = indexOf(ARTICLES, { title: 8, tags: 4, summary: 2, body: 1 });
-  const fieldsNamed = indexOf(fields, { name: 1 });
+  const articlesFor = indexOf(ARTICLES, { title: 8, tags: 4, summary: 2, body: 1 }, [
+    ...EVERY_WORD,
+    ANY_WORD,
+  ]);
+  const fieldsNamed = indexOf(fields, { name: 1 }, EVERY_WORD);
 
   return (query) => {
-    const [, first, last] = BYTE_QUERY.exec(query) ?? [];
-    if (!first) return { isByteQuery: false, fields: fieldsNamed(query), articles: articlesFor(query) };
+    const bytes = bytesAskedIn(query);
+    if (!bytes) return { isByteQuery: false, fields: fieldsNamed(query), articles: articlesFor(query) };
     return {
       isByteQuery: true,
-      fields: fields.filter(({ field }) =>
-        overlaps(field, Number(first), Math.max(Number(first), Number(last || 0))),
-      ),
-      articles: articlesFor(first),
+      fields: fields.filter(({ field }) => overlaps(field, bytes.first, bytes.last)),
+      articles: articlesFor(String(bytes.first)),
     };
   };
 }

@@ -10,7 +10,7 @@ const QC_RESULTS: ArticleText = {
   id: 'qc-results',
   title: 'Reading QC results',
   summary: 'What pass, warn, fail and “Not checked” mean.',
-  tags: ['quality control', 'status', 'finding', 'severity', 'partial', 'skipped', 'badge'],
+  tags: ['quality control', 'status', 'finding', 'severity', 'partial', 'skipped', 'badge', 'file fails'],
   body: `
 - **Pass:** the check was made and found nothing.
 - **Warn:** something is unusual. It may have a good reason.
