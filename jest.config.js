@@ -1,6 +1,6 @@
 const ignored = ['/node_modules/', '<rootDir>/e2e/'];
 const esmOnly =
-  'd3-|internmap|p-limit|yocto-queue|pretty-bytes|filenamify|filename-reserved-regex|html-escaper';
+  'd3-|internmap|p-limit|yocto-queue|pretty-bytes|filenamify|filename-reserved-regex|html-escaper|@kayahr';
 
 /** React-free code: only types and module syntax are compiled, so it starts at once. */
 const node = {

@@ -15,7 +15,7 @@ interface Props {
 
 const LARGE_SIZE = 14;
 
-/** One text record. Its lines never wrap, since headers are laid out in columns. */
+/** One text record. Its rows never wrap, since headers are laid out in columns. */
 export function TextCards({ file, page, width, isLarge }: Props) {
   const styles = useStyles();
   const { task, text } = useTextPage(file, page);
@@ -30,22 +30,30 @@ export function TextCards({ file, page, width, isLarge }: Props) {
   const fitting = Math.floor((4 * (width - 2 * space.sm)) / (columns * monoAdvance * 1.01)) / 4;
   const fontSize = isLarge ? LARGE_SIZE : Math.min(LARGE_SIZE, fitting);
   const size = { fontSize, lineHeight: Math.ceil(fontSize * 1.65) };
+  const cards = (
+    <View aria-label="Header text" style={[styles.grow, styles.cards]}>
+      {text.lines.map((line, row) => (
+        <Text
+          key={row}
+          selectable
+          allowFontScaling={isLarge}
+          style={[styles.line, size, row % 2 === 1 && styles.striped]}
+        >
+          {line.slice(0, columns)}
+        </Text>
+      ))}
+    </View>
+  );
+  // In a browser, even a disabled scroll view keeps a finger's swipe from reaching the pages.
   return (
     <ScrollView>
-      <ScrollView horizontal scrollEnabled={isLarge} contentContainerStyle={styles.grow}>
-        <View aria-label="Header text" style={[styles.grow, styles.cards]}>
-          {text.lines.map((line, row) => (
-            <Text
-              key={row}
-              selectable
-              allowFontScaling={isLarge}
-              style={[styles.line, size, row % 2 === 1 && styles.striped]}
-            >
-              {line.slice(0, columns)}
-            </Text>
-          ))}
-        </View>
-      </ScrollView>
+      {isLarge ? (
+        <ScrollView horizontal contentContainerStyle={styles.grow}>
+          {cards}
+        </ScrollView>
+      ) : (
+        cards
+      )}
     </ScrollView>
   );
 }

@@ -1,10 +1,10 @@
 import Copy from 'lucide-react-native/icons/copy';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, Row, SegmentedControl, Text, useToast } from '@/components';
+import { Button, SegmentedControl, Text, useToast } from '@/components';
 import { FailureNotice, type OpenedFile, storedApi } from '@/src/components/shared';
 import type { EncodingChoice } from '@/src/libs/db';
 import { ENCODING_NAMES, type TextEncoding } from '@/src/libs/segy';
+import { optionsOf } from '@/src/utils/optionsOf';
 
 import { useTextPage } from './useTextPage';
 
@@ -26,7 +26,7 @@ const { useSetEncodingMutation, useCopyTextMutation } = storedApi.injectEndpoint
   }),
 });
 
-const ENCODINGS = (['ebcdic', 'ascii'] as const).map((value) => ({ value, label: ENCODING_NAMES[value] }));
+const ENCODINGS = optionsOf(ENCODING_NAMES);
 
 export function TextControls({ file, page }: { file: OpenedFile; page: number }) {
   const toast = useToast();
@@ -38,32 +38,26 @@ export function TextControls({ file, page }: { file: OpenedFile; page: number })
   const choose = (encoding: TextEncoding): unknown =>
     setEncoding({ id: file.record.id, choice: encoding === text?.detected ? 'automatic' : encoding });
   const copy = async (): Promise<void> => {
-    const { error } = await copyText(text!.lines.map((line) => line.trimEnd()).join('\n'));
+    const { error } = await copyText(text!.plain);
     if (!error) toast('Copied');
   };
 
   return (
     <>
       <FailureNotice error={saving.error ?? copying.error} />
-      {text && text.encoding !== text.detected && (
+      {text?.doubt && (
         <Text variant="caption" color="warn">
-          This text looks like {ENCODING_NAMES[text.detected]}.
+          {text.doubt}
         </Text>
       )}
-      <Row>
-        <View style={styles.fill}>
-          <SegmentedControl
-            hideLabel
-            label="Encoding"
-            options={ENCODINGS}
-            value={text?.encoding ?? file.segy.layout.textEncoding}
-            onChange={choose}
-          />
-        </View>
-        <Button variant="secondary" icon={Copy} label="Copy" disabled={!text} onPress={copy} />
-      </Row>
+      <SegmentedControl
+        hideLabel
+        label="Encoding"
+        options={ENCODINGS}
+        value={text?.encoding ?? file.segy.layout.textEncoding}
+        onChange={choose}
+      />
+      <Button variant="secondary" icon={Copy} label="Copy" disabled={!text} onPress={copy} />
     </>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -14,9 +14,7 @@ import { TextControls } from './TextControls';
 
 function pageName(page: number, extended: number): string {
   if (page > 0) return `Extended header ${formatCount(page)} of ${formatCount(extended)}`;
-  return extended > 0
-    ? `Main header, then ${countOf(extended, 'extended page')}`
-    : '40 lines of 80 characters';
+  return extended > 0 ? `Main header, then ${countOf(extended, 'extended page')}` : 'Main header';
 }
 
 function TextHeader({ file }: { file: OpenedFile }) {

@@ -1,10 +1,20 @@
 import { useCallback } from 'react';
 
 import { type OpenedFile, useSettings, useTask } from '@/src/components/shared';
-import { detectEncoding, readTextRecord, type TextEncoding, textLines } from '@/src/libs/segy';
+import {
+  detectEncoding,
+  encodingDoubt,
+  plainText,
+  readTextRecord,
+  type TextEncoding,
+  textLines,
+} from '@/src/libs/segy';
 
 export interface TextPage {
   lines: string[];
+  /** For copying: long lines are whole. */
+  plain: string;
+  doubt: string | null;
   encoding: TextEncoding;
   detected: TextEncoding;
 }
@@ -17,6 +27,12 @@ export function useTextPage({ segy, record }: OpenedFile, page: number) {
   const detected = detectEncoding(task.result);
   const choice = record.textEncoding ?? settings.textEncoding;
   const encoding = choice === 'automatic' ? detected : choice;
-  const text: TextPage = { lines: textLines(task.result, encoding), encoding, detected };
+  const text: TextPage = {
+    lines: textLines(task.result, encoding),
+    plain: plainText(task.result, encoding),
+    doubt: encodingDoubt(task.result, encoding),
+    encoding,
+    detected,
+  };
   return { task, text };
 }

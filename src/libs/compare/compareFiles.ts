@@ -1,7 +1,7 @@
 import { describeSurvey } from '@/src/libs/geometry';
 import { type Analysis, CHECK_TITLES, countAffected, SEVERITY_NAMES } from '@/src/libs/qc';
 import { describeFile } from '@/src/libs/report';
-import { describeBinaryHeader, revisionLabel, type Segy } from '@/src/libs/segy';
+import { binaryHeaderRows, revisionLabel, type Segy } from '@/src/libs/segy';
 
 import { type Differences, differencesOf, type Side } from './differencesOf';
 
@@ -22,7 +22,7 @@ const NONE = { value: '–' };
 async function binarySide({ segy }: ComparedFile): Promise<Side> {
   const revision = revisionLabel(segy.layout);
   return {
-    entries: (await describeBinaryHeader(segy)).map(({ key, name, bytes, raw, meaning }) => ({
+    entries: (await binaryHeaderRows(segy)).map(({ key, name, bytes, raw, meaning }) => ({
       label: name,
       bytes,
       value: raw,

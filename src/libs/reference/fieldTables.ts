@@ -32,11 +32,12 @@ export function storageOf({ type, unit, scaledBy, since, until }: HeaderField): 
     .join(', ');
 }
 
-function codeLines({ codes = {} }: HeaderField): string[] {
-  return Object.keys(codes)
+function codeLines({ codes = {}, codeSpans = [] }: HeaderField): string[] {
+  const single = Object.keys(codes)
     .map(Number)
     .sort(ascending)
     .map((code) => `\`${code}\` ${codes[code]}`);
+  return [...single, ...codeSpans.map(({ from, to, meaning }) => `\`${from}\` to \`${to}\` ${meaning}`)];
 }
 
 export function fieldTable(articleId: keyof typeof FIELDS_BY_ARTICLE): string {

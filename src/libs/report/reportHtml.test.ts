@@ -71,3 +71,11 @@ test('markup in a name, a note, a caption or the text header stays text', async 
   // The title, the heading, the note, the picture's description and the text header.
   expect(html.split('&quot;&gt;&lt;/title&gt;&lt;/pre&gt;&lt;u&gt;&amp;amp;')).toHaveLength(6);
 });
+
+test('a text header in the wrong encoding is remarked on', async () => {
+  const file = await analysedFile({ text: ['C 1 CLIENT'] });
+  expect(wordsOf(await reportOf(file, { textEncoding: 'ascii' }))).toContain(
+    'Text header (ASCII) This text looks like EBCDIC.',
+  );
+  expect(await reportOf(file)).not.toContain('This text');
+});

@@ -7,6 +7,7 @@ import {
   type ByteMapping,
   describeBinaryHeader,
   ENCODING_NAMES,
+  encodingDoubt,
   isDecoded,
   isInventoryTruncated,
   notDecodedMessage,
@@ -55,15 +56,24 @@ function picture({ file, snapshot }: ReportContent): Markup {
   );
 }
 
+async function textHeader({ file: { segy }, textEncoding }: ReportContent): Promise<Markup> {
+  const record = await readTextRecord(segy.source, segy.layout, 0);
+  const lines = textLines(record, textEncoding).map((line) => line.trimEnd());
+  const doubt = encodingDoubt(record, textEncoding);
+  return (lines.length > 40 ? longSection : section)(
+    `Text header (${ENCODING_NAMES[textEncoding]})`,
+    markup`${doubt !== null && markup`<p class="box warn">${doubt} The encoding is chosen on the Text Header screen.</p>`}<pre>${lines.join('\n').trimEnd() || 'It is blank.'}</pre>`,
+  );
+}
+
 /** The one page behind both the preview and the PDF. It holds no script and refers to nothing outside itself. */
 export async function reportHtml(content: ReportContent, job: Job): Promise<string> {
-  const { file, name, note, textEncoding, createdAt } = content;
-  const { source, layout } = file.segy;
+  const { file, name, note, createdAt } = content;
+  const { layout } = file.segy;
   const { survey, findings } = file.analysis;
   const isPartial = isInventoryTruncated(layout);
   const scoped = (title: string): string => (isPartial ? `${title} (partial)` : title);
   const map = await geometrySvg(file, job);
-  const text = textLines(await readTextRecord(source, layout, 0), textEncoding).map((line) => line.trimEnd());
 
   return markup`<!DOCTYPE html>
 <html lang="en">
@@ -91,7 +101,7 @@ export async function reportHtml(content: ReportContent, job: Job): Promise<stri
   ${section(scoped(map?.kind === 'grid' ? 'Inline/crossline grid' : 'Map'), map ? { trusted: map.svg } : remark('The traces have no positions or line numbers to draw.'))}
   ${section('Display', picture(content))}
   ${section('Binary header', binaryTable(await describeBinaryHeader(file.segy)))}
-  ${section(`Text header (${ENCODING_NAMES[textEncoding]})`, markup`<pre>${text.join('\n').trimEnd() || 'It is blank.'}</pre>`)}
+  ${await textHeader(content)}
 </body>
 </html>`.trusted;
 }

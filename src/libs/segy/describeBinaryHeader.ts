@@ -1,11 +1,13 @@
-import { formatCount, formatValue } from '@/src/utils/formatNumber';
+import { countOf, formatCount, formatValue } from '@/src/utils/formatNumber';
 import { toHex } from '@/src/utils/toHex';
 
 import { BINARY_FIELDS, type BinaryFieldKey } from './fields/binaryFields';
-import { byteRange, type HeaderField } from './fields/HeaderField';
+import { byteRange, codeMeaning, type HeaderField } from './fields/HeaderField';
+import { intervalOfTraces } from './intervalOfTraces';
 import type { Layout } from './layout/Layout';
 import { BYTE_ORDER_CONSTANT, type FileHeader, fileHeaderOf } from './layout/readFileHeader';
 import { revisionLabel } from './revision';
+import { SAMPLE_FORMATS } from './sampleFormats';
 import type { Segy } from './Segy';
 import { FILE_HEADER_BYTES } from './sizes';
 
@@ -21,7 +23,7 @@ export interface BinaryHeaderRow {
 }
 
 type Reading = Partial<Pick<BinaryHeaderRow, 'raw' | 'meaning' | 'problem'>>;
-type Reader = (value: number, layout: Layout, header: FileHeader) => Reading;
+type Reader = (value: number, layout: Layout, header: FileHeader, tracesInterval: number) => Reading;
 
 // Revision 0 does not define these, but they decide how any file is read.
 const ALWAYS_SHOWN: BinaryFieldKey[] = ['revision', 'fixedLength', 'extTextHeaders'];
@@ -40,21 +42,41 @@ const extraHeaders: Reader = (value, layout) => ({
   ...unlessFitting(value, layout.extraHeaders),
 });
 
+function intervalProblem(interval: number, tracesInterval: number): Reading {
+  // Bytes 117-118 hold whole microseconds, and only 16 bits of them.
+  const differs = tracesInterval > 0 && interval <= 0xffff && Math.abs(interval - tracesInterval) >= 1;
+  return differs ? { problem: `The traces state ${formatValue(tracesInterval)} µs.` } : {};
+}
+
 /** Fields whose meaning or range depends on how the file was read. */
 const READERS: Partial<Record<BinaryFieldKey, Reader>> = {
-  sampleInterval: (value, { declared }) => {
+  sampleInterval: (value, { declared, revision }, _, tracesInterval) => {
     if (declared.sampleIntervalUs === 0) return { problem: 'The sample interval is required.' };
+    if (value !== declared.sampleIntervalUs) return { meaning: 'Replaced by bytes 3273–3280' };
+    const overflows = revision < 2 && value > 0x7fff;
     return {
-      meaning: value === declared.sampleIntervalUs ? `${value / 1000} ms` : 'Replaced by bytes 3273–3280',
+      meaning: `${value / 1000} ms`,
+      problem: overflows ? `Revision ${revision} stores it signed, which makes it ${value - 0x10000}.` : null,
+      ...intervalProblem(value, tracesInterval),
     };
   },
+  extendedInterval: (value, _layout, _header, tracesInterval) =>
+    value > 0 ? intervalProblem(value, tracesInterval) : {},
   samplesPerTrace: (value, { declared, variableLength, samplesPerTrace }) => {
     if (value !== declared.samplesPerTrace) return { meaning: 'Replaced by bytes 3269–3272' };
     return variableLength ? { meaning: 'Each trace states its own' } : unlessFitting(value, samplesPerTrace);
   },
   extendedSamples: (value, layout) =>
     value > 0 && !layout.variableLength ? unlessFitting(value, layout.samplesPerTrace) : {},
-  formatCode: (value) => (value === 0 ? { problem: 'The sample format is required.' } : {}),
+  formatCode: (value, { formatCode, bytesPerSample }) => {
+    if (value === 0) return { problem: 'The sample format is required.' };
+    const size = SAMPLE_FORMATS[value]?.bytes ?? bytesPerSample;
+    if (size !== bytesPerSample)
+      return {
+        problem: `It takes ${countOf(size, 'byte')} a sample, but the file has ${countOf(bytesPerSample, 'byte')}.`,
+      };
+    return value === formatCode ? {} : { problem: `The samples are read as format ${formatCode}.` };
+  },
   byteOrderConstant: (value, { byteOrder }) => {
     if (value === BYTE_ORDER_CONSTANT)
       return { meaning: byteOrder === 'big' ? 'Big-endian' : 'Little-endian' };
@@ -76,9 +98,10 @@ const READERS: Partial<Record<BinaryFieldKey, Reader>> = {
   trailerRecords: (value, layout) => unlessOpenOrFitting(value, layout.trailerRecords),
 };
 
-function plainReading({ codes, unit, isCount }: HeaderField, value: number): Required<Reading> {
+function plainReading(field: HeaderField, value: number): Required<Reading> {
+  const { codes, unit, isCount } = field;
   const reading = { raw: formatValue(value), meaning: '', problem: null };
-  const coded = codes?.[value];
+  const coded = codeMeaning(field, value);
   if (coded) return { ...reading, meaning: coded };
   if (value === 0) return { ...reading, meaning: 'Not set' };
   if (codes) return { ...reading, problem: 'The standard has no such code.' };
@@ -87,11 +110,11 @@ function plainReading({ codes, unit, isCount }: HeaderField, value: number): Req
   return { ...reading, meaning: unit ? `${reading.raw} ${unit}` : '' };
 }
 
-/** Every binary header field of the file's revision, with what its value means. */
-export async function describeBinaryHeader({
-  source,
-  layout,
-}: Omit<Segy, 'traces'>): Promise<BinaryHeaderRow[]> {
+/** The rows of `describeBinaryHeader`, for a caller that has no traces at hand. */
+export async function binaryHeaderRows(
+  { source, layout }: Omit<Segy, 'traces'>,
+  tracesInterval: number = 0,
+): Promise<BinaryHeaderRow[]> {
   const bytes = await source.read(layout.textOffset, FILE_HEADER_BYTES);
   const header = fileHeaderOf(bytes, layout.textOffset, layout.byteOrder);
   const version = Number(revisionLabel(layout));
@@ -101,9 +124,17 @@ export async function describeBinaryHeader({
     const isDefined = (field.since ?? 0) <= version && version <= (field.until ?? Infinity);
     if (!isDefined && !ALWAYS_SHOWN.includes(key)) return [];
     const value = header.value(key);
-    const reading = { ...plainReading(field, value), ...READERS[key]?.(value, layout, header) };
+    const reading = {
+      ...plainReading(field, value),
+      ...READERS[key]?.(value, layout, header, tracesInterval),
+    };
     const undefinedHere =
       isDefined || key === 'revision' ? {} : { meaning: 'Not in revision 0', problem: null };
     return { key, bytes: byteRange(field), name: field.name, ...reading, ...undefinedHere };
   });
+}
+
+/** Every binary header field of the file's revision, with what its value means and whether the file bears it out. */
+export async function describeBinaryHeader(segy: Segy): Promise<BinaryHeaderRow[]> {
+  return binaryHeaderRows(segy, await intervalOfTraces(segy));
 }

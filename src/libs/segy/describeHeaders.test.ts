@@ -48,6 +48,40 @@ describe('the binary header', () => {
     expect(found).toEqual([false, true, false, true]);
   });
 
+  const problemsOf = async (spec) =>
+    Object.values(await binaryRows(spec)).flatMap(({ bytes, problem }) =>
+      problem ? [`${bytes} ${problem}`] : [],
+    );
+  const stating = (interval, indexes) => withHeader(stackTraces(), { 117: interval }, indexes);
+
+  test.each([
+    ['a format of another size', { formatCode: 3, binary: { 3225: 5 } }, /^3225–3226 .*4 bytes.* 2 bytes/],
+    ['an interval that the traces contradict', { traces: stating(2000) }, /^3217–3218 .*2000 µs/],
+    [
+      'an extended interval that the traces contradict',
+      { revision: 2, binary: { 3273: ['f8', 500] } },
+      /^3273–3280 .*4000 µs/,
+    ],
+    ['an interval that revision 1 reads as negative', { sampleIntervalUs: 61_536 }, /^3217–3218 .*-4000/],
+  ])('highlights %s', async (_, spec, problem) => {
+    expect(await problemsOf(spec)).toEqual([expect.stringMatching(problem)]);
+  });
+
+  test.each([
+    ['a few traces state another', { traces: stating(2000, [0, 1, 2]) }],
+    ['the traces state none', { traces: stating(0) }],
+    ['the traces round it', { revision: 2, binary: { 3273: ['f8', 4000.5] } }],
+    ['it is too long for the traces to state', { revision: 2, binary: { 3273: ['f8', 100_000] } }],
+    ['revision 2 makes it unsigned', { revision: 2, sampleIntervalUs: 61_536 }],
+  ])('accepts an interval where %s', async (_, spec) => {
+    expect(await problemsOf(spec)).toEqual([]);
+  });
+
+  test('knows GPS time', async () => {
+    const rows = await binaryRows({ revision: 2, binary: { 3511: 5 } });
+    expect(rows['3511–3512']).toMatchObject({ meaning: 'GPS', problem: null });
+  });
+
   test('says why a value is out of range', async () => {
     const rows = await binaryRows({ revision: 2, binary: { 3229: 77, 3213: -5, 3505: 4, 3513: ['u8', 50] } });
     const problems = Object.values(rows).flatMap(({ bytes, problem }) => (problem ? [[bytes, problem]] : []));
@@ -76,6 +110,32 @@ test('a trace header shows hex, raw and scaled values', async () => {
     '109–110': { meaning: '250 ms' },
     '181–184': { raw: 45_200_000, meaning: '452000', possiblyUnassigned: true },
   });
+});
+
+test.each([
+  [29, 22, 'Time-velocity pairs'],
+  [29, 23, 'Time-depth pairs'],
+  [29, 25, 'Seismic, in depth'],
+  [29, 27, 'Electric field, vertical'],
+  [29, 32, 'Electric field, rotated radial'],
+  [29, 34, 'Magnetic field, crossline'],
+  [29, 41, 'Rotational sensor, yaw'],
+  [29, 42, ''],
+  [29, 256, 'For the writer’s own use'],
+  [29, 16_385, 'Interpolated: its code plus 16384'],
+  [119, 1, 'Fixed'],
+  [119, 3, 'Floating point'],
+  [119, 4, 'For the writer’s own use'],
+  [167, 5, 'GPS'],
+  [203, 10, ''],
+  [217, -2, 'Other'],
+  [203, 256, 'For the writer’s own use'],
+])('byte %d with code %d means “%s”', async (start, code, meaning) => {
+  const { segy } = await scan(
+    stackBytes({ revision: 2, traces: withHeader(stackTraces(), { [start]: code }) }),
+  );
+  const values = await describeTraceHeader(segy, DEFAULT_MAPPING, 0);
+  expect(values.find(({ field }) => field.start === start).meaning).toBe(meaning);
 });
 
 test('header ranges cover the fields in use, and their profile keeps a single odd value', async () => {

@@ -3,7 +3,7 @@ import { formatValue } from '@/src/utils/formatNumber';
 import { toHex } from '@/src/utils/toHex';
 
 import { EXTENSION_FIELDS } from './fields/extensionFields';
-import { byteRange, readField, sizeOf } from './fields/HeaderField';
+import { byteRange, codeMeaning, readField, sizeOf } from './fields/HeaderField';
 import { TRACE_FIELDS } from './fields/traceFields';
 import type { ByteMapping } from './inventory/byteMapping';
 import { readHeaders } from './inventory/headerBlocks';
@@ -46,7 +46,7 @@ export async function describeTraceHeader(
 
   function meaningOf(field: TraceField, raw: number): string {
     const { codes, mappedAs, unit } = field;
-    if (codes) return codes[raw] ?? '';
+    if (codes) return codeMeaning(field, raw) ?? '';
     const value = mappedAs ? row[mappedAs][0] : applyScalar(raw, scalarOf(field));
     if (value === 0 || (value === raw && !unit)) return '';
     return unit ? `${formatValue(value)} ${unit}` : formatValue(value);

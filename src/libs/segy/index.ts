@@ -1,4 +1,4 @@
-export { type BinaryHeaderRow, describeBinaryHeader } from './describeBinaryHeader';
+export { type BinaryHeaderRow, binaryHeaderRows, describeBinaryHeader } from './describeBinaryHeader';
 export { describeTraceHeader } from './describeTraceHeader';
 export { BINARY_FIELDS } from './fields/binaryFields';
 export { EXTENSION_FIELDS } from './fields/extensionFields';
@@ -27,8 +27,9 @@ export { applyScalar, isLegalScalar } from './scalars';
 export { type ScannedSegy, scanSegy } from './scanSegy';
 export * from './Segy';
 export { INVENTORY_BOUND, TRACE_HEADER_BYTES } from './sizes';
-export { decodeText, ENCODING_NAMES, type TextEncoding } from './text/characterSets';
+export { decodeText, ENCODING_NAMES, type StandardEncoding, type TextEncoding } from './text/characterSets';
 export { detectEncoding } from './text/detectEncoding';
+export { encodingDoubt } from './text/encodingDoubt';
 export { readTextRecord } from './text/readTextRecord';
-export { textLines } from './text/textLines';
+export { plainText, textLines } from './text/textLines';
 export { recordingDelayMs } from './traceTiming';

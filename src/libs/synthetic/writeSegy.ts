@@ -1,4 +1,4 @@
-import { decodeText, type TextEncoding } from '@/src/libs/segy';
+import { decodeText, type StandardEncoding } from '@/src/libs/segy';
 import { viewOf } from '@/src/utils/byteSource';
 
 type StoredType = 'u1' | 'i2' | 'i4' | 'u8' | 'f4' | 'f8';
@@ -26,7 +26,7 @@ export interface SegySpec {
   sampleIntervalUs?: number;
   byteOrder?: 'big' | 'little';
   revision?: 0 | 1 | 2 | 2.1;
-  encoding?: TextEncoding;
+  encoding?: StandardEncoding;
   text?: string[];
   extendedText?: string[][];
   trailer?: string[][];
@@ -78,7 +78,7 @@ function putValues(bytes: Uint8Array, values: HeaderValues, little: boolean): vo
   }
 }
 
-function encode(text: string, encoding: TextEncoding): Uint8Array {
+function encode(text: string, encoding: StandardEncoding): Uint8Array {
   const characters = decodeText(EVERY_BYTE, encoding);
   return Uint8Array.from(text, (character) => characters.indexOf(character));
 }

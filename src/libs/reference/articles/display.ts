@@ -45,7 +45,8 @@ trace, the section is a pale blue-grey.
 - Traces are not blended into each other, so an empty one shows as a stripe.
 - Zoomed out, several samples share a pixel, and a spike among them still shows.
 - At most ${formatCount(MAX_TRACES)} traces of ${formatCount(MAX_SAMPLES)} samples are drawn at once.
-- No standard field says whether the samples are in time or in depth. The [text header](text-header) should.
+- Revision 2 marks a trace in depth with code 25 at bytes 29–30, but few files use it. The
+  [text header](text-header) should say whether the samples are in time or in depth.
 `,
   },
   {

@@ -5,7 +5,19 @@ export const TEXT_HEADER: ArticleText = {
   id: 'text-header',
   title: 'Text header',
   summary: 'Forty lines of free text, in EBCDIC or ASCII.',
-  tags: ['textual', 'EBCDIC', 'ASCII', 'encoding', 'cards', 'extended', 'stanza', 'garbled'],
+  tags: [
+    'textual',
+    'EBCDIC',
+    'ASCII',
+    'encoding',
+    'cards',
+    'extended',
+    'stanza',
+    'garbled',
+    'UTF-8',
+    'Windows-1251',
+    'Cyrillic',
+  ],
   body: `
 The first 3,200 bytes are 40 lines of 80 characters, with no line breaks between them. The lines are called
 cards, after punched cards, and by custom each starts with C and its number.
@@ -28,6 +40,9 @@ EBCDIC is IBM’s character code and the format’s original one, but many files
 
 If the text is garbled, switch the encoding. A page full of @ signs is EBCDIC spaces read as ASCII. EBCDIC
 has variants, so a bracket, bar or exclamation mark may differ from what the writer typed.
+
+UTF-8 and Windows-1251 (Cyrillic) are outside the standard, and are never detected. Choose one of them if
+the digits read well but some or all of the letters do not.
 
 ## Extended textual headers
 

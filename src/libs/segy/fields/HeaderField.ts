@@ -9,6 +9,13 @@ export interface FieldPosition {
   type: ValueType;
 }
 
+/** A run of codes that share one meaning. */
+export interface CodeSpan {
+  from: number;
+  to: number;
+  meaning: string;
+}
+
 export interface HeaderField extends FieldPosition {
   name: string;
   /** The first revision that defines the field, where that is not 0. */
@@ -17,6 +24,7 @@ export interface HeaderField extends FieldPosition {
   until?: 2;
   unit?: string;
   codes?: Readonly<Record<number, string | undefined>>;
+  codeSpans?: readonly CodeSpan[];
   /** A negative value is out of range. */
   isCount?: boolean;
   scaledBy?: 'coordinateScalar' | 'elevationScalar' | 'timeScalar' | 'shotpointScalar';
@@ -29,6 +37,10 @@ export function field(
   details: Omit<HeaderField, 'start' | 'type' | 'name'> = {},
 ): HeaderField {
   return { start, type, name, ...details };
+}
+
+export function codeMeaning({ codes, codeSpans }: HeaderField, code: number): string | undefined {
+  return codes?.[code] ?? codeSpans?.find(({ from, to }) => from <= code && code <= to)?.meaning;
 }
 
 export function sizeOf(type: ValueType): number {

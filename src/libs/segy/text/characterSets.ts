@@ -1,6 +1,17 @@
-export type TextEncoding = 'ebcdic' | 'ascii';
+import '@kayahr/text-encoding/encodings/windows-1251';
 
-export const ENCODING_NAMES: Record<TextEncoding, string> = { ebcdic: 'EBCDIC', ascii: 'ASCII' };
+import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
+
+/** The two that the standard allows, and that are told apart without the user. */
+export type StandardEncoding = 'ebcdic' | 'ascii';
+export type TextEncoding = StandardEncoding | 'utf-8' | 'windows-1251';
+
+export const ENCODING_NAMES: Record<TextEncoding, string> = {
+  ebcdic: 'EBCDIC',
+  ascii: 'ASCII',
+  'utf-8': 'UTF-8',
+  'windows-1251': 'Windows-1251',
+};
 
 // Code page 037 from 40 upwards, except that AD and BD are brackets and 6A is a bar, as other pages in use have them.
 const EBCDIC_FROM_40 = [
@@ -34,13 +45,26 @@ function asciiCharacter(byte: number): string {
   return byte === 0xad ? '-' : String.fromCharCode(byte);
 }
 
-const CHARACTERS: Record<TextEncoding, string[]> = {
+const CHARACTERS: Record<StandardEncoding, string[]> = {
   ebcdic: Array.from({ length: 256 }, (_, byte) => ebcdicCharacter(byte)),
   ascii: Array.from({ length: 256 }, (_, byte) => asciiCharacter(byte)),
 };
 
-/** One character for each byte. */
+/** Decodes a text piece by piece. A character that is cut in two goes to the piece that ends it. */
+export function decodePieces(pieces: Uint8Array[], encoding: TextEncoding): string[] {
+  if (encoding === 'ebcdic' || encoding === 'ascii') {
+    const characters = CHARACTERS[encoding];
+    return pieces.map((bytes) => Array.from(bytes, (byte) => characters[byte]).join(''));
+  }
+  const decoder = new TextDecoder(encoding);
+  return pieces.map((bytes, index) =>
+    decoder
+      .decode(bytes, { stream: index < pieces.length - 1 })
+      .replace(/[^ -~\xa1-\uffff]|\xad/g, (control) => asciiCharacter(control.charCodeAt(0))),
+  );
+}
+
+/** One character for each byte, except in UTF-8. */
 export function decodeText(bytes: Uint8Array, encoding: TextEncoding): string {
-  const characters = CHARACTERS[encoding];
-  return Array.from(bytes, (byte) => characters[byte]).join('');
+  return decodePieces([bytes], encoding)[0];
 }

@@ -1,14 +1,14 @@
-import { decodeText, type TextEncoding } from './characterSets';
+import { decodeText, type StandardEncoding } from './characterSets';
 
-const ENCODINGS: TextEncoding[] = ['ebcdic', 'ascii'];
+const ENCODINGS: StandardEncoding[] = ['ebcdic', 'ascii'];
 const COMMENT_CARD = /^C[ -~]{79}$/;
 const BYTES_JUDGED = 480;
 
-function countMatches(text: string, pattern: RegExp): number {
+export function countMatches(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;
 }
 
-export function detectEncoding(bytes: Uint8Array): TextEncoding {
+export function detectEncoding(bytes: Uint8Array): StandardEncoding {
   // A clean first card settles it, since the later lines can be junk.
   const byCard = ENCODINGS.find((encoding) => COMMENT_CARD.test(decodeText(bytes.subarray(0, 80), encoding)));
   if (byCard) return byCard;
