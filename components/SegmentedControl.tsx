@@ -13,6 +13,9 @@ interface Props<T> {
   onChange(value: T): void;
 }
 
+/** More than this take two rows, so that no word is broken on a phone. */
+const MOST_IN_A_ROW = 4;
+
 export function SegmentedControl<T>({ label, hideLabel, options, value, onChange }: Props<T>) {
   const styles = useStyles();
   return (
@@ -27,7 +30,11 @@ export function SegmentedControl<T>({ label, hideLabel, options, value, onChange
               role="radio"
               aria-checked={chosen}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, chosen && styles.chosen]}
+              style={[
+                styles.segment,
+                options.length > MOST_IN_A_ROW && styles.third,
+                chosen && styles.chosen,
+              ]}
             >
               <Text variant="captionStrong" color={chosen ? 'accent' : 'inkMuted'} align="center">
                 {option.label}
@@ -42,14 +49,16 @@ export function SegmentedControl<T>({ label, hideLabel, options, value, onChange
 
 const useStyles = makeStyles(({ colors, dark }) => ({
   field: { gap: space.xs },
-  track: { flexDirection: 'row', backgroundColor: colors.sunken, borderRadius: radius },
+  track: { flexDirection: 'row', flexWrap: 'wrap', backgroundColor: colors.sunken, borderRadius: radius },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     justifyContent: 'center',
     padding: space.xs,
     borderWidth: 1,
     borderColor: 'transparent',
     borderRadius: radius,
   },
+  third: { flexBasis: '33%' },
   chosen: { backgroundColor: dark ? colors.accentTint : colors.surface, borderColor: colors.accent },
 }));
