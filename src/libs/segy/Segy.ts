@@ -1,9 +1,9 @@
 import type { ByteSource } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
 
-import { chooseFraming } from './layout/chooseFraming';
+import { chooseArrangement } from './layout/chooseArrangement';
 import { completeLayout } from './layout/completeLayout';
-import { cutIntoTraces } from './layout/cutIntoTraces';
+import { findTraces } from './layout/findTraces';
 import { fixedTraceStart, knownHeaderBytes, type Layout } from './layout/Layout';
 import type { LayoutOverrides } from './layout/LayoutOverrides';
 import type { TraceTable } from './layout/walkTraces';
@@ -29,7 +29,7 @@ export async function refuseUnlessSegy(
   overrides: LayoutOverrides,
   job: Job,
 ): Promise<void> {
-  await chooseFraming(source, overrides, job);
+  await chooseArrangement(source, overrides, job);
 }
 
 /** Works out the file's layout, or throws `NotSegyError`. */
@@ -39,8 +39,8 @@ export async function openSegy(
   job: Job,
   lengthsVary?: boolean,
 ): Promise<Segy> {
-  const cut = await cutIntoTraces(source, await chooseFraming(source, overrides, job), job, lengthsVary);
-  return { source, layout: await completeLayout(source, cut, overrides), traces: cut.traces };
+  const found = await findTraces(source, await chooseArrangement(source, overrides, job), job, lengthsVary);
+  return { source, layout: await completeLayout(source, found), traces: found.traces };
 }
 
 export function traceStart({ layout, traces }: Omit<Segy, 'source'>, index: number): number {

@@ -1,10 +1,10 @@
 import { afterStandardHeader, EXTENSION_FIELDS } from './fields/extensionFields';
 import { type FieldPosition, readValue } from './fields/HeaderField';
 import { TRACE_FIELDS } from './fields/traceFields';
-import type { Framing } from './layout/Layout';
+import type { TraceArrangement } from './layout/Layout';
 import { applyScalar, isLegalScalar } from './scalars';
 
-type HeaderForm = Pick<Framing, 'byteOrder' | 'hasExtension'>;
+type HeaderForm = Pick<TraceArrangement, 'byteOrder' | 'hasExtension'>;
 
 const EXTENDED_SAMPLES = afterStandardHeader(EXTENSION_FIELDS.samples);
 const EXTENDED_INTERVAL = afterStandardHeader(EXTENSION_FIELDS.sampleInterval);

@@ -3,8 +3,8 @@ import { TRACE_HEADER_BYTES } from '../sizes';
 import type { TextEncoding } from '../text/characterSets';
 import type { LayoutOverrides } from './LayoutOverrides';
 
-/** One way of cutting a file into traces. */
-export interface Framing {
+/** Where a file's traces start and end, and what each is made of. */
+export interface TraceArrangement {
   byteOrder: ByteOrder;
   extTextHeaders: number;
   firstTraceOffset: number;
@@ -20,8 +20,11 @@ export interface Framing {
   dataEnd: number;
 }
 
+/** The likely reason that bytes after the last trace were not read. */
+export type UnreadCause = 'padding' | 'cutShort' | 'secondFile' | 'textMode' | 'lostBytes';
+
 /** How a file is read: the values in use, after any inference. Plain data, so it can be stored. */
-export interface Layout extends Framing {
+export interface Layout extends TraceArrangement {
   fileSize: number;
   /** 128 behind a tape label, otherwise 0. */
   textOffset: number;
@@ -48,23 +51,27 @@ export interface Layout extends Framing {
   maxSamples: number;
   /** Bytes after the last whole trace that belong to no trace and no trailer. */
   trailingBytes: number;
+  /** Null when there are no trailing bytes. */
+  unreadCause: UnreadCause | null;
   /** What the binary header claims, 0 where it is silent. */
   declared: { samplesPerTrace: number; sampleIntervalUs: number; traceCount: number };
+  /** The bytes that each value is read from, as words to follow "bytes". */
+  statedAt: Record<'binarySamples' | 'binaryInterval' | 'traceSamples' | 'traceInterval', string>;
   overrides: LayoutOverrides;
   /** Everything that was inferred, in words for the user. */
   notes: string[];
 }
 
-export function traceStride({ extraHeaders, samplesPerTrace, bytesPerSample }: Framing): number {
+export function traceStride({ extraHeaders, samplesPerTrace, bytesPerSample }: TraceArrangement): number {
   return TRACE_HEADER_BYTES * (1 + extraHeaders) + samplesPerTrace * bytesPerSample;
 }
 
 /** Where a trace starts if all are of one length. */
-export function fixedTraceStart(framing: Framing, index: number): number {
-  return framing.firstTraceOffset + index * traceStride(framing);
+export function fixedTraceStart(arrangement: TraceArrangement, index: number): number {
+  return arrangement.firstTraceOffset + index * traceStride(arrangement);
 }
 
 /** The bytes at the start of a trace that hold fields we know. */
-export function knownHeaderBytes({ hasExtension }: Pick<Framing, 'hasExtension'>): number {
+export function knownHeaderBytes({ hasExtension }: Pick<TraceArrangement, 'hasExtension'>): number {
   return TRACE_HEADER_BYTES * (hasExtension ? 2 : 1);
 }

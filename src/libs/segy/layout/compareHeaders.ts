@@ -1,3 +1,5 @@
+import type { ByteSource } from '@/src/utils/byteSource';
+
 import { TRACE_FIELDS } from '../fields/traceFields';
 import { TRACE_HEADER_BYTES } from '../sizes';
 
@@ -32,4 +34,9 @@ export function compareHeaders(known: Uint8Array, other: Uint8Array): Likeness {
   if (setOnlyInOther > TRACE_HEADER_BYTES / 5) return 'unlike';
   if (keptAnchors.length > 0 || shared >= (setInKnown + setOnlyInOther) / 3) return 'alike';
   return anchors.length > 0 ? 'unlike' : 'unclear';
+}
+
+export async function likenessAt(source: ByteSource, known: Uint8Array, offset: number): Promise<Likeness> {
+  const other = await source.read(offset, TRACE_HEADER_BYTES);
+  return other.length < TRACE_HEADER_BYTES ? 'unclear' : compareHeaders(known, other);
 }

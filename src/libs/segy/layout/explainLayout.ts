@@ -3,10 +3,10 @@ import { toHex } from '@/src/utils/toHex';
 
 import { BINARY_FIELDS } from '../fields/binaryFields';
 import { revisionLabel } from '../revision';
-import { SAMPLE_FORMATS } from '../sampleFormats';
+import { SAMPLE_FORMATS, sampleFormatName } from '../sampleFormats';
 import { FILE_HEADER_BYTES, TEXT_BYTES } from '../sizes';
 import type { Layout } from './Layout';
-import type { FileHeader } from './readFileHeader';
+import { BYTE_ORDER_CONSTANT, type FileHeader } from './readFileHeader';
 
 export interface Reading {
   layout: Omit<Layout, 'notes'>;
@@ -20,13 +20,17 @@ export interface Reading {
 
 type Explanation = (reading: Reading) => string | false;
 
-const byteOrder: Explanation = ({ header }) => {
-  if (header.byteOrder === 'big') return false;
-  return {
-    constant: 'Little-endian: the byte order constant at bytes 3297–3300 says so.',
-    formatCode: 'Little-endian: the format code only makes sense that way.',
-    fileSize: 'Little-endian: the traces only fit the file that way.',
-  }[header.orderEvidence];
+const BY_HAND = 'as set by hand';
+
+const byteOrder: Explanation = ({ header: { byteOrder, overrides, value } }) => {
+  if (overrides.byteOrder) return `Read as ${byteOrder}-endian, ${BY_HAND}.`;
+  if (byteOrder === 'big') return false;
+  if (value('byteOrderConstant') === BYTE_ORDER_CONSTANT)
+    return 'Little-endian: the byte order constant at bytes 3297–3300 says so.';
+  const why = SAMPLE_FORMATS[value('formatCode')]
+    ? 'the format code only makes sense'
+    : 'the traces only fit the file';
+  return `Little-endian: ${why} that way.`;
 };
 
 const revision: Explanation = ({ header }) => {
@@ -51,12 +55,16 @@ const extendedText: Explanation = ({ header, layout: { extTextHeaders } }) => {
 
 const staleOffset: Explanation = ({ header, layout }) =>
   header.revision === 2 &&
+  !layout.overrides.firstTraceOffset &&
   ![0, layout.firstTraceOffset].includes(header.value('firstTraceOffset')) &&
   'The first-trace offset at bytes 3521–3528 does not fit the file, and was not used.';
 
-const firstTrace: Explanation = ({ layout: { firstTraceOffset, textOffset, extTextHeaders } }) =>
-  firstTraceOffset !== textOffset + FILE_HEADER_BYTES + extTextHeaders * TEXT_BYTES &&
-  `The traces start ${formatCount(firstTraceOffset)} bytes into the file, as bytes 3521–3528 say.`;
+const firstTrace: Explanation = ({ layout: { firstTraceOffset, textOffset, extTextHeaders, overrides } }) => {
+  const start = `The traces start ${formatCount(firstTraceOffset)} bytes into the file`;
+  if (overrides.firstTraceOffset) return `${start}, ${BY_HAND}.`;
+  const afterText = textOffset + FILE_HEADER_BYTES + extTextHeaders * TEXT_BYTES;
+  return firstTraceOffset !== afterText && `${start}, as bytes 3521–3528 say.`;
+};
 
 const extraHeaders: Explanation = ({ header, layout }) => {
   const stated =
@@ -71,7 +79,9 @@ const extraHeaders: Explanation = ({ header, layout }) => {
   return `${each}${count}.${use}`;
 };
 
-const sampleSize: Explanation = ({ layout: { formatCode, bytesPerSample } }) => {
+const sampleSize: Explanation = ({ layout: { formatCode, sampleFormat, bytesPerSample, overrides } }) => {
+  if (overrides.formatCode)
+    return `Read as format ${sampleFormat} (${sampleFormatName(sampleFormat)}), ${BY_HAND}. Bytes 3225–3226 hold ${formatCode}.`;
   const expected = SAMPLE_FORMATS[formatCode]?.bytes;
   const fits = `only ${countOf(bytesPerSample, 'byte')} a sample fits the file`;
   if (expected === undefined) return `Format code ${formatCode} is in no revision of the standard; ${fits}.`;
@@ -81,12 +91,16 @@ const sampleSize: Explanation = ({ layout: { formatCode, bytesPerSample } }) => 
   );
 };
 
-const sampleCount: Explanation = ({ header, layout: { samplesPerTrace, declared, variableLength } }) => {
+const sampleCount: Explanation = ({
+  header,
+  layout: { samplesPerTrace, declared, variableLength, statedAt },
+}) => {
   const samples = `${countOf(samplesPerTrace, 'sample')} per trace`;
+  if (header.overrides.samplesPerTrace) return `${samples}, ${BY_HAND}.`;
   if (variableLength)
     return 'The traces differ in length, so each was found from the length of the one before.';
   if (samplesPerTrace !== declared.samplesPerTrace) {
-    return `${samples}: the binary header’s ${formatCount(declared.samplesPerTrace)} does not fit the file.`;
+    return `${samples}: the binary header’s ${formatCount(declared.samplesPerTrace)} at bytes ${statedAt.binarySamples} does not fit the file.`;
   }
   return (
     samplesPerTrace !== header.value('samplesPerTrace') &&
@@ -96,6 +110,7 @@ const sampleCount: Explanation = ({ header, layout: { samplesPerTrace, declared,
 
 const sampleInterval: Explanation = ({ header, layout: { sampleIntervalUs, declared } }) => {
   const interval = `Sample interval ${formatValue(sampleIntervalUs)} µs`;
+  if (header.overrides.sampleIntervalUs) return `${interval}, ${BY_HAND}.`;
   if (sampleIntervalUs === 0)
     return 'No header gives a sample interval, so samples are counted instead of timed.';
   if (declared.sampleIntervalUs === 0)

@@ -5,7 +5,7 @@ import { afterStandardHeader, EXTENSION_FIELDS } from '../fields/extensionFields
 import { TRACE_FIELDS } from '../fields/traceFields';
 import { INVENTORY_BOUND, TRACE_HEADER_BYTES } from '../sizes';
 import { statedSamples } from '../traceTiming';
-import { type Framing, knownHeaderBytes } from './Layout';
+import { type TraceArrangement, knownHeaderBytes } from './Layout';
 
 /** Where each trace lies in a file whose traces differ in length. */
 export interface TraceTable {
@@ -24,7 +24,7 @@ const OWN_EXTRA_HEADERS = afterStandardHeader(EXTENSION_FIELDS.extraHeaders).sta
 /** Steps from trace to trace by the length that each states, up to `most` whole traces. */
 export async function walkTraces(
   source: ByteSource,
-  framing: Framing,
+  framing: TraceArrangement,
   job: Job,
   most: number = INVENTORY_BOUND,
 ): Promise<TraceTable> {
