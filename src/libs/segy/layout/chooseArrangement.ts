@@ -18,6 +18,12 @@ export interface ArrangementChoice {
   stated: Candidate[];
 }
 
+/** Enough to outweigh a few opening bytes that happen to be another format's. */
+function isSurelySegy(candidate: Candidate): boolean {
+  const isBorneOut = candidate.headers === 'confirm' || (isProved(candidate) && candidate.echoesBinaryHeader);
+  return isBorneOut && SAMPLE_FORMATS[candidate.header.value('formatCode')] !== undefined;
+}
+
 function whyNothingFits({ declared, sampleFormat, overrides }: FileHeader, size: number): string {
   const { samplesPerTrace = declared.samplesPerTrace, firstTraceOffset = 0 } = overrides;
   if (firstTraceOffset > size)
@@ -54,7 +60,7 @@ export async function chooseArrangement(
     stated.push(...(await weigh(header, await statedArrangements(source, header, job))));
 
   let best = bestOf(stated);
-  if (!best || !isProved(best) || !SAMPLE_FORMATS[best.header.value('formatCode')]) {
+  if (!best || !isSurelySegy(best)) {
     const otherFormat = await otherFormatOf(source, stated[0]?.arrangement.firstTraceOffset);
     if (otherFormat) throw new NotSegyError(otherFormat);
   }

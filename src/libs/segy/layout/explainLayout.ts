@@ -100,7 +100,7 @@ const sampleCount: Explanation = ({
   if (variableLength)
     return 'The traces differ in length, so each was found from the length of the one before.';
   if (samplesPerTrace !== declared.samplesPerTrace) {
-    return `${samples}: the binary header’s ${formatCount(declared.samplesPerTrace)} at bytes ${statedAt.binarySamples} does not fit the file.`;
+    return `${samples}: the binary header’s ${formatCount(declared.samplesPerTrace)} does not fit the file (bytes ${statedAt.binarySamples}).`;
   }
   return (
     samplesPerTrace !== header.value('samplesPerTrace') &&
