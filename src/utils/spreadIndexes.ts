@@ -1,4 +1,4 @@
-const GOLDEN_FRACTION = (Math.sqrt(5) - 1) / 2;
+export const GOLDEN_FRACTION = (Math.sqrt(5) - 1) / 2;
 
 /**
  * Up to `most` rising indexes spread over `count` items. The spacing is uneven, so that the picks cannot all

@@ -5,6 +5,7 @@ import { createJob } from '@/src/utils/job';
 import { applyAgc } from './applyAgc';
 import { buildTile } from './buildTile';
 import type { Section } from './openSection';
+import { probeSample } from './probeSample';
 import { sectionOf, traceIn } from './testing/sectionFile';
 
 function tileOf(section: Section, { bucket = 1, agcWindowMs = null as number | null, ...part } = {}) {
@@ -19,14 +20,16 @@ function tileOf(section: Section, { bucket = 1, agcWindowMs = null as number | n
   return buildTile({ section, agcWindowMs }, { ...whole, ...part }, bucket, createJob());
 }
 
-const FORMS = [2, 3, 5, 8].flatMap((formatCode) =>
+const FORMS = [1, 2, 3, 5, 6, 7, 8, 9, 10, 11, 12, 15, 16].flatMap((formatCode) =>
   (['big', 'little'] as const).map((byteOrder) => ({ formatCode, byteOrder })),
 );
 
 describe.each(FORMS)('format $formatCode, $byteOrder-endian', (form) => {
-  const samples = [0, 1, -1, 127, -128, 5, 64, -7, 3, -90];
+  const bias = form.formatCode >= 10 ? 128 : 0;
+  const biased = (values: number[]) => values.map((value) => value + bias);
+  const samples = biased([0, 1, -1, 127, -128, 5, 64, -7, 3, -90, 2]);
   // The odd padding puts every sample at an odd address.
-  const spec = { ...form, revision: 2 as const, padding: 3, samplesPerTrace: 10, traces: [{}, { samples }] };
+  const spec = { ...form, revision: 2 as const, padding: 3, samplesPerTrace: 11, traces: [{}, { samples }] };
 
   test('a tile holds the stored samples', async () => {
     expect(traceIn(await tileOf(await sectionOf(spec)), 1).values).toEqual(samples);
@@ -34,8 +37,17 @@ describe.each(FORMS)('format $formatCode, $byteOrder-endian', (form) => {
 
   test('a zoomed-out tile holds each bucket’s extremes in their order', async () => {
     const tile = await tileOf(await sectionOf(spec), { bucket: 4 });
-    expect(traceIn(tile, 1).values).toEqual([-1, 127, -128, 64, 3, -90]);
-    expect(tile.range).toEqual({ min: -128, max: 127 });
+    expect(traceIn(tile, 1).values).toEqual(biased([-1, 127, -128, 64, 3, -90]));
+    expect(tile.range).toEqual({ min: bias - 128, max: bias + 127 });
+  });
+
+  test('a coarse tile holds every third sample', async () => {
+    const tile = await tileOf(await sectionOf(spec), { rowStep: 3 } as object);
+    expect(traceIn(tile, 1).values).toEqual(biased([0, 127, 64, -90]));
+  });
+
+  test('a probe reads one sample', async () => {
+    expect(await probeSample(await sectionOf(spec), 1, 12)).toMatchObject({ amplitude: samples[3] });
   });
 });
 

@@ -15,6 +15,7 @@ export const NATIVE_FLOAT: SampleFormat = { decodedAs: 5, byteOrder: 'little', b
 /**
  * Sixteen bits say enough about a sample to place it within a pixel: all of a 16-bit integer, or a float to
  * within 1%. On an interpreter, looking those bits up in a table is much quicker than decoding.
+ * An IBM float has no codes, since its top 16 bits can be 6% out, or say nothing if it is unnormalised.
  */
 interface SampleCodes {
   codes: Uint16Array;
@@ -23,7 +24,7 @@ interface SampleCodes {
 }
 
 export function hasCodes({ decodedAs }: SampleFormat): boolean {
-  return decodedAs === 5 || decodedAs === 3;
+  return decodedAs === 5 || decodedAs === 3 || decodedAs === 11;
 }
 
 export function codesOf({ bytes, format }: SampleRun): SampleCodes {

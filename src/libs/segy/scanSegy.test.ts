@@ -83,6 +83,17 @@ test('any layout that is written is read back exactly', () =>
     { seed: 1, numRuns: Number(process.env.FUZZ_RUNS ?? 300) },
   ));
 
+test.each(['big', 'little'])('a mapping reads IBM floats, %s-endian', async (byteOrder) => {
+  // 118.625 and -118.625.
+  const traces = [0x4276a000, 0xc276a000].map((word) => ({ header: { 197: word } }));
+  const field = { startByte: 197, length: 4, type: 'ibm' };
+  const { inventory } = await scan(writeSegy({ byteOrder, samplesPerTrace: 4, traces }), {
+    inline: field,
+    x: field,
+  });
+  expect([...inventory.inline, ...inventory.x]).toEqual([119, -119, 118.625, -118.625]);
+});
+
 test('a mapping reads any type at any byte, in either order and at any stride', () =>
   fc.assert(
     fc.asyncProperty(

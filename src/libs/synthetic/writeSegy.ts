@@ -1,6 +1,8 @@
 import { decodeText, type StandardEncoding } from '@/src/libs/segy';
 import { viewOf } from '@/src/utils/byteSource';
 
+import { encodeSample, SAMPLE_BYTES } from './encodeSample';
+
 type StoredType = 'u1' | 'i2' | 'i4' | 'u8' | 'f4' | 'f8';
 
 /**
@@ -37,17 +39,6 @@ export interface SegySpec {
   binary?: HeaderValues;
 }
 
-const SAMPLE_BYTES: Record<number, number | undefined> = {
-  3: 2,
-  6: 8,
-  7: 3,
-  8: 1,
-  9: 8,
-  11: 2,
-  12: 8,
-  15: 3,
-  16: 1,
-};
 const FOUR_BYTE_SPANS = [
   [1, 28],
   [37, 68],
@@ -133,7 +124,6 @@ export function writeFileHeader(spec: Omit<SegySpec, 'traces'>): Uint8Array {
   ]);
 }
 
-/** Samples of a format that the app does not decode are written as floats or bytes of the right size. */
 export function writeTrace(
   spec: Omit<SegySpec, 'traces'>,
   { header, extension, samples }: TraceSpec,
@@ -156,10 +146,9 @@ export function writeTrace(
   }
 
   const view = viewOf(bytes);
-  const type = formatCode === 2 ? 'i4' : ({ 2: 'i2', 4: 'f4', 8: 'f8' } as const)[size];
-  for (let index = 0; samples && index < count; index++) {
-    put(view, samplesAt + index * size, type ?? 'u1', samples[index], little);
-  }
+  const form = { formatCode, size, little };
+  for (let index = 0; samples && index < count; index++)
+    encodeSample(view, samplesAt + index * size, samples[index], form);
   return bytes;
 }
 

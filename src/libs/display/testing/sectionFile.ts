@@ -17,7 +17,7 @@ export async function sectionFile(spec: SegySpec) {
     reads.bytes += length;
     return stored.read(offset, length);
   };
-  const analysed = await analyse({ size: stored.size, read }, DEFAULT_MAPPING, createJob());
+  const analysed = await analyse({ size: stored.size, read }, DEFAULT_MAPPING, createJob(), {}, true);
   Object.assign(reads, { count: 0, bytes: 0 });
   return { ...analysed, mapping: DEFAULT_MAPPING, record: { name: 'line.sgy' }, reads };
 }

@@ -37,6 +37,8 @@ export interface Layout extends TraceArrangement {
   sampleFormat: number;
   /** The format that samples are read as, or null if they are not decoded. `chooseDecoding` sets it. */
   decodedAs: number | null;
+  /** The float format that the samples evidently have, where the header names the other. Otherwise null. */
+  evidentFormat: number | null;
   /** 0 when no header gives one. */
   sampleIntervalUs: number;
   /** The first trace's recording delay. */

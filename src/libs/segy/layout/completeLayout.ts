@@ -82,6 +82,7 @@ export async function completeLayout(source: ByteSource, found: FoundTraces): Pr
     formatCode: header.value('formatCode'),
     sampleFormat: header.sampleFormat,
     decodedAs: null,
+    evidentFormat: null,
     sampleIntervalUs: overrides.sampleIntervalUs ?? (declared.sampleIntervalUs || (tracesInterval ?? 0)),
     firstSampleMs: traceHeaders.length > 0 ? recordingDelayMs(traceHeaders[0], 0, arrangement) : 0,
     lengthUnit: LENGTH_UNITS[header.value('measurementSystem')] ?? null,

@@ -3,6 +3,7 @@ import type { Job } from '@/src/utils/job';
 import type { Layout } from '../layout/Layout';
 import { SAMPLE_FORMATS } from '../sampleFormats';
 import type { Segy } from '../Segy';
+import { findMislabel } from './findMislabel';
 
 export interface DecodingRequest {
   /** Decode a format that import leaves alone. */
@@ -28,11 +29,13 @@ export function canDecode(layout: Layout): boolean {
 
 /** The layout of an opened file, with the format that its samples are read as. */
 export async function chooseDecoding(
-  { layout }: Segy,
+  segy: Segy,
   { decode, isFormatGiven }: DecodingRequest,
   job: Job,
 ): Promise<Layout> {
-  await job.checkpoint();
+  const { layout } = segy;
+  if (!hasDecoder(layout)) return { ...layout, decodedAs: null, evidentFormat: null };
+  const evidentFormat = isFormatGiven ? null : await findMislabel(segy, job);
   const isWanted = decode || isFormatGiven || SAMPLE_FORMATS[layout.sampleFormat]?.isDecodedOnImport;
-  return { ...layout, decodedAs: isWanted && hasDecoder(layout) ? layout.sampleFormat : null };
+  return { ...layout, decodedAs: isWanted ? (evidentFormat ?? layout.sampleFormat) : null, evidentFormat };
 }

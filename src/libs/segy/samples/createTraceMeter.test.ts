@@ -1,0 +1,130 @@
+import fc from 'fast-check';
+
+import { addTotals, createTraceMeter, histogramClasses, locateTrace, NO_TOTALS, SAMPLE_COLUMNS } from '..';
+import { EVERY_FORM, openWritten, seededRandom, VALUES_BY_FORMAT } from './testing';
+
+/** The traces lie at odd addresses. A new meter takes over at trace `resumeAt`. */
+async function measured(form, traces, resumeAt = 0) {
+  const spec = { ...form, revision: 2, padding: 1, samplesPerTrace: traces[0].length };
+  const segy = await openWritten(
+    { ...spec, traces: traces.map((samples) => ({ samples })) },
+    { overrides: { formatCode: form.formatCode } },
+  );
+  const into = Object.fromEntries(SAMPLE_COLUMNS.map((name) => [name, new Float64Array(traces.length)]));
+  const meters = [createTraceMeter(segy.layout), createTraceMeter(segy.layout)];
+  const rows = traces.map((_, row) => {
+    const { samplesStart, sampleCount } = locateTrace(segy, row);
+    meters[row < resumeAt ? 0 : 1].measure(segy.bytes, samplesStart, sampleCount, into, row);
+    return Object.fromEntries(SAMPLE_COLUMNS.map((name) => [name, into[name][row]]));
+  });
+  return { rows, totals: addTotals(meters[0].totals(), meters[1].totals()) };
+}
+
+function expectMeasures({ rows, totals }, traces) {
+  traces.forEach((samples, row) => {
+    const finite = samples.filter(Number.isFinite);
+    const peak = Math.max(0, ...finite.map(Math.abs));
+    expect(rows[row]).toMatchObject({
+      peak,
+      firstLive: samples.findIndex((value) => value !== 0),
+      lastLive: samples.findLastIndex((value) => value !== 0),
+      nonFinite: samples.length - finite.length,
+    });
+    const rms = peak && Math.hypot(...finite) / Math.sqrt(finite.length);
+    expect(Math.abs(rows[row].rms - rms)).toBeLessThanOrEqual(0.004 * rms);
+  });
+  const all = traces.flat().filter(Number.isFinite);
+  expect(totals.count).toBe(all.length);
+  if (all.length > 0)
+    expect([totals.min + 0, totals.max + 0]).toEqual([Math.min(...all) + 0, Math.max(...all) + 0]);
+  expect(JSON.parse(JSON.stringify(totals)).sumOfSquares).toBe(totals.sumOfSquares);
+}
+
+test.each(EVERY_FORM)('measures format $formatCode, $byteOrder-endian', async (form) => {
+  const values = VALUES_BY_FORMAT[form.formatCode];
+  const traces = [
+    values,
+    values.map(() => 0),
+    [...values].reverse(),
+    ...values.map((value) => [0, 0, value, 1, 0, 0, 0]),
+  ];
+  expectMeasures(await measured(form, traces), traces);
+});
+
+test.each(['big', 'little'])('measures any IEEE floats, %s-endian, and resumes to the same', (byteOrder) => {
+  const sample = fc.oneof(
+    fc.float(),
+    fc.float({ min: -9, max: 9, noNaN: true }),
+    fc.integer({ min: -999, max: 999 }),
+    fc.constantFrom(0, -0, NaN),
+  );
+  const files = fc
+    .integer({ min: 1, max: 13 })
+    .chain((length) =>
+      fc.array(fc.array(sample, { minLength: length, maxLength: length }), { minLength: 1 }),
+    );
+  return fc.assert(
+    fc.asyncProperty(files, async (traces) => {
+      const whole = await measured({ formatCode: 5, byteOrder }, traces);
+      expectMeasures(whole, traces);
+      expect((await measured({ formatCode: 5, byteOrder }, traces, 3)).rows).toEqual(whole.rows);
+    }),
+    { seed: 3, numRuns: 150 },
+  );
+});
+
+test.each([1, 5])(
+  'format %i: extremes that differ only in their last bit are told apart',
+  async (formatCode) => {
+    const traces = [
+      [0xfffff0, -0xfffff0, 5],
+      [0xfffff1, 0xfffff2, 0xfffff1],
+      [7, -0xfffff1, 0],
+      [1, 2, 3],
+    ];
+    expectMeasures(await measured({ formatCode }, traces), traces);
+  },
+);
+
+test('with no finite sample there is no minimum or maximum', async () => {
+  const { rows, totals } = await measured({ formatCode: 5 }, [[NaN, Infinity, -Infinity]]);
+  expect([rows[0].rms, rows[0].peak, rows[0].nonFinite, totals]).toEqual([0, 0, 3, NO_TOTALS]);
+});
+
+test.each([
+  [3, [32767, 32767, 0, -32768, -32768, -32768, 32767], 5],
+  [8, [-127, -127, 126, 126, 127, -128, 127], 2],
+  [16, [0, 0, 0, 255, 255, 9, 255], 2],
+  [5, [32767, 32767, 32767, 1500, 1500, 0, 0], 0],
+])('format %i: only flat tops at the limit count as clipped', async (formatCode, samples, clipped) => {
+  expect((await measured({ formatCode }, [samples])).rows[0].clipped).toBe(clipped);
+});
+
+test('the histogram of a small file counts every sample, in half octaves', async () => {
+  const { totals } = await measured(
+    { formatCode: 5 },
+    [
+      [0, 1, 1.4, -3],
+      [1.5, NaN, 0, -3.9],
+    ],
+    1,
+  );
+  expect(
+    histogramClasses(totals.histogram).map(({ from, to, count }) => [from.toFixed(2), to.toFixed(2), count]),
+  ).toEqual([
+    ['-4.00', '-2.83', 2],
+    ['0.00', '0.00', 2],
+    ['1.00', '1.41', 2],
+    ['1.41', '2.00', 1],
+  ]);
+  expect(totals.sumOfSquares / (1 + 1.4 ** 2 + 9 + 1.5 ** 2 + 3.9 ** 2)).toBeCloseTo(1, 1);
+});
+
+test('the histogram of a large file is drawn evenly from all times', async () => {
+  const { uniform } = seededRandom(1);
+  const trace = Array.from({ length: 400 }, (_, index) => (index % 4 === 0 ? 0 : 1 + uniform()));
+  const { histogram } = (await measured({ formatCode: 5 }, new Array(1000).fill(trace))).totals;
+  const counted = histogramClasses(histogram).reduce((sum, { count }) => sum + count, 0);
+  expect(counted).toBe(100_000);
+  expect(histogram.zero / counted).toBeCloseTo(0.25, 2);
+});
