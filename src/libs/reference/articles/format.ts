@@ -114,8 +114,8 @@ Bytes 3225–3226 give one format for all the samples in the file. Codes 13 and 
 
 ${formatTable}
 
-A file in a format that is not decoded still opens, with its headers, geometry and checks. It cannot be
-displayed, and it fails the [sample format check](check-formatSupport).
+A file whose samples are not decoded still opens, with its headers, geometry and checks. It cannot be displayed,
+and it fails the [sample format check](check-formatSupport), until you ask for its samples to be decoded.
 
 ## Floats and integers
 
@@ -126,7 +126,11 @@ data was scaled to fit them, and often clipped: 8 bits hold only 256 levels.
 
 Both floats take 4 bytes, but IBM’s exponent is a power of 16 and IEEE’s a power of 2. Read one as the other
 and the file’s size still fits and the section still looks like seismic, with distorted amplitudes. No header
-check can find that mistake, so compare the code with what the [text header](text-header) says.
+check can find that mistake, so the app looks at the bits of some samples. Where they clearly belong to the other
+format, it decodes them as that and warns. You can overrule it by choosing the format yourself.
+
+Samples with few distinct values or a narrow range, such as velocities, often do not show their format. The code is
+then trusted, so compare it with what the [text header](text-header) says.
 `,
 };
 

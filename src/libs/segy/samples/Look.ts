@@ -1,21 +1,15 @@
 import type { Extent } from '@/src/utils/extentOf';
 
-/** What a look at one trace finds. The sum and the peak are of its finite samples. */
-export interface Look {
+/** What a look at one trace finds. The sum and the extent are of its finite samples; with none, `min` is above `max`. */
+export interface Look extends Extent {
   sumOfSquares: number;
-  peak: number;
   /** The first and last sample that is not zero, or -1. */
   firstLive: number;
   lastLive: number;
-}
-
-/** What only decoding every sample finds. With no finite sample, `min` is above `max`. */
-export interface FullLook extends Look, Extent {
   nonFinite: number;
 }
 
-export function fullLook(samples: Float64Array): FullLook {
-  const count = samples.length;
+export function fullLook(samples: Float64Array, count: number): Look {
   let sumOfSquares = 0;
   let nonFinite = 0;
   let min = Infinity;
@@ -33,5 +27,5 @@ export function fullLook(samples: Float64Array): FullLook {
   while (samples[lastLive] === 0) lastLive--;
   let firstLive = Math.min(0, lastLive);
   while (samples[firstLive] === 0) firstLive++;
-  return { sumOfSquares, peak: Math.max(0, max, -min), firstLive, lastLive, nonFinite, min, max };
+  return { sumOfSquares, firstLive, lastLive, nonFinite, min, max };
 }

@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { addTotals, createTraceMeter, histogramClasses, locateTrace, NO_TOTALS, SAMPLE_COLUMNS } from '..';
 import { EVERY_FORM, openWritten, seededRandom, VALUES_BY_FORMAT } from './testing';
 
-/** The traces lie at odd addresses. A new meter takes over at trace `resumeAt`. */
+/** A new meter takes over at trace `resumeAt`. */
 async function measured(form, traces, resumeAt = 0) {
-  const spec = { ...form, revision: 2, padding: 1, samplesPerTrace: traces[0].length };
+  const spec = { ...form, revision: 2, samplesPerTrace: traces[0].length };
   const segy = await openWritten(
     { ...spec, traces: traces.map((samples) => ({ samples })) },
     { overrides: { formatCode: form.formatCode } },
@@ -40,16 +40,21 @@ function expectMeasures({ rows, totals }, traces) {
   expect(JSON.parse(JSON.stringify(totals)).sumOfSquares).toBe(totals.sumOfSquares);
 }
 
-test.each(EVERY_FORM)('measures format $formatCode, $byteOrder-endian', async (form) => {
-  const values = VALUES_BY_FORMAT[form.formatCode];
-  const traces = [
-    values,
-    values.map(() => 0),
-    [...values].reverse(),
-    ...values.map((value) => [0, 0, value, 1, 0, 0, 0]),
-  ];
-  expectMeasures(await measured(form, traces), traces);
-});
+const AT_ANY_ADDRESS = EVERY_FORM.flatMap((form) => [0, 1, 2].map((padding) => ({ ...form, padding })));
+
+test.each(AT_ANY_ADDRESS)(
+  'measures format $formatCode, $byteOrder-endian, $padding bytes off',
+  async (form) => {
+    const values = VALUES_BY_FORMAT[form.formatCode];
+    const traces = [
+      values,
+      values.map(() => 0),
+      [...values].reverse(),
+      ...values.map((value) => [0, 0, value, 1, 0, 0, 0]),
+    ];
+    expectMeasures(await measured(form, traces), traces);
+  },
+);
 
 test.each(['big', 'little'])('measures any IEEE floats, %s-endian, and resumes to the same', (byteOrder) => {
   const sample = fc.oneof(
@@ -85,6 +90,14 @@ test.each([1, 5])(
     expectMeasures(await measured({ formatCode }, traces), traces);
   },
 );
+
+test.each([1, 5])('format %i: a muted end is the minimum of positive data', async (formatCode) => {
+  for (const trace of [
+    [0, 5, 6],
+    [5, 6, 0],
+  ])
+    expectMeasures(await measured({ formatCode }, [trace]), [trace]);
+});
 
 test('with no finite sample there is no minimum or maximum', async () => {
   const { rows, totals } = await measured({ formatCode: 5 }, [[NaN, Infinity, -Infinity]]);

@@ -5,7 +5,7 @@ import { GOLDEN_FRACTION } from '@/src/utils/spreadIndexes';
 import type { Layout } from '../layout/Layout';
 import { SAMPLE_FORMATS } from '../sampleFormats';
 import { decodeSamples, type SampleEncoding } from './decodeSamples';
-import { fullLook, type Look } from './Look';
+import { fullLook } from './Look';
 import { createQuickLook } from './quickLook';
 import { addTotals, countInHistogram, NO_TOTALS, type SampleTotals } from './SampleTotals';
 
@@ -34,22 +34,29 @@ export interface TraceMeter {
 const HISTOGRAM_SAMPLES = 100_000;
 
 /** Writers clip signed values at either -128 or -127, and so on. An unsigned 0 is a mute, not a clip. */
-function countClipped(samples: Float64Array, { min, max }: Extent): number {
+function countClipped(samples: Float64Array, count: number, { min, max }: Extent): number {
   const floor = min < 0 ? -max : -Infinity;
   let clipped = 0;
-  for (let index = 0, count = samples.length; index < count; index++) {
+  for (let index = 0; index < count; index++) {
     const value = samples[index];
     if (value < max && value > floor) continue;
-    if (samples[index - 1] === value || samples[index + 1] === value) clipped++;
+    if (samples[index - 1] === value || (index + 1 < count && samples[index + 1] === value)) clipped++;
   }
   return clipped;
 }
 
-/** Doubles can be too large or too small to square, so those are scaled by their peak first. */
-function rmsOf({ sumOfSquares, peak }: Look, finite: number, decode: () => Float64Array): number {
+/** Doubles can be too large or too small to square, so their decoded `samples` are scaled by the peak first. */
+function rmsOf(
+  sumOfSquares: number,
+  peak: number,
+  finite: number,
+  samples: Float64Array,
+  count: number,
+): number {
   if (peak === 0) return 0;
   if (peak > 1e-140 && peak < 1e140) return Math.min(peak, Math.sqrt(sumOfSquares / finite));
-  return peak * Math.sqrt(fullLook(decode().map((value) => value / peak)).sumOfSquares / finite);
+  const scaled = samples.map((value) => value / peak);
+  return peak * Math.sqrt(fullLook(scaled, count).sumOfSquares / finite);
 }
 
 /** A trace's values depend on its samples alone, so a run that is resumed with a new meter gives the same. */
@@ -62,11 +69,14 @@ export function createTraceMeter(
   const totals = addTotals(NO_TOTALS, NO_TOTALS);
   let [min, max] = [Infinity, -Infinity];
   let scratch = new Float64Array(0);
+  let block: { bytes: Uint8Array; view: DataView } | undefined;
 
+  /** The result is valid until the next, and may be longer than `count`. */
   function decoded(bytes: Uint8Array, at: number, count: number, step: number): Float64Array {
     if (scratch.length < count) scratch = new Float64Array(count);
-    decodeSamples(viewOf(bytes), at, count, layout, scratch, step);
-    return scratch.subarray(0, count);
+    if (bytes !== block?.bytes) block = { bytes, view: viewOf(bytes) };
+    decodeSamples(block.view, at, count, layout, scratch, step);
+    return scratch;
   }
 
   function addToHistogram(bytes: Uint8Array, at: number, count: number, row: number): void {
@@ -78,26 +88,20 @@ export function createTraceMeter(
   }
 
   const measure: TraceMeter['measure'] = (bytes, at, count, into, row) => {
-    let look = quickLook(bytes, at, count);
-    let nonFinite = 0;
-    let clipped = 0;
-    // A trace that the quick look has measured is decoded only if it could hold a new minimum or maximum.
-    if (!look || look.peak > max || -look.peak < min) {
-      const samples = decoded(bytes, at, count, 1);
-      const full = fullLook(samples);
-      look ??= full;
-      nonFinite = full.nonFinite;
-      min = Math.min(min, full.min);
-      max = Math.max(max, full.max);
-      if (limits && full.peak >= limits.max) clipped = countClipped(samples, limits);
-    }
-    into.rms[row] = rmsOf(look, count - nonFinite, () => decoded(bytes, at, count, 1));
-    into.peak[row] = look.peak;
+    const look =
+      quickLook(bytes, at, count, Math.min(max, -min)) ?? fullLook(decoded(bytes, at, count, 1), count);
+    const peak = Math.max(0, look.max, -look.min);
+    const finite = count - look.nonFinite;
+    // Doubles and integers get no quick look, so the scratch holds their samples.
+    into.rms[row] = rmsOf(look.sumOfSquares, peak, finite, scratch, count);
+    into.clipped[row] = limits && peak >= limits.max ? countClipped(scratch, count, limits) : 0;
+    into.peak[row] = peak;
     into.firstLive[row] = look.firstLive;
     into.lastLive[row] = look.lastLive;
-    into.nonFinite[row] = nonFinite;
-    into.clipped[row] = clipped;
-    totals.count += count - nonFinite;
+    into.nonFinite[row] = look.nonFinite;
+    if (look.min < min) min = look.min;
+    if (look.max > max) max = look.max;
+    totals.count += finite;
     totals.sumOfSquares += look.sumOfSquares;
     addToHistogram(bytes, at, count, row);
   };

@@ -15,12 +15,12 @@ function layers(count, layerCount, levelOf, noise) {
 /** Data that passes through zero shows its format, given enough of it. */
 const TELLING = {
   'white noise': (count, { normal }) => times(count, normal),
-  'uniform noise': (count, { uniform }) => times(count, () => 2 * uniform() - 1),
   'decaying reflections': (count, { normal }) =>
     times(count, (i) => (Math.sin(i / 3) * Math.sin(i / 37) + 0.1 * normal()) * Math.exp(-(i % 500) / 150)),
   'muted noise': (count, { normal }) => times(count, (i) => (i % 500 < 400 ? 0 : normal())),
 };
 const OTHERS = {
+  'uniform noise': (count, { uniform }) => times(count, () => 2 * uniform() - 1),
   sine: (count, { uniform }, step = uniform()) => times(count, (i) => Math.sin(i * step)),
   ramp: (count, { uniform }, from = uniform()) => times(count, (i) => from + i / count),
   'ramp through zero': (count) => times(count, (i) => i / count - 0.3),

@@ -1,21 +1,19 @@
-import { viewOf } from '@/src/utils/byteSource';
-
 import { IBM_FLOAT, IEEE_FLOAT } from '../sampleFormats';
 import type { SampleEncoding } from './decodeSamples';
 import { IBM_UNITS } from './ibmFloat';
 import type { Look } from './Look';
 
 // Decoding a sample costs an interpreter twice as much as all that is done with it here. So the two common formats
-// are summed straight from their bits, four samples to a turn of the loop.
+// are summed straight from their bits.
 
-/** A copy of a trace: aligned, and followed by zeros so that the loops may overrun it. */
-function createCopy(samples: number) {
-  const words = new Int32Array(samples + 4);
-  const bytes = new Uint8Array(words.buffer);
-  return { words, bytes, halves: new Uint16Array(words.buffer), view: viewOf(bytes) };
+/** Making a view costs as much as summing a hundred samples, so one set serves all the traces in a buffer. */
+function viewsOf(buffer: ArrayBufferLike) {
+  const wordCount = Math.floor(buffer.byteLength / 4);
+  const words = new Int32Array(buffer, 0, wordCount);
+  return { buffer, words, halves: new Uint16Array(buffer, 0, 2 * wordCount), view: new DataView(buffer) };
 }
-type Copy = ReturnType<typeof createCopy>;
-type Sums = Pick<Look, 'sumOfSquares' | 'peak'>;
+type Views = ReturnType<typeof viewsOf>;
+type Sums = Pick<Look, 'sumOfSquares' | 'min' | 'max'>;
 
 const squareTables = new Map<boolean, Float64Array>();
 
@@ -35,53 +33,59 @@ function squaresOfIeee(little: boolean): Float64Array {
   return squares;
 }
 
-function sumIeee({ halves, view }: Copy, first: number, last: number, little: boolean): Sums {
+/** Below this, denormals could matter, and their top 16 bits say too little. */
+const LEAST_IEEE_SIZE = 2 ** -110;
+
+/** Decodes only the samples that may be the trace's peak or larger than `covered`. */
+function sumIeee(
+  { halves, view }: Views,
+  first: number,
+  last: number,
+  little: boolean,
+  covered: number,
+): Sums {
   const squares = squaresOfIeee(little);
+  const highestGate = covered < LEAST_IEEE_SIZE ? 0 : (0.99 * covered) ** 2;
   let sumOfSquares = 0;
-  let top = 0;
-  let peak = 0;
-  for (let at = 2 * first + (little ? 1 : 0), end = 2 * last + 2; at < end; at += 8) {
-    const a = squares[halves[at]];
-    const b = squares[halves[at + 2]];
-    const c = squares[halves[at + 4]];
-    const d = squares[halves[at + 6]];
-    sumOfSquares += a + b + c + d;
-    if (a < top && b < top && c < top && d < top) continue;
-    // Only a sample that may be the peak is decoded.
-    for (let half = at; half < at + 8; half += 2) {
-      const square = squares[halves[half]];
-      if (square < top) continue;
-      top = square;
-      const value = view.getFloat32(4 * (half >> 1), little);
-      if (value > peak) peak = value;
-      else if (-value > peak) peak = -value;
+  let gate = 0;
+  let min = Infinity;
+  let max = -Infinity;
+  for (let at = 2 * first + (little ? 1 : 0), end = 2 * last + 2; at < end; at += 2) {
+    const square = squares[halves[at]];
+    sumOfSquares += square;
+    if (square >= gate) {
+      gate = square < highestGate ? square : highestGate;
+      const value = view.getFloat32(2 * (at - (at & 1)), little);
+      if (value < min) min = value;
+      if (value > max) max = value;
     }
   }
-  return { sumOfSquares, peak };
+  return { sumOfSquares, min, max };
 }
 
 /** Big-endian words, read by a little-endian device. The top 16 bits of an IBM float say too little. */
-function sumIbm({ words }: Copy, first: number, last: number): Sums {
+function sumIbm({ words }: Views, first: number, last: number): Sums {
   const units = IBM_UNITS;
   let sumOfSquares = 0;
-  let top = 0;
-  for (let at = first; at <= last; at += 2) {
-    const v = words[at];
-    const w = words[at + 1];
-    let a = ((v & 0xff00) * 256 + (v & 0xff0000) / 256 + (v >>> 24)) * units[v & 0xff];
-    let b = ((w & 0xff00) * 256 + (w & 0xff0000) / 256 + (w >>> 24)) * units[w & 0xff];
-    sumOfSquares += (a *= a) + (b *= b);
-    if (a > top) top = a;
-    if (b > top) top = b;
+  let min = Infinity;
+  let max = -Infinity;
+  for (let at = first; at <= last; at++) {
+    const word = words[at];
+    const value = ((word & 0xff00) * 256 + (word & 0xff0000) / 256 + (word >>> 24)) * units[word & 0xff];
+    sumOfSquares += value * value;
+    if (value < min) min = value;
+    if (value > max) max = value;
   }
-  return { sumOfSquares, peak: Math.sqrt(top) };
+  return { sumOfSquares, min, max };
 }
 
-/** Below this, denormals could matter to the sum, and their top 16 bits say too little. */
-const LEAST_IEEE_PEAK = 2 ** -110;
+const ALL_ZERO: Look = { sumOfSquares: 0, min: 0, max: 0, firstLive: -1, lastLive: -1, nonFinite: 0 };
 
-/** Null for a trace that has to be decoded after all. */
-type QuickLook = (bytes: Uint8Array, at: number, count: number) => Look | null;
+/**
+ * Null for a trace that has to be decoded after all. The caller already has values beyond plus and minus `covered`, so
+ * `min` and `max` may overlook samples between those, though never the trace's peak.
+ */
+type QuickLook = (bytes: Uint8Array, at: number, count: number, covered: number) => Look | null;
 
 /** Everything is exact but the sum of squares of IEEE floats, which is within 0.8%. */
 export function createQuickLook({ decodedAs, byteOrder }: SampleEncoding): QuickLook {
@@ -90,23 +94,29 @@ export function createQuickLook({ decodedAs, byteOrder }: SampleEncoding): Quick
   if (!isIeee && (decodedAs !== IBM_FLOAT || little)) return () => null;
   // The bits that make a sample other than zero.
   const liveBits = isIeee ? (little ? 0x7fffffff : ~0x80) : ~0xff;
-  let copy = createCopy(0);
+  let views = viewsOf(new ArrayBuffer(0));
 
-  return (bytes, at, count) => {
-    if (copy.words.length < count + 4) copy = createCopy(count);
-    const { words } = copy;
-    copy.bytes.set(bytes.subarray(at, at + 4 * count));
-    words[count] = words[count + 1] = words[count + 2] = 0;
+  return (bytes, at, count, covered) => {
+    const isAligned = (bytes.byteOffset + at) % 4 === 0;
+    const { buffer } = isAligned ? bytes : new Uint8Array(bytes.subarray(at, at + 4 * count));
+    if (buffer !== views.buffer) views = viewsOf(buffer);
+    const start = isAligned ? (bytes.byteOffset + at) / 4 : 0;
 
+    const { words } = views;
     const mask = liveBits;
-    let last = count - 1;
-    while (last >= 0 && (words[last] & mask) === 0) last--;
-    if (last < 0) return { sumOfSquares: 0, peak: 0, firstLive: -1, lastLive: -1 };
-    let first = 0;
+    let last = start + count - 1;
+    while (last >= start && (words[last] & mask) === 0) last--;
+    if (last < start) return count > 0 ? ALL_ZERO : null;
+    let first = start;
     while ((words[first] & mask) === 0) first++;
 
-    const { sumOfSquares, peak } = isIeee ? sumIeee(copy, first, last, little) : sumIbm(copy, first, last);
-    if (isIeee && !(sumOfSquares >= 0 && peak >= LEAST_IEEE_PEAK)) return null;
-    return { sumOfSquares, peak, firstLive: first, lastLive: last };
+    // One of the zeros at either end is included, since zero may be the minimum or maximum.
+    const from = first > start ? first - 1 : first;
+    const to = last < start + count - 1 ? last + 1 : last;
+    const { sumOfSquares, min, max } = isIeee
+      ? sumIeee(views, from, to, little, covered)
+      : sumIbm(views, from, to);
+    if (isIeee && !(sumOfSquares >= 0 && Math.max(max, -min) >= LEAST_IEEE_SIZE)) return null;
+    return { sumOfSquares, min, max, firstLive: first - start, lastLive: last - start, nonFinite: 0 };
   };
 }

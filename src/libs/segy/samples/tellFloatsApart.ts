@@ -41,8 +41,15 @@ function evidenceIn(words: Int32Array): Evidence {
 }
 
 /** IEEE's steps double between digits 7 and 8, so its counts rise by two thirds there. IBM's fall by a fifth. */
-function risesAtEight({ byDigit }: Evidence): boolean {
-  return byDigit[8] + byDigit[9] >= 1.15 * (byDigit[6] + byDigit[7]);
+function riseAtEight({ byDigit }: Evidence): number {
+  const [before, after] = [byDigit[6] + byDigit[7], byDigit[8] + byDigit[9]];
+  // In standard deviations above a ratio that is halfway between the two.
+  return (after - 1.15 * before) / Math.sqrt(1 + before + after);
+}
+
+/** Values in a narrow range can imitate either format. */
+function takesEveryDigit({ byDigit }: Evidence): boolean {
+  return byDigit.slice(1).every((count) => count > 0);
 }
 
 const LEAST_BRIDGING_WORDS = 16;
@@ -51,27 +58,25 @@ const LEAST_BRIDGING_WORDS = 16;
 function isIeee(evidence: Evidence): boolean {
   const bridging = sum(evidence.crossings, ({ below, gap, above }) => Math.min(below, gap, above));
   const [gaps, aboves] = evidence.byDigit;
-  return bridging >= Math.max(LEAST_BRIDGING_WORDS, gaps / 2, aboves / 2) && risesAtEight(evidence);
+  return bridging >= Math.max(LEAST_BRIDGING_WORDS, gaps / 2, aboves / 2) && riseAtEight(evidence) >= 0;
 }
 
 const LEAST_FLANKING_WORDS = 32;
 
-/** The values reach both sides of several gaps and take every other digit, yet none falls in a gap. */
+/** The values reach both sides of several gaps, yet none falls in a gap. */
 function isIbm(evidence: Evidence): boolean {
   const flanked = evidence.crossings.filter(({ below, above }) => below > 0 && above > below);
   const flanking = sum(flanked, ({ below, above }) => below + above);
-  const [gaps, ...others] = evidence.byDigit;
+  const [gaps] = evidence.byDigit;
   return (
-    flanked.length >= 2 &&
-    flanking >= LEAST_FLANKING_WORDS * (1 + 4 * gaps) &&
-    others.every((count) => count > 0) &&
-    !risesAtEight(evidence)
+    flanked.length >= 2 && flanking >= LEAST_FLANKING_WORDS * (1 + 4 * gaps) && riseAtEight(evidence) < 2
   );
 }
 
 /** The format that some 4-byte floats evidently have, or null where they do not show it. */
 export function tellFloatsApart(words: Int32Array): typeof IBM_FLOAT | typeof IEEE_FLOAT | null {
   const evidence = evidenceIn(words);
+  if (!takesEveryDigit(evidence)) return null;
   if (isIeee(evidence)) return IEEE_FLOAT;
   return isIbm(evidence) ? IBM_FLOAT : null;
 }
