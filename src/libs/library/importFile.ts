@@ -1,7 +1,7 @@
 import prettyBytes from 'pretty-bytes';
 
 import type { FileRepository } from '@/src/libs/db';
-import { OutOfSpaceError, type PickedFile, type Platform } from '@/src/libs/platform';
+import { OutOfSpaceError, type PickedFile, type Platform, type StoreOptions } from '@/src/libs/platform';
 import { analyse } from '@/src/libs/qc';
 import { DEFAULT_MAPPING, refuseUnlessSegy } from '@/src/libs/segy';
 import { CancelledError, createJob } from '@/src/utils/job';
@@ -31,10 +31,10 @@ interface Parts {
 const COPY_SHARE = 0.6;
 const FREE_UP = 'Delete files from the Library or from the device, then try again.';
 
-async function lookAtHeaders(picked: PickedFile, signal: AbortSignal): Promise<void> {
-  const original = await picked.open();
+async function lookAtHeaders(picked: PickedFile, options: StoreOptions): Promise<void> {
+  const original = await picked.open(options);
   try {
-    await refuseUnlessSegy(original, {}, createJob({ signal }));
+    await refuseUnlessSegy(original, {}, createJob({ signal: options.signal }));
   } finally {
     await original.close();
   }
@@ -54,15 +54,16 @@ async function store(
   options: ImportOptions,
 ): Promise<void> {
   const { signal, onProgress, isSample = false } = options;
-  // Space first: a file that cannot be read by range is copied before its headers can be looked at.
-  await requireSpace(platform, picked);
-  await lookAtHeaders(picked, signal);
-
-  const copy = { id, localPath: `${folderOf(id)}/data.sgy`, sizeBytes: picked.size };
-  await picked.storeAt(copy.localPath, {
+  const copying: StoreOptions = {
     signal,
     onProgress: (done) => onProgress?.({ stage: 'copying', fraction: done * COPY_SHARE }),
-  });
+  };
+  // Space first: a file that cannot be read by range is copied before its headers can be looked at.
+  await requireSpace(platform, picked);
+  await lookAtHeaders(picked, copying);
+
+  const copy = { id, localPath: `${folderOf(id)}/data.sgy`, sizeBytes: picked.size };
+  await picked.storeAt(copy.localPath, copying);
 
   onProgress?.({ stage: 'scanning', fraction: COPY_SHARE });
   const job = createJob({ signal, onProgress: (fraction) => onProgress?.({ stage: 'scanning', fraction }) });

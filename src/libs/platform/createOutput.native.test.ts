@@ -18,6 +18,7 @@ function print() {
 }
 
 beforeEach(() => {
+  jest.useRealTimers();
   jest.restoreAllMocks();
   shareAsync.mockClear();
   for (const entry of [...Paths.document.list(), ...Paths.cache.list()]) entry.delete();
@@ -28,7 +29,7 @@ beforeEach(() => {
 test('a page is printed on A4 and moved from the cache to its path', async () => {
   const path = await createOutput().printToFile('<p>Page</p>', 'files/1/line #7 report');
   expect(printToFileAsync).toHaveBeenLastCalledWith(
-    expect.objectContaining({ html: '<p>Page</p>', width: 595, height: 842 }),
+    expect.objectContaining({ html: '<p>Page</p>', width: 595, height: 842, textZoom: 100 }),
   );
   expect(path).toBe('files/1/line #7 report.pdf');
   expect([String(await storedBytes(phoneFiles, path)), Paths.cache.size]).toEqual(['%PDF', 0]);
@@ -41,6 +42,21 @@ test('a print that cannot be stored, or that was killed, leaves nothing in the c
   print();
   createOutput();
   expect(Paths.cache.size).toBe(0);
+});
+
+test('a print that hangs is given up, the next one works, and a late one leaves nothing', async () => {
+  jest.useFakeTimers();
+  const output = createOutput();
+  let finish;
+  printToFileAsync.mockImplementationOnce(() => new Promise((resolve) => (finish = resolve)));
+  const outcome = jest.fn();
+  output.printToFile('', 'hung').catch(outcome);
+  await jest.advanceTimersByTimeAsync(60_000);
+  expect(String(outcome.mock.calls)).toContain('did not finish');
+  expect(await output.printToFile('', 'next')).toBe('next.pdf');
+  finish(print());
+  await jest.advanceTimersByTimeAsync(0);
+  expect([await phoneFiles.list(''), Paths.cache.size, jest.getTimerCount()]).toEqual([['next.pdf'], 0, 0]);
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
+import { untilAborted } from '@/src/utils/untilAborted';
 import { deleteIfPresent, moveTo, writing } from './phoneDisk';
 import { phoneFileAt } from './phoneFiles';
 import type { Output } from './types';
@@ -17,14 +18,29 @@ const TYPES: Record<string, { mimeType: string; UTI: string } | undefined> = {
 /** expo-print's own folder, where a failed or killed print leaves its file. */
 const clearPrints = (): void => deleteIfPresent(new Directory(Paths.cache, 'Print'));
 
+/** A report prints in seconds. Android may collect its web view in mid-print, and then never answers. */
+const PRINT_LIMIT_MS = 30_000;
+
+async function print(html: string): Promise<File> {
+  // Without a zoom, Android scales the text by the system's font size.
+  const printing = writing(() => printToFileAsync({ html, ...PAGE, textZoom: 100 })).then(
+    ({ uri }) => new File(uri),
+  );
+  const limit = new AbortController();
+  const timer = setTimeout(() => {
+    limit.abort(new Error('The system did not finish printing. Try again.'));
+    printing.then(deleteIfPresent).catch(() => {});
+  }, PRINT_LIMIT_MS);
+  return untilAborted(printing, limit.signal).finally(() => clearTimeout(timer));
+}
+
 export function createOutput(): Output {
   clearPrints();
   return {
     async printToFile(html, stem) {
       const path = `${stem}.pdf`;
       try {
-        const { uri } = await writing(() => printToFileAsync({ html, ...PAGE }));
-        await moveTo(new File(uri), phoneFileAt(path));
+        await moveTo(await print(html), phoneFileAt(path));
         return path;
       } finally {
         clearPrints();

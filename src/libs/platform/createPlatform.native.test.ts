@@ -3,6 +3,8 @@ import { setStringAsync } from 'expo-clipboard';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { openLibrary } from '@/src/libs/library';
+import { CancelledError } from '@/src/utils/job';
 import { createPlatform } from './createPlatform';
 import { patterned, platformContract, storedBytes, unwatched } from './testing/platformContract';
 
@@ -36,9 +38,9 @@ function refuseToSeek() {
   onOpen((handle, uri) => uri === pickedUri && Object.defineProperty(handle, 'offset', { value: null }));
 }
 
-function pick(name, bytes, size = bytes.length) {
-  put(pickedUri, bytes);
-  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri: pickedUri, name, size }] });
+function pick(name, bytes, size = bytes.length, uri = pickedUri) {
+  put(uri, bytes);
+  getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri, name, size }] });
   return platform.pickFile();
 }
 
@@ -100,13 +102,99 @@ test('a copy that the clipboard refuses is an error', async () => {
   await expect(platform.copyText('C 1')).rejects.toThrow('clipboard');
 });
 
+if (!android) {
+  test("a start removes the picker's copies that a kill left, and nothing else", async () => {
+    const other = 'file:///mock/tmp/other/kept';
+    put(other, patterned(1));
+    await pick('a.sgy', patterned(99));
+    createPlatform();
+    expect([new File(pickedUri).exists, new File(other).exists]).toEqual([false, true]);
+  });
+}
+
 if (android) {
+  test('a read that the system padded with zeros is an error, and no copy is kept', async () => {
+    // As Android's handle is when the provider overstates the size: only its offset tells how much was read.
+    onOpen((handle, uri) => {
+      if (uri !== pickedUri) return;
+      const readBytes = handle.readBytes.bind(handle);
+      Object.defineProperty(handle, 'size', { value: 500 });
+      handle.readBytes = async (length) => {
+        const padded = new Uint8Array(length);
+        padded.set(await readBytes(length));
+        return padded;
+      };
+    });
+    const picked = await pick('a.sgy', patterned(99), 500);
+    await expect(picked.storeAt('files/a.sgy', unwatched())).rejects.toThrow('ends at byte 99 of 500');
+    expect(await platform.files.list('files')).toEqual([]);
+  });
+
+  describe('a cloud provider', () => {
+    const cloudUri = 'content://com.example.cloud.documents/document/7';
+    const pickCloud = (name, bytes, size) => pick(name, bytes, size, cloudUri);
+    const realCopy = File.prototype.copy;
+    platformContract(() => ({ platform, pick: pickCloud, fillDisk }));
+
+    /** Holds the download after its first 33 bytes, until the returned function is called. */
+    function stall() {
+      let resume;
+      const resumed = new Promise((resolve) => (resume = resolve));
+      jest.spyOn(File.prototype, 'copy').mockImplementation(async function (target) {
+        put(target.uri, patterned(33));
+        await resumed;
+        return realCopy.call(this, target, { overwrite: true });
+      });
+      return resume;
+    }
+
+    test('is never opened on the JavaScript thread, where a download would freeze the app', async () => {
+      const opened = [];
+      onOpen((_, uri) => opened.push(uri));
+      const picked = await pickCloud('a.sgy', patterned(99));
+      await (await picked.open()).close();
+      await picked.storeAt('files/a.sgy', unwatched());
+      expect(opened).not.toContain(cloudUri);
+    });
+
+    test('shows how much has arrived', async () => {
+      stall();
+      const picked = await pickCloud('a.sgy', patterned(99));
+      const control = new AbortController();
+      const fraction = await new Promise((onProgress) =>
+        picked.open({ signal: control.signal, onProgress }).catch(() => {}),
+      );
+      control.abort();
+      expect(fraction).toBeCloseTo(1 / 3);
+    });
+
+    test.each([99, null])(
+      'with a stated size of %s, is cancelled at once and leaves nothing',
+      async (size) => {
+        const resume = stall();
+        const library = await openLibrary(platform);
+        const control = new AbortController();
+        const picked = await pickCloud('a.sgy', patterned(99), size);
+        const importing = library.importFile(picked, { signal: control.signal });
+        setTimeout(() => control.abort(), 20);
+        await expect(importing).rejects.toBeInstanceOf(CancelledError);
+        expect(Paths.cache.size).toBe(0);
+        resume();
+        await new Promise((later) => setTimeout(later, 20));
+        expect(Paths.cache.size).toBe(0);
+      },
+      5000,
+    );
+  });
+
   describe('a provider that cannot seek', () => {
     beforeEach(refuseToSeek);
     platformContract(() => ({ platform, pick, fillDisk }));
 
     test('is measured when it states no size', async () => {
-      expect((await pick('a.sgy', patterned(99), null)).size).toBe(99);
+      const picked = await pick('a.sgy', patterned(99), null);
+      await (await picked.open()).close();
+      expect(picked.size).toBe(99);
     });
 
     test('is refused when it delivers less than it stated', async () => {

@@ -1,12 +1,10 @@
 import { File } from 'expo-file-system';
-import { deleteIfPresent } from './phoneDisk';
 import { phoneFiles } from './phoneFiles';
-import { borrowedFile, pickedDocument, spoolFolder } from './phonePicks';
+import { borrowedFile, pickedDocument, sweepPicks } from './phonePicks';
 import type { Storage } from './types';
 
 export function createStorage(): Storage {
-  // Left by an import that was killed.
-  deleteIfPresent(spoolFolder());
+  sweepPicks();
   return {
     files: phoneFiles,
     claim: async () => {},

@@ -8,4 +8,5 @@ export type {
   PickedFile,
   Platform,
   SqlDatabase,
+  StoreOptions,
 } from './types';

@@ -14,9 +14,11 @@ export function openRanges(file: File): OpenFile {
   }
   return queuedFile({
     size,
-    readSome(from, length) {
+    async readSome(from, length) {
       handle.offset = from;
-      return handle.readBytes(length);
+      const bytes = await handle.readBytes(length);
+      // Android pads a short read with zeros. Only the offset tells how much was read.
+      return bytes.subarray(0, handle.offset - from);
     },
     release: () => handle.close(),
   });

@@ -2,17 +2,37 @@ import { randomUUID } from 'expo-crypto';
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { untilAborted } from '@/src/utils/untilAborted';
 import { copiedFile } from './copiedFile';
 import { deleteIfPresent, moveTo, openRanges, writing } from './phoneDisk';
 import { phoneFileAt, phoneFiles } from './phoneFiles';
-import type { PickedFile } from './types';
+import type { PickedFile, StoreOptions } from './types';
 
 /** The iOS picker answers without waiting until it has slid away, and until then no sheet can be shown. */
 const pickerLeavingMs = 600;
+const progressEveryMs = 250;
+
+/** Android's own providers. Any other may download the whole file inside `File.open`, which blocks the app. */
+const onDevice = /^content:\/\/com\.android\.(externalstorage|providers\.(downloads|media))\.documents\//;
 
 /** Where files that cannot be read by range wait until they are stored or discarded. */
-export function spoolFolder(): Directory {
-  return new Directory(Paths.cache, 'incoming');
+const spoolFolder = (): Directory => new Directory(Paths.cache, 'incoming');
+
+/** What the iOS picker has copied into `tmp/<bundle id>-Inbox`. */
+function inboxCopies(): (File | Directory)[] {
+  const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
+  return temporary
+    .list()
+    .flatMap((entry) => (entry instanceof Directory && entry.name.endsWith('-Inbox') ? entry.list() : []));
+}
+
+/** Removes the copies that a killed import left. */
+export function sweepPicks(): void {
+  try {
+    (Platform.OS === 'ios' ? inboxCopies() : [spoolFolder()]).forEach(deleteIfPresent);
+  } catch {
+    // They only take space, which is no reason not to start.
+  }
 }
 
 /** A file that stays where it is: the user's own, or a bundled asset. */
@@ -20,46 +40,76 @@ export function borrowedFile(file: File, name: string, size: number): PickedFile
   return copiedFile(phoneFiles, { name, size, open: async () => openRanges(file) });
 }
 
-/** A private copy at `uri`, ready once `prepare` resolves. Storing it is a move, which needs no more space. */
-function privateCopy(uri: string, name: string, size: number, prepare?: () => Promise<void>): PickedFile {
+/** A private copy at `uri`, ready once `arrival` resolves. Storing it is a move, which needs no more space. */
+function privateCopy(
+  uri: string,
+  name: string,
+  statedSize: number,
+  arrival?: (options?: StoreOptions) => Promise<void>,
+): PickedFile {
+  let size = statedSize;
+
   // Moving a File re-points it at its new place, so each use makes its own and `discard` never meets the stored one.
-  async function copy(): Promise<File> {
-    await prepare?.();
+  async function copy(options?: StoreOptions): Promise<File> {
+    await arrival?.(options);
     const file = new File(uri);
-    if (file.size !== size) throw new Error(`Only ${file.size} of the file's ${size} bytes arrived.`);
+    size = file.size;
+    if (size < statedSize) throw new Error(`Only ${size} of the file's ${statedSize} bytes arrived.`);
     return file;
   }
 
   return {
     name,
-    size,
-    spaceNeeded: new File(uri).exists ? 0 : size,
-    open: async () => openRanges(await copy()),
-    async storeAt(path, { signal, onProgress }) {
-      const file = await copy();
-      signal.throwIfAborted();
+    get size() {
+      return size;
+    },
+    spaceNeeded: arrival ? statedSize : 0,
+    open: async (options) => openRanges(await copy(options)),
+    async storeAt(path, options) {
+      const file = await copy(options);
+      options.signal.throwIfAborted();
       await moveTo(file, phoneFileAt(path));
-      onProgress(1);
+      options.onProgress(1);
     },
     discard: async () => deleteIfPresent(new File(uri)),
   };
 }
 
-async function spooled(original: File, name: string, statedSize?: number): Promise<PickedFile> {
+/** Copied whole by the system, off the JavaScript thread. That starts at the first read, once a sheet is showing. */
+function spooled(original: File, name: string, statedSize: number): PickedFile {
   const spool = new File(spoolFolder(), randomUUID());
+  const drop = (): void => deleteIfPresent(spool);
   let copying: Promise<void> | undefined;
-  const prepare = () =>
-    (copying ??= writing(() => {
+
+  async function arrival(options?: StoreOptions): Promise<void> {
+    copying ??= writing(() => {
       spoolFolder().create({ intermediates: true, idempotent: true });
       return original.copy(spool);
-    }).catch((error) => {
-      deleteIfPresent(spool);
+    });
+    const report = (): void => options?.onProgress(statedSize && Math.min(1, spool.size / statedSize));
+    const reporting = setInterval(report, progressEveryMs);
+    try {
+      await (options ? untilAborted(copying, options.signal) : copying);
+    } catch (error) {
+      // The system's copy cannot be stopped, so what it goes on to write is dropped when it ends.
+      copying.finally(drop).catch(() => {});
       throw error;
-    }));
+    } finally {
+      clearInterval(reporting);
+    }
+  }
+  return privateCopy(spool.uri, name, statedSize, arrival);
+}
 
-  // With a stated size the copy waits for the first read, so that the caller can check for space and show it is busy.
-  if (!statedSize) await prepare();
-  return privateCopy(spool.uri, name, statedSize || spool.size, prepare);
+/** 0 for a file that cannot be read by range. The provider may still stream it; if not, the copy reports why. */
+async function rangedSize(file: File): Promise<number> {
+  try {
+    const probe = openRanges(file);
+    await probe.close();
+    return probe.size;
+  } catch {
+    return 0;
+  }
 }
 
 export async function pickedDocument({ uri, name, size }: DocumentPickerAsset): Promise<PickedFile> {
@@ -69,12 +119,6 @@ export async function pickedDocument({ uri, name, size }: DocumentPickerAsset): 
     await new Promise((resume) => setTimeout(resume, pickerLeavingMs));
     return privateCopy(uri, name, size ?? file.size);
   }
-  try {
-    const probe = openRanges(file);
-    await probe.close();
-    if (probe.size > 0) return borrowedFile(file, name, probe.size);
-  } catch {
-    // The provider may still stream it. If it cannot, the copy reports why.
-  }
-  return spooled(file, name, size);
+  const measured = onDevice.test(uri) ? await rangedSize(file) : 0;
+  return measured > 0 ? borrowedFile(file, name, measured) : spooled(file, name, size ?? 0);
 }

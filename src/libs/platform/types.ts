@@ -15,11 +15,15 @@ export interface StoreOptions {
 /** A file that the user chose. The user's original is only ever read. */
 export interface PickedFile {
   name: string;
-  size: number;
+  /** Where a provider states none, 0 until the file has been opened. */
+  readonly size: number;
   /** The free space that storing it takes: none where the system has already made us a copy. */
   spaceNeeded: number;
-  /** Ranged reads of the original, for looking at its headers before copying it. */
-  open(): Promise<OpenFile>;
+  /**
+   * Ranged reads of the original, for looking at its headers before copying it. A file that has to be fetched
+   * whole first, as from a cloud provider, reports that through `options`, and can be cancelled meanwhile.
+   */
+  open(options?: StoreOptions): Promise<OpenFile>;
   /**
    * Puts a whole copy at a path of the `FileStore`. On failure nothing is left there, and it rejects with an
    * `OutOfSpaceError`, with the read error, or, once `signal` is aborted, with a cancellation.
