@@ -16,7 +16,13 @@ export { type HeaderRange, headerRanges } from './inventory/headerRanges';
 export * from './inventory/Inventory';
 export { readColumn } from './inventory/readColumn';
 export { readInventory } from './inventory/scanInventory';
-export * from './layout/describeFaults';
+export {
+  describeSampleCount,
+  describeSampleInterval,
+  describeTraceCount,
+  describeUnevenness,
+  type StatedByTraces,
+} from './layout/describeFaults';
 export { knownHeaderBytes, type Layout, traceStride } from './layout/Layout';
 export { type LayoutOverrides, overridesProblem } from './layout/LayoutOverrides';
 export type { TraceTable } from './layout/walkTraces';

@@ -44,11 +44,14 @@ bytes 3221–3222.
 
 It also warns “Trailing bytes or variable trace length” when traces of one length do not
 [fill the file](file-structure), and says which of the two it is. It warns too for a file with no traces,
-or with another number than a revision 2 binary header counts.`,
+or with another number than a revision 2 binary header counts.
+
+It fails when more than a tenth of the file, and more than one trace’s worth, could not be read.`,
     causes: [
       'A copy or download stopped part of the way through a trace.',
       'The traces were shortened or resampled, and one header kept the old count.',
       'The writer left the trace field at 0, or padded the end of the file.',
+      'A second file was joined on, or a text-mode transfer added bytes.',
       'The traces really differ in length. The format allows it, but many programs do not.',
     ],
     remedy: `

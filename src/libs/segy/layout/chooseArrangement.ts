@@ -4,13 +4,16 @@ import type { Job } from '@/src/utils/job';
 
 import { NotSegyError } from '../NotSegyError';
 import { SAMPLE_FORMATS } from '../sampleFormats';
+import { FILE_HEADER_BYTES } from '../sizes';
 import { bestOf, isAdmissible, isProved } from './criteria';
+import { CAUSES } from './describeFaults';
 import { type Candidate, gatherEvidence } from './gatherEvidence';
 import type { TraceArrangement } from './Layout';
 import { type LayoutOverrides, overridesProblem } from './LayoutOverrides';
 import { guessedArrangements, statedArrangements } from './listArrangements';
 import { otherFormatOf } from './otherFormatOf';
 import { type FileHeader, readFileHeader } from './readFileHeader';
+import { wasSentAsText } from './unreadCauseOf';
 
 export interface ArrangementChoice {
   best: Candidate;
@@ -64,12 +67,18 @@ export async function chooseArrangement(
     const otherFormat = await otherFormatOf(source, stated[0]?.arrangement.firstTraceOffset);
     if (otherFormat) throw new NotSegyError(otherFormat);
   }
-  // A stated length that leads to a second header is right, and what follows is damage.
-  if (stated.length > 0 && !(best && (isProved(best) || best.nextHeader === 'alike'))) {
+  // A stated length that leads to a second header is right, and what follows is damage. So is what text mode added.
+  const isSettled = best && (isProved(best) || best.nextHeader === 'alike');
+  const isTextMode =
+    !isSettled && headers[0].opensWithText && (await wasSentAsText(source, FILE_HEADER_BYTES));
+  if (stated.length > 0 && !isSettled && !isTextMode) {
     const { header, arrangement } = stated.find(({ echoesBinaryHeader }) => echoesBinaryHeader) ?? stated[0];
     const guesses = await weigh(header, await guessedArrangements(source, header, arrangement, job));
     best = bestOf([...stated, ...guesses.filter(isProved)]);
   }
-  if (!best) throw new NotSegyError(whyNothingFits(headers[0], source.size), true);
+  if (!best) {
+    const cause = isTextMode ? ` ${CAUSES.textMode}` : '';
+    throw new NotSegyError(whyNothingFits(headers[0], source.size) + cause, true);
+  }
   return { best, stated: stated.filter(isAdmissible) };
 }

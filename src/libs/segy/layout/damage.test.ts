@@ -157,3 +157,34 @@ test('the extended fields are named when the wrong value is theirs', async () =>
   expect(describeSampleCount(layout, stated)).toContain('bytes 3269–3272 are wrong');
   expect(describeSampleInterval(layout, stated)).toContain('500 µs at bytes 3273–3280');
 });
+
+describe('harder damage', () => {
+  const plain = stackBytes();
+  const sparse = stackBytes({ traces: withHeader(stackTraces(), { 115: 0, 117: 0 }) });
+  const uneven = stackBytes({
+    traces: stackTraces().map((trace, index) => ({ ...trace, samples: trace.samples.slice(index % 7) })),
+  });
+  const trailed = stackBytes({ revision: 2, trailer: [['End']] });
+  test.each([
+    ['a join after padding', joined(plain, new Uint8Array(624), plain), 48, 'secondFile'],
+    ['a join after a trailer', joined(trailed, trailed), 48, 'secondFile'],
+    ['a join of varying lengths', joined(uneven, uneven), 48, 'secondFile'],
+    ['padding after varying lengths', joined(uneven, new Uint8Array(3600)), 48, 'padding'],
+    [
+      'a slight shift of headers with no count',
+      joined(sparse.subarray(0, 7100), sparse.subarray(7103)),
+      10,
+      'lostBytes',
+    ],
+  ])('%s', async (_, bytes, traceCount, unreadCause) => {
+    expect(await layoutOf(bytes)).toMatchObject({ traceCount, unreadCause });
+  });
+
+  test('a text-mode transfer that shifts the binary header is named in the refusal', async () => {
+    const typed = Buffer.from(stackBytes({ encoding: 'ascii' }))
+      .toString('latin1')
+      .replace('DATA ', 'DATA\n');
+    const sent = Buffer.from(typed.replaceAll('\n', '\r\n'), 'latin1');
+    await expect(layoutOf(sent)).rejects.toMatchObject({ reason: expect.stringContaining('text-mode') });
+  });
+});

@@ -11,7 +11,7 @@ export interface StatedByTraces {
 
 const UNEVEN = 'Trailing bytes or variable trace length';
 
-const CAUSES: Record<UnreadCause, string> = {
+export const CAUSES: Record<UnreadCause, string> = {
   padding: 'They are zeros: padding up to a block size, or space for traces that were never written.',
   cutShort: 'The file was probably cut short while being written or copied.',
   secondFile: 'A second SEG-Y file is joined on there. Split the two, or ask for them separately.',

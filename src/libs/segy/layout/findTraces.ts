@@ -6,7 +6,7 @@ import type { ArrangementChoice } from './chooseArrangement';
 import { likenessAt } from './compareHeaders';
 import { isProved } from './criteria';
 import type { Candidate } from './gatherEvidence';
-import { fixedTraceStart, type UnreadCause } from './Layout';
+import { fixedTraceStart, traceStride, type UnreadCause } from './Layout';
 import { startsAnotherFile, unreadCauseOf } from './unreadCauseOf';
 import { firstTraces, type TraceTable, walkTraces } from './walkTraces';
 
@@ -33,9 +33,17 @@ async function soundTraces(
   count: number,
   startOf: (index: number) => number,
 ): Promise<FoundTraces> {
+  // A header one trace before the end shows that the rest has shifted. Sparse headers then get no benefit of the doubt.
+  const lastStart = Math.max(startOf(0), candidate.arrangement.dataEnd - traceStride(candidate.arrangement));
+  const hasShifted =
+    count > 1 &&
+    !candidate.dividesExactly &&
+    (await likenessAt(source, candidate.reference, lastStart)) === 'alike';
+
   async function isSound(index: number): Promise<boolean> {
     if (index <= 0) return true;
     const likeness = await likenessAt(source, candidate.reference, startOf(index));
+    if (hasShifted) return likeness === 'alike';
     if (likeness !== 'blank') return likeness !== 'unlike';
     // A blank header before samples is a trace. Zeros throughout are padding.
     const length = Math.min(MOST_BYTES_SEARCHED, startOf(index + 1) - startOf(index));
@@ -52,8 +60,14 @@ async function soundTraces(
     else traceCount = middle;
   }
 
-  const [lastStart, end] = [startOf(Math.max(0, traceCount - 1)), startOf(traceCount)];
-  const unreadCause = await unreadCauseOf(source, candidate, lastStart, end);
+  const end = startOf(traceCount);
+  const unreadCause = await unreadCauseOf(
+    source,
+    candidate,
+    startOf(Math.max(0, traceCount - 1)),
+    end,
+    traceCount === count,
+  );
   // Text near the end is then the second file's, and no trailer.
   const toEnd = unreadCause === 'secondFile' && { dataEnd: source.size, trailerRecords: 0 };
   const arrangement = { ...candidate.arrangement, ...toEnd };
@@ -74,17 +88,6 @@ async function walkable(source: ByteSource, candidates: Candidate[], job: Job): 
     if (next !== 'unlike' || (await startsAnotherFile(source, starts[1]))) return candidate;
   }
   return null;
-}
-
-function explainsMore(walked: FoundTraces, fixed: FoundTraces): boolean {
-  if (walked.stoppedAtBound || walked.unreadCause === null) return true;
-  const isOnlyCutShort = fixed.headers === 'confirm' && fixed.traceCount === fixed.wholeTraces;
-  return (
-    fixed.unreadCause !== null &&
-    !isOnlyCutShort &&
-    walked.traceCount >= fixed.traceCount &&
-    walked.end > fixed.end
-  );
 }
 
 /**
@@ -116,5 +119,7 @@ export async function findTraces(
   const stoppedAtBound = sound.traceCount === INVENTORY_BOUND && sound.unreadCause !== null;
   const unreadCause = stoppedAtBound ? null : sound.unreadCause;
   const walked = { ...sound, traces: firstTraces(table, sound.traceCount), stoppedAtBound, unreadCause };
-  return explainsMore(walked, fixed) ? walked : fixed;
+  if (!unreadCause || !fixed.unreadCause) return unreadCause ? fixed : walked;
+  // Neither reaches the end, so the header after the place where they part decides.
+  return (await likenessAt(source, best.reference, fixedStart(inStep + 1))) === 'alike' ? fixed : walked;
 }

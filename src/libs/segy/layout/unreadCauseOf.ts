@@ -21,7 +21,8 @@ export async function startsAnotherFile(source: ByteSource, offset: number): Pro
 }
 
 /** In binary data only one line feed in 256 follows a carriage return. After a text-mode transfer all do. */
-function hasOnlyTextLineEnds(bytes: Uint8Array): boolean {
+export async function wasSentAsText(source: ByteSource, from: number): Promise<boolean> {
+  const bytes = await source.read(from, BYTES_JUDGED);
   const isBare = (byte: number, at: number): boolean =>
     byte === LINE_FEED && bytes[at - 1] !== CARRIAGE_RETURN;
   return bytes.includes(LINE_FEED) && !bytes.some(isBare);
@@ -33,17 +34,17 @@ export async function unreadCauseOf(
   { arrangement: { dataEnd }, header, reference }: Candidate,
   lastStart: number,
   end: number,
+  isUnderOneTrace: boolean,
 ): Promise<UnreadCause | null> {
   if (end === dataEnd) return null;
-  const ownTrailer = header.revision === 2 ? Math.max(0, header.value('trailerRecords')) * TEXT_BYTES : 0;
-  for (const offset of new Set([end, Math.min(dataEnd, end + ownTrailer)]))
-    if (await startsAnotherFile(source, offset)) return 'secondFile';
-
   const length = Math.min(BYTES_JUDGED, dataEnd - end);
   const [head, tail] = await Promise.all([source.read(end, length), source.read(dataEnd - length, length)]);
+  // The first file may end with its trailer, or with padding.
+  const ownTrailer = header.revision === 2 ? header.value('trailerRecords') * TEXT_BYTES : 0;
+  for (const gap of new Set([0, ownTrailer, head.findIndex(Boolean)]))
+    if (gap >= 0 && end + gap < dataEnd && (await startsAnotherFile(source, end + gap))) return 'secondFile';
   if (!head.some(Boolean) && !tail.some(Boolean)) return 'padding';
-  if (!looksLikeText(head) && hasOnlyTextLineEnds(await source.read(lastStart, BYTES_JUDGED)))
-    return 'textMode';
-  const isAnotherTrace = (await likenessAt(source, reference, end)) !== 'unlike';
+  if (!looksLikeText(head) && (await wasSentAsText(source, lastStart))) return 'textMode';
+  const isAnotherTrace = isUnderOneTrace && (await likenessAt(source, reference, end)) !== 'unlike';
   return isAnotherTrace ? 'cutShort' : 'lostBytes';
 }
