@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Button } from './Button';
-
-const doubleTapMs = 400;
+import { doubleTapMs } from './doubleTap';
 
 /** Appears under the finger that started the work, so it wakes only after the second tap of a double tap. */
 export function CancelButton({ onPress }: { onPress(): void }) {

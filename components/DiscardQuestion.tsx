@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from './Button';
+import { useDoubleTapGuard } from './doubleTap';
 import { Row } from './Row';
 import { Text } from './Text';
 import { space } from './theme';
@@ -17,6 +18,7 @@ interface Props extends Question {
 
 /** Stands in a sheet's footer. A dialog would be a second modal, and iOS can freeze when two leave together. */
 export function DiscardQuestion({ title, message, onDiscard, onKeep }: Props) {
+  useDoubleTapGuard();
   useEffect(() => {
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(title);

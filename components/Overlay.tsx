@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useDoubleTapGuard } from './doubleTap';
+import { TapLayer } from './TapLayer';
 import { useTurnToPresent } from './useTurnToPresent';
 
 interface Props {
@@ -12,6 +14,7 @@ interface Props {
 
 /** A clear layer over the whole app. It has no animation, so that the next can soon follow. */
 export function Overlay({ onBack, children }: Props) {
+  useDoubleTapGuard();
   return (
     <Modal
       visible={useTurnToPresent()}
@@ -23,7 +26,9 @@ export function Overlay({ onBack, children }: Props) {
     >
       {/* Measured afresh: a tab's screen has no bottom inset, but a sheet over it reaches the home bar. */}
       <SafeAreaProvider>
-        <GestureHandlerRootView style={styles.fill}>{children}</GestureHandlerRootView>
+        <GestureHandlerRootView style={styles.fill}>
+          <TapLayer>{children}</TapLayer>
+        </GestureHandlerRootView>
       </SafeAreaProvider>
     </Modal>
   );

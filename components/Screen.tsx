@@ -1,6 +1,7 @@
 import { useRef, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDoubleTapGuard } from './doubleTap';
 import { makeStyles, readingWidth, space } from './theme';
 
 interface Props {
@@ -23,6 +24,7 @@ export function Screen({ children, layout = 'scroll', footer, scrollRef }: Props
   const frame = useRef<ComponentRef<typeof View>>(null);
   // The keyboard's position is given in the window, while the view that avoids it knows only its parent.
   const [top, setTop] = useState(0);
+  useDoubleTapGuard();
   const sides = { paddingLeft: left, paddingRight: right };
   const edges = { ...sides, paddingBottom: footer ? 0 : bottom };
 

@@ -1,5 +1,7 @@
+import { useDoubleTapGuard } from './doubleTap';
 import { Overlay } from './Overlay';
 import { SheetBody, type SheetProps } from './SheetBody';
+import { TapLayer } from './TapLayer';
 import { useBackButton } from './useBackButton';
 import { useClosing } from './useClosing';
 
@@ -21,5 +23,10 @@ export function Sheet({ open, ...props }: SheetProps & { open: boolean }) {
 export function SheetFrame(props: SheetProps) {
   const closing = useClosing(!!props.unsaved, props.onClose);
   useBackButton(closing.request);
-  return <SheetBody {...props} closing={closing} />;
+  useDoubleTapGuard();
+  return (
+    <TapLayer>
+      <SheetBody {...props} closing={closing} />
+    </TapLayer>
+  );
 }

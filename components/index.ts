@@ -3,6 +3,7 @@ export { CancelButton } from './CancelButton';
 export { ConfirmDialog } from './ConfirmDialog';
 export { DataTable, type DataTableHandle } from './DataTable';
 export type { Column } from './DataTableRow';
+export { useDoubleTapGuard } from './doubleTap';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { KeyValue } from './KeyValue';
@@ -18,6 +19,7 @@ export { Sheet, SheetFrame } from './Sheet';
 export { Slider } from './Slider';
 export { EmptyState, ErrorState, LoadingState } from './states';
 export { StatusBadge } from './StatusBadge';
+export { TapLayer } from './TapLayer';
 export { Text } from './Text';
 export { TextField } from './TextField';
 export {

@@ -184,10 +184,11 @@ test('later traces are reached by paging, by number and by a link', async ({ pag
 
   await press(page, 'Controls');
   await page.getByRole('tab', { name: 'Traces' }).click();
-  await page.getByLabel('Trace count').fill('2001');
+  await page.getByLabel('Trace count').fill('2 001');
+  await page.keyboard.press('Enter');
   await expect(page.getByRole('alert').getByText('Enter 1 to 2,000.')).toBeVisible();
   await page.getByLabel('Trace count').fill('50');
-  await page.getByLabel('First trace').fill('4480');
+  await page.getByLabel('First trace').fill('4,480');
   await page.keyboard.press('Enter');
   await expect(shown(page, 'Traces 4,480–4,500 of 4,500')).toBeVisible();
 

@@ -57,6 +57,47 @@ test('a file is renamed from its menu, and markup in the name stays text', async
   await expect(libraryRow(page, '<b>Line "7"</b>')).toBeVisible();
 });
 
+async function typeNewName(page, name: string, newName: string) {
+  await page.getByRole('button', { name: `Rename or delete ${name}` }).click();
+  await page.getByRole('button', { name: 'Rename', exact: true }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill(newName);
+}
+
+test('a name in use is refused, by the Enter key too', async ({ page }) => {
+  for (const name of ['a.sgy', 'b.sgy']) await importFile(page, name, stackFile());
+  await typeNewName(page, 'a.sgy', ' b.sgy ');
+  await page.keyboard.press('Enter');
+  await expect(page.getByRole('alert')).toHaveText('Another file in the Library has this name.');
+  await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+  await page.reload();
+  await expect(libraryRow(page, 'a.sgy')).toBeVisible();
+});
+
+test('each sample is still known after it is renamed, and opens instead of being imported again', async ({
+  page,
+}) => {
+  await importFile(page, 'own.sgy', stackFile());
+  for (const [title, name] of [
+    ['3D stack', 'Sample 3D stack.sgy'],
+    ['Reprocessed stack', 'Sample reprocessed.sgy'],
+    ['CDP gathers', 'Sample gathers.sgy'],
+  ]) {
+    const offer = page.getByRole('button', { name: new RegExp(`^${title}`) });
+    await page.getByRole('button', { name: 'Samples' }).click();
+    await expect(offer).not.toContainText('In Library');
+    await offer.click();
+    await typeNewName(page, name, `My ${title}`);
+    await page.getByRole('button', { name: 'Save' }).click();
+    await page.getByRole('button', { name: 'Samples' }).click();
+    await expect(offer).toContainText('In Library');
+    await offer.click();
+    await expect(shown(page, `My ${title}`).last()).toBeVisible();
+    await expect(page).toHaveURL(/\/file\//);
+    await page.goBack();
+  }
+  await expect(shown(page, /^4 files · /)).toBeVisible();
+});
+
 test('Cancel stops an import and keeps nothing', async ({ page }, testInfo) => {
   const path = testInfo.outputPath('large.sgy');
   writeFileSync(path, writeFileHeader({ samplesPerTrace: 940 }));

@@ -20,6 +20,16 @@ test('the defaults outlive a reload and take effect', async ({ page }) => {
   await expect(page.getByRole('radio', { name: 'Red-white-blue' })).toBeChecked();
 });
 
+test('changes made in one instant are all kept', async ({ page }) => {
+  const names = ['Wiggle with fill', 'Red-white-blue', 'ASCII'];
+  await page.goto('/settings');
+  const radios = await Promise.all(names.map((name) => page.getByRole('radio', { name }).elementHandle()));
+  await page.evaluate((all) => all.forEach((radio) => radio.click()), radios);
+  await expect(page.getByRole('radio', { name: 'ASCII' })).toBeChecked();
+  await page.reload();
+  for (const name of names) await expect(page.getByRole('radio', { name })).toBeChecked();
+});
+
 test('"Delete all files" asks first, then leaves nothing stored', async ({ page }) => {
   const storedFolders = () =>
     page.evaluate(async () => {
@@ -41,8 +51,10 @@ test('"Delete all files" asks first, then leaves nothing stored', async ({ page 
   await expect(shown(page, 'No files yet')).toBeVisible();
 });
 
-test('About has the disclaimer', async ({ page }) => {
+test('About has the disclaimer and the privacy policy', async ({ page }) => {
   await page.goto('/settings');
   await openScreen(page, 'About');
   await expect(shown(page, /not an interpretation or reserves platform/)).toBeVisible();
+  for (const name of ['Privacy policy', 'What is collected', 'What is stored', 'How to delete it'])
+    await expect(page.getByRole('heading', { name })).toBeVisible();
 });

@@ -3,13 +3,14 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { ToastProvider } from '@/components';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { TapLayer, ToastProvider } from '@/components';
 import { useAppFonts } from './useAppFonts';
 import { useNavigationTheme } from './useNavigationTheme';
 
 SplashScreen.preventAutoHideAsync();
 
-/** What every screen stands in. The router supplies the safe area. */
+/** What every screen stands in. The router has a safe area of its own, but in a browser it is always zero. */
 export function Providers({ children }: { children: ReactNode }) {
   const theme = useNavigationTheme();
   const ready = useAppFonts();
@@ -22,7 +23,11 @@ export function Providers({ children }: { children: ReactNode }) {
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.background }}>
       <ThemeProvider value={theme}>
         <StatusBar style="auto" />
-        <ToastProvider>{children}</ToastProvider>
+        <SafeAreaProvider>
+          <ToastProvider>
+            <TapLayer>{children}</TapLayer>
+          </ToastProvider>
+        </SafeAreaProvider>
       </ThemeProvider>
     </GestureHandlerRootView>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Button, Sheet, TextField } from '@/components';
-import { FailureNotice, storedApi } from '@/src/components/shared';
+import { FailureNotice, storedApi, useFilesQuery } from '@/src/components/shared';
 import type { FileRecord } from '@/src/libs/db';
 
 const { useRenameFileMutation } = storedApi.injectEndpoints({
@@ -23,8 +23,15 @@ export function RenameSheet({ file, onClose }: { file: FileRecord; onClose(): vo
   const [text, setText] = useState(file.name);
   const [rename, { error, isLoading }] = useRenameFileMutation();
   const name = text.trim();
+  const { data: files = [] } = useFilesQuery();
+  const isTaken = name !== file.name && files.some((other) => other.id !== file.id && other.name === name);
+  const problem = !name
+    ? 'Enter a name.'
+    : isTaken
+      ? 'Another file in the Library has this name.'
+      : undefined;
   const save = async (): Promise<void> => {
-    if (name && !(await rename({ id: file.id, name })).error) onClose();
+    if (!problem && !(await rename({ id: file.id, name })).error) onClose();
   };
 
   return (
@@ -33,7 +40,7 @@ export function RenameSheet({ file, onClose }: { file: FileRecord; onClose(): vo
       title="Rename"
       onClose={onClose}
       unsaved={name && name !== file.name ? DISCARD : undefined}
-      footer={<Button label="Save" disabled={!name} busy={isLoading} onPress={save} />}
+      footer={<Button label="Save" disabled={!!problem} busy={isLoading} onPress={save} />}
     >
       <TextField
         autoFocus
@@ -44,7 +51,7 @@ export function RenameSheet({ file, onClose }: { file: FileRecord; onClose(): vo
         maxLength={LONGEST_NAME}
         autoCapitalize="none"
         autoCorrect={false}
-        error={name ? undefined : 'Enter a name.'}
+        error={problem}
         hint="Only the name in the Library changes."
       />
       <FailureNotice error={error} />

@@ -15,7 +15,7 @@ export function SamplesSheet({ files, onImport, onClose }: Props) {
   return (
     <Sheet open layout="flush" title="Bundled samples" onClose={onClose}>
       {SAMPLES.map((sample) => {
-        const present = files.find(({ isSample, name }) => isSample && name === sample.name);
+        const present = files.find(({ isSample, sizeBytes }) => isSample && sizeBytes === sample.sizeBytes);
         return (
           <ListRow
             key={sample.name}

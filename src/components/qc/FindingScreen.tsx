@@ -25,7 +25,7 @@ interface Props {
 const TALL_WINDOW = 760;
 
 function About({ finding }: { finding: Finding }) {
-  const openArticle = (): void => router.push(`/reference/check-${finding.check}`);
+  const openArticle = (): void => router.navigate(`/reference/check-${finding.check}`);
   return (
     <>
       <Row wrap style={styles.head}>

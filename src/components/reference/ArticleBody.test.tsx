@@ -4,7 +4,7 @@ import { Linking } from 'react-native';
 import { ARTICLES } from '@/src/libs/reference';
 import { ArticleBody } from './ArticleBody';
 
-jest.mock('expo-router', () => ({ router: { push: jest.fn() } }));
+jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
 
 test.each(ARTICLES)('$id renders with no markdown left over', async ({ body }) => {
   await render(<ArticleBody markdown={body} />);
@@ -15,7 +15,7 @@ test.each(ARTICLES)('$id renders with no markdown left over', async ({ body }) =
 test('a web address is not opened, and an image is not loaded', async () => {
   await render(<ArticleBody markdown="[out](https://example.invalid) ![](https://example.invalid/a.png)" />);
   await fireEvent.press(screen.getByRole('link', { name: 'out' }));
-  expect(router.push).toHaveBeenCalledWith({
+  expect(router.navigate).toHaveBeenCalledWith({
     pathname: '/reference/[id]',
     params: { id: 'https://example.invalid' },
   });

@@ -5,5 +5,5 @@ import { router } from 'expo-router';
  * ever a parameter of the article route, so no link can leave the app.
  */
 export function openArticle(id: string, row?: string): void {
-  router.push({ pathname: '/reference/[id]', params: row ? { id, row } : { id } });
+  router.navigate({ pathname: '/reference/[id]', params: row ? { id, row } : { id } });
 }

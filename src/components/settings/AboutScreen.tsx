@@ -4,6 +4,8 @@ import { View } from 'react-native';
 import { Panel, Screen, Text } from '@/components';
 import { DISCLAIMER } from '@/src/libs/report';
 
+import { PRIVACY_POLICY } from './privacyPolicy';
+
 export function AboutScreen() {
   return (
     <Screen>
@@ -17,11 +19,15 @@ export function AboutScreen() {
       <Panel padded label="Disclaimer">
         <Text>{DISCLAIMER}</Text>
       </Panel>
-      <Panel padded label="Privacy">
-        <Text>
-          The app has no account, advertising, analytics or tracking, and makes no network calls. Your work
-          stays on this device unless you share or export it.
-        </Text>
+      <Panel padded label="Privacy policy">
+        {PRIVACY_POLICY.map(({ title, text }) => (
+          <View key={title}>
+            <Text role="heading" variant="strong">
+              {title}
+            </Text>
+            <Text>{text}</Text>
+          </View>
+        ))}
       </Panel>
     </Screen>
   );

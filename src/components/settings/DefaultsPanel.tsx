@@ -21,10 +21,8 @@ export function DefaultsPanel() {
   const [failure, setFailure] = useState<Failure>();
 
   async function change(part: Partial<Settings>): Promise<void> {
-    const changed = { ...settings, ...part };
     try {
-      await services.settings.save(changed);
-      dispatch(settingsSlice.actions.settingsSaved(changed));
+      dispatch(settingsSlice.actions.settingsSaved(await services.settings.save(part)));
       setFailure(undefined);
     } catch (error) {
       setFailure(failureOf(error, 'The setting was not saved'));

@@ -41,7 +41,7 @@ export function SettingsScreen() {
         <ListRow
           icon={Info}
           title="About"
-          detail="Version, disclaimer and privacy"
+          detail="Version, disclaimer and privacy policy"
           onPress={() => router.navigate('/about')}
         />
       </Panel>

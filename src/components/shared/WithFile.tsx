@@ -64,7 +64,11 @@ function WithContents({ record, children }: { record: FileRecord; children(file:
   return (
     <Screen>
       <TaskPending title="Opening the file" task={task}>
-        <Button variant="secondary" label="Open its notes" onPress={() => router.push(`/file/${id}/notes`)} />
+        <Button
+          variant="secondary"
+          label="Open its notes"
+          onPress={() => router.navigate(`/file/${id}/notes`)}
+        />
       </TaskPending>
     </Screen>
   );

@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { type ColorMap, DEFAULT_DISPLAY_SETTINGS, type DisplayMode } from '@/src/libs/display';
 import type { KeyValueStorage } from '@/src/libs/platform';
 
@@ -12,7 +14,8 @@ export interface Settings {
 
 export interface SettingsRepository {
   load(): Promise<Settings>;
-  save(settings: Settings): Promise<void>;
+  /** Adds a change to what is stored, after those asked for before it, and resolves to the result. */
+  save(change: Partial<Settings>): Promise<Settings>;
 }
 
 const KEY = 'settings';
@@ -23,8 +26,18 @@ export const DEFAULT_SETTINGS: Settings = {
 };
 
 export function settingsRepository(storage: KeyValueStorage): SettingsRepository {
+  const inTurn = pLimit(1);
+  const load = async (): Promise<Settings> => ({
+    ...DEFAULT_SETTINGS,
+    ...JSON.parse((await storage.getItem(KEY)) ?? '{}'),
+  });
   return {
-    load: async () => ({ ...DEFAULT_SETTINGS, ...JSON.parse((await storage.getItem(KEY)) ?? '{}') }),
-    save: (settings) => storage.setItem(KEY, JSON.stringify(settings)),
+    load,
+    save: (change) =>
+      inTurn(async () => {
+        const settings = { ...(await load()), ...change };
+        await storage.setItem(KEY, JSON.stringify(settings));
+        return settings;
+      }),
   };
 }

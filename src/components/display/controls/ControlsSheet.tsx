@@ -1,7 +1,16 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { IconButton, makeStyles, Row, space, Text, Touchable, useBackButton } from '@/components';
+import {
+  IconButton,
+  makeStyles,
+  Row,
+  space,
+  Text,
+  Touchable,
+  useBackButton,
+  useDoubleTapGuard,
+} from '@/components';
 import { ControlsPage } from './ControlsPage';
 
 interface Props {
@@ -17,6 +26,7 @@ export function ControlsSheet({ pages, place, onClose }: Props) {
   const names = Object.keys(pages);
   const [shown, setShown] = useState(names[0]);
   useBackButton(onClose);
+  useDoubleTapGuard();
   return (
     <View style={styles[place]}>
       <Row gap="xs" style={styles.head}>
