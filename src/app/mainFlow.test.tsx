@@ -46,7 +46,7 @@ test('a file is picked, read, remapped, checked, drawn and deleted through the r
   await press('Text Header');
   await waitFor(() => expect(screen.getByRole('button', { name: 'Copy' })).toBeEnabled(), patient);
   await press('Copy');
-  await waitFor(() => expect(setStringAsync).toHaveBeenCalledWith(`C 1 NORTH SEA${'\n'.repeat(39)}`));
+  await waitFor(() => expect(setStringAsync).toHaveBeenCalledWith('C 1 NORTH SEA'));
   await back();
   await press('Binary Header');
   await see('3217–3218');
