@@ -16,6 +16,9 @@ export interface Connection {
   withJournalInMemory(work: () => Promise<void>): Promise<void>;
 }
 
+// FAST zeroes only pages that are written anyway. ON would journal and zero each page of a deleted inventory.
+const USUAL_SETTINGS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = FAST; PRAGMA temp_store = MEMORY';
+
 // `secure_delete` misses the copies that a row leaves as it moves between pages, but zeroes all of an emptied table.
 // VACUUM would also do, but on phones it builds the whole database in memory.
 const rewrite = (table: string): string => `
@@ -26,17 +29,16 @@ const rewrite = (table: string): string => `
 
 async function scrub(database: SqlDatabase): Promise<void> {
   try {
-    await database.execAsync('PRAGMA foreign_keys = OFF');
+    await database.execAsync('PRAGMA foreign_keys = OFF; PRAGMA secure_delete = ON');
     await database.withTransactionAsync(() => database.execAsync(USER_TABLES.map(rewrite).join('')));
   } finally {
-    await database.execAsync('PRAGMA foreign_keys = ON');
+    await database.execAsync(USUAL_SETTINGS);
   }
 }
 
 export async function connect(database: SqlDatabase): Promise<Connection> {
-  await database.execAsync('PRAGMA secure_delete = ON; PRAGMA temp_store = MEMORY');
   await migrate(database);
-  await database.execAsync('PRAGMA foreign_keys = ON');
+  await database.execAsync(USUAL_SETTINGS);
   const inTurn = pLimit(1);
   const setJournal = (mode: string): Promise<void> =>
     inTurn(() => database.execAsync(`PRAGMA journal_mode = ${mode}`));
