@@ -1,3 +1,5 @@
+import type { Extent } from '@/src/utils/extentOf';
+
 import { IBM_FLOAT, IEEE_FLOAT } from '../sampleFormats';
 import type { SampleEncoding } from './decodeSamples';
 import { IBM_UNITS } from './ibmFloat';
@@ -13,7 +15,6 @@ function viewsOf(buffer: ArrayBufferLike) {
   return { buffer, words, halves: new Uint16Array(buffer, 0, 2 * wordCount), view: new DataView(buffer) };
 }
 type Views = ReturnType<typeof viewsOf>;
-type Sums = Pick<Look, 'sumOfSquares' | 'min' | 'max'>;
 
 const squareTables = new Map<boolean, Float64Array>();
 
@@ -36,47 +37,48 @@ function squaresOfIeee(little: boolean): Float64Array {
 /** Below this, denormals could matter, and their top 16 bits say too little. */
 const LEAST_IEEE_SIZE = 2 ** -110;
 
-/** Decodes only the samples that may be the trace's peak or larger than `covered`. */
+// The two loops add up squares, and widen `extent` by a sample only if its square reaches a gate. The gate rises with
+// the trace's peak, up to `highestGate`. Every variable that such a loop changes costs time, so it changes few.
+
 function sumIeee(
   { halves, view }: Views,
   first: number,
   last: number,
   little: boolean,
-  covered: number,
-): Sums {
+  highestGate: number,
+  extent: Extent,
+): number {
   const squares = squaresOfIeee(little);
-  const highestGate = covered < LEAST_IEEE_SIZE ? 0 : (0.99 * covered) ** 2;
-  let sumOfSquares = 0;
+  let sum = 0;
   let gate = 0;
-  let min = Infinity;
-  let max = -Infinity;
   for (let at = 2 * first + (little ? 1 : 0), end = 2 * last + 2; at < end; at += 2) {
     const square = squares[halves[at]];
-    sumOfSquares += square;
-    if (square >= gate) {
-      gate = square < highestGate ? square : highestGate;
-      const value = view.getFloat32(2 * (at - (at & 1)), little);
-      if (value < min) min = value;
-      if (value > max) max = value;
-    }
+    sum += square;
+    if (square < gate) continue;
+    gate = square < highestGate ? square : highestGate;
+    const value = view.getFloat32(4 * (at >> 1), little);
+    if (value < extent.min) extent.min = value;
+    if (value > extent.max) extent.max = value;
   }
-  return { sumOfSquares, min, max };
+  return sum;
 }
 
 /** Big-endian words, read by a little-endian device. The top 16 bits of an IBM float say too little. */
-function sumIbm({ words }: Views, first: number, last: number): Sums {
+function sumIbm({ words }: Views, first: number, last: number, highestGate: number, extent: Extent): number {
   const units = IBM_UNITS;
-  let sumOfSquares = 0;
-  let min = Infinity;
-  let max = -Infinity;
-  for (let at = first; at <= last; at++) {
+  let sum = 0;
+  let gate = 0;
+  for (let at = first, end = last + 1; at < end; at++) {
     const word = words[at];
     const value = ((word & 0xff00) * 256 + (word & 0xff0000) / 256 + (word >>> 24)) * units[word & 0xff];
-    sumOfSquares += value * value;
-    if (value < min) min = value;
-    if (value > max) max = value;
+    const square = value * value;
+    sum += square;
+    if (square < gate) continue;
+    gate = square < highestGate ? square : highestGate;
+    if (value < extent.min) extent.min = value;
+    if (value > extent.max) extent.max = value;
   }
-  return { sumOfSquares, min, max };
+  return sum;
 }
 
 const ALL_ZERO: Look = { sumOfSquares: 0, min: 0, max: 0, firstLive: -1, lastLive: -1, nonFinite: 0 };
@@ -113,10 +115,18 @@ export function createQuickLook({ decodedAs, byteOrder }: SampleEncoding): Quick
     // One of the zeros at either end is included, since zero may be the minimum or maximum.
     const from = first > start ? first - 1 : first;
     const to = last < start + count - 1 ? last + 1 : last;
-    const { sumOfSquares, min, max } = isIeee
-      ? sumIeee(views, from, to, little, covered)
-      : sumIbm(views, from, to);
-    if (isIeee && !(sumOfSquares >= 0 && Math.max(max, -min) >= LEAST_IEEE_SIZE)) return null;
-    return { sumOfSquares, min, max, firstLive: first - start, lastLive: last - start, nonFinite: 0 };
+    const highestGate = covered < LEAST_IEEE_SIZE ? 0 : (0.99 * covered) ** 2;
+    const look = {
+      sumOfSquares: 0,
+      min: Infinity,
+      max: -Infinity,
+      firstLive: first - start,
+      lastLive: last - start,
+      nonFinite: 0,
+    };
+    look.sumOfSquares = isIeee
+      ? sumIeee(views, from, to, little, highestGate, look)
+      : sumIbm(views, from, to, highestGate, look);
+    return look.sumOfSquares >= 0 && Math.max(look.max, -look.min) >= LEAST_IEEE_SIZE ? look : null;
   };
 }
