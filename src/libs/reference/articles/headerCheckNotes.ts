@@ -6,15 +6,16 @@ export const HEADER_CHECK_NOTES = {
     tags: ['not decoded', 'IBM', 'display disabled'],
     tests: `
 Fails with “Sample format N not decoded” when bytes 3225–3226 name a [format](sample-formats) that the app
-does not draw. The headers, the geometry and the other checks are not affected.`,
+has not decoded. The headers, the geometry and the other checks are not affected. Warns when floats labelled IBM are
+evidently IEEE, or the other way round.`,
     causes: [
       'The samples are IBM floats (code 1). This is valid and very common, and no fault in the delivery.',
       'The file uses another valid format, such as unsigned or 64-bit samples.',
       'The code is unset or wrong, so that it does not match the size of the samples.',
     ],
     remedy: `
-To see the traces here, ask for a copy in IEEE float (code 5). Changing the code alone converts nothing, and
-gives wrong amplitudes.`,
+For a valid format, have the app decode the samples. If the label is wrong, ask the sender to correct it, since
+other software will trust it and show wrong amplitudes.`,
   },
   sampleInterval: {
     summary: 'Whether each trace agrees with the binary header on the time step.',
