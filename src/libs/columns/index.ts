@@ -1,0 +1,3 @@
+export * from './Columns';
+export * from './columnStore';
+export { isUniform, pickByValue, runEnd } from './constantColumns';
