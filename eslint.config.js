@@ -71,6 +71,20 @@ module.exports = defineConfig([
     files: ['**/*.{ts,tsx}'],
     rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(sgy|png|ttf)$'] }] },
   },
+  {
+    files: ['{app,components,src}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...['Literal[regex.pattern=@]', 'Literal[value=@]', 'TemplateElement[value.raw=@]'].map(
+          (selector) => ({
+            selector: selector.replace('@', '/\\(\\?<[A-Za-z_$]/'),
+            message: "Hermes drops a match's named groups: use positional ones.",
+          }),
+        ),
+      ],
+    },
+  },
   // Outside React, `use` is an ordinary name.
   { files: ['{bench,e2e,scripts,src/libs,src/utils}/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   { files: tests, rules: { '@typescript-eslint/no-require-imports': 'off' } },

@@ -132,7 +132,9 @@ test('the inventory reaches its last row at the bound, and says that it stops th
   writeFileSync(path, writeSegy({ samplesPerTrace: 1, traces }));
   await openFile(page, path);
   await expect(shown(page, 'The inventory stops at 250,000 traces')).toBeVisible();
-  await expect(page.getByRole('button', { name: /^QC/ })).toContainText('Pass, partial');
+  await expect(page.getByRole('button', { name: /^QC/ })).toContainText(
+    'No faults so far: 250,000 of 250,500 traces',
+  );
   await expect(shown(page, '100 to 599 (partial)')).toBeVisible();
   await openScreen(page, 'Trace Inventory');
   await page.getByLabel('Go to trace').fill('250000');

@@ -1,6 +1,6 @@
 import type { Store } from '@reduxjs/toolkit';
 
-import type { Services } from '@/src/components/shared';
+import { filesChanged, type Services, workSlice } from '@/src/components/shared';
 import { settingsRepository } from '@/src/libs/db';
 import { openLibrary } from '@/src/libs/library';
 import { createPlatform } from '@/src/libs/platform/createPlatform';
@@ -21,7 +21,12 @@ async function start(): Promise<Started> {
     settings: settingsRepository(platform.keyValues),
   };
   await preloadAssets(platform);
-  return { services, store: createStore(services, await services.settings.load()) };
+  const store = createStore(services, await services.settings.load());
+  services.library.startWork({
+    onChange: () => store.dispatch(filesChanged()),
+    onWork: (id, work) => store.dispatch(workSlice.actions.workReported({ id, work })),
+  });
+  return { services, store };
 }
 
 let starting: Promise<Started> | undefined;

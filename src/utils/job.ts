@@ -11,6 +11,8 @@ export interface Job {
 export interface JobOptions {
   signal?: AbortSignal;
   onProgress?: (fraction: number) => void;
+  /** Waits whenever another job is at work, since that one serves what is on screen. */
+  isBackground?: boolean;
 }
 
 export class CancelledError extends Error {
@@ -23,7 +25,10 @@ export class CancelledError extends Error {
 const SLICE_MS = 24;
 const ITEMS_PER_STEP = 8192;
 
-export function createJob({ signal, onProgress }: JobOptions = {}): Job {
+const GIVE_WAY_MS = 120;
+let foregroundSeenAt = -Infinity;
+
+export function createJob({ signal, onProgress, isBackground }: JobOptions = {}): Job {
   let sliceStart = Date.now();
   let progress = 0;
 
@@ -31,9 +36,13 @@ export function createJob({ signal, onProgress }: JobOptions = {}): Job {
     return {
       async checkpoint(done) {
         if (done !== undefined) progress = Math.max(progress, start + width * done);
-        if (Date.now() - sliceStart >= SLICE_MS) {
+        const now = Date.now();
+        if (!isBackground) foregroundSeenAt = now;
+        if (now - sliceStart >= SLICE_MS) {
           onProgress?.(progress);
           await nextTurn();
+          while (isBackground && Math.abs(Date.now() - foregroundSeenAt) < GIVE_WAY_MS && !signal?.aborted)
+            await new Promise((resume) => setTimeout(resume, GIVE_WAY_MS));
           sliceStart = Date.now();
         }
         if (signal?.aborted) throw new CancelledError();

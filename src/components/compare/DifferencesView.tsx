@@ -2,9 +2,10 @@ import { useCallback } from 'react';
 
 import { Button, KeyValue, Notice, Panel, Screen, Text, useToast } from '@/components';
 import { FailureNotice, TaskPending, useServices, useTask } from '@/src/components/shared';
+import { isPartial } from '@/src/libs/analysis';
 import { compareFiles, SECTION_TITLES, type SectionId, summaryOf } from '@/src/libs/compare';
 import type { FileRecord } from '@/src/libs/db';
-import { BOUND_NOTICE } from '@/src/libs/report';
+import { boundNotice } from '@/src/libs/report';
 
 import { useSaveComparisonMutation } from './comparisonsApi';
 import { DifferenceRow } from './DifferenceRow';
@@ -13,7 +14,7 @@ export function DifferencesView({ left, right }: { left: FileRecord; right: File
   const { library } = useServices();
   const task = useTask(
     useCallback(
-      async () => compareFiles(await library.openOutline(left.id), await library.openOutline(right.id)),
+      async () => compareFiles(await library.openFile(left.id), await library.openFile(right.id)),
       [library, left, right],
     ),
   );
@@ -50,9 +51,14 @@ export function DifferencesView({ left, right }: { left: FileRecord; right: File
         ))}
       </Panel>
       {sides.map(
-        ([side, record]) =>
-          record.inventoryTruncated && (
-            <Notice key={side} tone="warn" title={`File ${side} is partial`} message={BOUND_NOTICE} />
+        ([side, { summary }]) =>
+          isPartial(summary) && (
+            <Notice
+              key={side}
+              tone="warn"
+              title={`File ${side} is partial`}
+              message={boundNotice(summary.coverage.headers)}
+            />
           ),
       )}
       {(Object.keys(SECTION_TITLES) as SectionId[]).map((section) => {

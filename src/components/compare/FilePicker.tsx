@@ -27,7 +27,7 @@ export function FilePicker({ label, files, chosen, other, onChoose }: Props) {
             detail={
               file === other
                 ? 'On the other side: choosing it swaps the two'
-                : `Revision ${file.revision} · ${prettyBytes(file.sizeBytes)}`
+                : `Revision ${file.summary.revision} · ${prettyBytes(file.sizeBytes)}`
             }
             trailing={file === chosen && <Icon icon={Check} color="accent" />}
             chevron={false}

@@ -6,6 +6,7 @@ import { type DisplaySettings, settingsAtTrace, type Viewport } from '@/src/libs
 import type { Job } from '@/src/utils/job';
 import { SectionViewer } from './SectionViewer';
 import { type Snapshot, snapshotSection } from './snapshotSection';
+import { useDrawnFile } from './useDrawnFile';
 import { useLoadSettings } from './useLoadSettings';
 import { useSaveSettings } from './useSaveSettings';
 
@@ -14,20 +15,24 @@ interface Props {
   headerAction?(file: OpenedFile, snapshot: (job: Job) => Promise<Snapshot | null>): ReactNode;
 }
 
-function FileDisplay({ file, trace, headerAction }: Props & { file: OpenedFile; trace?: number }) {
+function FileDisplay({ trace, headerAction, ...props }: Props & { file: OpenedFile; trace?: number }) {
+  const file = useDrawnFile(props.file);
   const [hasPicture, setHasPicture] = useState(false);
   const save = useSaveSettings(file.record.id);
   const loadSettings = useLoadSettings();
   const changed = useRef<DisplaySettings | null>(null);
   const view = useRef<Viewport | undefined>(undefined);
   const task = useTask(
-    useCallback(async () => {
-      const settings = await loadSettings(file);
-      return {
-        files: [file],
-        initial: trace === undefined ? settings : settingsAtTrace(settings, file, trace),
-      };
-    }, [loadSettings, file, trace]),
+    useCallback(
+      async (job) => {
+        const settings = await loadSettings(file, job);
+        return {
+          files: [file],
+          initial: trace === undefined ? settings : settingsAtTrace(settings, file, trace),
+        };
+      },
+      [loadSettings, file, trace],
+    ),
   );
 
   if (!task.result) return <TaskPending title="Reading traces" task={task} />;

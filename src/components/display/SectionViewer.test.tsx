@@ -24,7 +24,10 @@ async function view(files: unknown[], onSettings = jest.fn()) {
 }
 
 test('draws the side that is decoded, says why not the other, and reports changed settings', async () => {
-  const onSettings = await view([await sectionFile({ ...spec, formatCode: 1 }), await sectionFile(spec)]);
+  const onSettings = await view([
+    await sectionFile({ ...spec, formatCode: 1 }, false),
+    await sectionFile(spec),
+  ]);
   const layout = { width: 360, height: 300 };
   expect(await screen.findByText('Sample format 1 not decoded')).toBeOnTheScreen();
   await fireEvent(screen.getAllByTestId('pane')[0], 'layout', {

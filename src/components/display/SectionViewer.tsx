@@ -10,6 +10,7 @@ import {
   GAP,
   limitsOf,
   type Line,
+  lineKeysOf,
   lineThrough,
   partsShown,
   shadingOf,
@@ -78,10 +79,7 @@ export function SectionViewer(props: Props) {
     [settings, amplitudes],
   );
   const request = loaded?.request;
-  const parts = useMemo(
-    () => (request ? partsShown(files, sections, request) : []),
-    [files, sections, request],
-  );
+  const parts = useMemo(() => (request ? partsShown(sections, request) : []), [sections, request]);
 
   const automatic = limits ? automaticSpacing(limits) : 1;
   const spacing = settings.traceSpacingPx ?? automatic;
@@ -106,8 +104,8 @@ export function SectionViewer(props: Props) {
 
   const change = (changed: Partial<DisplaySettings>): void => apply('changed', changed);
 
-  function lineInView(axis: Line['axis']): Line {
-    const file = files.find(({ analysis }) => analysis.survey.numbering)!;
+  function lineInView(axis: Line['axis']): Promise<Line> {
+    const file = files.find((one) => lineKeysOf(one).includes(axis))!;
     const { left, right } = viewport.get() ?? { left: 0, right: 0 };
     const traces = sections.find(({ segy }) => segy === file.segy)?.traces ?? [];
     const middle = traces.findLast((trace, column) => trace !== GAP && column <= (left + right) / 2);

@@ -56,7 +56,7 @@ test('the caption names the file, the traces in view, gain, clip and polarity', 
 test('there is no snapshot of a format that is not decoded, or of no traces', async () => {
   for (const change of [{ formatCode: 1 }, { traces: [] }]) {
     expect(
-      await snapshotSection(await sectionFile({ ...spec, ...change }), DEFAULT_DISPLAY_SETTINGS),
+      await snapshotSection(await sectionFile({ ...spec, ...change }, false), DEFAULT_DISPLAY_SETTINGS),
     ).toBeNull();
   }
 });

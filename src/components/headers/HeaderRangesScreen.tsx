@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyState, ListRow, Notice, Panel, Row, Screen, Sheet, Text } from '@/components';
 import { ChartView } from '@/src/components/plot';
 import { type OpenedFile, TaskPending, useTask, WithFile } from '@/src/components/shared';
+import { formatTraceCount } from '@/src/libs/analysis';
 import { headerChart } from '@/src/libs/plot';
-import { BOUND_NOTICE, formatTraceCount } from '@/src/libs/report';
-import { byteRange, type HeaderRange, headerRanges, isInventoryTruncated } from '@/src/libs/segy';
+import { boundNotice } from '@/src/libs/report';
+import { byteRange, type HeaderRange, headerRanges } from '@/src/libs/segy';
 import { countOf, formatValue } from '@/src/utils/formatNumber';
 
 import { MappedMark } from './MappedMark';
@@ -40,9 +41,12 @@ function Figures({ range: { min, max, first, last } }: { range: HeaderRange }) {
   );
 }
 
-function HeaderRanges({ file: { segy, inventory, mapping } }: { file: OpenedFile }) {
+function HeaderRanges({ file: { segy, inventory, options, analysis } }: { file: OpenedFile }) {
+  const { mapping } = options;
   const [plotted, setPlotted] = useState<HeaderRange>();
-  const task = useTask(useCallback((job) => headerRanges(segy, mapping, job), [segy, mapping]));
+  const task = useTask(
+    useCallback((job) => headerRanges(segy, mapping, inventory.count, job), [segy, mapping, inventory]),
+  );
   const traces = countOf(inventory.count, 'trace');
   if (!task.result)
     return <TaskPending title={`Reading ${countOf(inventory.count, 'trace header')}`} task={task} />;
@@ -52,7 +56,7 @@ function HeaderRanges({ file: { segy, inventory, mapping } }: { file: OpenedFile
     return <EmptyState title="No field is in use" message={message} />;
   }
 
-  const isPartial = isInventoryTruncated(segy.layout);
+  const { isPartial } = analysis.survey;
   const groups = [
     { label: 'Changing fields', ranges: task.result.filter(({ min, max }) => min !== max) },
     { label: 'Constant fields', ranges: task.result.filter(({ min, max }) => min === max) },
@@ -69,7 +73,7 @@ function HeaderRanges({ file: { segy, inventory, mapping } }: { file: OpenedFile
       <Text variant="caption" color="inkMuted">
         {`Raw values over ${isPartial ? `the first ${traces} of ${formatTraceCount(segy.layout)}` : traces}, for each field that is mapped or not zero throughout. Tap one to plot it.`}
       </Text>
-      {isPartial && <Notice tone="warn" message={BOUND_NOTICE} />}
+      {isPartial && <Notice tone="warn" message={boundNotice(inventory.count)} />}
       {groups.map(
         ({ label, ranges }) =>
           ranges.length > 0 && (

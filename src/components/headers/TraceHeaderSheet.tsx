@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button, Row, Sheet, space, Text, Toggle } from '@/components';
 import { type OpenedFile, TaskPending, useTask } from '@/src/components/shared';
-import { describeTraceHeader, isDecoded, traceStart } from '@/src/libs/segy';
+import { describeTraceHeader, isDecoded, locateTrace } from '@/src/libs/segy';
 import { formatCount, formatValue } from '@/src/utils/formatNumber';
 
 import { FieldRow } from './FieldRow';
@@ -22,17 +22,24 @@ interface Props {
   children?: ReactNode;
 }
 
-function HeaderValues({ file: { segy, mapping }, trace }: { file: OpenedFile; trace: number }) {
+function HeaderValues({ file: { segy, options }, trace }: { file: OpenedFile; trace: number }) {
+  const { mapping } = options;
   const [showsZeros, setShowsZeros] = useState(false);
-  const task = useTask(useCallback(() => describeTraceHeader(segy, mapping, trace), [segy, mapping, trace]));
+  const task = useTask(
+    useCallback(
+      () => Promise.all([describeTraceHeader(segy, mapping, trace), locateTrace(segy, trace)]),
+      [segy, mapping, trace],
+    ),
+  );
   if (!task.result) return <TaskPending title="Reading the header" task={task} />;
 
-  const values = task.result.filter(({ field, raw }) => showsZeros || raw !== 0 || field.mappedAs);
+  const [fields, { start }] = task.result;
+  const values = fields.filter(({ field, raw }) => showsZeros || raw !== 0 || field.mappedAs);
   return (
     <View>
       <Row style={styles.bar}>
         <Text variant="caption" color="inkMuted" style={styles.fill}>
-          {`Starts ${formatCount(traceStart(segy, trace))} bytes into the file.`}
+          {`Starts ${formatCount(start)} bytes into the file.`}
           {values.length === 0 && ' Every byte is zero.'}
         </Text>
         <Toggle label="Zero fields" value={showsZeros} onChange={setShowsZeros} />

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Button, SheetFrame, Text, useToast } from '@/components';
-import { type OpenedFile, WithFile } from '@/src/components/shared';
+import { type OpenedFile, RereadingStatus, useRereading, WithFile } from '@/src/components/shared';
 import {
   DEFAULT_MAPPING,
   isSameField,
@@ -13,10 +13,8 @@ import {
 } from '@/src/libs/segy';
 
 import { draftOf, MappingField, mappingOf } from './MappingField';
-import { RemapStatus } from './RemapStatus';
 import { SuggestionPanel } from './SuggestionPanel';
 import { useMappingPreview } from './useMappingPreview';
-import { useRemap } from './useRemap';
 
 const DISCARD = { title: 'Discard your changes?', message: 'The file keeps the mapping that it has now.' };
 
@@ -32,15 +30,15 @@ function mapFields<From, To>(
 
 function ByteMappingForm({ file }: { file: OpenedFile }) {
   const toast = useToast();
-  const remap = useRemap(file.record.id);
-  const [drafts, setDrafts] = useState(() => mapFields(file.mapping, draftOf));
+  const rereading = useRereading(file.record.id);
+  const [drafts, setDrafts] = useState(() => mapFields(file.options.mapping, draftOf));
   const mapping = mapFields(drafts, mappingOf);
   const preview = useMappingPreview(file, mapping);
-  const isChanged = MAPPED_FIELDS.some((name) => !isSameField(mapping[name], file.mapping[name]));
+  const isChanged = MAPPED_FIELDS.some((name) => !isSameField(mapping[name], file.options.mapping[name]));
   const isValid = MAPPED_FIELDS.every((name) => !mappingProblem(mapping[name]));
 
   const save = (): Promise<void> =>
-    remap.apply(mapping, () => {
+    rereading.apply({ mapping }, () => {
       toast('Mapping saved');
       router.back();
     });
@@ -50,9 +48,9 @@ function ByteMappingForm({ file }: { file: OpenedFile }) {
       onClose={router.back}
       unsaved={isChanged ? DISCARD : undefined}
       footer={
-        <RemapStatus remap={remap}>
+        <RereadingStatus rereading={rereading}>
           <Button label="Save" disabled={!isChanged || !isValid} onPress={save} />
-        </RemapStatus>
+        </RereadingStatus>
       }
     >
       <SuggestionPanel file={file}>

@@ -18,22 +18,22 @@ import {
 } from '@/components';
 import { TraceHeaderSheet } from '@/src/components/headers';
 import { InventoryExport } from '@/src/components/report';
-import { type OpenedFile, WithFile } from '@/src/components/shared';
-import { formatTraceCount } from '@/src/libs/report';
-import { isInventoryTruncated } from '@/src/libs/segy';
+import { type OpenedFile, TaskPending, WithFile } from '@/src/components/shared';
+import { formatTraceCount } from '@/src/libs/analysis';
 import { countOf, formatCount } from '@/src/utils/formatNumber';
 import { readNumber } from '@/src/utils/readNumber';
 
 import { inventoryColumns } from './inventoryColumns';
 import { EVERY_INLINE, INLINE_BOUND, useInlineFilter } from './useInlineFilter';
+import { PAGE_ROWS, useInventoryPage } from './useInventoryPage';
 
-function describeRows({ segy, inventory, analysis }: OpenedFile, matching?: number): string {
+function describeRows({ segy, inventory, analysis }: OpenedFile, matching: number | null): string {
   const { inline, crossline, coordinates } = analysis.survey.possiblyUnassigned;
   const doubted = [inline && 'inline', crossline && 'crossline', coordinates && 'X and Y'].filter(Boolean);
-  const scanned = isInventoryTruncated(segy.layout)
+  const scanned = analysis.survey.isPartial
     ? `the first ${countOf(inventory.count, 'trace')} of ${formatTraceCount(segy.layout)}`
     : countOf(inventory.count, 'trace');
-  const shown = `Showing ${matching === undefined ? '' : `${formatCount(matching)} of `}${scanned}.`;
+  const shown = `Showing ${matching === null ? '' : `${formatCount(matching)} of `}${scanned}.`;
   return doubted.length > 0 ? `${shown} In revision 0, possibly unassigned: ${doubted.join(', ')}.` : shown;
 }
 
@@ -41,21 +41,23 @@ function Inventory({ file }: { file: OpenedFile }) {
   const styles = useStyles();
   const { inventory, segy, record } = file;
   const table = useRef<DataTableHandle>(null);
-  const { range, setRange, isReversed, traces } = useInlineFilter(inventory);
+  const { survey } = file.analysis;
+  const { range, setRange, bounds } = useInlineFilter();
   const [soughtText, setSoughtText] = useState('');
   const [opened, setOpened] = useState<number | null>(null);
-  const columns = useMemo(() => inventoryColumns(file), [file]);
-  const traceAt = useCallback((row: number) => traces?.[row] ?? row, [traces]);
-  const cell = useCallback(
-    (row: number, column: number) => columns[column].text(traceAt(row)),
-    [columns, traceAt],
-  );
-  const openRow = useCallback((row: number) => setOpened(traceAt(row)), [traceAt]);
-
   const soughtRule = { min: 1, max: segy.layout.traceCount, optional: true };
   const sought = (readNumber(soughtText, soughtRule).value ?? 0) - 1;
   const isBeyond = sought >= inventory.count;
-  useEffect(() => table.current?.scrollToRow(traces ? 0 : Math.max(0, sought)), [sought, traces]);
+  const reached = Math.max(0, Math.min(sought, inventory.count - 1));
+
+  const [page, task] = useInventoryPage(file, bounds, reached - (reached % PAGE_ROWS));
+  const columns = useMemo(() => (page ? inventoryColumns(page, survey) : []), [page, survey]);
+  const cell = useCallback((row: number, column: number) => columns[column].text(row), [columns]);
+  const openRow = useCallback((row: number) => setOpened(page!.traces[row]), [page]);
+  useEffect(
+    () => table.current?.scrollToRow(page?.matching === null ? reached % PAGE_ROWS : 0),
+    [reached, page],
+  );
 
   const filterBy = (change: Partial<typeof range>): void => {
     setSoughtText('');
@@ -78,7 +80,7 @@ function Inventory({ file }: { file: OpenedFile }) {
             label="Inline to"
             rule={INLINE_BOUND}
             value={range.to}
-            error={isReversed ? 'It is below the first inline.' : undefined}
+            error={bounds.from > bounds.to ? 'It is below the first inline.' : undefined}
             onChangeText={(to) => filterBy({ to })}
           />
           <NumberField
@@ -102,7 +104,7 @@ function Inventory({ file }: { file: OpenedFile }) {
         )}
         <Row>
           <Text variant="caption" color="inkMuted" style={styles.fill}>
-            {describeRows(file, traces?.length)}{' '}
+            {describeRows(file, page?.matching ?? null)}
           </Text>
           <Button
             variant="secondary"
@@ -112,7 +114,9 @@ function Inventory({ file }: { file: OpenedFile }) {
           />
         </Row>
       </View>
-      {traces?.length === 0 ? (
+      {!page || task.failure ? (
+        <TaskPending title="Reading the inventory" task={task} />
+      ) : page.matching === 0 ? (
         <EmptyState title="No trace in that range">
           <Button variant="secondary" label="Clear the filter" onPress={() => setRange(EVERY_INLINE)} />
         </EmptyState>
@@ -121,9 +125,9 @@ function Inventory({ file }: { file: OpenedFile }) {
           ref={table}
           label="Trace inventory"
           columns={columns}
-          rowCount={traces?.length ?? inventory.count}
+          rowCount={page.traces.length}
           cell={cell}
-          rowTone={(row) => (traceAt(row) === sought ? 'info' : undefined)}
+          rowTone={(row) => (page.traces[row] === sought ? 'info' : undefined)}
           onRowPress={openRow}
         />
       )}

@@ -1,29 +1,31 @@
 import { router } from 'expo-router';
 
 import { Button, Row, useToast } from '@/components';
-import type { OpenedFile } from '@/src/components/shared';
+import { type OpenedFile, RereadingStatus, useRereading } from '@/src/components/shared';
 
-import { RemapStatus } from './RemapStatus';
 import { SuggestionPanel } from './SuggestionPanel';
-import { useRemap } from './useRemap';
 
 /** Offers the suggested mapping, if there is one. It is only ever applied by a tap. */
 export function MappingSuggestion({ file }: { file: OpenedFile }) {
   const toast = useToast();
-  const remap = useRemap(file.record.id);
+  const rereading = useRereading(file.record.id);
   return (
     <SuggestionPanel file={file}>
       {(mapping) => (
-        <RemapStatus remap={remap}>
+        <RereadingStatus rereading={rereading}>
           <Row>
             <Button
               variant="secondary"
               label="Byte Mapping"
               onPress={() => router.navigate(`/file/${file.record.id}/mapping`)}
             />
-            <Button grow label="Apply" onPress={() => remap.apply(mapping, () => toast('Mapping saved'))} />
+            <Button
+              grow
+              label="Apply"
+              onPress={() => rereading.apply({ mapping }, () => toast('Mapping saved'))}
+            />
           </Row>
-        </RemapStatus>
+        </RereadingStatus>
       )}
     </SuggestionPanel>
   );

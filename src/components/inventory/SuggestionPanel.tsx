@@ -22,7 +22,7 @@ export function SuggestionPanel({ file, children }: Props) {
   const { suggestion } = file.analysis;
   if (!suggestion) return null;
   const { mapping, reasons } = suggestion;
-  const changed = MAPPED_FIELDS.filter((name) => !isSameField(mapping[name], file.mapping[name]));
+  const changed = MAPPED_FIELDS.filter((name) => !isSameField(mapping[name], file.options.mapping[name]));
   return (
     <Panel padded label="Suggested mapping">
       <Text variant="mono">

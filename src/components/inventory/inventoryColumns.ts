@@ -1,11 +1,12 @@
 import type { Column } from '@/components';
-import type { OpenedFile } from '@/src/components/shared';
-import { inventoryRow, type TraceHeaderRow } from '@/src/libs/segy';
+import { type Survey } from '@/src/libs/geometry';
 import { formatValue } from '@/src/utils/formatNumber';
 import { spreadIndexes } from '@/src/utils/spreadIndexes';
 
+import { type InventoryPage } from './useInventoryPage';
+
 export interface InventoryColumn extends Column {
-  text(trace: number): string;
+  text(row: number): string;
 }
 
 const MOST_DECIMALS = 7;
@@ -15,29 +16,31 @@ function decimalsOf(value: number): number {
 }
 
 /** The table's columns, each with one number of decimals, so that digits line up. */
-export function inventoryColumns({ segy, inventory, analysis }: OpenedFile): InventoryColumn[] {
-  const doubts = analysis.survey.possiblyUnassigned;
-  const sample = spreadIndexes(inventory.count, 200);
+export function inventoryColumns(
+  { traces, values: table }: InventoryPage,
+  survey: Survey,
+): InventoryColumn[] {
+  const doubts = survey.possiblyUnassigned;
+  const sample = spreadIndexes(traces.length, 200);
 
-  function column(
-    title: string,
-    key: keyof TraceHeaderRow & keyof typeof inventory,
-    muted = false,
-  ): InventoryColumn {
-    const values = inventory[key];
-    const decimals = Math.min(MOST_DECIMALS, Math.max(...sample.map((trace) => decimalsOf(values[trace]))));
+  function column(title: string, key: Exclude<keyof typeof table, 'count'>, muted = false): InventoryColumn {
+    const values = table[key];
+    const decimals = Math.min(
+      MOST_DECIMALS,
+      Math.max(0, ...sample.map((trace) => decimalsOf(values[trace]))),
+    );
     const format = (value: number): string =>
       decimalsOf(value) < decimals ? value.toFixed(decimals) : formatValue(value);
-    const chars = Math.max(...sample.map((trace) => format(values[trace]).length));
-    return { title, chars, muted, text: (trace) => format(values[trace]) };
+    const chars = Math.max(1, ...sample.map((trace) => format(values[trace]).length));
+    return { title, chars, muted, text: (row) => format(values[row]) };
   }
 
   return [
     {
       title: 'Trace',
-      chars: String(inventory.count).length,
+      chars: String(survey.traces).length,
       muted: true,
-      text: (trace) => String(trace + 1),
+      text: (row) => String(traces[row] + 1),
     },
     { ...column('Inline', 'inline', doubts.inline), shortTitle: 'IL' },
     { ...column('Crossline', 'crossline', doubts.crossline), shortTitle: 'XL' },
@@ -45,10 +48,6 @@ export function inventoryColumns({ segy, inventory, analysis }: OpenedFile): Inv
     column('CDP Y', 'y', doubts.coordinates),
     column('Scalar', 'scalar'),
     column('Offset', 'offset'),
-    {
-      title: 'Samples',
-      chars: String(segy.layout.maxSamples).length,
-      text: (trace) => String(inventoryRow(segy, inventory, trace).nsamples),
-    },
+    column('Samples', 'sampleCount'),
   ];
 }

@@ -23,9 +23,9 @@ export function useMappingPreview(
 ): { caption: string; valuesOf(name: MappedField): string } {
   const { segy, inventory } = file;
   const { result: headers, failure } = useTask(
-    useCallback(() => readHeaders(segy, previewedTraces(inventory.count)), [segy, inventory]),
+    useCallback((job) => readHeaders(segy, previewedTraces(inventory.count), job), [segy, inventory]),
   );
-  const readable = { ...file.mapping };
+  const readable = { ...file.options.mapping };
   for (const name of MAPPED_FIELDS) if (!mappingProblem(draft[name])) readable[name] = draft[name];
   const values = headers && readInventory(headers, readable);
 

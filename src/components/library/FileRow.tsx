@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { IconButton, ListRow, makeStyles, Row, space, Text, Touchable, useTheme } from '@/components';
-import { QcBadge } from '@/src/components/shared';
+import { VerdictBadge } from '@/src/components/shared';
+import { formatTraceCount } from '@/src/libs/analysis';
 import type { FileRecord } from '@/src/libs/db';
-import { formatTraceCount } from '@/src/libs/report';
 import { formatDate } from '@/src/utils/formatDate';
 
 export type FileAction = 'menu' | 'rename' | 'delete';
@@ -29,7 +29,7 @@ export const FileRow = memo(function FileRow({ file, onAction }: Props) {
   const swipeable = useRef<SwipeableMethods>(null);
   // In a browser, the release that ends a drag also counts as a click on the row.
   const isSwiped = useRef(false);
-  const traces = `${formatTraceCount(file)} ${file.traceCount === 1 ? 'trace' : 'traces'}`;
+  const traces = `${formatTraceCount(file.summary)} ${file.summary.traceCount === 1 ? 'trace' : 'traces'}`;
 
   return (
     <Swipeable
@@ -73,10 +73,10 @@ export const FileRow = memo(function FileRow({ file, onAction }: Props) {
         detail={
           <View style={styles.detail}>
             <Text variant="monoSmall" color="inkMuted">
-              {[prettyBytes(file.sizeBytes), `Rev ${file.revision}`, traces].join(' · ')}
+              {[prettyBytes(file.sizeBytes), `Rev ${file.summary.revision}`, traces].join(' · ')}
             </Text>
             <Row wrap>
-              <QcBadge status={file.qcStatus} partial={file.inventoryTruncated} />
+              <VerdictBadge summary={file.isPending ? null : file.summary} />
               <Text variant="caption" color="inkMuted">
                 Imported {formatDate(file.importedAt)}
               </Text>

@@ -10,16 +10,17 @@ import Table from 'lucide-react-native/icons/table';
 import Type from 'lucide-react-native/icons/type';
 
 import { ListRow, Panel } from '@/components';
-import { type OpenedFile, QcBadge } from '@/src/components/shared';
-import { CHECK_TITLES, type Finding, qcStatusOf } from '@/src/libs/qc';
-import { isDecoded, isInventoryTruncated, notDecodedMessage } from '@/src/libs/segy';
+import { type OpenedFile, VerdictBadge } from '@/src/components/shared';
+import { summarise } from '@/src/libs/analysis';
+import { type Finding, isRaised } from '@/src/libs/qc';
+import { isDecoded, notDecodedMessage } from '@/src/libs/segy';
 import { countOf } from '@/src/utils/formatNumber';
 
 function qcDetail(findings: Finding[]): string {
-  const raised = findings.filter(({ severity }) => severity === 'fail' || severity === 'warn');
-  if (raised.length > 0) return raised.map(({ check }) => CHECK_TITLES[check]).join(', ');
+  const raised = findings.filter(isRaised);
+  if (raised.length > 0) return raised.map(({ title }) => title).join(', ');
   const passed = findings.filter(({ severity }) => severity === 'pass').length;
-  const skipped = findings.length - passed;
+  const skipped = findings.filter(({ severity, applies }) => severity === 'skipped' && applies).length;
   return `${countOf(passed, 'check')} passed${skipped > 0 ? `, ${skipped} not checked` : ''}`;
 }
 
@@ -36,7 +37,7 @@ export function ReviewLinks({ file }: { file: OpenedFile }) {
       <ListRow
         {...linkTo(file, 'qc', 'QC', ClipboardCheck)}
         detail={qcDetail(findings)}
-        trailing={<QcBadge status={qcStatusOf(findings)} partial={isInventoryTruncated(layout)} />}
+        trailing={<VerdictBadge summary={summarise(file)} />}
       />
       <ListRow
         {...linkTo(file, 'display', 'Display', AudioWaveform)}

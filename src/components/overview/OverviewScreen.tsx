@@ -4,20 +4,17 @@ import { View } from 'react-native';
 import { KeyValue, Notice, Panel, Screen, Text } from '@/components';
 import { MappingSuggestion } from '@/src/components/inventory';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
-import { formatLineRange } from '@/src/libs/geometry';
-import { BOUND_NOTICE, describeFile, DISCLAIMER } from '@/src/libs/report';
+import { describeRanges } from '@/src/libs/geometry';
+import { boundNotice, describeFile, DISCLAIMER } from '@/src/libs/report';
 import { formatDate } from '@/src/utils/formatDate';
 
 import { DetailLinks, ReviewLinks } from './FileLinks';
 
 function Overview({ file }: { file: OpenedFile }) {
   const { record, segy, analysis } = file;
-  const { numbering, possiblyUnassigned, isPartial } = analysis.survey;
-  const lines = numbering && [
-    { label: 'Inlines', range: numbering.inlines, isDoubtful: possiblyUnassigned.inline },
-    { label: 'Crosslines', range: numbering.crosslines, isDoubtful: possiblyUnassigned.crossline },
-  ];
-
+  const { survey } = analysis;
+  const { isPartial, keys, possiblyUnassigned } = survey;
+  const doubts = keys?.rows === 'inline' ? [possiblyUnassigned.inline, possiblyUnassigned.crossline] : [];
   return (
     <Screen>
       <View>
@@ -29,17 +26,17 @@ function Overview({ file }: { file: OpenedFile }) {
         </Text>
       </View>
       <ReviewLinks file={file} />
-      {isPartial && <Notice tone="warn" message={BOUND_NOTICE} />}
+      {isPartial && <Notice tone="warn" message={boundNotice(survey.traces)} />}
       <Panel label="Summary">
-        {describeFile(segy.layout).map((row) => (
+        {describeFile(segy.layout, survey).map((row) => (
           <KeyValue key={row.label} {...row} />
         ))}
-        {lines?.map(({ label, range, isDoubtful }) => (
+        {describeRanges(survey).map(({ label, value }, axis) => (
           <KeyValue
             key={label}
             label={label}
-            value={formatLineRange(range, isPartial)}
-            note={isDoubtful ? 'Possibly unassigned in revision 0' : undefined}
+            value={value}
+            note={doubts[axis] ? 'Possibly unassigned in revision 0' : undefined}
           />
         ))}
       </Panel>

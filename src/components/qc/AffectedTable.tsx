@@ -1,20 +1,19 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import { DataTable } from '@/components';
-import type { OpenedFile } from '@/src/components/shared';
+import { type OpenedFile, TaskPending, useTask } from '@/src/components/shared';
 import type { Finding } from '@/src/libs/qc';
 
 import { affectedColumns } from './affectedColumns';
 import { TracesSheet } from './TracesSheet';
 
 export function AffectedTable({ file, finding }: { file: OpenedFile; finding: Finding }) {
-  const { inventory, analysis } = file;
   const { traceIndexes } = finding;
   const [opened, setOpened] = useState<number | null>(null);
-  const columns = useMemo(
-    () => affectedColumns(finding, inventory, analysis),
-    [finding, inventory, analysis],
-  );
+  const task = useTask(useCallback(() => affectedColumns(finding, file), [finding, file]));
+  const columns = task.result;
+  const cell = useCallback((row: number, column: number) => columns![column].texts[row], [columns]);
+  if (!columns) return <TaskPending title="Reading the traces" task={task} />;
   const hasTraces = traceIndexes.length > 0;
   return (
     <>
@@ -22,7 +21,7 @@ export function AffectedTable({ file, finding }: { file: OpenedFile; finding: Fi
         label={hasTraces ? 'Traces affected' : 'Missing cells'}
         columns={columns}
         rowCount={columns[0].texts.length}
-        cell={useCallback((row: number, column: number) => columns[column].texts[row], [columns])}
+        cell={cell}
         onRowPress={hasTraces ? setOpened : undefined}
       />
       {opened !== null && (

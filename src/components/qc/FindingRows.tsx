@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon, Row, space, Text, tones, Touchable } from '@/components';
 import { QcBadge, toneOf } from '@/src/components/shared';
-import { CHECK_TITLES, countAffected, type Finding, SEVERITY_NAMES } from '@/src/libs/qc';
+import { countAffected, type Finding, SEVERITY_NAMES } from '@/src/libs/qc';
 
 interface Props {
   finding: Finding;
@@ -25,7 +25,7 @@ export function RaisedRow({ finding, onPress }: Props) {
     <Touchable onPress={() => onPress()} style={styles.raised}>
       <Row>
         <Text variant="strong" style={styles.fill}>
-          {CHECK_TITLES[finding.check]}
+          {finding.title}
         </Text>
         <FindingStatus finding={finding} />
       </Row>
@@ -40,14 +40,14 @@ export function RaisedRow({ finding, onPress }: Props) {
 }
 
 /** A pass on one line, or a check that was not made, with why. */
-export function QuietRow({ finding: { check, severity, message, count }, onPress }: Props) {
+export function QuietRow({ finding: { title, severity, message, count }, onPress }: Props) {
   const { icon, color } = tones[toneOf(severity)];
   const isPass = severity === 'pass';
   return (
     <Touchable onPress={() => onPress()} style={styles.quiet}>
       <Icon icon={icon} color={color} size={16} />
       <View style={styles.fill}>
-        <Text>{CHECK_TITLES[check]}</Text>
+        <Text>{title}</Text>
         {!isPass && (
           <Text variant="caption" color="inkMuted">
             {message}

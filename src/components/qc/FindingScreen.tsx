@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, ErrorState, Panel, Row, Screen, SegmentedControl, Text } from '@/components';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
-import { CHECK_TITLES, countAffected, type Finding } from '@/src/libs/qc';
+import { countAffected, type Finding } from '@/src/libs/qc';
 import { formatCount } from '@/src/utils/formatNumber';
 
 import { AffectedTable } from './AffectedTable';
@@ -102,7 +102,7 @@ function FindingOf({ file, check }: { file: OpenedFile; check?: string }) {
   }
   return (
     <>
-      <Stack.Screen options={{ title: CHECK_TITLES[finding.check] }} />
+      <Stack.Screen options={{ title: finding.title }} />
       {finding.cells.length + finding.traceIndexes.length > 0 ? (
         <Affected file={file} finding={finding} />
       ) : (

@@ -1,73 +1,64 @@
 import type { Column } from '@/components';
-import type { Analysis, CheckId, Finding } from '@/src/libs/qc';
-import type { Inventory, InventoryColumn } from '@/src/libs/segy';
-import { formatCount, formatMeasure, formatValue } from '@/src/utils/formatNumber';
+import type { AnalysedFile } from '@/src/libs/analysis';
+import { type Columns, rowsAt } from '@/src/libs/columns';
+import { type Key, keyColumns, KEYS, listKeys, type Survey } from '@/src/libs/geometry';
+import { COLUMN_TITLES, findCheck, type Finding, measuredTraces, type TraceColumn } from '@/src/libs/qc';
+import { formatCount, formatValue } from '@/src/utils/formatNumber';
 
 export type FilledColumn = Column & { texts: string[] };
-type Field = [title: string, text: (inventory: Inventory, trace: number) => string];
 
-function stored(title: string, name: InventoryColumn): Field {
-  return [title, (inventory, trace) => formatValue(inventory[name][trace])];
+function filled(column: Omit<Column, 'chars'>, texts: string[]): FilledColumn {
+  return { ...column, texts, chars: Math.max(...texts.map((text) => text.length)) };
 }
 
-const TRACE: Field = ['Trace', (_, trace) => formatCount(trace + 1)];
-const LINES = [stored('Inline', 'inline'), stored('Crossline', 'crossline')];
-const POSITION = [stored('CDP X', 'x'), stored('CDP Y', 'y')];
-const OFFSET = stored('Offset', 'offset');
-const DISTANCE: Field = [
-  'Distance',
-  ({ sourceX, sourceY, receiverX, receiverY }, trace) =>
-    formatMeasure(Math.hypot(receiverX[trace] - sourceX[trace], receiverY[trace] - sourceY[trace]), 1),
-];
+const titlesOf = (key: Key) => ({ title: KEYS[key].title, shortTitle: KEYS[key].short });
 
-/** The header values that each check judged. */
-const EVIDENCE: Partial<Record<CheckId, Field[]>> = {
-  sampleInterval: [stored('Interval µs', 'statedInterval')],
-  sampleCount: [stored('Samples', 'statedSamples')],
-  duplicateIlXl: [OFFSET],
-  foldSpread: [OFFSET],
-  coordZero: POSITION,
-  coordScalar: [stored('Scalar', 'scalar')],
-  gridFit: POSITION,
-  offsets: [OFFSET, DISTANCE],
-  deadTraces: [stored('Code', 'traceId')],
-};
-
-const SHORT_TITLES: Record<string, string> = { Inline: 'IL', Crossline: 'XL' };
-
-function filled(title: string, texts: string[], words?: boolean): FilledColumn {
-  const chars = Math.max(...texts.map((text) => text.length));
-  return { title, shortTitle: SHORT_TITLES[title], texts, words, chars };
-}
-
-/** The table of a finding's traces, or of its missing cells. */
-export function affectedColumns(
-  finding: Finding,
-  inventory: Inventory,
-  { survey }: Analysis,
-): FilledColumn[] {
-  const { check, cells, traceIndexes } = finding;
-  if (cells.length > 0) {
-    const holes = survey.numbering?.missing?.holes ?? 0;
-    return [
-      filled(
-        'Cell',
-        cells.map((_, index) => (index < holes ? 'Hole' : 'Outside the outline')),
-        true,
-      ),
-      ...LINES.map(([title], axis) =>
-        filled(
-          title,
-          cells.map((cell) => formatValue(cell[axis])),
-        ),
-      ),
-    ];
-  }
-  const lines = survey.numbering || check === 'lineNumbers' ? LINES : [];
-  return [TRACE, ...lines, ...(EVIDENCE[check] ?? [])].map(([title, text]) =>
-    filled(
-      title,
-      traceIndexes.map((trace) => text(inventory, trace)),
+function cellColumns({ cells }: Finding, { numbering }: Survey): FilledColumn[] {
+  const holes = numbering?.missing?.holes ?? 0;
+  const what = cells.map((_, index) => (index < holes ? 'Hole' : 'Outside the outline'));
+  return [
+    filled({ title: 'Cell', words: true }, what),
+    ...[numbering?.rows.key, numbering?.columns.key].flatMap((key, axis) =>
+      key
+        ? filled(
+            titlesOf(key),
+            cells.map((cell) => formatValue(cell[axis])),
+          )
+        : [],
     ),
-  );
+  ];
+}
+
+/** The table of a finding's traces, with the values that its check judged, or of its missing cells. */
+export async function affectedColumns(
+  finding: Finding,
+  { inventory, samples, analysis }: AnalysedFile,
+): Promise<FilledColumn[]> {
+  const { survey } = analysis;
+  const { cells, traceIndexes, measures } = finding;
+  if (cells.length > 0) return cellColumns(finding, survey);
+
+  const { reads, evidence, measure } = findCheck(finding.check)!;
+  const numbers: TraceColumn[] = keyColumns(survey.keys);
+  const judged = (evidence?.(survey) ?? []).filter((name) => !numbers.includes(name));
+  const traces =
+    reads === 'samples' && samples ? measuredTraces(inventory, samples) : (inventory as Columns<TraceColumn>);
+  const rows = await rowsAt(traces, [...numbers, ...judged], traceIndexes);
+  const textsOf = (name: TraceColumn): string[] => Array.from(rows[name], formatValue);
+  return [
+    filled(
+      { title: 'Trace' },
+      traceIndexes.map((trace) => formatCount(trace + 1)),
+    ),
+    ...listKeys(survey.keys).map((key) => filled(titlesOf(key), textsOf(KEYS[key].column))),
+    ...judged.map((name) => filled({ title: COLUMN_TITLES[name] }, textsOf(name))),
+    ...(measure && measures.length > 0
+      ? [
+          filled(
+            { title: measure.title },
+            measures.map((value) => (value > 0 ? measure.format(value, survey) : '–')),
+          ),
+        ]
+      : []),
+  ];
 }

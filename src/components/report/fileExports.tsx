@@ -1,21 +1,20 @@
 import type { Snapshot } from '@/src/components/display';
 import type { OpenedFile } from '@/src/components/shared';
 import { LibraryError } from '@/src/libs/library';
-import { BOUND_NOTICE, exportName, findingsCsv, inventoryCsv } from '@/src/libs/report';
-import { isInventoryTruncated } from '@/src/libs/segy';
+import { boundNotice, exportName, findingsCsv, inventoryCsv } from '@/src/libs/report';
 import { countOf } from '@/src/utils/formatNumber';
 import type { Job } from '@/src/utils/job';
 
 import { ExportButton } from './ExportButton';
 
 /** A table that stops at the inventory bound says so in its name, which goes wherever it is sent. */
-function csvOf({ record, segy }: OpenedFile, subject: string, holds: string) {
-  const isPartial = isInventoryTruncated(segy.layout);
+function csvOf({ record, analysis }: OpenedFile, subject: string, holds: string) {
+  const { isPartial, traces } = analysis.survey;
   return {
     title: `Export ${subject} as CSV`,
     fileId: record.id,
     name: exportName(record.name, `${subject}${isPartial ? ' (partial)' : ''}.csv`),
-    description: isPartial ? `${holds} ${BOUND_NOTICE}` : holds,
+    description: isPartial ? `${holds} ${boundNotice(traces)}` : holds,
   };
 }
 

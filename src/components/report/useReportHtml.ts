@@ -20,7 +20,9 @@ export function useReportHtml(file: OpenedFile): ReturnType<typeof useTask<strin
             file,
             name: file.record.name,
             textEncoding: encoding === 'automatic' ? file.segy.layout.textEncoding : encoding,
-            snapshot: await snapshotSection(file, await loadDisplaySettings(file), { job: job.part(0, 0.8) }),
+            snapshot: await snapshotSection(file, await loadDisplaySettings(file, job), {
+              job: job.part(0, 0.8),
+            }),
             note: await notes.load(file.record.id),
             createdAt: new Date().toISOString(),
           },

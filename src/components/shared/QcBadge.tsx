@@ -1,17 +1,18 @@
 import { StatusBadge, type Tone } from '@/components';
-import { type Severity, statusLabel } from '@/src/libs/qc';
+import { type FileSummary, verdictOf } from '@/src/libs/analysis';
+import { type Severity, SEVERITY_NAMES } from '@/src/libs/qc';
 
-interface Props {
-  status: Severity | 'pending';
-  /** The inventory bound was reached, so the status speaks for part of the file only. */
-  partial?: boolean;
+export function toneOf(severity: Severity): Tone {
+  return severity === 'skipped' ? 'neutral' : severity;
 }
 
-export function toneOf(status: Props['status']): Tone {
-  return status === 'skipped' || status === 'pending' ? 'neutral' : status;
+/** The result of one check. */
+export function QcBadge({ status }: { status: Severity }) {
+  return <StatusBadge tone={toneOf(status)} label={SEVERITY_NAMES[status]} />;
 }
 
-export function QcBadge({ status, partial }: Props) {
-  if (status === 'pending') return <StatusBadge tone="neutral" label="Pending" />;
-  return <StatusBadge tone={toneOf(status)} label={statusLabel(status, partial)} />;
+/** The verdict on a file. Without a summary, the file waits to be checked again. */
+export function VerdictBadge({ summary }: { summary: FileSummary | null }) {
+  const { tone, label } = summary ? verdictOf(summary) : ({ tone: 'neutral', label: 'Pending' } as const);
+  return <StatusBadge tone={tone} label={label} />;
 }

@@ -1,17 +1,17 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback, useMemo, useState } from 'react';
-import { useDispatch } from 'react-redux';
 
 import { Button, ErrorState, Screen } from '@/components';
+import { type AnalysedFile } from '@/src/libs/analysis';
 import type { FileRecord } from '@/src/libs/db';
-import { FILE_GONE, type FileContents } from '@/src/libs/library';
+import { FILE_GONE } from '@/src/libs/library';
 
 import { useServices } from './services';
-import { failureIn, filesChanged, useFilesQuery } from './storedApi';
+import { failureIn, useFilesQuery } from './storedApi';
 import { TaskPending } from './TaskPending';
 import { useTask } from './useTask';
 
-export interface OpenedFile extends FileContents {
+export interface OpenedFile extends AnalysedFile {
   record: FileRecord;
 }
 
@@ -45,19 +45,14 @@ export function WithRecord({ id, children }: Props<FileRecord>) {
 
 function WithContents({ record, children }: { record: FileRecord; children(file: OpenedFile): ReactNode }) {
   const { library } = useServices();
-  const dispatch = useDispatch();
-  const { id, qcStatus } = record;
-  // Saving a mapping replaces the contents, so it is part of what is opened.
-  const version = JSON.stringify(record.mapping);
+  const { id } = record;
+  // New options and newly checked traces replace the contents, so they are part of what is opened.
+  const version = JSON.stringify([record.options, record.summary]);
   const task = useTask(
-    useCallback(async () => {
-      const contents = await library.openFile(id);
-      if (qcStatus === 'pending') dispatch(filesChanged());
-      return { contents, version };
-    }, [library, dispatch, id, qcStatus, version]),
+    useCallback(async () => ({ contents: await library.openFile(id), version }), [library, id, version]),
   );
   // The last contents stay until the next are open, so that a screen keeps its filter and its place.
-  const [contents, setContents] = useState<FileContents>();
+  const [contents, setContents] = useState<AnalysedFile>();
   if (task.result && task.result.contents !== contents) setContents(task.result.contents);
   const file = useMemo(() => contents && { ...contents, record }, [contents, record]);
   if (file && !task.failure) return children(file);

@@ -1,6 +1,7 @@
 export { FailureNotice } from './FailureNotice';
 export { FileTitle } from './FileTitle';
-export { QcBadge, toneOf } from './QcBadge';
+export { QcBadge, toneOf, VerdictBadge } from './QcBadge';
+export { RereadingStatus } from './RereadingStatus';
 export { type Services, ServicesContext, useServices } from './services';
 export { settingsSlice, useSettings } from './settingsSlice';
 export {
@@ -12,5 +13,7 @@ export {
   useStorageUsedQuery,
 } from './storedApi';
 export { TaskPending } from './TaskPending';
-export { useTask } from './useTask';
+export { useRereading } from './useRereading';
+export { type TaskState, useTask } from './useTask';
 export { type OpenedFile, WithFile, WithRecord } from './WithFile';
+export { useWork, workSlice } from './workSlice';

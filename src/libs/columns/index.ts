@@ -1,3 +1,3 @@
 export * from './Columns';
 export * from './columnStore';
-export { isUniform, pickByValue, runEnd } from './constantColumns';
+export { constantColumn, isUniform, pickByValue, runEnd } from './constantColumns';

@@ -1,3 +1,4 @@
+import { CHECKS } from '@/src/libs/qc';
 import { analysedFile } from '@/src/libs/report/testing/analysedFile';
 import { stackTraces } from '@/src/libs/segy/testing';
 
@@ -9,7 +10,7 @@ const linesOf = ({ rows }) => rows.map(({ label, left, right }) => [label, left.
 test('equal files do not differ', async () => {
   const comparison = await compare({}, {});
   expect(summaryOf(comparison)).toEqual({ binary: 0, qc: 0, survey: 0, summary: 0 });
-  expect(comparison.qc.sameCount).toBe(12);
+  expect(comparison.qc.sameCount).toBe(CHECKS.length);
 });
 
 test('a different sample interval is one binary field, with both meanings', async () => {

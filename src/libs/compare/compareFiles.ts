@@ -1,7 +1,8 @@
+import { type AnalysedFile } from '@/src/libs/analysis';
 import { describeSurvey } from '@/src/libs/geometry';
-import { type Analysis, CHECK_TITLES, countAffected, SEVERITY_NAMES } from '@/src/libs/qc';
+import { countAffected, findCheck, SEVERITY_NAMES } from '@/src/libs/qc';
 import { describeFile } from '@/src/libs/report';
-import { binaryHeaderRows, revisionLabel, type Segy } from '@/src/libs/segy';
+import { binaryHeaderRows, revisionLabel } from '@/src/libs/segy';
 
 import { type Differences, differencesOf, type Side } from './differencesOf';
 
@@ -12,10 +13,7 @@ export type Comparison = Record<SectionId, Differences>;
 /** How many lines differ in each section. */
 export type DiffSummary = Record<SectionId, number>;
 
-export interface ComparedFile {
-  segy: Omit<Segy, 'traces'>;
-  analysis: Analysis;
-}
+export type ComparedFile = Pick<AnalysedFile, 'segy' | 'analysis'>;
 
 const NONE = { value: '–' };
 
@@ -37,7 +35,8 @@ async function binarySide({ segy }: ComparedFile): Promise<Side> {
 
 function qcSide({ analysis }: ComparedFile): Side {
   const entries = analysis.findings.map((finding) => ({
-    label: CHECK_TITLES[finding.check],
+    // The title that the check has for every kind of data, so that files of two kinds line up.
+    label: findCheck(finding.check)!.title,
     value: SEVERITY_NAMES[finding.severity],
     meaning: finding.count > 0 ? countAffected(finding) : '',
     identity: `${finding.severity} ${finding.count}`,
@@ -57,8 +56,8 @@ export async function compareFiles(left: ComparedFile, right: ComparedFile): Pro
     binary,
     qc: compare(qcSide),
     survey: compare(({ analysis }) => ({ entries: describeSurvey(analysis.survey), absent: NONE })),
-    summary: compare(({ segy }) => ({
-      entries: describeFile(segy.layout).filter(({ label }) => !listed.has(label)),
+    summary: compare(({ segy, analysis }) => ({
+      entries: describeFile(segy.layout, analysis.survey).filter(({ label }) => !listed.has(label)),
       absent: NONE,
     })),
   };

@@ -1,5 +1,5 @@
-import type { QcStatus } from '@/src/libs/qc';
-import type { ByteMapping, TextEncoding } from '@/src/libs/segy';
+import type { FileSummary, ReadOptions } from '@/src/libs/analysis';
+import type { TextEncoding } from '@/src/libs/segy';
 
 export type EncodingChoice = TextEncoding | 'automatic';
 
@@ -11,17 +11,17 @@ export interface NewFile {
   sizeBytes: number;
   importedAt: string;
   isSample: boolean;
-  mapping: ByteMapping;
 }
 
 /** A file as the Library lists it. */
 export interface FileRecord extends NewFile {
+  options: ReadOptions;
   /** Null until the user chooses one for this file. */
   textEncoding: EncodingChoice | null;
-  revision: string;
-  traceCount: number;
-  traceCountIsLowerBound: boolean;
-  inventoryTruncated: boolean;
-  /** Pending when an earlier release checked it; it is checked again when opened. */
-  qcStatus: QcStatus | 'pending';
+  summary: FileSummary;
+  /** An earlier release made the summary, so only its revision and trace count hold until the file is checked again. */
+  isPending: boolean;
+  /** No stage has work left. */
+  isFinished: boolean;
+  isPaused: boolean;
 }

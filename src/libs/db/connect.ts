@@ -16,7 +16,7 @@ export interface Connection {
   withJournalInMemory(work: () => Promise<void>): Promise<void>;
 }
 
-// FAST zeroes only pages that are written anyway. ON would journal and zero each page of a deleted inventory.
+// FAST zeroes only pages that are written anyway. ON would journal and zero each page that is freed.
 const USUAL_SETTINGS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = FAST; PRAGMA temp_store = MEMORY';
 
 // `secure_delete` misses the copies that a row leaves as it moves between pages, but zeroes all of an emptied table.
@@ -37,12 +37,10 @@ async function scrub(database: SqlDatabase): Promise<void> {
 }
 
 export async function connect(database: SqlDatabase): Promise<Connection> {
-  await migrate(database);
-  await database.execAsync(USUAL_SETTINGS);
   const inTurn = pLimit(1);
   const setJournal = (mode: string): Promise<void> =>
     inTurn(() => database.execAsync(`PRAGMA journal_mode = ${mode}`));
-  return {
+  const connection: Connection = {
     run: (task) => inTurn(task, database),
     transaction: (task) => inTurn(() => database.withTransactionAsync(() => task(database))),
     scrub: () => inTurn(scrub, database),
@@ -51,4 +49,8 @@ export async function connect(database: SqlDatabase): Promise<Connection> {
         .then(work)
         .finally(() => setJournal('DELETE')),
   };
+  // A full device must not keep the user from the Library, where room is made.
+  await migrate(database).catch(() => connection.withJournalInMemory(() => migrate(database)));
+  await database.execAsync(USUAL_SETTINGS);
+  return connection;
 }

@@ -1,26 +1,19 @@
+import { ANALYSIS_VERSION, DEFAULT_READ_OPTIONS, type StageRecords } from '@/src/libs/analysis';
 import type { DisplaySettings } from '@/src/libs/display';
-import { type AnalysedSegy, ANALYSIS_VERSION } from '@/src/libs/qc';
-import type { ByteMapping } from '@/src/libs/segy';
 
 import type { Connection } from './connect';
 import type { EncodingChoice, FileRecord, NewFile } from './FileRecord';
-import {
-  readAnalysis,
-  readOutline,
-  type StoredAnalysis,
-  type StoredOutline,
-  writeAnalysis,
-} from './storedAnalysis';
+import { readStages, type StoredAnalysis, writeAnalysis } from './storedStages';
 
 export interface FileRepository {
   /** Newest first. */
   list(): Promise<FileRecord[]>;
   find(id: string): Promise<FileRecord | null>;
-  add(file: NewFile, analysed: AnalysedSegy): Promise<void>;
-  /** Stores a mapping and what was derived with it, both or neither. */
-  replaceAnalysis(id: string, mapping: ByteMapping, analysed: AnalysedSegy): Promise<void>;
-  loadAnalysis(id: string): Promise<StoredAnalysis | null>;
-  loadOutline(id: string): Promise<StoredOutline | null>;
+  add(file: NewFile, analysis: StoredAnalysis): Promise<void>;
+  /** Stores options and what was derived with them, all or nothing. `stored` is what it replaces. */
+  saveAnalysis(id: string, analysis: StoredAnalysis, stored: StageRecords): Promise<void>;
+  loadStages(id: string): Promise<StageRecords>;
+  setPaused(id: string, isPaused: boolean): Promise<void>;
   rename(id: string, name: string): Promise<void>;
   setTextEncoding(id: string, encoding: EncodingChoice): Promise<void>;
   /** Only the settings that were ever changed for this file. */
@@ -31,28 +24,34 @@ export interface FileRepository {
   remove(ids: string[]): Promise<void>;
 }
 
-type Flag = 'isSample' | 'traceCountIsLowerBound' | 'inventoryTruncated';
-type FileRow = Omit<FileRecord, Flag | 'mapping'> & Record<Flag, number> & { mapping: string };
+type Flag = 'isSample' | 'isPending' | 'isFinished' | 'isPaused';
+type Json = 'options' | 'summary';
+type FileRow = Omit<FileRecord, Flag | Json> & Record<Flag, number> & Record<Json, string>;
 
 const SELECT_FILES = `
   SELECT id, name, local_path AS localPath, size_bytes AS sizeBytes, imported_at AS importedAt,
-    is_sample AS isSample, mapping, text_encoding AS textEncoding, revision, trace_count AS traceCount,
-    trace_count_is_lower_bound AS traceCountIsLowerBound, inventory_truncated AS inventoryTruncated,
-    iif(version = ${ANALYSIS_VERSION}, qc_status, 'pending') AS qcStatus
-  FROM files JOIN analyses ON file_id = id`;
+    is_sample AS isSample, read_options AS options, text_encoding AS textEncoding, is_paused AS isPaused,
+    summary, version <> '${ANALYSIS_VERSION}' AS isPending, is_finished AS isFinished
+  FROM files JOIN summaries ON file_id = id`;
 
 function recordOf(row: FileRow): FileRecord {
   return {
     ...row,
-    mapping: JSON.parse(row.mapping),
+    options: { ...DEFAULT_READ_OPTIONS, ...JSON.parse(row.options) },
+    summary: JSON.parse(row.summary),
     isSample: row.isSample === 1,
-    traceCountIsLowerBound: row.traceCountIsLowerBound === 1,
-    inventoryTruncated: row.inventoryTruncated === 1,
+    isPending: row.isPending === 1,
+    isFinished: row.isFinished === 1 && row.isPending === 0,
+    isPaused: row.isPaused === 1,
   };
 }
 
 export function fileRepository({ run, transaction }: Connection): FileRepository {
-  async function update(column: 'name' | 'text_encoding', id: string, value: string): Promise<void> {
+  async function update(
+    column: 'name' | 'text_encoding' | 'is_paused',
+    id: string,
+    value: string | number,
+  ): Promise<void> {
     await run((database) => database.runAsync(`UPDATE files SET ${column} = ? WHERE id = ?`, [value, id]));
   }
 
@@ -69,30 +68,19 @@ export function fileRepository({ run, transaction }: Connection): FileRepository
       );
       return row && recordOf(row);
     },
-    add: (file, analysed) =>
+    add: (file, analysis) =>
       transaction(async (database) => {
         await database.runAsync(
-          `INSERT INTO files (id, name, local_path, size_bytes, imported_at, is_sample, mapping)
-           VALUES (?, ?, ?, ?, ?, ?, ?)`,
-          [
-            file.id,
-            file.name,
-            file.localPath,
-            file.sizeBytes,
-            file.importedAt,
-            Number(file.isSample),
-            JSON.stringify(file.mapping),
-          ],
+          `INSERT INTO files (id, name, local_path, size_bytes, imported_at, is_sample, read_options)
+          VALUES (?, ?, ?, ?, ?, ?, '{}')`,
+          [file.id, file.name, file.localPath, file.sizeBytes, file.importedAt, Number(file.isSample)],
         );
-        await writeAnalysis(database, file.id, analysed);
+        await writeAnalysis(database, file.id, analysis, {});
       }),
-    replaceAnalysis: (id, mapping, analysed) =>
-      transaction(async (database) => {
-        await database.runAsync('UPDATE files SET mapping = ? WHERE id = ?', [JSON.stringify(mapping), id]);
-        await writeAnalysis(database, id, analysed);
-      }),
-    loadAnalysis: (id) => run((database) => readAnalysis(database, id)),
-    loadOutline: (id) => run((database) => readOutline(database, id)),
+    saveAnalysis: (id, analysis, stored) =>
+      transaction((database) => writeAnalysis(database, id, analysis, stored)),
+    loadStages: (id) => run((database) => readStages(database, id)),
+    setPaused: (id, isPaused) => update('is_paused', id, Number(isPaused)),
     rename: (id, name) => update('name', id, name),
     setTextEncoding: (id, encoding) => update('text_encoding', id, encoding),
     async loadDisplaySettings(id) {

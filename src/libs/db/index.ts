@@ -15,3 +15,4 @@ export {
   type SettingsRepository,
   settingsRepository,
 } from './settingsRepository';
+export type { StoredAnalysis } from './storedStages';

@@ -58,6 +58,33 @@ const MIGRATIONS = [
     PRIMARY KEY (file_id, name)
   );
   `,
+  `
+  -- The mapping becomes one of the read options.
+  ALTER TABLE files RENAME COLUMN mapping TO read_options;
+  UPDATE files SET read_options = json_object('mapping', json(read_options));
+  ALTER TABLE files ADD COLUMN is_paused INTEGER NOT NULL DEFAULT 0;
+
+  -- Derived from the stored copy. A stage's columns lie in chunk files beside it.
+  CREATE TABLE summaries (
+    file_id TEXT PRIMARY KEY REFERENCES files ON DELETE CASCADE,
+    version TEXT NOT NULL,
+    is_finished INTEGER NOT NULL,
+    summary TEXT NOT NULL
+  );
+  CREATE TABLE stages (
+    file_id TEXT NOT NULL REFERENCES files ON DELETE CASCADE,
+    name TEXT NOT NULL,
+    record TEXT NOT NULL,
+    PRIMARY KEY (file_id, name)
+  );
+  INSERT INTO summaries SELECT file_id, '', 0, json_object(
+    'revision', revision, 'traceCount', trace_count,
+    'traceCountIsLowerBound', json(iif(trace_count_is_lower_bound, 'true', 'false')),
+    'kind', '', 'qcStatus', qc_status, 'statusIfDecoded', NULL, 'coverage', json_object('headers', 0, 'samples', 0)
+  ) FROM analyses;
+  DROP TABLE inventory_columns;
+  DROP TABLE analyses;
+  `,
 ];
 
 export async function migrate(database: SqlDatabase): Promise<void> {

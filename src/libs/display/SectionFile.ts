@@ -5,6 +5,6 @@ import type { ByteMapping, Inventory, Segy } from '@/src/libs/segy';
 export interface SectionFile {
   segy: Segy;
   inventory: Inventory;
-  mapping: ByteMapping;
-  analysis: { survey: Pick<Survey, 'numbering'> };
+  options: { mapping: ByteMapping };
+  analysis: { survey: Survey };
 }

@@ -1,13 +1,12 @@
+import { KEYS } from '@/src/libs/geometry';
 import { formatCount, formatValue } from '@/src/utils/formatNumber';
 
 import { type DisplaySettings, type Line, MODE_NAMES } from './displaySettings';
-import { alongAxis, GAP } from './lines';
+import { GAP } from './lines';
 import type { Section } from './openSection';
 import { rowAt, type Viewport } from './viewport';
 
 export const ALL_ZERO = 'Every sample here is zero';
-
-export const AXIS_NAMES: Record<Line['axis'], string> = { inline: 'Inline', crossline: 'Crossline' };
 
 /** Three significant figures, at any size. */
 export function formatAmplitude(value: number): string {
@@ -32,7 +31,7 @@ export function describeRows({ firstRow, rows, totalRows }: Section): string {
 }
 
 export function describeLine({ axis, number }: Line): string {
-  return `${AXIS_NAMES[axis]} ${formatValue(number)}`;
+  return `${KEYS[axis].title} ${formatValue(number)}`;
 }
 
 /** The part of a section whose traces and samples lie in view. It serves only to be described. */
@@ -53,11 +52,11 @@ function crop(section: Section, view: Viewport): Section {
 /** Which traces and samples a section holds, or shows in a view, naming every cut. */
 export function describeSection(whole: Section, view?: Viewport): string {
   const section = view ? crop(whole, view) : whole;
-  const { line, traces, labels, totalColumns, rows, totalRows } = section;
+  const { line, along, traces, labels, totalColumns, rows, totalRows } = section;
   const parts: string[] = [];
   if (line) {
     const numbers = labels[0].values.filter((_, column) => traces[column] !== GAP);
-    const span = `${alongAxis(line.axis)}s ${numbers[0]} to ${numbers[numbers.length - 1]}`;
+    const span = `${along && KEYS[along].noun}s ${numbers[0]} to ${numbers[numbers.length - 1]}`;
     parts.push(`${describeLine(line)}, ${numbers.length > 0 ? span : 'no traces'}`);
   }
   if (!line || whole.traces.length < totalColumns) parts.push(describeColumns(section));

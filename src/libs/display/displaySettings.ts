@@ -1,9 +1,12 @@
+import { type Key } from '@/src/libs/geometry';
+
 export type DisplayMode = 'wiggle' | 'wiggleFill' | 'density';
 type GainType = 'none' | 'constant' | 'agc';
 export type ColorMap = 'grey' | 'rwb';
 
+/** The traces that share a number: an inline, a crossline, a record or a channel. */
 export interface Line {
-  axis: 'inline' | 'crossline';
+  axis: Key;
   number: number;
 }
 

@@ -3,7 +3,7 @@ export type { Tile } from './buildTile';
 export * from './captions';
 export * from './displaySettings';
 export { fitSettings, openingSettings, settingsAtTrace } from './settingsForFile';
-export { GAP, lineThrough } from './lines';
+export { axisOf, GAP, lineKeysOf, lineThrough } from './lines';
 export { loadPicture, type Patch, type SectionPicture, type Textures } from './loadPicture';
 export { openSection, type Section, type Selection } from './openSection';
 export { type Part, partsShown } from './partsShown';

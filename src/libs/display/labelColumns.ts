@@ -1,8 +1,8 @@
-import { type ByteMapping, type HeaderBlock, readColumn, readInventory, TRACE_FIELDS } from '@/src/libs/segy';
+import { type Key, KEYS } from '@/src/libs/geometry';
+import { type ByteMapping, type HeaderBlock, readInventory } from '@/src/libs/segy';
 import { extentOf } from '@/src/utils/extentOf';
 
-import type { Line } from './displaySettings';
-import { alongAxis, GAP } from './lines';
+import { GAP } from './lines';
 
 /** A row of numbers above the traces: a value for each column, NaN in a gap. */
 interface LabelRow {
@@ -19,7 +19,6 @@ export interface ColumnLabels {
   breaks: number[];
 }
 
-const SHORT_NAMES = { inline: 'IL', crossline: 'XL' };
 const MOST_LABEL_ROWS = 3;
 
 /** Picks the header fields that tell these traces apart, and finds where their gathers or lines begin. */
@@ -27,16 +26,11 @@ export function labelColumns(
   headers: HeaderBlock,
   traces: number[],
   mapping: ByteMapping,
-  line: Line | null,
+  along: Key | null,
 ): ColumnLabels {
   const filled = traces.flatMap((trace, column) => (trace === GAP ? [] : column));
   const inventory = readInventory(headers, mapping);
-  const [record, cdp] = [TRACE_FIELDS.record, TRACE_FIELDS.cdp].map((field) => {
-    const values = new Float64Array(headers.count);
-    readColumn(headers, field, values);
-    return values;
-  });
-  const { inline, crossline, offset } = inventory;
+  const { inline, crossline, offset, record, cdp } = inventory;
 
   const changesOf = (a: Float64Array, b: Float64Array = a): number[] =>
     filled.filter((column, index) => {
@@ -66,14 +60,13 @@ export function labelColumns(
       traces.map((trace) => trace + 1),
     ),
   ];
-  if (line) {
-    const along = alongAxis(line.axis);
-    labels.unshift(row(SHORT_NAMES[along], inventory[along]));
+  if (along) {
+    labels.unshift(row(KEYS[along].short, inventory[KEYS[along].column]));
   } else if (varies(inline) || varies(crossline)) {
-    if (isSet(inline)) labels.push(row(SHORT_NAMES.inline, inline));
-    if (isSet(crossline)) labels.push(row(SHORT_NAMES.crossline, crossline));
-  } else if (hasOffsets && makesRuns(changesOf(record))) labels.push(row('Rec', record));
-  else if (varies(cdp)) labels.push(row('CDP', cdp));
+    if (isSet(inline)) labels.push(row(KEYS.inline.short, inline));
+    if (isSet(crossline)) labels.push(row(KEYS.crossline.short, crossline));
+  } else if (hasOffsets && makesRuns(changesOf(record))) labels.push(row(KEYS.record.short, record));
+  else if (varies(cdp)) labels.push(row(KEYS.cdp.short, cdp));
   if (hasOffsets) labels.push(row('Offset', offset));
   return { labels: labels.slice(0, MOST_LABEL_ROWS), breaks };
 }

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 
+import { createJob } from '@/src/utils/job';
+
 import { DEFAULT_DISPLAY_SETTINGS } from './displaySettings';
-import { GAP, tracesOfLine } from './lines';
+import { columnsOfLine, findLine, GAP } from './lines';
 import { openingSettings } from './settingsForFile';
 import { sectionFile } from './testing/sectionFile';
 
@@ -19,8 +21,9 @@ const fileOf = (crosslines, inlines = [10, 11]) =>
 /** The crossline in each column of each file, when they are seen together. */
 async function columnsOf(...crosslines) {
   const files = await Promise.all(crosslines.map((numbers) => fileOf(numbers)));
-  return files.map((file, side) =>
-    tracesOfLine(file, LINE, files).map((trace) => (trace === GAP ? _ : crosslines[side][trace])),
+  const lines = await Promise.all(files.map((file) => findLine(file, LINE, createJob())));
+  return lines.map((line, side) =>
+    columnsOfLine(line, lines).map((trace) => (trace === GAP ? _ : crosslines[side][trace])),
   );
 }
 
@@ -51,5 +54,8 @@ test('no column holds two line numbers, and no trace is lost', async () => {
 test('volumes with different middles open on the middle of what they share', async () => {
   const crosslines = Array.from({ length: 30 }, (_, index) => 1 + index);
   const files = [await fileOf(crosslines, [1, 2, 3, 4, 5, 6, 7]), await fileOf(crosslines, [5, 6, 7, 8, 9])];
-  expect(openingSettings(files, DEFAULT_DISPLAY_SETTINGS).line).toEqual({ axis: 'inline', number: 6 });
+  expect((await openingSettings(files, DEFAULT_DISPLAY_SETTINGS, createJob())).line).toEqual({
+    axis: 'inline',
+    number: 6,
+  });
 });

@@ -34,10 +34,8 @@ describe('lines', () => {
 
   test('previous and next skip an absent line and stop at the survey’s edge', async () => {
     const file = await sectionFile(survey(bins.filter(({ inline }) => inline !== 110)));
-    const [part] = partsShown([file], [], {
-      ...DEFAULT_DISPLAY_SETTINGS,
-      line: { axis: 'inline', number: 100 },
-    });
+    const settings = { ...DEFAULT_DISPLAY_SETTINGS, line: { axis: 'inline' as const, number: 100 } };
+    const [part] = partsShown([await openSection(file, settings, createJob())], settings);
     expect(part).toMatchObject({ label: 'Inline 100', previous: null, next: { line: { number: 120 } } });
   });
 
@@ -46,7 +44,7 @@ describe('lines', () => {
       header: { ...binHeader(bin), 29: bin.row < 4 ? 2 : 1 },
     }));
     const lineOf = async (spec: SegySpec) =>
-      openingSettings([await sectionFile(spec)], DEFAULT_DISPLAY_SETTINGS).line;
+      (await openingSettings([await sectionFile(spec)], DEFAULT_DISPLAY_SETTINGS, createJob())).line;
     expect(await lineOf({ samplesPerTrace: 4, traces })).toEqual({ axis: 'inline', number: 104 });
     expect(await lineOf(survey())).toBeNull();
   });
@@ -57,7 +55,10 @@ describe('lines', () => {
       line: { axis: 'inline' as const, number: 7 },
       firstTrace: 3,
     };
-    expect(fitSettings(saved, await sectionFile(survey()))).toMatchObject({ line: null, firstTrace: 0 });
+    expect(await fitSettings(saved, await sectionFile(survey()), createJob())).toMatchObject({
+      line: null,
+      firstTrace: 0,
+    });
   });
 });
 
@@ -92,7 +93,7 @@ describe('the window', () => {
     const file = await sectionFile({ samplesPerTrace: 30_000, traces: blank(2) });
     const labels = [];
     for (let settings = DEFAULT_DISPLAY_SETTINGS, more = true; more;) {
-      const [, part] = partsShown([file], [await openSection(file, settings, createJob())], settings);
+      const [, part] = partsShown([await openSection(file, settings, createJob())], settings);
       labels.push(part.label);
       more = part.next !== null;
       settings = { ...settings, ...part.next };

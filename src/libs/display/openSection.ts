@@ -1,18 +1,11 @@
-import {
-  type HeaderBlock,
-  knownHeaderBytes,
-  locateTrace,
-  recordingDelayMs,
-  type Segy,
-  traceStart,
-} from '@/src/libs/segy';
+import { type Key } from '@/src/libs/geometry';
+import { locateTraces, type Locations, readHeaders, recordingDelayMs, type Segy } from '@/src/libs/segy';
 import { viewOf } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
 
 import { type DisplaySettings, MAX_SAMPLES } from './displaySettings';
 import { labelColumns, type ColumnLabels } from './labelColumns';
-import { GAP, tracesOfLine } from './lines';
-import { readRanges } from './readRanges';
+import { columnsOfLine, findLine, type FoundLine, GAP } from './lines';
 import type { SectionFile } from './SectionFile';
 
 export type Selection = Pick<DisplaySettings, 'line' | 'firstTrace' | 'traceWindow' | 'firstTime'>;
@@ -21,8 +14,12 @@ export type Selection = Pick<DisplaySettings, 'line' | 'firstTrace' | 'traceWind
 export interface Section extends ColumnLabels {
   segy: Segy;
   line: Selection['line'];
-  /** The trace in each column, or `GAP`. */
+  /** The key that changes along the line, and the nearest lines below and above it. */
+  along: Key | null;
+  neighbours: FoundLine['neighbours'];
+  /** The trace in each column, or `GAP`, and where it lies in the file. */
   traces: number[];
+  locations: Locations;
   /** The first column's place among the `totalColumns` of the file or the line. */
   firstColumn: number;
   totalColumns: number;
@@ -38,33 +35,22 @@ export interface Section extends ColumnLabels {
   interval: number;
 }
 
-function selectTraces(
+async function selectTraces(
   file: SectionFile,
   { line, firstTrace, traceWindow }: Selection,
   linked: SectionFile[],
+  job: Job,
 ) {
-  const all = line && tracesOfLine(file, line, linked);
+  const lines: (FoundLine | null)[] = [];
+  for (const each of line ? linked : []) lines.push(await findLine(each, line!, job));
+  const own = lines[linked.indexOf(file)] ?? null;
+  const all = line && columnsOfLine(own, lines);
   const totalColumns = all ? all.length : file.segy.layout.traceCount;
   const length = Math.max(0, Math.min(traceWindow, totalColumns - firstTrace));
   const traces = Array.from({ length }, (_, column) =>
     all ? all[firstTrace + column] : firstTrace + column,
   );
-  return { traces, totalColumns };
-}
-
-/** A header for each column. A gap's is all zeros. */
-async function readColumnHeaders(segy: Segy, traces: number[], job: Job): Promise<HeaderBlock> {
-  const { byteOrder, hasExtension } = segy.layout;
-  const stride = knownHeaderBytes(segy.layout);
-  const bytes = new Uint8Array(traces.length * stride);
-  const ranges = traces.map((trace) => {
-    const start = trace === GAP ? 0 : traceStart(segy, trace);
-    return { start, end: trace === GAP ? 0 : start + stride };
-  });
-  await readRanges(segy.source, ranges, job, (column, block, at) =>
-    bytes.set(block.subarray(at, at + stride), column * stride),
-  );
-  return { bytes, stride, count: traces.length, little: byteOrder === 'little', hasExtension };
+  return { traces, totalColumns, along: own?.along.key ?? null, neighbours: own?.neighbours ?? [null, null] };
 }
 
 /** Chooses the traces and reads their headers, but no sample. Along a line, `linked` files share columns. */
@@ -75,9 +61,10 @@ export async function openSection(
   linked = [file],
 ): Promise<Section> {
   const { segy } = file;
-  const { traces, totalColumns } = selectTraces(file, selection, linked);
+  const { traces, totalColumns, along, neighbours } = await selectTraces(file, selection, linked, job);
   await job.checkpoint();
-  const headers = await readColumnHeaders(segy, traces, job);
+  const headers = await readHeaders(segy, traces, job);
+  const locations = await locateTraces(segy, traces);
   const view = viewOf(headers.bytes);
 
   const isTimed = segy.layout.sampleIntervalUs > 0;
@@ -90,7 +77,7 @@ export async function openSection(
   traces.forEach((trace, column) => {
     if (trace === GAP) return;
     earliest = Math.min(earliest, delays[column]);
-    latest = Math.max(latest, delays[column] + locateTrace(segy, trace).sampleCount * interval);
+    latest = Math.max(latest, delays[column] + locations.sampleCount[column] * interval);
   });
   if (earliest > latest) earliest = latest = 0;
 
@@ -99,10 +86,13 @@ export async function openSection(
   const wantedRow = Math.round(((selection.firstTime ?? earliest) - earliest) / interval);
   const firstRow = Math.max(0, Math.min(wantedRow, totalRows - rows));
   return {
-    ...labelColumns(headers, traces, file.mapping, selection.line),
+    ...labelColumns(headers, traces, file.options.mapping, along),
     segy,
     line: selection.line,
+    along,
+    neighbours,
     traces,
+    locations,
     firstColumn: selection.firstTrace,
     totalColumns,
     startRows: delays.map((delay) => (delay - earliest) / interval - firstRow),

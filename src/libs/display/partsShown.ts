@@ -1,10 +1,10 @@
 import { greatest } from 'd3-array';
 
+import { KEYS } from '@/src/libs/geometry';
+
 import { describeColumns, describeLine, describeRows } from './captions';
 import { type DisplaySettings, MAX_SAMPLES } from './displaySettings';
-import { neighbourOf } from './lines';
 import type { Section, Selection } from './openSection';
-import type { SectionFile } from './SectionFile';
 
 /** One way in which what is shown is a part of the file, and the settings that give the parts beside it. */
 export interface Part {
@@ -14,13 +14,13 @@ export interface Part {
   next: Partial<DisplaySettings> | null;
 }
 
-function linePart(files: SectionFile[], line: NonNullable<Selection['line']>): Part {
+function linePart(sections: Section[], line: NonNullable<Selection['line']>): Part {
   function step(direction: 1 | -1): Part['next'] {
-    const numbers = files.flatMap(({ inventory }) => neighbourOf(inventory, line, direction) ?? []);
+    const numbers = sections.flatMap(({ neighbours }) => neighbours[direction > 0 ? 1 : 0] ?? []);
     const number = greatest(numbers, (found) => -direction * found);
     return number === undefined ? null : { line: { ...line, number }, firstTrace: 0 };
   }
-  return { label: describeLine(line), noun: line.axis, previous: step(-1), next: step(1) };
+  return { label: describeLine(line), noun: KEYS[line.axis].noun, previous: step(-1), next: step(1) };
 }
 
 function columnPart(section: Section, traceWindow: number): Part {
@@ -45,14 +45,10 @@ function rowPart(section: Section): Part {
 }
 
 /** The line, the traces and the samples on show. Of files seen in step, the one with the most to page through leads. */
-export function partsShown(
-  files: SectionFile[],
-  sections: Section[],
-  { line, traceWindow }: Selection,
-): Part[] {
+export function partsShown(sections: Section[], { line, traceWindow }: Selection): Part[] {
   const widest = greatest(sections, ({ totalColumns }) => totalColumns);
   const longest = greatest(sections, ({ totalRows }) => totalRows);
-  const parts = line ? [linePart(files, line)] : [];
+  const parts = line ? [linePart(sections, line)] : [];
   if (widest && (!line || widest.traces.length < widest.totalColumns))
     parts.push(columnPart(widest, traceWindow));
   if (longest && longest.rows < longest.totalRows) parts.push(rowPart(longest));

@@ -1,4 +1,4 @@
-import { decodeSamples, locateTrace } from '@/src/libs/segy';
+import { decodeSamples, locationAt } from '@/src/libs/segy';
 import { viewOf } from '@/src/utils/byteSource';
 
 import type { Section } from './openSection';
@@ -18,8 +18,8 @@ export async function probeSample(
   column: number,
   time: number,
 ): Promise<ProbedSample | null> {
-  const { segy, traces, startRows, topTime, interval } = section;
-  const { samplesStart, sampleCount } = locateTrace(segy, traces[column]);
+  const { segy, locations, startRows, topTime, interval } = section;
+  const { samplesStart, sampleCount } = locationAt(locations, column);
   const index = Math.floor(rowAt(section, time) - startRows[column] + 0.5);
   if (index < 0 || index >= sampleCount) return null;
 

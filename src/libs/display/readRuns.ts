@@ -1,11 +1,10 @@
-import { decodeSamples, locateTrace } from '@/src/libs/segy';
+import { decodeSamples, locationAt } from '@/src/libs/segy';
 import { viewOf } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
+import { forEachListedRange } from '@/src/utils/readBlocks';
 
 import { applyAgc } from './applyAgc';
-import { GAP } from './lines';
 import type { Section } from './openSection';
-import { readRanges } from './readRanges';
 import { hasCodes, NATIVE_FLOAT, type SampleFormat, type SampleRun } from './sampleCodes';
 
 /** Every `columnStep`th column and `rowStep`th row of a rectangle of a section, the ends left out. */
@@ -38,15 +37,13 @@ export async function readRuns(
   visit: (place: number, run: SampleRun, firstRow: number) => void,
 ): Promise<void> {
   const { section, agcWindowMs } = gained;
-  const { segy, traces, startRows, interval } = section;
+  const { segy, locations, startRows, interval } = section;
   const size = segy.layout.bytesPerSample;
   const format = runFormat(gained, rowStep);
   const half = agcWindowMs === null ? 0 : Math.max(1, Math.round(agcWindowMs / interval / rowStep / 2));
 
   function pieceOf(column: number) {
-    const trace = traces[column];
-    const { samplesStart, sampleCount } =
-      trace === GAP ? { samplesStart: 0, sampleCount: 0 } : locateTrace(segy, trace);
+    const { samplesStart, sampleCount } = locationAt(locations, column);
     const shift = Math.round(startRows[column]);
     const from = Math.max(0, fromRow - shift);
     const count = Math.ceil((Math.min(sampleCount, toRow - shift) - from) / rowStep);
@@ -60,7 +57,7 @@ export async function readRuns(
   const length = Math.ceil((toColumn - fromColumn) / columnStep);
   const pieces = Array.from({ length }, (_, place) => pieceOf(fromColumn + place * columnStep));
 
-  await readRanges(segy.source, pieces, job, (place, block, at) => {
+  await forEachListedRange(segy.source, pieces, job, (place, block, at) => {
     const { before, count, total, firstRow } = pieces[place];
     if (format !== NATIVE_FLOAT)
       return visit(place, { bytes: block.subarray(at, at + count * size), format }, firstRow);

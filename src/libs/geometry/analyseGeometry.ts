@@ -1,163 +1,171 @@
-import { mode } from 'd3-array';
+import { range } from 'd3-array';
 
+import { pickRows } from '@/src/libs/columns';
 import {
   type ByteMapping,
   DEFAULT_MAPPING,
+  type HeaderTable,
   type Inventory,
-  isFloatType,
-  isInventoryTruncated,
   isSameField,
   isShotKey,
-  type Layout,
   type MappedField,
+  type Segy,
 } from '@/src/libs/segy';
 import type { Job } from '@/src/utils/job';
 
-import { type Bins, binTraces, cellCount } from './binTraces';
-import { type CoordinateSystem, coordinateSystem, type Point, toPlane } from './coordinateSystem';
-import { type DataTraces, dataTraces } from './dataTraces';
+import { toPlane } from './coordinateSystem';
 import { describeGrid } from './describeGrid';
-import { areGathers } from './duplicates';
-import { areFloatBits, areLineNumbers } from './falsePositions';
-import { findGaps, type Gaps } from './findGaps';
-import { fitGrid, type PlacedTraces } from './fitGrid';
-import { foldStatistics } from './foldStatistics';
-import { measureLine } from './measureLine';
-import { type Layer, LAYERS, positionsOf, samplePositioned } from './positions';
-import type { Numbering, Survey } from './Survey';
+import { fitGrid } from './fitGrid';
+import { type JudgedPositions, judgePositions } from './judgePositions';
+import { weighEvidence } from './kinds/Evidence';
+import { inferKind, type Reading } from './kinds/inferKind';
+import { SHOT_KEYS } from './kinds/keys';
+import type { Kind } from './kinds/KINDS';
+import { isGrid } from './numbering/Axis';
+import { findRepeats, type Repeats } from './numbering/findRepeats';
+import { type Numbered, numberTraces } from './numbering/numberTraces';
+import { placeTraces } from './numbering/placeTraces';
+import { navigate, type Navigation } from './path/navigate';
+import type { Layer } from './positions';
+import { sampleTraces, type TraceSample } from './sampleTraces';
+import { type MappingSuggestion, suggestMapping } from './suggest/suggestMapping';
+import type { FittedGrid, Survey } from './Survey';
 
-/** The survey, and the working behind it that the checks need. Trace numbers here count the data traces. */
-export interface Geometry {
+/** The survey, and the working behind it that the checks need. */
+export interface Geometry extends Pick<Numbered, 'bins' | 'gaps'> {
   survey: Survey;
-  traces: DataTraces;
-  placed: PlacedTraces;
-  /** Null when the file has no line numbers. */
-  bins: Bins | null;
-  gaps: Gaps | null;
+  suggestion: MappingSuggestion | null;
+  sample: TraceSample;
+  repeats: Repeats | null;
+  /** Null for data that follow no line. */
+  navigation: Navigation | null;
 }
 
-export const MOST_LISTED = 500;
-const LEAST_FILL = 0.01;
-
-async function binsIfNumbered(traces: Inventory, { revision }: Layout, job: Job): Promise<Bins | null> {
-  if (traces.count === 0) return null;
-  const bins = await binTraces(traces, job);
-  const isZero = traces.inline[0] === 0 && traces.crossline[0] === 0;
-  return bins.count === 1 && (isZero || (revision === 0 && traces.count > 2)) ? null : bins;
+export interface GeometryOptions {
+  mapping: ByteMapping;
+  /** Null to infer it. */
+  kind: Kind | null;
 }
 
-function shapeOf(bins: Bins): Numbering['shape'] {
-  if (bins.count < LEAST_FILL * cellCount(bins)) return 'sparse';
-  return bins.inlines.count > 1 && bins.crosslines.count > 1 ? 'grid' : 'line';
+async function gridOf(
+  traces: HeaderTable,
+  numbered: Numbered,
+  { mayFitGrid, coordinates }: JudgedPositions,
+  job: Job,
+): Promise<FittedGrid | null> {
+  const { numbering } = numbered;
+  if (!mayFitGrid || numbering?.rows.key !== 'inline' || !isGrid(numbering)) return null;
+  const cells = placeTraces(traces, numbered);
+  const rows = range(traces.count).filter((row) => cells[row] >= 0);
+  const placed = pickRows(traces, ['inline', 'crossline', 'x', 'y'], rows);
+  const transform = fitGrid({ ...placed, ...(await toPlane(coordinates, placed, job)) }, numbering);
+  return transform && describeGrid(transform, numbering, coordinates);
 }
 
-/** Judges the units by the positions that can be trusted, where there are any. */
-function unitsOf(
-  traces: Inventory,
-  layout: Layout,
-  samples: [Layer, number[]][],
-  doubtsCdp: boolean,
-): CoordinateSystem {
-  const trusted = samples.filter(([layer]) => layer !== 'cdp' || !doubtsCdp || samples.length === 1);
-  const points = trusted.flatMap(([layer, sample]) => {
-    const { x, y } = positionsOf(traces, layer);
-    return sample.map((trace): Point => [x[trace], y[trace]]);
-  });
-  const codes = trusted.flatMap(([, sample]) => sample.map((trace) => traces.coordinateUnits[trace]));
-  return coordinateSystem(mode(codes), layout.lengthUnit, points);
+function mainLayersOf({ kind, numbering }: Numbered, judged: JudgedPositions, hasGrid: boolean): Layer[] {
+  const { trusted, moving } = judged;
+  const spread = trusted.filter((layer) => layer !== 'cdp');
+  if (kind === 'shots' && spread.length > 0) return spread;
+  if (kind === 'line' || (kind === 'unknown' && !numbering)) return moving ? [moving] : trusted.slice(0, 1);
+  return hasGrid || trusted.includes('cdp') ? ['cdp'] : spread;
 }
 
-/** One trace of each bin of a single line, in order along it. */
-function alongLine(traces: Inventory, bins: Bins): Int32Array {
-  const [numbers, range] =
-    bins.inlines.count > 1 ? [traces.inline, bins.inlines] : [traces.crossline, bins.crosslines];
-  // Nor is it worth a table as long as the span when a mistyped number has stretched that.
-  if (range.isSorted || range.count > 4 * bins.count) return bins.firstTrace;
-  const byNumber = new Int32Array(range.count).fill(-1);
-  for (let bin = 0; bin < bins.count; bin++) {
-    const trace = bins.firstTrace[bin];
-    byNumber[(numbers[trace] - range.first) / range.step] = trace;
-  }
-  let kept = 0;
-  for (let at = 0; at < range.count; at++) if (byNumber[at] >= 0) byNumber[kept++] = byNumber[at];
-  return byNumber.subarray(0, kept);
+/** The layer whose path is followed: a line's own, or the sources of numbered shots. */
+function pathLayerOf({ kind, numbering, mainLayers }: Survey): Layer | undefined {
+  if (kind === 'line') return mainLayers[0];
+  if (kind === 'shots') return mainLayers.find((layer) => numbering && layer === 'source');
+  return mainLayers.find((layer) => kind === 'gathers' && layer === 'cdp' && numbering && !isGrid(numbering));
 }
 
-async function lineOf({ survey, traces, bins }: Geometry, job: Job): Promise<Survey['line']> {
-  const { layers, possiblyUnassigned, coordinates, numbering } = survey;
-  // In shots, the mapped X and Y are usually those of the source or the receiver, which say so themselves.
-  const isSecondBest = possiblyUnassigned.coordinates || numbering?.isShots;
-  for (const layer of layers) {
-    const isDoubtful = survey.hasFloatBits || (isSecondBest && layers.length > 1);
-    if (layer === 'cdp' && isDoubtful) continue;
-    const order = bins && layer === 'cdp' && numbering?.shape === 'line' ? alongLine(traces, bins) : null;
-    const line = await measureLine(await toPlane(coordinates, positionsOf(traces, layer), job), order, job);
-    if (line) return { ...line, layer };
-  }
-  return null;
-}
-
+/** `inventory` may stop short of the file's end. */
 export async function analyseGeometry(
-  layout: Layout,
+  segy: Segy,
   inventory: Inventory,
-  mapping: ByteMapping,
+  { mapping, kind: chosen }: GeometryOptions,
   job: Job,
 ): Promise<Geometry> {
-  const isFreeByte = (name: MappedField): boolean =>
+  const { layout } = segy;
+  const isFree = (name: MappedField): boolean =>
     layout.revision === 0 && isSameField(mapping[name], DEFAULT_MAPPING[name]);
-  const doubtsCdp = isFreeByte('x') || isFreeByte('y');
-  const traces = await dataTraces(inventory, job);
-  const bins = await binsIfNumbered(traces, layout, job);
-  const shape = bins && shapeOf(bins);
-  await job.checkpoint(0.5);
+  const doubtsCdp = isFree('x') || isFree('y');
+  const isPartial = layout.traceCountIsLowerBound || inventory.count < layout.traceCount;
 
-  const samples: [Layer, number[]][] = [];
-  for (const layer of LAYERS) {
-    const sample = samplePositioned(positionsOf(traces, layer), 64);
-    if (sample.length > 0) samples.push([layer, sample]);
-    await job.checkpoint();
+  const sample = await sampleTraces(inventory);
+  await job.checkpoint();
+  const judged = await judgePositions(inventory, sample.live, { layout, mapping, doubtsCdp }, job);
+  await job.checkpoint();
+  const evidence = weighEvidence(sample, judged);
+  const context = {
+    doubtsLineNumbers: isFree('inline') && isFree('crossline'),
+    isMappedToShots: isShotKey(mapping),
+    hasMovingPosition: judged.moving !== null,
+  };
+  const number = (reading: Reading): Promise<Numbered> =>
+    numberTraces(
+      inventory,
+      reading,
+      { sample, evidence, isPartial, isChosen: chosen !== null },
+      job.part(0, 0.6),
+    );
+
+  let numbered = await number(inferKind(evidence, context, chosen));
+  let grid = await gridOf(sample.traces, numbered, judged, job);
+  if (
+    !chosen &&
+    !grid &&
+    context.isMappedToShots &&
+    numbered.kind !== 'shots' &&
+    evidence.varies('channel')
+  ) {
+    numbered = await number({
+      kind: 'shots',
+      keys: SHOT_KEYS,
+      reason: 'It is mapped by field record and channel.',
+    });
   }
-  const coordinates = unitsOf(traces, layout, samples, doubtsCdp);
-  const placed = { ...traces, ...(await toPlane(coordinates, traces, job)) };
-  const cdpSample = samples.find(([layer]) => layer === 'cdp')?.[1] ?? [];
-  const hasFloatBits = !isFloatType(mapping.x.type) && areFloatBits(traces, cdpSample);
-  const isFalse = hasFloatBits || (doubtsCdp && areLineNumbers(traces, cdpSample));
-  const transform = bins && shape === 'grid' && !isFalse ? fitGrid(placed, bins) : null;
-  await job.checkpoint(0.7);
+  await job.checkpoint();
 
-  const isTruncated = isInventoryTruncated(layout);
-  const gaps =
-    bins && shape !== 'sparse'
-      ? await findGaps(traces, bins, { isTruncated, mostListed: MOST_LISTED }, job)
-      : null;
+  const proposal = await suggestMapping(
+    segy,
+    mapping,
+    { sample, judged, numbered, hasGrid: grid !== null },
+    job,
+  );
+  if (proposal?.disownsNumbers && !chosen) {
+    numbered = await number({ kind: 'volume', keys: null, reason: 'Numbers at other bytes form a grid.' });
+    grid = null;
+  }
+
+  const { bins, gaps, ...numbers } = numbered;
   const survey: Survey = {
-    dataTraces: traces.count,
-    isPartial: isTruncated,
-    auxiliaryTraces: traces.auxiliary.length,
-    unnumberedTraces: traces.unnumbered.length,
-    numbering: bins &&
-      shape && {
-        shape,
-        inlines: bins.inlines,
-        crosslines: bins.crosslines,
-        binCount: bins.count,
-        missing: gaps && { holes: gaps.holes, outside: gaps.outside },
-        isGathers: await areGathers(traces, bins, isTruncated, job),
-        isShots: !transform && isShotKey(mapping),
-        fold: await foldStatistics(bins, job),
-      },
-    grid: bins && transform && describeGrid(transform, bins, coordinates),
+    ...numbers,
+    traces: inventory.count,
+    dataTraces: bins.dataTraces,
+    auxiliaryTraces: bins.auxiliaryTraces,
+    unnumberedTraces: inventory.count - bins.dataTraces - bins.auxiliaryTraces,
+    isPartial,
+    grid,
     line: null,
-    coordinates,
-    hasFloatBits,
-    layers: samples.map(([layer]) => layer),
+    coordinates: judged.coordinates,
+    isLocal: judged.isLocal,
+    layers: judged.layers,
+    mainLayers: mainLayersOf(numbered, judged, grid !== null),
+    floatLayers: judged.floatLayers,
     possiblyUnassigned: {
-      inline: isFreeByte('inline'),
-      crossline: isFreeByte('crossline'),
-      coordinates: doubtsCdp && !transform,
+      inline: isFree('inline'),
+      crossline: isFree('crossline'),
+      coordinates: doubtsCdp && !grid,
     },
   };
-  const geometry = { survey, traces, placed, bins, gaps };
-  if (!transform) survey.line = await lineOf(geometry, job);
-  return geometry;
+  const layer = pathLayerOf(survey);
+  const navigation = layer ? await navigate(inventory, survey, layer, sample.live, job.part(0.6, 0.8)) : null;
+  return {
+    survey: { ...survey, line: navigation?.line ?? null },
+    suggestion: proposal && { mapping: proposal.mapping, reasons: proposal.reasons },
+    sample,
+    bins,
+    gaps,
+    repeats: await findRepeats(inventory, survey, bins, job.part(0.8, 1)),
+    navigation,
+  };
 }

@@ -33,6 +33,11 @@ const TO_DEGREES: Record<Angle, (value: number) => number> = {
     Math.trunc(value / 1e4) + Math.trunc((value % 1e4) / 100) / 60 + (value % 100) / 3600,
 };
 
+/** Any pair of lengths is, as far as this can tell. */
+export function isOnEarth(kind: CoordinateSystem['kind'], [x, y]: Point): boolean {
+  return kind === 'length' || (Math.abs(TO_DEGREES[kind](x)) <= 360 && Math.abs(TO_DEGREES[kind](y)) <= 90);
+}
+
 export function coordinateSystem(
   unitsCode: number,
   lengthUnit: Layout['lengthUnit'],
@@ -43,8 +48,8 @@ export function coordinateSystem(
   if (!kind || sample.length === 0) return lengths;
 
   const onEarth = sample
-    .map((point) => point.map(TO_DEGREES[kind]))
-    .filter(([longitude, latitude]) => Math.abs(longitude) <= 360 && Math.abs(latitude) <= 90);
+    .filter((point) => isOnEarth(kind, point))
+    .map((point) => point.map(TO_DEGREES[kind]));
   if (onEarth.length < 0.8 * sample.length) return { ...lengths, isMislabelled: true };
   // A real longitude, since the middle of two could be half a world away from a survey across the date line.
   const longitude = onEarth[onEarth.length >> 1][0];
@@ -96,14 +101,20 @@ export async function toPlane(system: CoordinateSystem, positions: Positions, jo
   const { project } = tangentPlane(system.centre);
   const { x, y } = positions;
   const plane = { x: new Float64Array(x.length), y: new Float64Array(x.length) };
-  await inSlices(job, x.length, (from, to) => {
-    for (let index = from; index < to; index++) {
-      if (x[index] === 0 && y[index] === 0) continue;
-      const point = project(toDegrees(x[index]), toDegrees(y[index]));
-      plane.x[index] = point[0];
-      plane.y[index] = point[1];
-    }
-  });
+  await inSlices(
+    job,
+    x.length,
+    (from, to) => {
+      for (let index = from, point: Point | undefined; index < to; index++) {
+        if (x[index] === 0 && y[index] === 0) point = [0, 0];
+        else if (!point || x[index] !== x[index - 1] || y[index] !== y[index - 1])
+          point = project(toDegrees(x[index]), toDegrees(y[index]));
+        plane.x[index] = point[0];
+        plane.y[index] = point[1];
+      }
+    },
+    4096,
+  );
   return plane;
 }
 

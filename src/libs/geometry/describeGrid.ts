@@ -1,17 +1,14 @@
-import type { Bins } from './binTraces';
 import { type CoordinateSystem, fromPlane } from './coordinateSystem';
-import { cellPosition, type GridFit, signedCellArea, squareness } from './gridTransform';
-import type { FittedGrid } from './Survey';
+import { azimuthOf, cellPosition, type GridFit, signedCellArea, squareness } from './gridTransform';
+import type { FittedGrid, Numbering } from './Survey';
 
 const DEGREES = 180 / Math.PI;
 
-export function describeGrid(transform: GridFit, bins: Bins, system: CoordinateSystem): FittedGrid {
-  const { inlines, crosslines } = bins;
+export function describeGrid(transform: GridFit, numbering: Numbering, system: CoordinateSystem): FittedGrid {
+  const { rows: inlines, columns: crosslines } = numbering;
   const inlineSpacing = Math.hypot(...transform.perInline) * inlines.step;
   const crosslineSpacing = Math.hypot(...transform.perCrossline) * crosslines.step;
   const binArea = Math.abs(signedCellArea(transform)) * inlines.step * crosslines.step;
-  // Rounded first, so that a hair west of north is 0 and not 360.
-  const azimuth = Math.round(Math.atan2(...transform.perCrossline) * DEGREES * 1e3) / 1e3;
   const corners = [
     [inlines.first, crosslines.first],
     [inlines.first, crosslines.last],
@@ -22,9 +19,9 @@ export function describeGrid(transform: GridFit, bins: Bins, system: CoordinateS
     transform,
     inlineSpacing,
     crosslineSpacing,
-    azimuthDeg: (azimuth + 360) % 360,
+    azimuthDeg: azimuthOf(transform.perCrossline),
     angleDeg: Math.asin(squareness(transform)) * DEGREES,
-    area: binArea * bins.count,
+    area: binArea * numbering.binCount,
     corners: corners.map(([inline, crossline]) => ({
       inline,
       crossline,

@@ -1,8 +1,10 @@
 import { countOf, formatCount, formatMeasure, formatValue } from '@/src/utils/formatNumber';
 
 import type { CoordinateSystem, Point } from './coordinateSystem';
-import type { LineRange } from './lineRange';
-import type { FittedGrid, Numbering, Survey } from './Survey';
+import { KEYS } from './kinds/keys';
+import { KINDS } from './kinds/KINDS';
+import { type Axis, isGrid } from './numbering/Axis';
+import type { FittedGrid, MeasuredLine, Numbering, Survey } from './Survey';
 
 export interface SurveyRow {
   label: string;
@@ -10,18 +12,16 @@ export interface SurveyRow {
 }
 
 const SQUARE_FEET_PER_SQUARE_MILE = 5280 ** 2;
-const LINE_LABELS = {
-  cdp: ['Line length', 'Trace spacing'],
-  source: ['Source line length', 'Source spacing'],
-  receiver: ['Receiver line length', 'Receiver spacing'],
-};
 const ANGLE_NAMES = {
   arcSeconds: 'Arc seconds',
   degrees: 'Degrees',
   packedDegrees: 'Degrees, minutes, seconds',
 };
 
-export function formatLineRange({ first, last, step }: LineRange, isPartial: boolean = false): string {
+export function formatRange(
+  { first, last, step }: Pick<Axis, 'first' | 'last' | 'step'>,
+  isPartial: boolean = false,
+): string {
   const range = first === last ? formatValue(first) : `${formatValue(first)} to ${formatValue(last)}`;
   return `${range}${step > 1 ? `, step ${formatValue(step)}` : ''}${isPartial ? ' (partial)' : ''}`;
 }
@@ -31,7 +31,7 @@ export function formatDistance(
   { lengthUnit }: Pick<CoordinateSystem, 'lengthUnit'>,
 ): string {
   if (lengthUnit === 'm' && distance >= 10_000) return `${formatMeasure(distance / 1000)} km`;
-  return `${formatMeasure(distance, distance < 1 ? 3 : 2)} ${lengthUnit ?? 'units'}`;
+  return `${formatMeasure(distance, distance < 1 ? 3 : distance < 100 ? 2 : 1)} ${lengthUnit ?? 'units'}`;
 }
 
 function formatArea(area: number, { lengthUnit }: CoordinateSystem): string {
@@ -55,24 +55,55 @@ function unitsName({ kind, lengthUnit, isMislabelled }: CoordinateSystem): strin
   return isMislabelled ? `${name} (too large for the angles that bytes 89–90 claim)` : name;
 }
 
-function kindName({ numbering }: Survey): string {
-  if (!numbering) return 'No line numbers';
-  if (numbering.shape === 'sparse') return 'Line numbers form no grid';
-  if (numbering.isShots) return 'Records and channels';
-  if (numbering.binCount === 1) return numbering.isGathers ? 'One gather' : 'One bin';
-  if (numbering.shape === 'line') return numbering.isGathers ? 'Gathers along one line' : 'Single line';
-  return numbering.isGathers ? '3D gathers' : '3D volume';
+export function kindName({ kind, numbering }: Pick<Survey, 'kind' | 'numbering'>): string {
+  if (kind === 'line' && numbering?.columns.key === 'ping') return 'Profile';
+  if (kind === 'shots' && numbering?.rows.count === 1) return 'Shot record';
+  if (kind !== 'gathers' || !numbering) return KINDS[kind].name;
+  if (numbering.binCount === 1) return 'One gather';
+  return isGrid(numbering) ? '3D gathers' : '2D gathers';
 }
 
-function coverageRows({ binCount, missing, fold }: Numbering): SurveyRow[] {
+/** The range of each number that the traces are known by: "Inlines", "100 to 140, step 2". */
+export function describeRanges({
+  numbering,
+  isPartial,
+}: Pick<Survey, 'numbering' | 'isPartial'>): SurveyRow[] {
+  return [numbering?.rows, numbering?.columns].flatMap((axis) =>
+    axis?.key ? { label: `${KEYS[axis.key].title}s`, value: formatRange(axis, isPartial) } : [],
+  );
+}
+
+function coverageRows(numbering: Numbering, { kind }: Survey): SurveyRow[] {
+  const { binCount, missing, fold } = numbering;
   const cells = binCount + (missing ? missing.holes + missing.outside : 0);
   // Rounded down, so that a grid with one hole is never 100% filled.
   const share = formatMeasure(Math.floor((binCount / cells) * 1000) / 10, 1);
   const spread = `${formatCount(fold.min)} to ${formatCount(fold.max)}, median ${formatMeasure(fold.median)}`;
+  const isBinned = kind === 'volume' || kind === 'gathers';
   return [
-    ...(missing ? [{ label: 'Grid filled', value: `${share}% of ${countOf(cells, 'cell')}` }] : []),
-    { label: 'Fold', value: fold.min === fold.max ? formatCount(fold.max) : spread },
-  ];
+    isBinned &&
+      missing &&
+      isGrid(numbering) && { label: 'Grid filled', value: `${share}% of ${countOf(cells, 'cell')}` },
+    isBinned && { label: 'Fold', value: fold.min === fold.max ? formatCount(fold.max) : spread },
+  ].filter((row) => !!row);
+}
+
+function lineRows(line: MeasuredLine, { kind, numbering, coordinates }: Survey): SurveyRow[] {
+  const { start, end } = line;
+  const along = numbering && (numbering.rows.count > 1 ? numbering.rows : numbering.columns).key;
+  const [length, spacing] =
+    kind === 'shots' ? ['Source path', 'Source'] : ['Line length', along ? KEYS[along].title : 'Trace'];
+  return [
+    start.shotpoint !== end.shotpoint && {
+      label: 'Shotpoints',
+      value: `${formatValue(start.shotpoint)} to ${formatValue(end.shotpoint)}`,
+    },
+    { label: length, value: formatDistance(line.length, coordinates) },
+    { label: `${spacing} spacing`, value: formatDistance(line.spacing, coordinates) },
+    { label: 'Azimuth, start to end', value: `${formatMeasure(line.azimuthDeg, 1)}°` },
+    { label: 'Start', value: formatPosition(start.position, coordinates) },
+    { label: 'End', value: formatPosition(end.position, coordinates) },
+  ].filter((row) => !!row);
 }
 
 function gridRows(grid: FittedGrid, system: CoordinateSystem): SurveyRow[] {
@@ -90,21 +121,14 @@ function gridRows(grid: FittedGrid, system: CoordinateSystem): SurveyRow[] {
 /** The survey card, as the QC screen, Compare and the report all show it. */
 export function describeSurvey(survey: Survey): SurveyRow[] {
   const { numbering, grid, line, coordinates, layers, auxiliaryTraces } = survey;
-  const rows: SurveyRow[] = [{ label: 'Geometry', value: kindName(survey) }];
+  const rows: SurveyRow[] = [{ label: 'Kind of data', value: kindName(survey) }, ...describeRanges(survey)];
   const add = (label: string, value: string): number => rows.push({ label, value });
 
-  if (numbering) {
-    add('Inlines', formatLineRange(numbering.inlines, survey.isPartial));
-    add('Crosslines', formatLineRange(numbering.crosslines, survey.isPartial));
-  }
   if (grid) rows.push(...gridRows(grid, coordinates));
-  if (line) {
-    add(LINE_LABELS[line.layer][0], formatDistance(line.length, coordinates));
-    add(LINE_LABELS[line.layer][1], formatDistance(line.spacing, coordinates));
-  }
-  if (numbering) rows.push(...coverageRows(numbering));
+  if (line) rows.push(...lineRows(line, survey));
+  if (numbering) rows.push(...coverageRows(numbering, survey));
   if (auxiliaryTraces > 0) add('Auxiliary traces left out', formatCount(auxiliaryTraces));
-  if (survey.unnumberedTraces > 0) add('Unnumbered traces left out', formatCount(survey.unnumberedTraces));
+  if (survey.unnumberedTraces > 0) add('Misnumbered traces left out', formatCount(survey.unnumberedTraces));
   add('Coordinates', layers.length > 0 ? unitsName(coordinates) : 'None');
   grid?.corners.forEach(({ inline, crossline, position }) => {
     add(`Corner ${formatValue(inline)} / ${formatValue(crossline)}`, formatPosition(position, coordinates));

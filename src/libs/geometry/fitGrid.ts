@@ -1,16 +1,18 @@
 import { median } from 'd3-array';
 
-import type { Job } from '@/src/utils/job';
-import { selectIndexes } from '@/src/utils/selectIndexes';
 import { spreadIndexes } from '@/src/utils/spreadIndexes';
 
-import type { Bins, LineNumbers } from './binTraces';
 import { type GridFit, type GridTransform, signedCellArea, squareness } from './gridTransform';
 import { type Positions, samplePositioned } from './positions';
 
+export interface LineNumbers {
+  inline: Float64Array;
+  crossline: Float64Array;
+}
+
 /** Traces with their line numbers and their positions on the plane. */
 export type PlacedTraces = LineNumbers & Positions;
-type Steps = Pick<Bins, 'inlines' | 'crosslines'>;
+type Steps = Record<'rows' | 'columns', { step: number }>;
 
 const MOST_FITTED = 1024;
 const MOST_JUDGED = 128;
@@ -56,36 +58,25 @@ function leastSquares({ inline, crossline, x, y }: PlacedTraces, traces: number[
     : null;
 }
 
-/** Writes how far each trace lies from its bin's centre, in bins, along whichever direction is further. */
-function measureMisses(
-  placed: PlacedTraces,
-  steps: Steps,
-  fit: GridTransform,
-  from: number,
-  to: number,
-  into: Float64Array,
-): void {
+/** How far each trace lies from its bin's centre, in bins, along whichever direction is further. */
+function missesOf(placed: PlacedTraces, steps: Steps, fit: GridTransform): Float64Array {
   const { inline, crossline, x, y } = placed;
   const area = signedCellArea(fit);
   const [rowPerX, rowPerY] = [fit.perCrossline[1] / area, -fit.perCrossline[0] / area];
   const [columnPerX, columnPerY] = [-fit.perInline[1] / area, fit.perInline[0] / area];
   const [centreX, centreY] = fit.position;
   const { inline: centreRow, crossline: centreColumn } = fit;
-  const [rowStep, columnStep] = [steps.inlines.step, steps.crosslines.step];
-  for (let trace = from; trace < to; trace++) {
+  const [rowStep, columnStep] = [steps.rows.step, steps.columns.step];
+  const misses = new Float64Array(x.length);
+  for (let trace = 0, count = x.length; trace < count; trace++) {
     const east = x[trace] - centreX;
     const north = y[trace] - centreY;
     let rows = (east * rowPerX + north * rowPerY + centreRow - inline[trace]) / rowStep;
     let columns = (east * columnPerX + north * columnPerY + centreColumn - crossline[trace]) / columnStep;
     if (rows < 0) rows = -rows;
     if (columns < 0) columns = -columns;
-    into[trace - from] = rows > columns ? rows : columns;
+    misses[trace] = rows > columns ? rows : columns;
   }
-}
-
-function missesOf(placed: PlacedTraces, steps: Steps, fit: GridTransform): Float64Array {
-  const misses = new Float64Array(placed.x.length);
-  measureMisses(placed, steps, fit, 0, misses.length, misses);
   return misses;
 }
 
@@ -142,16 +133,15 @@ export function fitGrid(placed: PlacedTraces, steps: Steps): GridFit | null {
   return null;
 }
 
-/** The traces that have a position, and one outside their own bin. */
-export function findStrays(placed: PlacedTraces, steps: Steps, fit: GridFit, job: Job): Promise<number[]> {
+/** Visits the traces that lie outside their own bin, those with no position among them. */
+export function forEachOutsideBin(
+  placed: PlacedTraces,
+  steps: Steps,
+  fit: GridFit,
+  visit: (row: number) => void,
+): void {
   // Midpoints scattered over their bins leave the fit itself less sure of where the edges are.
-  const binEdge = BIN_EDGE + fit.scatter / 4;
-  return selectIndexes(job, placed.x.length, (from, to, strays) => {
-    const { x, y } = placed;
-    const misses = new Float64Array(to - from);
-    measureMisses(placed, steps, fit, from, to, misses);
-    for (let trace = from, edge = binEdge; trace < to; trace++) {
-      if (misses[trace - from] > edge && (x[trace] !== 0 || y[trace] !== 0)) strays.push(trace);
-    }
-  });
+  const edge = BIN_EDGE + fit.scatter / 4;
+  const misses = missesOf(placed, steps, fit);
+  for (let row = 0, count = misses.length; row < count; row++) if (misses[row] > edge) visit(row);
 }

@@ -35,3 +35,9 @@ export function squareness(transform: GridTransform): number {
   const sides = Math.hypot(...transform.perInline) * Math.hypot(...transform.perCrossline);
   return Math.min(1, Math.abs(signedCellArea(transform)) / sides);
 }
+
+/** A direction in degrees, clockwise from grid north. */
+export function azimuthOf([east, north]: Point): number {
+  // Rounded first, so that a hair west of north is 0 and not 360.
+  return (Math.round(((Math.atan2(east, north) * 180) / Math.PI) * 1e3) / 1e3 + 360) % 360;
+}

@@ -1,14 +1,30 @@
-export { analyseGeometry, type Geometry, MOST_LISTED } from './analyseGeometry';
-export { type Bins, binTraces, type LineNumbers } from './binTraces';
+export { analyseGeometry, type Geometry, type GeometryOptions } from './analyseGeometry';
+export { gcd } from './bulk';
 export { type CoordinateSystem, type Point, toPlane } from './coordinateSystem';
-export { dataTraces, type DataTraces, isAuxiliary, isDead } from './dataTraces';
-export { describeSurvey, formatDistance, formatLineRange } from './describeSurvey';
-export { findDuplicates } from './duplicates';
-export { type Cell, findGaps, type Gaps } from './findGaps';
-export { findStrays } from './fitGrid';
-export type { FoldStatistics } from './foldStatistics';
+export { describeRanges, describeSurvey, formatDistance, formatRange, kindName } from './describeSurvey';
+export { pickImpossible } from './falsePositions';
+export { forEachOutsideBin, type LineNumbers } from './fitGrid';
 export { cellPosition, type GridTransform } from './gridTransform';
-export { gcd, type LineRange } from './lineRange';
-export { type Layer, LAYERS, type Positions, positionsOf, samplePositioned } from './positions';
-export { type MappingSuggestion, suggestMapping } from './suggest/suggestMapping';
-export type { Survey } from './Survey';
+export { type Key, keyColumns, type Keys, KEYS, listKeys, span } from './kinds/keys';
+export { type Kind, KINDS } from './kinds/KINDS';
+export * from './numbering/Axis';
+export { type Bins, binTraces } from './numbering/binTraces';
+export { findGaps } from './numbering/findGaps';
+export { findLostChannels, type LostChannels } from './numbering/findLostChannels';
+export { findRepeats } from './numbering/findRepeats';
+export type { FoldStatistics } from './numbering/foldStatistics';
+export { collectPlaces, MOST_LISTED, type Places } from './numbering/groupPlaces';
+export {
+  ASTRAY,
+  AUXILIARY,
+  BLANK,
+  forEachPlaced,
+  placeTraces,
+  placingColumns,
+} from './numbering/placeTraces';
+export type { PathFault } from './path/followPath';
+export { stationsOf } from './path/Path';
+export * from './positions';
+export type { MappingSuggestion } from './suggest/suggestMapping';
+export type { Numbering, Survey } from './Survey';
+export { isDead } from './traceIds';

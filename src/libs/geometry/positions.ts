@@ -1,8 +1,17 @@
-import type { Inventory } from '@/src/libs/segy';
+import type { Table } from '@/src/libs/columns';
 import { spreadIndexes } from '@/src/utils/spreadIndexes';
 
 export const LAYERS = ['cdp', 'source', 'receiver'] as const;
 export type Layer = (typeof LAYERS)[number];
+
+export const LAYER_NOUNS: Record<Layer, string> = { cdp: 'CDP', source: 'source', receiver: 'receiver' };
+
+export const LAYER_COLUMNS = {
+  cdp: ['x', 'y'],
+  source: ['sourceX', 'sourceY'],
+  receiver: ['receiverX', 'receiverY'],
+} as const;
+export type PositionColumn = (typeof LAYER_COLUMNS)[Layer][number];
 
 /** A position for each trace. One that is not set has both X and Y zero. */
 export interface Positions {
@@ -10,8 +19,9 @@ export interface Positions {
   y: Float64Array;
 }
 
-export function positionsOf(traces: Inventory, layer: Layer): Positions {
-  return layer === 'cdp' ? { x: traces.x, y: traces.y } : { x: traces[`${layer}X`], y: traces[`${layer}Y`] };
+export function positionsOf(traces: Table<PositionColumn>, layer: Layer): Positions {
+  const [x, y] = LAYER_COLUMNS[layer];
+  return { x: traces[x], y: traces[y] };
 }
 
 function nextSet({ x, y }: Positions, from: number, to: number): number {
@@ -20,7 +30,7 @@ function nextSet({ x, y }: Positions, from: number, to: number): number {
   return index;
 }
 
-/** Up to `most` traces that have a position, spread through the file. Empty only if none has. */
+/** Up to `most` traces that have a position, evenly spread. Empty only if none has. */
 export function samplePositioned(positions: Positions, most: number): number[] {
   const count = positions.x.length;
   return spreadIndexes(count, most).flatMap((start, part, starts) => {

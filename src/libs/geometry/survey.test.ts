@@ -58,8 +58,8 @@ test('a rotated, stepped, ragged grid and its planted faults are recovered in an
         ilXlGaps: { count: outside + 1 },
         survey: {
           numbering: {
-            inlines: { first: grid.firstInline, step: grid.inlineStep, count: grid.inlines },
-            crosslines: { first: grid.firstCrossline, step: grid.crosslineStep, count: grid.crosslines },
+            rows: { first: grid.firstInline, step: grid.inlineStep, count: grid.inlines },
+            columns: { first: grid.firstCrossline, step: grid.crosslineStep, count: grid.crosslines },
             missing: { holes: 1, outside },
           },
           grid: {
@@ -77,7 +77,7 @@ test('a rotated, stepped, ragged grid and its planted faults are recovered in an
 test('the survey card gives what a load sheet does', async () => {
   const bins = surveyBins({ inlines: 21, crosslines: 41, inlineStep: 2, azimuthDeg: 90 });
   expect(cardOf(await checkHeaders(bins.map(binHeader)))).toEqual({
-    Geometry: '3D volume',
+    'Kind of data': '3D volume',
     Inlines: '100 to 140, step 2',
     Crosslines: '200 to 240',
     'Inline spacing': '25 m',
@@ -132,12 +132,12 @@ test('a single line is measured along its numbers, whatever the order, without a
   );
   const shuffled = line.map((_, at) => binHeader(line[(at * 37) % 101]));
   const result = await checkHeaders(shuffled, { binary: { 3255: 2 } });
-  expect(result.survey.line).toEqual({
+  expect(result.survey.line).toMatchObject({
     layer: 'cdp',
     length: expect.closeTo(1250, 1),
     spacing: expect.closeTo(12.5, 1),
   });
-  expect(cardOf(result)).toMatchObject({ Geometry: 'Single line', 'Line length': '1,250 ft' });
+  expect(cardOf(result)).toMatchObject({ 'Kind of data': '2D line', 'Line length': '1,250 ft' });
 });
 
 describe('geographic coordinates', () => {

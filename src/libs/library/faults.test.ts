@@ -1,3 +1,4 @@
+import { wholeInventory } from '@/src/libs/analysis/testing';
 import { DEFAULT_MAPPING, readTraceHeader, signedAt } from '@/src/libs/segy';
 
 import { breakableDevice } from './testing';
@@ -10,10 +11,11 @@ async function stateOf(device) {
   const files = await library.listFiles();
   const ids = files.map(({ id }) => id).sort();
   expect(await device.owners()).toEqual({ rows: ids, folders: ids });
-  const states = files.map(async ({ id, name, mapping }) => {
-    const { segy, inventory, analysis } = await library.openFile(id);
+  const states = files.map(async ({ id, name, options: { mapping } }) => {
+    const file = await library.openFile(id);
+    const [{ segy, analysis }, inventory] = [file, await wholeInventory(file)];
     const stored = Buffer.from(await readTraceHeader(segy, 47)).readInt32BE(mapping.inline.startByte - 1);
-    expect([inventory.inline[47], analysis.survey.numbering.inlines.last]).toEqual([stored, stored]);
+    expect([inventory.inline[47], analysis.survey.numbering.rows.last]).toEqual([stored, stored]);
     return `${name}, inline at ${mapping.inline.startByte}, note "${await library.notes.load(id)}"`;
   });
   return Promise.all(states);
@@ -23,7 +25,10 @@ const A = 'a.sgy, inline at 189, note "first"';
 const B = 'b.sgy, inline at 189, note ""';
 const ACTIONS = {
   import: [(device) => device.add('c.sgy'), ['c.sgy, inline at 189, note ""', B, A]],
-  remap: [({ library }, [a]) => library.remap(a, SWAPPED), [B, 'a.sgy, inline at 193, note "first"']],
+  remap: [
+    ({ library }, [a]) => library.setReadOptions(a, { mapping: SWAPPED }),
+    [B, 'a.sgy, inline at 193, note "first"'],
+  ],
   rename: [({ library }, [a]) => library.rename(a, 'z.sgy'), [B, 'z.sgy, inline at 189, note "first"']],
   note: [({ library }, [a]) => library.notes.save(a, 'second'), [B, 'a.sgy, inline at 189, note "second"']],
   delete: [({ library }, [a]) => library.deleteFiles([a]), [B]],

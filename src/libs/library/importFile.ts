@@ -1,13 +1,15 @@
 import prettyBytes from 'pretty-bytes';
 
+import { prepare, type ReadOptions, unread } from '@/src/libs/analysis';
 import type { FileRepository } from '@/src/libs/db';
 import { OutOfSpaceError, type PickedFile, type Platform, type StoreOptions } from '@/src/libs/platform';
-import { analyse } from '@/src/libs/qc';
-import { DEFAULT_MAPPING, refuseUnlessSegy } from '@/src/libs/segy';
+import { type LayoutOverrides, refuseUnlessSegy } from '@/src/libs/segy';
 import { CancelledError, createJob } from '@/src/utils/job';
 import { uniqueName } from '@/src/utils/uniqueName';
 
 import { failureOf, LibraryError, NO_SPACE } from './failures';
+import { toStore } from './fileAnalyses';
+import { storedColumns } from './storedChunks';
 import { folderOf, type StoredCopies } from './storedCopies';
 
 export interface ImportProgress {
@@ -20,6 +22,8 @@ export interface ImportOptions {
   signal: AbortSignal;
   onProgress?(progress: ImportProgress): void;
   isSample?: boolean;
+  /** What differs from the defaults. */
+  readOptions?: Partial<ReadOptions>;
 }
 
 interface Parts {
@@ -31,10 +35,14 @@ interface Parts {
 const COPY_SHARE = 0.6;
 const FREE_UP = 'Delete files from the Library or from the device, then try again.';
 
-async function lookAtHeaders(picked: PickedFile, options: StoreOptions): Promise<void> {
+async function lookAtHeaders(
+  picked: PickedFile,
+  overrides: LayoutOverrides,
+  options: StoreOptions,
+): Promise<void> {
   const original = await picked.open(options);
   try {
-    await refuseUnlessSegy(original, {}, createJob({ signal: options.signal }));
+    await refuseUnlessSegy(original, overrides, createJob({ signal: options.signal }));
   } finally {
     await original.close();
   }
@@ -53,21 +61,22 @@ async function store(
   picked: PickedFile,
   options: ImportOptions,
 ): Promise<void> {
-  const { signal, onProgress, isSample = false } = options;
+  const { signal, onProgress, isSample = false, readOptions = {} } = options;
   const copying: StoreOptions = {
     signal,
     onProgress: (done) => onProgress?.({ stage: 'copying', fraction: done * COPY_SHARE }),
   };
   // Space first: a file that cannot be read by range is copied before its headers can be looked at.
   await requireSpace(platform, picked);
-  await lookAtHeaders(picked, copying);
+  await lookAtHeaders(picked, readOptions.overrides ?? {}, copying);
 
   const copy = { id, localPath: `${folderOf(id)}/data.sgy`, sizeBytes: picked.size };
   await picked.storeAt(copy.localPath, copying);
 
   onProgress?.({ stage: 'scanning', fraction: COPY_SHARE });
   const job = createJob({ signal, onProgress: (fraction) => onProgress?.({ stage: 'scanning', fraction }) });
-  const analysed = await analyse(await copies.sourceOf(copy), DEFAULT_MAPPING, job.part(COPY_SHARE, 1));
+  const start = unread(await copies.sourceOf(copy), readOptions, storedColumns(platform, id));
+  const prepared = await prepare(start, job.part(COPY_SHARE, 1));
   const name = uniqueName(
     picked.name,
     (await repository.list()).map((file) => file.name),
@@ -75,8 +84,8 @@ async function store(
   await job.checkpoint();
 
   // The rows come last, so a copy without rows is always a leftover that can be swept away.
-  const file = { ...copy, name, importedAt: new Date().toISOString(), isSample, mapping: DEFAULT_MAPPING };
-  await repository.add(file, analysed).catch((cause: unknown) => {
+  const file = { ...copy, name, importedAt: new Date().toISOString(), isSample };
+  await repository.add(file, toStore(prepared)).catch((cause: unknown) => {
     throw new OutOfSpaceError(undefined, { cause });
   });
 }

@@ -1,6 +1,7 @@
+import { wholeInventory } from '@/src/libs/analysis/testing';
 import { DEFAULT_DISPLAY_SETTINGS } from '@/src/libs/display';
 import { memoryPlatform } from '@/src/libs/platform/testing';
-import { DEFAULT_MAPPING, readTraceHeader, signedAt } from '@/src/libs/segy';
+import { DEFAULT_MAPPING, locateTraces, readTraceHeader, signedAt } from '@/src/libs/segy';
 import { noise, stackBytes, stackTraces } from '@/src/libs/segy/testing';
 import { CancelledError } from '@/src/utils/job';
 
@@ -26,9 +27,7 @@ test('an imported file is whole after a restart, with what the user gave it', as
     {
       id,
       name: `a'); DROP TABLE files; --.sgy`,
-      revision: '1',
-      traceCount: 48,
-      qcStatus: 'warn',
+      summary: { revision: '1', traceCount: 48, qcStatus: 'warn' },
       textEncoding: 'ascii',
     },
   ]);
@@ -36,10 +35,13 @@ test('an imported file is whole after a restart, with what the user gave it', as
     'Query line 103 — “shifted”',
     settings,
   ]);
-  const { segy, inventory } = await library.openFile(id);
+  const file = await library.openFile(id);
+  const [{ segy }, inventory] = [file, await wholeInventory(file)];
   expect([...inventory.x]).toEqual(traces.map(({ header }) => header[181] / 100));
   expect([...inventory.scalar]).toEqual(Array(48).fill(-100));
-  expect([...segy.traces.sampleCounts]).toEqual(traces.map(({ samples }) => samples.length));
+  expect([...(await locateTraces(segy, [...traces.keys()])).sampleCount]).toEqual(
+    traces.map(({ samples }) => samples.length),
+  );
   expect(Buffer.from(await readTraceHeader(segy, 47)).readInt32BE(192)).toBe(207);
 });
 
@@ -83,12 +85,12 @@ test('two imports at once both arrive, under different names', async () => {
 
 test('a remap changes the inventory, and a cancelled one does not', async () => {
   const id = await device.add();
-  const firstInline = async () => (await device.library.openFile(id)).inventory.inline[0];
-  await expect(device.library.remap(id, SWAPPED, { signal: AbortSignal.abort() })).rejects.toBeInstanceOf(
-    CancelledError,
-  );
+  const firstInline = async () => (await wholeInventory(await device.library.openFile(id))).inline[0];
+  await expect(
+    device.library.setReadOptions(id, { mapping: SWAPPED }, { signal: AbortSignal.abort() }),
+  ).rejects.toBeInstanceOf(CancelledError);
   expect(await firstInline()).toBe(100);
-  await device.library.remap(id, SWAPPED);
+  await device.library.setReadOptions(id, { mapping: SWAPPED });
   expect(await firstInline()).toBe(200);
   await device.restart();
   expect(await firstInline()).toBe(200);
@@ -107,13 +109,14 @@ test('deleting frees the copy and the database pages, and leaves other files alo
   expect(await device.disk.files.usedBytes()).toBeLessThanOrEqual(before + 8192);
 });
 
-test('a file deleted while it is open or being remapped is reported as gone', async () => {
+test('a file deleted while it is being remapped is reported as gone', async () => {
   const id = await device.add();
   await device.library.openFile(id);
   const gone = { failure: { title: 'This file is not in the Library' } };
   await Promise.all([
-    expect(device.library.remap(id, SWAPPED)).rejects.toMatchObject(gone),
+    device.library.setReadOptions(id, { mapping: SWAPPED }),
     device.library.deleteFiles([id]),
+    expect(device.library.setReadOptions(id, { mapping: DEFAULT_MAPPING })).rejects.toMatchObject(gone),
   ]);
   await expect(device.library.openFile(id)).rejects.toMatchObject(gone);
   await device.library.notes.save(id, 'Too late');
@@ -136,15 +139,15 @@ test.each([
 
 test('what an earlier release derived is rebuilt with the user’s mapping', async () => {
   const id = await device.add();
-  await device.library.remap(id, SWAPPED);
+  await device.library.setReadOptions(id, { mapping: SWAPPED });
   await device.database.execAsync(
-    `UPDATE analyses SET version = 0, layout = 'of another shape'; DELETE FROM inventory_columns`,
+    `UPDATE summaries SET version = '0'; UPDATE stages SET record = '{"key": "[0]", "result": "of another shape"}'`,
   );
   await device.restart();
-  const status = async () => (await device.library.listFiles())[0].qcStatus;
-  expect(await status()).toBe('pending');
-  expect((await device.library.openFile(id)).inventory.inline[0]).toBe(200);
-  expect(await status()).toBe('pass');
+  const isPending = async () => (await device.library.listFiles())[0].isPending;
+  expect(await isPending()).toBe(true);
+  expect((await wholeInventory(await device.library.openFile(id))).inline[0]).toBe(200);
+  expect(await isPending()).toBe(false);
 });
 
 test('a Library from a later release is refused, and its files are left alone', async () => {
@@ -160,7 +163,7 @@ test('the screen is kept awake through each kind of long work', async () => {
   const library = await openLibrary(platform);
   const id = await library.importFile(platform.pickedFrom('a.sgy', stackBytes()), unwatched);
   await library.openFile(id);
-  await library.remap(id, SWAPPED);
+  await library.setReadOptions(id, { mapping: SWAPPED });
   await library.saveReport(id, 'report', 'page');
   await library.saveExport(id, 'a.csv', '1');
   expect(awake).toHaveBeenCalledTimes(5);

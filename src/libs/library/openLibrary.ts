@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import { type ReadOptions } from '@/src/libs/analysis';
 import {
   type ComparisonRepository,
   comparisonRepository,
@@ -10,26 +11,39 @@ import {
   reportRepository,
 } from '@/src/libs/db';
 import type { PickedFile, Platform } from '@/src/libs/platform';
+import { createJob, type JobOptions } from '@/src/utils/job';
 
-import { type ContentsStore, contentsStore } from './fileContents';
+import { type FileAnalyses, fileAnalyses } from './fileAnalyses';
 import { importFile, type ImportOptions } from './importFile';
 import { type Notes, openNotes } from './openNotes';
 import { removeRows } from './removeRows';
 import { storedCopies } from './storedCopies';
 import { type StoredOutputs, storedOutputs } from './storedOutputs';
+import { type Work, type WorkQueue, workQueue } from './workQueue';
 
 type Preferences = Pick<
   FileRepository,
   'rename' | 'setTextEncoding' | 'loadDisplaySettings' | 'saveDisplaySettings'
 >;
 
+export interface Watcher {
+  /** A file's summary or findings have changed. */
+  onChange(id: string): void;
+  onWork(id: string, work: Work | null): void;
+}
+
 /** Everything that the app does to its stored files. */
 export interface Library extends Preferences {
   listFiles: FileRepository['list'];
   importFile(picked: PickedFile, options: ImportOptions): Promise<string>;
-  openFile: ContentsStore['open'];
-  openOutline: ContentsStore['outline'];
-  remap: ContentsStore['remap'];
+  openFile: FileAnalyses['open'];
+  /** Resolves once the file can be opened under the new options. Any long work that they bring is queued. */
+  setReadOptions(id: string, change: Partial<ReadOptions>, options?: JobOptions): Promise<void>;
+  /** Starts the long work of every file that has some left and is not paused. */
+  startWork(watcher?: Watcher): void;
+  /** Resuming also retries work that failed. */
+  setPaused(id: string, isPaused: boolean): Promise<void>;
+  whenIdle: WorkQueue['whenIdle'];
   /** Removes the rows in one transaction, then the copies, their reports and what is left of their text. */
   deleteFiles(ids: string[]): Promise<void>;
   notes: Omit<Notes, 'forget'>;
@@ -42,7 +56,9 @@ export async function openLibrary(platform: Platform): Promise<Library> {
   const connection = await connect(await platform.openDatabase());
   const repository = fileRepository(connection);
   const copies = storedCopies(platform.files);
-  const contents = contentsStore(repository, copies);
+  let watcher: Watcher | undefined;
+  const analyses = fileAnalyses({ platform, repository, copies, onChange: (id) => watcher?.onChange(id) });
+  const queue = workQueue(platform, analyses, (id, work) => watcher?.onWork(id, work));
   const outputs = storedOutputs(platform, repository, reportRepository(connection));
   const notes = await openNotes(noteRepository(connection), platform.keyValues);
   const stored = await repository.list();
@@ -51,6 +67,9 @@ export async function openLibrary(platform: Platform): Promise<Library> {
   await Promise.allSettled(stored.map(({ id }) => outputs.tidy(id)));
   // Also at each start: release 1.0, a kill or a full disk may have left deleted text behind.
   await connection.scrub().catch(() => {});
+
+  for (const { id, isFinished, isPaused } of [...stored].reverse())
+    if (!isFinished && !isPaused) queue.add(id);
 
   const awake =
     <Given extends unknown[], Result>(work: (...given: Given) => Promise<Result>) =>
@@ -62,15 +81,38 @@ export async function openLibrary(platform: Platform): Promise<Library> {
   const { rename, setTextEncoding, loadDisplaySettings, saveDisplaySettings } = repository;
   return {
     listFiles: repository.list,
-    importFile: awake((picked, options) =>
-      inTurn(importFile, { platform, repository, copies }, picked, options),
+    importFile: awake(async (picked, options) => {
+      const id = await inTurn(importFile, { platform, repository, copies }, picked, options);
+      queue.add(id);
+      return id;
+    }),
+    openFile: awake(analyses.open),
+    setReadOptions: awake((id, change, options) =>
+      queue.interrupt(id, async () => {
+        await analyses.setOptions(id, change, createJob(options));
+        // Asking for more checking is asking for it now.
+        await repository.setPaused(id, false).catch(() => {});
+        queue.add(id);
+      }),
     ),
-    openFile: awake(contents.open),
-    openOutline: awake(contents.outline),
-    remap: awake(contents.remap),
+    startWork(given) {
+      watcher = given;
+      queue.start();
+    },
+    async setPaused(id, isPaused) {
+      // First, so that Pause works on a device too full to remember it.
+      queue[isPaused ? 'remove' : 'add'](id);
+      await repository.setPaused(id, isPaused);
+    },
+    whenIdle: queue.whenIdle,
     async deleteFiles(ids) {
-      await removeRows({ connection, repository, copies }, ids);
-      ids.forEach(contents.forget);
+      const remove = async (): Promise<void> => {
+        await Promise.all(ids.map(analyses.forget));
+        await removeRows({ connection, repository, copies }, ids);
+        ids.forEach(queue.remove);
+        await Promise.all(ids.map(analyses.forget));
+      };
+      await ids.reduce((change, id) => () => queue.interrupt(id, change), remove)();
       await Promise.allSettled([notes.forget(ids), ...ids.map(copies.remove)]);
       await connection.scrub().catch(() => {});
     },

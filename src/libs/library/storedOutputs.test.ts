@@ -3,7 +3,8 @@ import { CancelledError } from '@/src/utils/job';
 import { FILE_GONE } from './failures';
 import { never, stockedLibrary } from './testing/stockedLibrary';
 
-const outputsOf = ({ files }) => [...files.contents.keys()].filter((path) => !path.endsWith('/data.sgy'));
+const outputsOf = ({ files }) =>
+  [...files.contents.keys()].filter((path) => !/\/(data\.sgy|columns\/.*)$/.test(path));
 const reportRows = async (database) =>
   (await database.getAllAsync('SELECT path FROM reports', [])).map(({ path }) => path);
 

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import { wholeInventory } from '@/src/libs/analysis/testing';
 import { settingsRepository } from '@/src/libs/db';
 import { memoryPlatform } from '@/src/libs/platform/testing';
 
@@ -21,15 +22,23 @@ test('what release 1.0 stored opens whole', async () => {
   const library = await openLibrary(platform);
   const [final, raw] = await library.listFiles();
 
-  expect(final).toMatchObject({ name: 'final.sgy', isSample: true, traceCount: 6, textEncoding: null });
+  expect(final).toMatchObject({
+    name: 'final.sgy',
+    isSample: true,
+    summary: { traceCount: 6 },
+    textEncoding: null,
+  });
   expect(raw).toMatchObject({
     name: 'Line 7 — raw',
     sizeBytes: 5760,
     textEncoding: 'ascii',
-    mapping: { inline: { startByte: 9 } },
+    options: { mapping: { inline: { startByte: 9 } }, decode: false, kind: null },
+    summary: { revision: '1', traceCountIsLowerBound: false },
+    isPending: true,
   });
   expect(raw.importedAt).toMatch(/^2027-01-06T/);
-  const { inventory, analysis } = await library.openFile(raw.id);
+  const file = await library.openFile(raw.id);
+  const [{ analysis }, inventory] = [file, await wholeInventory(file)];
   expect([...inventory.inline]).toEqual([100, 100, 100, 101, 101, 101]);
   expect(analysis.survey.grid.inlineSpacing).toBeCloseTo(25, 1);
 

@@ -3,7 +3,7 @@ import type {
   GridTransform,
   Layer,
   LineNumbers,
-  LineRange,
+  Axis as NumberAxis,
   Point,
   Positions,
 } from '@/src/libs/geometry';
@@ -25,9 +25,10 @@ export interface PlotLayer extends CodedPoints {
 export interface Lattice extends LineNumbers {
   codes: Uint8Array;
   transform: GridTransform;
-  inlines: LineRange;
-  crosslines: LineRange;
-  isSparse: boolean;
+  inlines: NumberAxis;
+  crosslines: NumberAxis;
+  /** The cells each way that one of these traces stands for. */
+  grain: number;
 }
 
 export type MarkKind = 'dead' | 'hole' | 'stray' | 'duplicate' | 'marked' | 'markedGap';
@@ -39,7 +40,7 @@ export interface Marks extends Positions {
 
 export interface Axis {
   title: string;
-  lines: LineRange;
+  lines: NumberAxis;
 }
 
 interface Plotted {

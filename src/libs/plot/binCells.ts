@@ -1,6 +1,6 @@
 import { cross, transpose } from 'd3-array';
 
-import type { LineRange, Point } from '@/src/libs/geometry';
+import type { Axis as NumberAxis, Point } from '@/src/libs/geometry';
 import { extentOf } from '@/src/utils/extentOf';
 import { inSlices, type Job } from '@/src/utils/job';
 
@@ -25,11 +25,17 @@ const FINEST_BLOCK = 1.5;
 const MOST_BLOCKS = 600;
 const LEAST_RULED_CELL = 7;
 
-function blocksOf(lines: LineRange, inView: number[], step: Point, leastSize: number): Blocks {
+function blocksOf(
+  lines: NumberAxis,
+  inView: number[],
+  step: Point,
+  leastSize: number,
+  grain: number,
+): Blocks {
   const { min, max } = extentOf(inView);
-  const first = Math.max(0, Math.floor(min));
+  const first = grain * Math.max(0, Math.floor(min / grain));
   const lineCount = Math.max(0, Math.min(lines.count - 1, Math.ceil(max)) - first + 1);
-  const size = Math.ceil(Math.max(leastSize / Math.hypot(...step), lineCount / MOST_BLOCKS));
+  const size = grain * Math.ceil(Math.max(leastSize / Math.hypot(...step), lineCount / MOST_BLOCKS) / grain);
   return {
     edge: lines.first + (first - 0.5) * lines.step,
     span: size * lines.step,
@@ -40,11 +46,14 @@ function blocksOf(lines: LineRange, inView: number[], step: Point, leastSize: nu
 }
 
 function blocksInView(lattice: Lattice, view: View, window: Rect, leastSize: number): [Blocks, Blocks] {
-  const { inlines, crosslines } = lattice;
+  const { inlines, crosslines, grain } = lattice;
   const [down, along] = cellSteps(lattice, view);
   const corners = cross([window.x, window.x + window.width], [window.y, window.y + window.height]);
   const [rows, columns] = transpose<number>(corners.map((corner) => cellUnder(lattice, view, corner)));
-  return [blocksOf(inlines, rows, down, leastSize), blocksOf(crosslines, columns, along, leastSize)];
+  return [
+    blocksOf(inlines, rows, down, leastSize, grain),
+    blocksOf(crosslines, columns, along, leastSize, grain),
+  ];
 }
 
 /** Thin lines between the cells, once they are large enough to be counted by eye. */

@@ -5,15 +5,14 @@ import type { Job } from '@/src/utils/job';
 import { binCells } from './binCells';
 import { binDots } from './binDots';
 import { discCount, dotShapes, markShapes } from './dotShapes';
-import { FEW_MARKS } from './marks';
 import { CODED_PAINTS } from './palette';
 import type { Marks, Plot, PlotLayer } from './Plot';
+import { FEW_MARKS } from './plotSource';
 import { type PathShape, type Rect, tenths } from './Shape';
 import { cellSides, toScreen, type View } from './view';
 
 /** On the map, bins further apart than this are drawn as points, each where its header puts it. */
 const LEAST_DOTTED_CELL = 7;
-const LEAST_SPARSE_CELL = 3;
 const LEAST_DOT = 4.5;
 /**
  * For the whole picture. react-native-svg parses, outlines and rasterises every stroke on the UI thread, in software,
@@ -27,10 +26,6 @@ const RULE_STROKES = 400;
 
 const clamp = (value: number, least: number, most: number): number => Math.min(most, Math.max(least, value));
 
-function showsCells({ kind, lattice }: Plot, cell: number): boolean {
-  return kind === 'map' ? cell < LEAST_DOTTED_CELL : !lattice?.isSparse || cell >= LEAST_SPARSE_CELL;
-}
-
 async function drawLayer(
   plot: Plot,
   layer: PlotLayer,
@@ -41,7 +36,7 @@ async function drawLayer(
   job: Job,
 ): Promise<PathShape[]> {
   const lattice = layer.name === 'cdp' ? plot.lattice : null;
-  if (lattice && showsCells(plot, cell)) {
+  if (lattice && (plot.kind === 'grid' || cell < LEAST_DOTTED_CELL || lattice.grain > 1)) {
     const { areas, rules } = await binCells(lattice, view, window, strokes * FILLS_PER_STROKE, job);
     return [...areas, ...dotShapes('paper', rules, 1)];
   }

@@ -1,6 +1,6 @@
 import { range, tickStep } from 'd3-array';
 
-import type { LineRange } from '@/src/libs/geometry';
+import type { Axis as NumberAxis } from '@/src/libs/geometry';
 import { formatValue } from '@/src/utils/formatNumber';
 
 import type { GridPlot } from './Plot';
@@ -8,7 +8,7 @@ import { type Rect, rectPath, type Shape, tenths, textWidth } from './Shape';
 import { toScreen, type View } from './view';
 
 /** Numbers of real lines from `low` to `high`, at least `gap` apart: the grid's first and last, and round ones between. */
-function lineTicks({ first, last, step }: LineRange, low: number, high: number, gap: number): number[] {
+function lineTicks({ first, last, step }: NumberAxis, low: number, high: number, gap: number): number[] {
   const stride = step * Math.max(1, tickStep(0, (1.6 * gap) / step, 1));
   const anchor = first % step === 0 ? 0 : first;
   const [from, to] = [Math.max(low, first), Math.min(high, last)];
@@ -32,9 +32,9 @@ export function drawGridAxes({ across, up }: GridPlot, view: View, area: Rect): 
     view.left + area.width / view.scaleX,
     (1.5 * widest + 8) / view.scaleX,
   ).map((line) => ({ text: formatValue(line), x: tenths(area.x + toScreen(view, [line, 0])[0]) }));
-  const rows = lineTicks(up.lines, view.top - area.height / view.scaleY, view.top, 22 / view.scaleY).map(
-    (line) => ({ text: formatValue(line), y: tenths(area.y + toScreen(view, [0, line])[1]) }),
-  );
+  const rows = (
+    up.title ? lineTicks(up.lines, view.top - area.height / view.scaleY, view.top, 22 / view.scaleY) : []
+  ).map((line) => ({ text: formatValue(line), y: tenths(area.y + toScreen(view, [0, line])[1]) }));
   const ticks = [
     ...columns.map(({ x }) => `M${x} ${bottom}v4`),
     ...rows.map(({ y }) => `M${area.x} ${y}h-4`),

@@ -140,7 +140,9 @@ test('sources and receivers stand in for CDPs that are zero or possibly unassign
   expect(labelsOf((await plotted(shots)).map)).toEqual(['Source', 'Receiver']);
   const vendor = shots.map((header, index) => ({ ...header, 181: 7 * index + 1, 185: 3 }));
   expect(labelsOf((await plotted(vendor, { revision: 0 })).map)).toEqual(['Source', 'Receiver']);
-  expect(labelsOf((await plotted(vendor, { revision: 1 })).map)).toEqual(['CDP']);
+  const line = vendor.map((header) => ({ ...header, 73: header[81] }));
+  expect(labelsOf((await plotted(line, { revision: 0 })).map)).toEqual(['Source']);
+  expect(labelsOf((await plotted(line, { revision: 1 })).map)).toEqual(['CDP']);
 });
 
 test('a single crossline runs across the grid plot, with ticks only on real lines', async () => {

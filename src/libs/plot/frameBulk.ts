@@ -1,6 +1,6 @@
 import { ascending, median } from 'd3-array';
 
-import type { Point } from '@/src/libs/geometry';
+import { type Point, type Positions } from '@/src/libs/geometry';
 import { inSlices, type Job } from '@/src/utils/job';
 import { spreadIndexes } from '@/src/utils/spreadIndexes';
 
@@ -58,11 +58,13 @@ function fenceOf(sample: Point[]): Box {
   return { left: x - reach, right: x + reach, bottom: y - reach, top: y + reach };
 }
 
-/** Frames the bulk of each layer, so that a stray coordinate does not shrink the survey to a dot. */
-export async function frameBulk(layers: CodedPoints[], job: Job): Promise<Frame> {
+/** Frames the bulk of each layer, so that a stray coordinate does not shrink the survey to a dot. `others` go with the first. */
+export async function frameBulk(layers: CodedPoints[], job: Job, others: Positions[] = []): Promise<Frame> {
   const frame: Frame = { bulk: NO_BOX, all: NO_BOX, farCount: 0, far: [] };
-  for (const layer of layers) {
-    const fence = fenceOf(samplePoints(layer));
+  const fences = layers.map((layer) => fenceOf(samplePoints(layer)));
+  const coded = others.map((points) => ({ ...points, codes: new Uint8Array(points.x.length).fill(1) }));
+  for (const [at, layer] of [...layers, ...coded].entries()) {
+    const fence = fences[at] ?? fences[0];
     await inSlices(job, layer.codes.length, (from, to) => {
       const { x: xs, y: ys, codes } = layer;
       let { left, right, bottom, top } = frame.bulk;

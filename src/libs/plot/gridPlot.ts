@@ -1,9 +1,9 @@
-import type { GridTransform } from '@/src/libs/geometry';
+import { type GridTransform, KEYS } from '@/src/libs/geometry';
 import type { Job } from '@/src/utils/job';
 
 import { frameBulk } from './frameBulk';
-import { holeNotes, legendOf } from './legend';
-import { markFaults } from './marks';
+import { grainNotes, holeNotes, legendOf } from './legend';
+import { cellsOf, markCells } from './marks';
 import type { GridPlot, PlotLayer } from './Plot';
 import type { PlotSource } from './plotSource';
 
@@ -21,33 +21,34 @@ const INLINES_ACROSS: GridTransform = {
   perCrossline: [0, 1],
 };
 
-/** Inline against crossline, from the line numbers alone. Null when the file has none. */
+/** One key against the other, from the numbers alone. Null when the file has none. */
 export async function gridPlot(source: PlotSource, job: Job): Promise<GridPlot | null> {
-  const { traces, codes, survey } = source;
+  const { traces, codes, survey, grain } = source;
   if (!survey.numbering) return null;
-  const { inlines, crosslines, shape } = survey.numbering;
+  const { rows, columns } = survey.numbering;
   const { inline, crossline } = traces;
   const axes = [
-    { title: 'Crossline', lines: crosslines, numbers: crossline },
-    { title: 'Inline', lines: inlines, numbers: inline },
+    { title: KEYS[columns.key!].title, lines: columns, numbers: crossline },
+    { title: rows.key ? KEYS[rows.key].title : '', lines: rows, numbers: inline },
   ];
   // A single line always runs across the screen.
-  const isOneCrossline = crosslines.count === 1 && inlines.count > 1;
-  const [across, up] = isOneCrossline ? axes.reverse() : axes;
-  const transform = isOneCrossline ? INLINES_ACROSS : CROSSLINES_ACROSS;
+  const isOneColumn = columns.count === 1 && rows.count > 1;
+  const [across, up] = isOneColumn ? axes.reverse() : axes;
+  const transform = isOneColumn ? INLINES_ACROSS : CROSSLINES_ACROSS;
   const layers: PlotLayer[] = [{ name: 'cdp', x: across.numbers, y: up.numbers, codes }];
-  const marks = await markFaults(source, layers[0], transform, job);
-  const isSparse = shape === 'sparse';
+  const marks = [
+    await markCells('dead', transform, cellsOf(source.dead), job),
+    await markCells('hole', transform, source.holes, job),
+    await markCells('duplicate', transform, cellsOf(source.duplicates), job),
+  ];
   return {
     kind: 'grid',
     layers,
-    lattice: { inline, crossline, codes, transform, inlines, crosslines, isSparse },
+    lattice: { inline, crossline, codes, transform, inlines: rows, crosslines: columns, grain },
     marks,
     frame: await frameBulk(layers, job),
     legend: legendOf(source, layers, marks),
-    notes: isSparse
-      ? ['These numbers fill under 1% of their grid, so they may not be line numbers.']
-      : holeNotes(source),
+    notes: [...holeNotes(source), ...grainNotes(source)],
     across,
     up,
   };

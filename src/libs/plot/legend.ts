@@ -36,15 +36,21 @@ export function markEntry(kind: MarkKind): LegendEntry {
   return { label: MARK_LABELS[kind], swatch: markShapes(kind, CENTRE, 9) };
 }
 
-export function legendOf({ folds, dead }: PlotSource, layers: PlotLayer[], marks: Marks[]): LegendEntry[] {
+export function legendOf({ folds, hasDead }: PlotSource, layers: PlotLayer[], marks: Marks[]): LegendEntry[] {
   const ofLayers = layers.flatMap(({ name }): LegendEntry[] => {
     if (name !== 'cdp') return [dotEntry(name === 'source' ? 'Source' : 'Receiver', name)];
     if (folds.length === 0) return [areaEntry('CDP', PLAIN_PAINT)];
     return folds.map(({ label, paint }, index) => areaEntry(index === 0 ? `Fold ${label}` : label, paint));
   });
   const ofMarks = marks.filter(({ x }) => x.length > 0).map(({ kind }) => markEntry(kind));
-  const hasOnlyDeadAreas = dead.length > 0 && !ofMarks.some(({ label }) => label === MARK_LABELS.dead);
+  const hasOnlyDeadAreas = hasDead && !ofMarks.some(({ label }) => label === MARK_LABELS.dead);
   return [...ofLayers, ...(hasOnlyDeadAreas ? [areaEntry(MARK_LABELS.dead, 'dead')] : []), ...ofMarks];
+}
+
+export function grainNotes({ grain }: PlotSource): string[] {
+  return grain > 1
+    ? [`The survey is drawn in blocks of ${grain} cells each way. Faults are marked exactly.`]
+    : [];
 }
 
 export function holeNotes({ holes, survey }: PlotSource): string[] {

@@ -1,8 +1,14 @@
+import { bisectLeft } from 'd3-array';
+
+import { rowsAt } from '@/src/libs/columns';
 import {
   cellPosition,
-  findStrays,
+  keyColumns,
+  KEYS,
   type Layer,
+  LAYER_NOUNS,
   LAYERS,
+  listKeys,
   positionsOf,
   type Survey,
   toPlane,
@@ -11,26 +17,22 @@ import { countOf, formatCount, formatValue } from '@/src/utils/formatNumber';
 import { inSlices, type Job } from '@/src/utils/job';
 
 import { frameBulk } from './frameBulk';
-import { holeNotes, legendOf } from './legend';
-import { markedLayer, markFaults, markTraces } from './marks';
+import { grainNotes, holeNotes, legendOf } from './legend';
+import { markCells, markedLayer, markOnMap } from './marks';
 import type { Lattice, MapPlot, PlotLayer } from './Plot';
+import { POSITION_COLUMNS } from './plotPoints';
 import type { PlotSource } from './plotSource';
 
-const POSITION_NAMES: Record<Layer, string> = { cdp: 'CDP', source: 'source', receiver: 'receiver' };
-
-/** The CDPs, unless the file has other positions and these are zero, possibly unassigned or those of shots. */
-export function defaultLayers({ layers, possiblyUnassigned, numbering }: Survey): Layer[] {
-  const others = layers.filter((layer) => layer !== 'cdp');
-  const isDoubtful = possiblyUnassigned.coordinates || numbering?.isShots;
-  const trustsCdp = layers.includes('cdp') && (!isDoubtful || others.length === 0);
-  return trustsCdp ? ['cdp'] : others;
+/** The layers that the map opens with: those that the checks use, or else whatever there is. */
+export function defaultLayers({ layers, mainLayers }: Survey): Layer[] {
+  return mainLayers.length > 0 ? mainLayers : layers;
 }
 
 async function layerOf(source: PlotSource, name: Layer, job: Job): Promise<PlotLayer & { unset: number }> {
   const { x, y } = await toPlane(source.survey.coordinates, positionsOf(source.traces, name), job);
   const codes = name === 'cdp' ? source.codes.slice() : new Uint8Array(x.length).fill(1);
   let unset = 0;
-  await inSlices(job, x.length, (from, to) => {
+  await inSlices(job, source.survey.isLocal ? 0 : x.length, (from, to) => {
     for (let trace = from; trace < to; trace++) {
       if (x[trace] !== 0 || y[trace] !== 0) continue;
       codes[trace] = 0;
@@ -40,41 +42,52 @@ async function layerOf(source: PlotSource, name: Layer, job: Job): Promise<PlotL
   return { name, x, y, codes, unset };
 }
 
-async function latticeOf({ survey, traces, bins }: PlotSource, cdp: PlotLayer, job: Job) {
-  if (!survey.grid || !bins) return null;
-  const { transform } = survey.grid;
-  const strays = await findStrays({ ...traces, x: cdp.x, y: cdp.y }, bins, transform, job);
+/** A stray is marked where it lies, so its cell is left empty. */
+function latticeOf(
+  { survey: { grid, numbering }, traces, strays, grain }: PlotSource,
+  cdp: PlotLayer,
+): Lattice | null {
+  if (!grid || !numbering) return null;
   const codes = cdp.codes.slice();
-  for (let at = 0; at < strays.length; at++) codes[strays[at]] = 0;
+  for (const stray of strays.trace) {
+    const at = bisectLeft(traces.trace, stray);
+    if (traces.trace[at] === stray) codes[at] = 0;
+  }
   const { inline, crossline } = traces;
-  const { inlines, crosslines } = bins;
-  const lattice: Lattice = { inline, crossline, codes, transform, inlines, crosslines, isSparse: false };
-  return { lattice, strays: await markTraces('stray', cdp, strays, job) };
+  return {
+    inline,
+    crossline,
+    codes,
+    transform: grid.transform,
+    inlines: numbering.rows,
+    crosslines: numbering.columns,
+    grain,
+  };
 }
 
-function landmarksOf({ survey, traces }: PlotSource, layers: PlotLayer[]): MapPlot['landmarks'] {
-  const { grid, line, numbering } = survey;
-  const pair = (inline: number, crossline: number): string[] => [
-    `IL ${formatValue(inline)}`,
-    `XL ${formatValue(crossline)}`,
-  ];
+async function landmarksOf(
+  { survey, inventory }: PlotSource,
+  layers: PlotLayer[],
+  job: Job,
+): Promise<MapPlot['landmarks']> {
+  const { grid, line, kind, coordinates } = survey;
   if (grid && layers[0].name === 'cdp') {
     return grid.corners.map(({ inline, crossline }) => ({
       at: cellPosition(grid.transform, inline, crossline),
-      lines: pair(inline, crossline),
+      lines: [`IL ${formatValue(inline)}`, `XL ${formatValue(crossline)}`],
     }));
   }
-  const layer = layers.find(({ name }) => name === line?.layer);
-  if (!layer) return [];
-  let [first, last] = [0, traces.count - 1];
-  while (layer.codes[first] === 0) first++;
-  while (layer.codes[last] === 0) last--;
-  return [first, last].map((trace) => ({
-    at: [layer.x[trace], layer.y[trace]],
+  if (!line || !layers.some(({ name }) => name === line.layer)) return [];
+  const keys = listKeys(survey.keys).slice(0, kind === 'shots' ? 1 : 2);
+  const traces = [line.start.trace, line.end.trace];
+  const ends = await rowsAt(inventory, [...POSITION_COLUMNS, ...keyColumns(survey.keys)], traces);
+  const { x, y } = await toPlane(coordinates, positionsOf(ends, line.layer), job);
+  return traces.map((trace, at) => ({
+    at: [x[at], y[at]],
     lines:
-      numbering?.shape === 'line'
-        ? pair(traces.inline[trace], traces.crossline[trace])
-        : [`Trace ${formatCount(traces.traceIndexOf(trace) + 1)}`],
+      keys.length > 0
+        ? keys.map((key) => `${KEYS[key].short} ${formatValue(ends[KEYS[key].column][at])}`)
+        : [`Trace ${formatCount(trace + 1)}`],
   }));
 }
 
@@ -88,31 +101,40 @@ export async function mapPlot(source: PlotSource, shown: Layer[], job: Job): Pro
   if (layers.length === 0) return null;
 
   const hasCdp = layers[0].name === 'cdp';
-  const fitted = hasCdp ? await latticeOf(source, layers[0], job) : null;
-  const faults = await markFaults(source, markedLayer(layers), fitted?.lattice.transform ?? null, job);
-  const marks = fitted ? [...faults, fitted.strays] : faults;
+  const lattice = hasCdp ? latticeOf(source, layers[0]) : null;
+  const layer = markedLayer(layers);
+  const marks = [
+    await markOnMap('dead', source.dead, layer, survey, job),
+    ...(lattice ? [await markCells('hole', lattice.transform, source.holes, job)] : []),
+    await markOnMap('duplicate', source.duplicates, layer, survey, job),
+    ...(lattice ? [await markOnMap('stray', source.strays, layer, survey, job)] : []),
+  ];
+
+  const isThinned = source.traces.count < survey.dataTraces;
   const notes = layers
     .filter(({ unset }) => unset > 0)
     .map(
       ({ name, unset }) =>
-        `Not on the map: ${countOf(unset, 'trace')} with ${POSITION_NAMES[name]} X and Y both zero.`,
+        `Not on the map: ${isThinned ? 'traces' : countOf(unset, 'trace')} with ${LAYER_NOUNS[name]} X and Y both zero.`,
     );
   if (hasCdp && survey.possiblyUnassigned.coordinates) {
     notes.push('CDP X and Y are possibly unassigned in revision 0, so these may not be positions.');
   }
-  const frame = await frameBulk(layers, job);
+  // A thinned survey may have left its strays out of its layers.
+  const strays = marks.filter(({ kind }) => isThinned && kind === 'stray');
+  const frame = await frameBulk(layers, job, strays);
   if (frame.all.left === frame.all.right && frame.all.bottom === frame.all.top && source.traces.count > 1) {
     notes.push('Every position shown is the same.');
   }
   return {
     kind: 'map',
     layers,
-    lattice: fitted?.lattice ?? null,
+    lattice,
     marks,
     frame,
     legend: legendOf(source, layers, marks),
-    notes: fitted ? [...notes, ...holeNotes(source)] : notes,
+    notes: [...notes, ...(lattice ? holeNotes(source) : []), ...grainNotes(source)],
     coordinates: survey.coordinates,
-    landmarks: landmarksOf(source, layers),
+    landmarks: await landmarksOf(source, layers, job),
   };
 }

@@ -1,36 +1,40 @@
-import { type Cell, cellPosition, type GridTransform } from '@/src/libs/geometry';
+import type { Table } from '@/src/libs/columns';
+import {
+  type Cell,
+  cellPosition,
+  type GridTransform,
+  type Layer,
+  type PositionColumn,
+  type Positions,
+  positionsOf,
+  type Survey,
+  toPlane,
+} from '@/src/libs/geometry';
 import { inSlices, type Job } from '@/src/utils/job';
 
-import { DEAD_CODE } from './palette';
-import type { CodedPoints, MarkKind, Marks, PlotLayer } from './Plot';
-import type { PlotSource } from './plotSource';
-
-/** Up to this many marks of a kind are drawn large. More would hide the survey. */
-export const FEW_MARKS = 300;
+import type { MarkKind, Marks } from './Plot';
+import type { Points } from './plotPoints';
 
 /** Where a trace is marked: at its CDP, or else at its receiver, since many traces share a source. */
-export function markedLayer(layers: PlotLayer[]): PlotLayer {
-  return layers[0].name === 'cdp' ? layers[0] : layers[layers.length - 1];
+export function markedLayer(layers: { name: Layer }[]): Layer {
+  return (layers[0].name === 'cdp' ? layers[0] : layers[layers.length - 1]).name;
 }
 
-/** Marks those of `traces` that the layer places. */
-export async function markTraces(
+export const isPlaced = ({ isLocal }: Survey, { x, y }: Positions, at: number): boolean =>
+  isLocal || x[at] !== 0 || y[at] !== 0;
+
+/** Marks those of the traces that have a position in the layer. */
+export async function markOnMap(
   kind: MarkKind,
-  layer: CodedPoints,
-  traces: number[],
+  traces: Table<PositionColumn>,
+  layer: Layer,
+  survey: Survey,
   job: Job,
 ): Promise<Marks> {
-  const [x, y] = [new Float64Array(traces.length), new Float64Array(traces.length)];
-  let count = 0;
-  await inSlices(job, traces.length, (from, to) => {
-    for (let at = from; at < to; at++) {
-      const trace = traces[at];
-      if (layer.codes[trace] === 0) continue;
-      x[count] = layer.x[trace];
-      y[count++] = layer.y[trace];
-    }
-  });
-  return { kind, x: x.subarray(0, count), y: y.subarray(0, count) };
+  const positions = await toPlane(survey.coordinates, positionsOf(traces, layer), job);
+  const placed = (values: Float64Array): Float64Array =>
+    values.filter((_, at) => isPlaced(survey, positions, at));
+  return { kind, x: placed(positions.x), y: placed(positions.y) };
 }
 
 export async function markCells(
@@ -47,18 +51,6 @@ export async function markCells(
   return { kind, x, y };
 }
 
-/** The faults that every plot shows, in the order of drawing. Holes need a grid to be placed on. */
-export async function markFaults(
-  { dead, duplicates, holes }: PlotSource,
-  layer: CodedPoints,
-  transform: GridTransform | null,
-  job: Job,
-): Promise<Marks[]> {
-  // Many dead bins show by their colour; a few, or dead traces in live bins, would be overlooked.
-  const overlooked = dead.filter((trace) => dead.length <= FEW_MARKS || layer.codes[trace] !== DEAD_CODE);
-  return [
-    await markTraces('dead', layer, overlooked, job),
-    ...(transform ? [await markCells('hole', transform, holes, job)] : []),
-    await markTraces('duplicate', layer, duplicates, job),
-  ];
+export function cellsOf({ inline, crossline }: Points): Cell[] {
+  return Array.from(inline, (row, at) => [row, crossline[at]]);
 }

@@ -1,4 +1,4 @@
-import type { Cell, Point, Positions } from '@/src/libs/geometry';
+import { type Cell, forEachPlaced, type Point, type Positions } from '@/src/libs/geometry';
 import { inSlices, type Job } from '@/src/utils/job';
 import { selectIndexes } from '@/src/utils/selectIndexes';
 
@@ -48,10 +48,25 @@ function cellAt(lattice: Lattice, view: View, at: Point): Cell | null {
   return [inlines.first + row * inlines.step, crosslines.first + column * crosslines.step];
 }
 
+/** From the inventory, since a large survey plots only some of its traces. */
+async function tracesInCell(
+  { inventory, survey }: PlotSource,
+  [row, column]: Cell,
+  job: Job,
+): Promise<number[]> {
+  const { rows, columns } = survey.numbering!;
+  const wanted = ((row - rows.first) / rows.step) * columns.count + (column - columns.first) / columns.step;
+  const traces: number[] = [];
+  await forEachPlaced(inventory, survey, [], job, ({ first }, cells) => {
+    for (let at = -1; (at = cells.indexOf(wanted, at + 1)) >= 0;) traces.push(first + at);
+  });
+  return traces;
+}
+
 /** What lies under a tap, which is measured from the corner of the plot's area. */
 export async function pickAt(
   plot: Plot,
-  { traces }: PlotSource,
+  source: PlotSource,
   view: View,
   tap: Point,
   job: Job,
@@ -59,7 +74,7 @@ export async function pickAt(
   async function tracesAt({ x, y }: Positions, [atX, atY]: Point): Promise<number[]> {
     return selectIndexes(job, x.length, (from, to, selected) => {
       for (let at = from; at < to; at++)
-        if (x[at] === atX && y[at] === atY) selected.push(traces.traceIndexOf(at));
+        if (x[at] === atX && y[at] === atY) selected.push(source.traces.trace[at]);
     });
   }
 
@@ -68,11 +83,11 @@ export async function pickAt(
   const at = mark ? toScreen(view, mark.point) : tap;
   const sides = lattice ? cellSides(lattice, view) : [0];
   const meansCell = mark !== null || (plot.kind === 'grid' && Math.min(...sides) >= MARK_REACH);
-  const reach = mark ? 0.01 : Math.max(FINGER_REACH, lattice?.isSparse ? 0 : Math.hypot(...sides) / 2);
+  const reach = mark ? 0.01 : Math.max(FINGER_REACH, Math.hypot(...sides) / 2);
   const found = await nearest(layers, view, at, reach, job);
   const cell = lattice && meansCell && !(mark && found) ? cellAt(lattice, view, at) : null;
 
   if (!cell) return found && { traceIndexes: await tracesAt(found.set, found.point) };
-  const traceIndexes = await tracesAt({ x: traces.inline, y: traces.crossline }, cell);
+  const traceIndexes = await tracesInCell(source, cell, job);
   return traceIndexes.length > 0 ? { traceIndexes } : { emptyCell: cell };
 }

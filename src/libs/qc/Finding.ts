@@ -1,21 +1,6 @@
 import type { Cell } from '@/src/libs/geometry';
+import { countOf } from '@/src/utils/formatNumber';
 
-export const CHECK_TITLES = {
-  formatSupport: 'Sample format',
-  sampleInterval: 'Sample interval',
-  sampleCount: 'Sample count',
-  lineNumbers: 'Line numbers',
-  duplicateIlXl: 'Duplicate inline/crossline',
-  ilXlGaps: 'Missing grid cells',
-  foldSpread: 'Fold spread',
-  coordZero: 'Zero coordinates',
-  coordScalar: 'Coordinate scalar',
-  gridFit: 'Grid fit',
-  offsets: 'Offsets',
-  deadTraces: 'Dead traces',
-};
-
-export type CheckId = keyof typeof CHECK_TITLES;
 export type QcStatus = 'pass' | 'warn' | 'fail';
 /** A check that cannot be made is `skipped`, never a pass. */
 export type Severity = QcStatus | 'skipped';
@@ -27,20 +12,24 @@ export const SEVERITY_NAMES: Record<Severity, string> = {
   skipped: 'Not checked',
 };
 
-/** "Warn", or "Warn, partial" for a file that goes on past the inventory bound. */
-export function statusLabel(severity: Severity, isPartial: boolean = false): string {
-  return `${SEVERITY_NAMES[severity]}${isPartial ? ', partial' : ''}`;
-}
-
+/** Plain data, so it can be stored. */
 export interface Finding {
-  check: CheckId;
+  check: string;
+  /** In the words of the file's kind of data, as is the unit of the count. */
+  title: string;
+  unit: string;
   severity: Severity;
-  /** The traces affected; for `ilXlGaps`, the cells. */
+  /** False for a check that is not for this kind of data. */
+  applies: boolean;
   count: number;
-  /** The first 500 traces affected, counted from 0. */
+  /** Up to 500 of the traces affected, counted from 0: the worst, and some of every group. */
   traceIndexes: number[];
-  /** For `ilXlGaps`, the first 500 missing cells, holes first. */
+  /** How far off each of those is, for a check that has a measure. */
+  measures: number[];
+  /** For `ilXlGaps`, up to 500 missing cells, holes first. */
   cells: Cell[];
+  /** The lines, records, channels and patches affected, worst first. */
+  groups: string[];
   message: string;
 }
 
@@ -50,9 +39,18 @@ export function worstFirst(a: Finding, b: Finding): number {
   return WORST_FIRST.indexOf(a.severity) - WORST_FIRST.indexOf(b.severity);
 }
 
+export function isRaised({ severity }: Finding): boolean {
+  return severity === 'fail' || severity === 'warn';
+}
+
 export function qcStatusOf(findings: Finding[]): QcStatus {
   return (
     (['fail', 'warn'] as const).find((status) => findings.some(({ severity }) => severity === status)) ??
     'pass'
   );
+}
+
+/** "2 traces", or "175 cells". */
+export function countAffected({ count, unit }: Finding): string {
+  return countOf(count, unit);
 }

@@ -1,11 +1,9 @@
 import fc from 'fast-check';
 
+import { analysed } from '@/src/libs/analysis/testing';
 import { describeSurvey } from '@/src/libs/geometry';
-import { DEFAULT_MAPPING, describeBinaryHeader, NotSegyError, traceStart } from '@/src/libs/segy';
+import { describeBinaryHeader, locateTrace, NotSegyError } from '@/src/libs/segy';
 import { noise, stackBytes, stackTraces } from '@/src/libs/segy/testing';
-import { createJob } from '@/src/utils/job';
-
-import { analyse } from '.';
 
 const uneven = stackTraces().map((trace, index) => ({ ...trace, samples: noise(20 + (index % 9)) }));
 const SEEDS = [
@@ -60,15 +58,16 @@ test('a mutated or truncated file imports or is refused, with bounded reading, w
           },
         };
 
-        const result = await analyse(source, { ...DEFAULT_MAPPING, ...mapping }, createJob()).catch(
-          (error) => {
-            if (!(error instanceof NotSegyError)) throw error;
-            expect(error.reason).toMatch(/^[A-Z].+\.$/);
-          },
-        );
+        const result = await analysed(source, { mapping }).catch((error) => {
+          if (!(error instanceof NotSegyError)) throw error;
+          expect(error.reason).toMatch(/^[A-Z].+\.$/);
+        });
         if (!result) return;
         const { segy, analysis } = result;
-        expect(traceStart(segy, segy.layout.traceCount)).toBeLessThanOrEqual(file.length);
+        const last = await locateTrace(segy, segy.layout.traceCount - 1);
+        expect(last.samplesStart + last.sampleCount * segy.layout.bytesPerSample).toBeLessThanOrEqual(
+          file.length,
+        );
         const words = [
           ...segy.layout.notes,
           ...analysis.findings.map(({ message }) => message),

@@ -1,12 +1,12 @@
-export { analyse, type AnalysedSegy, type Analysis, ANALYSIS_VERSION } from './analyse';
-export { countAffected } from './countAffected';
+export { CHECKS, findCheck } from './checks';
 export {
-  CHECK_TITLES,
-  type CheckId,
+  countAffected,
   type Finding,
+  isRaised,
   type QcStatus,
   qcStatusOf,
   type Severity,
   SEVERITY_NAMES,
-  statusLabel,
 } from './Finding';
+export { checkFile, checkTraces, notChecked, sortFindings } from './runChecks';
+export { COLUMN_TITLES, measuredTraces, type TraceColumn } from './traceColumns';

@@ -1,4 +1,4 @@
-import { CHECK_TITLES } from '@/src/libs/qc';
+import { CHECKS } from '@/src/libs/qc';
 import { BINARY_FIELDS, EXTENSION_FIELDS, TRACE_FIELDS } from '@/src/libs/segy';
 
 import { ARTICLES, findArticle, linkedArticles } from '.';
@@ -19,7 +19,7 @@ test.each(ARTICLES)('every link in $id leads to another article', (article) => {
   expect(linkedArticles(article).map(({ id }) => id)).toEqual([...new Set(targets)]);
 });
 
-test.each(Object.keys(CHECK_TITLES))('the %s check has its article', (check) => {
+test.each(CHECKS.map(({ id }) => id))('the %s check has its article', (check) => {
   expect(bodyOf(`check-${check}`)).toMatch(/What it tests\s+\w.+Likely causes\s+- \w.+What to do\s+\w/s);
 });
 

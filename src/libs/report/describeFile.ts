@@ -1,10 +1,6 @@
-import {
-  INVENTORY_BOUND,
-  isInventoryTruncated,
-  type Layout,
-  revisionLabel,
-  sampleFormatName,
-} from '@/src/libs/segy';
+import { formatTraceCount } from '@/src/libs/analysis';
+import { type Survey } from '@/src/libs/geometry';
+import { type Layout, revisionLabel, sampleFormatName } from '@/src/libs/segy';
 import { formatCount, formatMeasure } from '@/src/utils/formatNumber';
 
 export interface SummaryRow {
@@ -12,17 +8,13 @@ export interface SummaryRow {
   value: string;
 }
 
-export function formatTraceCount({
-  traceCount,
-  traceCountIsLowerBound,
-}: Pick<Layout, 'traceCount' | 'traceCountIsLowerBound'>): string {
-  return `${traceCountIsLowerBound ? 'at least ' : ''}${formatCount(traceCount)}`;
+/** For a file whose headers were not all checked. */
+export function boundNotice(traces: number): string {
+  return `The inventory stops at ${formatCount(traces)} traces, and QC covers only those.`;
 }
 
-export const BOUND_NOTICE = `The inventory stops at ${formatCount(INVENTORY_BOUND)} traces, and QC covers only those.`;
-
 /** The summary card, as the Overview and the report show it. */
-export function describeFile(layout: Layout): SummaryRow[] {
+export function describeFile(layout: Layout, survey: Survey): SummaryRow[] {
   const { formatCode, sampleIntervalUs, variableLength, maxSamples } = layout;
   const upTo = variableLength ? 'up to ' : '';
   const recordMs = ((maxSamples - 1) * sampleIntervalUs) / 1000;
@@ -42,6 +34,6 @@ export function describeFile(layout: Layout): SummaryRow[] {
     { label: 'First trace starts at', value: `${formatMeasure(layout.firstSampleMs, 3)} ms` },
     { label: 'Trace count', value: formatTraceCount(layout) },
     { label: 'Extended textual headers', value: formatCount(layout.extTextHeaders) },
-    { label: 'Inventory bound reached', value: isInventoryTruncated(layout) ? 'yes' : 'no' },
+    { label: 'Inventory bound reached', value: survey.isPartial ? 'yes' : 'no' },
   ];
 }

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { parse } from 'papaparse';
 
+import { CHECKS } from '@/src/libs/qc';
 import { stackTraces } from '@/src/libs/segy/testing';
 import { CancelledError, createJob } from '@/src/utils/job';
 
@@ -44,7 +45,7 @@ describe('the findings', () => {
     traces[10] = traces[9];
     const file = await analysedFile({ traces });
     const rows = rowsOf(findingsCsv('a.sgy', file));
-    expect(rows).toHaveLength(12);
+    expect(rows).toHaveLength(CHECKS.length);
     expect(rows[0]).toMatchObject({
       File: 'a.sgy',
       Check: 'Duplicate inline/crossline',

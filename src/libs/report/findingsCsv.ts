@@ -1,8 +1,8 @@
 import { unparse } from 'papaparse';
 
-import { MOST_LISTED } from '@/src/libs/geometry';
-import { type AnalysedSegy, CHECK_TITLES, SEVERITY_NAMES } from '@/src/libs/qc';
-import { isInventoryTruncated } from '@/src/libs/segy';
+import { type AnalysedFile } from '@/src/libs/analysis';
+import { type Cell, KEYS, MOST_LISTED } from '@/src/libs/geometry';
+import { SEVERITY_NAMES } from '@/src/libs/qc';
 
 const FIELDS = [
   'File',
@@ -21,19 +21,22 @@ const FORMULA = /^[=+\-@\t\r]/;
 const BYTE_ORDER_MARK = '\uFEFF';
 
 /** A row for each check. Traces count from 1, as on screen. */
-export function findingsCsv(fileName: string, { segy, inventory, analysis }: AnalysedSegy): string {
-  const coverage = isInventoryTruncated(segy.layout)
-    ? `partial: first ${inventory.count} traces`
-    : 'all traces';
-  const data = analysis.findings.map(({ check, severity, count, message, traceIndexes, cells }) => [
+export function findingsCsv(fileName: string, { analysis }: Pick<AnalysedFile, 'analysis'>): string {
+  const { isPartial, traces, numbering } = analysis.survey;
+  const coverage = isPartial ? `partial: first ${traces} traces` : 'all traces';
+  const nameCell = (cell: Cell): string =>
+    [numbering?.rows.key, numbering?.columns.key]
+      .flatMap((key, at) => (key ? `${KEYS[key].short} ${cell[at]}` : []))
+      .join(' ');
+  const data = analysis.findings.map(({ title, severity, count, message, traceIndexes, cells }) => [
     fileName,
-    CHECK_TITLES[check],
+    title,
     SEVERITY_NAMES[severity],
     count,
     message,
     coverage,
     traceIndexes.map((index) => index + 1).join(' '),
-    cells.map(([inline, crossline]) => `IL ${inline} XL ${crossline}`).join(', '),
+    cells.map(nameCell).join(', '),
   ]);
   return `${BYTE_ORDER_MARK}${unparse({ fields: FIELDS, data }, { escapeFormulae: FORMULA })}\r\n`;
 }

@@ -1,4 +1,4 @@
-export { BOUND_NOTICE, describeFile, formatTraceCount } from './describeFile';
+export { boundNotice, describeFile } from './describeFile';
 export { DISCLAIMER } from './disclaimer';
 export { exportName } from './exportName';
 export { findingsCsv } from './findingsCsv';

@@ -54,7 +54,7 @@ test('draws the grid where there are no positions, and nothing where there are n
 test('says partial where the inventory bound was reached', async () => {
   const words = wordsOf(await reportOf(pastTheBound(await analysedFile())));
   for (const part of [
-    'Pass, partial',
+    'No faults so far: 40 of 48 traces',
     'This report is partial.',
     'Survey (partial)',
     'QC findings (partial)',

@@ -1,15 +1,13 @@
 import prettyBytes from 'pretty-bytes';
 
+import { type AnalysedFile, summarise, verdictOf } from '@/src/libs/analysis';
 import { describeSurvey } from '@/src/libs/geometry';
 import { geometrySvg } from '@/src/libs/plot';
-import { type AnalysedSegy, qcStatusOf } from '@/src/libs/qc';
 import {
-  type ByteMapping,
   describeBinaryHeader,
   ENCODING_NAMES,
   encodingDoubt,
   isDecoded,
-  isInventoryTruncated,
   notDecodedMessage,
   readTextRecord,
   type TextEncoding,
@@ -18,14 +16,14 @@ import {
 import { formatDate } from '@/src/utils/formatDate';
 import type { Job } from '@/src/utils/job';
 
-import { BOUND_NOTICE, describeFile } from './describeFile';
+import { describeFile } from './describeFile';
 import { DISCLAIMER } from './disclaimer';
 import { type Markup, markup } from './markup';
 import { REPORT_STYLE } from './reportStyle';
 import { binaryTable, findingsTable, mappingTable, statusBadge, valueTable } from './reportTables';
 
 export interface ReportContent {
-  file: AnalysedSegy & { mapping: ByteMapping };
+  file: AnalysedFile;
   name: string;
   note: string;
   textEncoding: TextEncoding;
@@ -71,7 +69,8 @@ export async function reportHtml(content: ReportContent, job: Job): Promise<stri
   const { file, name, note, createdAt } = content;
   const { layout } = file.segy;
   const { survey, findings } = file.analysis;
-  const isPartial = isInventoryTruncated(layout);
+  const { isPartial } = survey;
+  const verdict = verdictOf(summarise(file));
   const scoped = (title: string): string => (isPartial ? `${title} (partial)` : title);
   const map = await geometrySvg(file, job);
 
@@ -87,12 +86,12 @@ export async function reportHtml(content: ReportContent, job: Job): Promise<stri
   <header>
     <p class="kicker">Seismic Data Viewer · QC report</p>
     <h1>${name}</h1>
-    <p class="muted">${statusBadge(qcStatusOf(findings), isPartial)} &nbsp; ${prettyBytes(layout.fileSize)} · ${formatDate(createdAt)}</p>
-    ${isPartial && markup`<p class="box warn"><b>This report is partial.</b> ${BOUND_NOTICE}</p>`}
+    <p class="muted">${statusBadge(verdict.tone === 'neutral' ? 'skipped' : verdict.tone, verdict.label)} &nbsp; ${prettyBytes(layout.fileSize)} · ${formatDate(createdAt)}</p>
+    ${verdict.caveat && markup`<p class="box warn">${isPartial && markup`<b>This report is partial.</b> `}${verdict.caveat}</p>`}
     <p class="box skipped">${DISCLAIMER}</p>
   </header>
   <div class="pair">
-    <div>${section('Summary', valueTable(describeFile(layout)))}${section('Byte mapping', mappingTable(file.mapping, survey))}</div>
+    <div>${section('Summary', valueTable(describeFile(layout, survey)))}${section('Byte mapping', mappingTable(file.options.mapping, survey))}</div>
     <div>${section(scoped('Survey'), valueTable(describeSurvey(survey)))}</div>
   </div>
   ${layout.notes.length > 0 && section('How this file was read', markup`${layout.notes.map((line) => markup`<p>${line}</p>`)}`)}

@@ -1,5 +1,5 @@
 import type { Survey } from '@/src/libs/geometry';
-import { CHECK_TITLES, countAffected, type Finding, type Severity, statusLabel } from '@/src/libs/qc';
+import { countAffected, type Finding, type Severity, SEVERITY_NAMES } from '@/src/libs/qc';
 import {
   type BinaryHeaderRow,
   type ByteMapping,
@@ -16,8 +16,8 @@ import { type Markup, markup } from './markup';
 
 const SIGNS: Record<Severity, string> = { pass: '✓', warn: '▲', fail: '✕', skipped: '–' };
 
-export function statusBadge(severity: Severity, isPartial: boolean = false): Markup {
-  return markup`<span class="status ${severity}">${SIGNS[severity]} ${statusLabel(severity, isPartial)}</span>`;
+export function statusBadge(severity: Severity, label: string = SEVERITY_NAMES[severity]): Markup {
+  return markup`<span class="status ${severity}">${SIGNS[severity]} ${label}</span>`;
 }
 
 export function valueTable(rows: SummaryRow[]): Markup {
@@ -45,7 +45,7 @@ export function mappingTable(mapping: ByteMapping, { possiblyUnassigned }: Surve
 export function findingsTable(findings: Finding[]): Markup {
   const rows = findings.map(
     (finding) => markup`<tr>
-      <td>${statusBadge(finding.severity)}</td><th scope="row">${CHECK_TITLES[finding.check]}</th>
+      <td>${statusBadge(finding.severity)}</td><th scope="row">${finding.title}</th>
       <td class="figure">${finding.count > 0 && countAffected(finding)}</td><td>${finding.message}</td>
     </tr>`,
   );

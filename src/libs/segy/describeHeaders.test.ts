@@ -143,7 +143,7 @@ test('header ranges cover the fields in use, and their profile keeps a single od
     header: { 21: 100 + index, 37: index === 4500 ? -7 : 0 },
   }));
   const { segy } = await scan(writeSegy({ samplesPerTrace: 1, traces }));
-  const ranges = await headerRanges(segy, DEFAULT_MAPPING, createJob());
+  const ranges = await headerRanges(segy, DEFAULT_MAPPING, segy.layout.traceCount, createJob());
   expect(ranges.map(({ field, min, max, first, last }) => [field.start, min, max, first, last])).toEqual([
     [21, 100, 9099, 100, 9099],
     [29, 1, 1, 1, 1],
@@ -193,7 +193,8 @@ describe.each(['big', 'little'])('with a saved mapping, in a %s-endian file', (b
   });
 
   test('header ranges cover the mapped values', async () => {
-    const ranges = await headerRanges(await opened(), mapping, createJob());
+    const segy = await opened();
+    const ranges = await headerRanges(segy, mapping, segy.layout.traceCount, createJob());
     const mapped = ranges.filter(({ field }) => field.mappedAs || field.start === 181);
     expect(mapped.map(({ field, min, max }) => [field.mappedAs, min, max])).toEqual([
       ['inline', 7, 9],

@@ -1,5 +1,6 @@
 import { viewOf } from '@/src/utils/byteSource';
 import { formatValue } from '@/src/utils/formatNumber';
+import { createJob } from '@/src/utils/job';
 import { toHex } from '@/src/utils/toHex';
 
 import { EXTENSION_FIELDS } from './fields/extensionFields';
@@ -34,7 +35,7 @@ export async function describeTraceHeader(
   trace: number,
 ): Promise<TraceHeaderValue[]> {
   const { layout } = segy;
-  const block = await readHeaders(segy, [trace]);
+  const block = await readHeaders(segy, [trace], createJob());
   const standard = viewOf(block.bytes);
   const row = readInventory(block, mapping);
 

@@ -5,17 +5,11 @@ export { EXTENSION_FIELDS } from './fields/extensionFields';
 export { byteRange, type HeaderField, sizeOf } from './fields/HeaderField';
 export { TRACE_FIELDS } from './fields/traceFields';
 export * from './inventory/byteMapping';
-export {
-  type HeaderBlock,
-  isInventoryTruncated,
-  readHeaderBlock,
-  readHeaders,
-  scannedCount,
-} from './inventory/headerBlocks';
+export { forEachHeaderBlock, type HeaderBlock, readHeaders, readTraceHeader } from './inventory/headerBlocks';
 export { type HeaderRange, headerRanges } from './inventory/headerRanges';
 export * from './inventory/Inventory';
 export { readColumn } from './inventory/readColumn';
-export { readInventory } from './inventory/scanInventory';
+export { readInventory, scanInventory } from './inventory/scanInventory';
 export {
   describeSampleCount,
   describeSampleInterval,
@@ -25,17 +19,17 @@ export {
 } from './layout/describeFaults';
 export { knownHeaderBytes, type Layout, traceStride } from './layout/Layout';
 export { type LayoutOverrides, overridesProblem } from './layout/LayoutOverrides';
-export type { TraceTable } from './layout/walkTraces';
+export { walkOn } from './layout/walkOn';
+export * from './locateTraces';
 export { NotSegyError } from './NotSegyError';
 export { revisionLabel } from './revision';
 export { notDecodedMessage, SAMPLE_FORMATS, type SampleFormat, sampleFormatName } from './sampleFormats';
 export * from './samples';
 export { applyScalar, isLegalScalar } from './scalars';
-export { type ScannedSegy, scanSegy } from './scanSegy';
 export * from './Segy';
 export { INVENTORY_BOUND, TRACE_HEADER_BYTES } from './sizes';
 export { decodeText, ENCODING_NAMES, type StandardEncoding, type TextEncoding } from './text/characterSets';
-export { detectEncoding } from './text/detectEncoding';
+export { decodeDetected, detectEncoding } from './text/detectEncoding';
 export { encodingDoubt } from './text/encodingDoubt';
 export { readTextRecord } from './text/readTextRecord';
 export { plainText, textLines } from './text/textLines';

@@ -1,8 +1,7 @@
 import { Row, SegmentedControl, Text } from '@/components';
-import { AXIS_NAMES, type Line, type SectionFile, SETTING_RANGES } from '@/src/libs/display';
-import { isInventoryTruncated } from '@/src/libs/segy';
+import { axisOf, type Line, lineKeysOf, type SectionFile, SETTING_RANGES } from '@/src/libs/display';
+import { KEYS } from '@/src/libs/geometry';
 import { formatCount } from '@/src/utils/formatNumber';
-import { optionsOf } from '@/src/utils/optionsOf';
 import type { ControlsProps } from './ControlsProps';
 import { NumberSetting } from './NumberSetting';
 
@@ -10,38 +9,40 @@ interface Props extends ControlsProps {
   files: SectionFile[];
   totalColumns: number;
   /** The line through the trace in the middle of the screen. */
-  lineInView(axis: Line['axis']): Line;
+  lineInView(axis: Line['axis']): Promise<Line>;
 }
 
+const ANY_NUMBER = { first: -(2 ** 31), last: 2 ** 32 };
+
 type Order = 'file' | Line['axis'];
-const ORDERS = optionsOf<Order>({ file: 'File order', ...AXIS_NAMES });
 
 export function TraceControls({ settings, onChange, files, totalColumns, lineInView }: Props) {
   const { line } = settings;
-  const numberings = files.flatMap(({ analysis }) => analysis.survey.numbering ?? []);
-  const ranges = line ? numberings.map((numbering) => numbering[`${line.axis}s`]) : [];
-  const partial = files.find(({ segy }) => isInventoryTruncated(segy.layout));
+  const keys = [...new Set(files.flatMap(lineKeysOf))];
+  const orders = keys.map((key) => ({ value: key, label: KEYS[key].title }));
+  const ranges = files.map((file) => (line && axisOf(file, line.axis)) ?? ANY_NUMBER);
+  const partial = files.find(({ analysis }) => analysis.survey.isPartial);
   const show = (chosen: Line | null): void => onChange({ line: chosen, firstTrace: 0, traceSpacingPx: null });
 
   return (
     <>
-      {numberings.length > 0 ? (
+      {keys.length > 0 ? (
         <SegmentedControl<Order>
           label="Show"
-          options={ORDERS}
+          options={[{ value: 'file', label: 'File order' }, ...orders]}
           value={line?.axis ?? 'file'}
-          onChange={(order) => show(order === 'file' ? null : lineInView(order))}
+          onChange={async (order) => show(order === 'file' ? null : await lineInView(order))}
         />
       ) : (
         <Text variant="caption" color="inkMuted">
-          Traces are in file order. To choose a line, map its numbers in Trace Inventory.
+          Traces are in file order: there are no lines or records to choose from.
         </Text>
       )}
       <Row>
         {line && (
           <NumberSetting
             key={line.axis}
-            label={AXIS_NAMES[line.axis]}
+            label={KEYS[line.axis].title}
             value={line.number}
             min={Math.min(...ranges.map(({ first }) => first))}
             max={Math.max(...ranges.map(({ last }) => last))}

@@ -11,7 +11,7 @@ import {
   type PlotSource,
   plotSource,
 } from '@/src/libs/plot';
-import type { Analysis, Finding } from '@/src/libs/qc';
+import type { Finding } from '@/src/libs/qc';
 import { createJob } from '@/src/utils/job';
 
 export type PlotKind = Plot['kind'];
@@ -39,23 +39,26 @@ export function plotKindsOf({ layers, numbering }: Survey): PlotKind[] {
   return [...(layers.length > 0 ? (['map'] as const) : []), ...(numbering ? (['grid'] as const) : [])];
 }
 
-// Every plot of a file shares one source, so no single screen may cancel it. It goes when the file's analysis does.
-const sources = new WeakMap<Analysis, Promise<PlotSource>>();
+// Every plot of a file shares one source, so no single screen may cancel it. It goes when the file's survey does.
+const sources = new WeakMap<Survey, Promise<PlotSource>>();
 
 /** Prepares one of the kinds of plot that `plotKindsOf` gives. */
-export function usePlot({ segy, inventory, analysis }: OpenedFile, { kind, layers, marked }: PlotChoice) {
+export function usePlot(
+  { inventory, analysis: { survey } }: OpenedFile,
+  { kind, layers, marked }: PlotChoice,
+) {
   return useTask<PreparedPlot>(
     useCallback(
       async (job) => {
-        if (!sources.has(analysis))
-          sources.set(analysis, plotSource({ segy, inventory, analysis }, createJob()));
-        const source = await sources.get(analysis)!;
+        if (!sources.has(survey))
+          sources.set(survey, plotSource({ inventory, analysis: { survey } }, createJob()));
+        const source = await sources.get(survey)!;
         const shown = layers ?? defaultLayers(source.survey);
         const plot = await (kind === 'map' ? mapPlot(source, shown, job) : gridPlot(source, job));
         if (!plot) throw new Error('The headers hold nothing to plot.');
         return { source, plot: marked ? await markFinding(plot, source, marked, job) : plot };
       },
-      [segy, inventory, analysis, kind, layers, marked],
+      [inventory, survey, kind, layers, marked],
     ),
   );
 }

@@ -1,5 +1,4 @@
-import { analyse } from '@/src/libs/qc';
-import { DEFAULT_MAPPING } from '@/src/libs/segy';
+import { imported } from '@/src/libs/analysis/testing';
 import { writeSegy, type SegySpec } from '@/src/libs/synthetic';
 import { memorySource, viewOf } from '@/src/utils/byteSource';
 import { createJob } from '@/src/utils/job';
@@ -9,7 +8,7 @@ import { DEFAULT_DISPLAY_SETTINGS } from '../displaySettings';
 import { openSection, type Selection } from '../openSection';
 
 /** A written file, opened as the app opens one, with a count of the reads made since. */
-export async function sectionFile(spec: SegySpec) {
+export async function sectionFile(spec: SegySpec, decode = true) {
   const stored = memorySource(writeSegy(spec));
   const reads = { count: 0, bytes: 0 };
   const read = (offset: number, length: number) => {
@@ -17,9 +16,9 @@ export async function sectionFile(spec: SegySpec) {
     reads.bytes += length;
     return stored.read(offset, length);
   };
-  const analysed = await analyse({ size: stored.size, read }, DEFAULT_MAPPING, createJob(), {}, true);
+  const file = await imported({ size: stored.size, read }, { decode });
   Object.assign(reads, { count: 0, bytes: 0 });
-  return { ...analysed, mapping: DEFAULT_MAPPING, record: { name: 'line.sgy' }, reads };
+  return { ...file, record: { name: 'line.sgy' }, reads };
 }
 
 export async function sectionOf(spec: SegySpec, selection: Partial<Selection> = {}) {

@@ -1,44 +1,42 @@
 import { type ByteMapping, type FieldMapping, isSameField, signedAt, TRACE_FIELDS } from '@/src/libs/segy';
 import { isConstant } from '@/src/utils/isConstant';
 
+import { areFloatBits } from '../falsePositions';
 import { type Positions, samplePositioned } from '../positions';
 import type { NamedBytes } from './namedBytes';
-import type { HeaderSample } from './sampleHeaders';
+import type { FieldSample } from './sampleFields';
 
 export interface CoordinateChoice {
   x: FieldMapping;
   y: FieldMapping;
-  /** Unscaled: the scalar changes neither how well they fit a grid nor how they compare with each other. */
+  /** Unscaled: the scalar does not change how well they fit a grid. */
   positions: Positions;
   isCurrent: boolean;
   isNamed: boolean;
-  varies: boolean;
+  isFloat: boolean;
 }
 
 const STANDARD_X_BYTES = [TRACE_FIELDS.cdpX, TRACE_FIELDS.sourceX, TRACE_FIELDS.receiverX].map(
   ({ start }) => start,
 );
-const SAMPLE = 64;
+/** An IBM float from 65,536 to 16 million, the size of a map coordinate, begins with one of these. */
+const IBM_MAP_EXPONENTS = [0x45, 0x46];
 
-/**
- * An unscaled integer above a billion is no coordinate, but is what a float looks like. IBM floats of
- * map size read as IEEE floats below 32,768, so those are left alone.
- */
-function areIeeeFloats(sample: HeaderSample, fields: FieldMapping[]): boolean {
-  const [x, y] = fields.map((field) => sample.column({ ...field, type: 'float' }));
-  const traces = samplePositioned({ x, y }, SAMPLE);
-  return (
-    traces.length > 0 &&
-    traces.every((trace) => {
-      const size = Math.max(Math.abs(x[trace]), Math.abs(y[trace]));
-      return size >= 32_768 && size < 1e8 && Math.abs(sample.traces.scalar[trace]) <= 1;
-    })
+/** The same fields read as the floats that they look like, if they do. */
+function asFloats(sample: FieldSample, pair: FieldMapping[]): FieldMapping[] | null {
+  const [x, y] = pair.map(sample.column);
+  if (pair.some(({ type }) => type !== 'signed') || !areFloatBits({ x, y }, sample.live.scalar)) return null;
+  // IEEE floats that begin so lie from 2,048 to 32,768, and one in sixteen has a fraction that IBM's would not.
+  const words = samplePositioned({ x, y }, 64).flatMap((row) => [x[row], y[row]]);
+  const isIbm = words.every(
+    (word) => IBM_MAP_EXPONENTS.includes((word >>> 24) & 0x7f) && (word & 0xf00000) !== 0,
   );
+  return pair.map((field) => ({ ...field, type: isIbm ? 'ibm' : 'float' }));
 }
 
-/** The pairs of fields that hold a position in some trace: the current one, then named ones, then 181, 73 and 81. */
+/** The pairs of fields whose position changes: the current one, then named ones, then 181, 73 and 81. */
 export function coordinateChoices(
-  sample: HeaderSample,
+  sample: FieldSample,
   mapping: ByteMapping,
   named: NamedBytes,
 ): CoordinateChoice[] {
@@ -46,48 +44,20 @@ export function coordinateChoices(
     named.y.filter((y) => y.startByte === x.startByte + 4).map((y) => [x, y]),
   );
   const standardPairs = STANDARD_X_BYTES.map((start) => [signedAt(start), signedAt(start + 4)]);
-
   const pairs = [[mapping.x, mapping.y], ...namedPairs, ...standardPairs];
   return pairs
     .filter(([x], at) => at === pairs.findIndex(([earlier]) => earlier.startByte === x.startByte))
     .map((pair) => {
-      const asFloats = pair.every(({ length }) => length === 4) && areIeeeFloats(sample, pair);
-      const [x, y] = asFloats ? pair.map((field): FieldMapping => ({ ...field, type: 'float' })) : pair;
-      const positions = { x: sample.column(x), y: sample.column(y) };
+      const floats = asFloats(sample, pair);
+      const [x, y] = floats ?? pair;
       return {
         x,
         y,
-        positions,
+        positions: { x: sample.column(x), y: sample.column(y) },
         isCurrent: isSameField(x, mapping.x) && isSameField(y, mapping.y),
         isNamed: namedPairs.some(([namedX]) => namedX.startByte === x.startByte),
-        varies: !isConstant(positions.x) || !isConstant(positions.y),
+        isFloat: floats !== null,
       };
     })
-    .filter(({ positions }) => samplePositioned(positions, 1).length > 0);
-}
-
-/** Whether two choices describe the same place, as a midpoint and its source do. */
-function agree({ positions: a }: CoordinateChoice, { positions: b }: CoordinateChoice): boolean {
-  const traces = samplePositioned(b, SAMPLE);
-  const size = Math.max(...traces.map((trace) => Math.hypot(b.x[trace], b.y[trace])));
-  const near = traces.filter(
-    (trace) => Math.hypot(a.x[trace] - b.x[trace], a.y[trace] - b.y[trace]) <= size / 2,
-  );
-  const isAxisLost = traces.every((trace) => (a.x[trace] === 0) !== (b.x[trace] === 0));
-  return near.length > traces.length / 2 && !isAxisLost;
-}
-
-/** The best coordinates when no grid can judge them. */
-export function likeliestCoordinates(
-  choices: CoordinateChoice[],
-  doubtsCurrent: boolean,
-): CoordinateChoice | undefined {
-  const current = choices.find(({ isCurrent }) => isCurrent);
-  const others = choices.filter((choice) => choice !== current);
-  const best = others.find(({ varies }) => varies) ?? others[0];
-  if (!current || !best) return current ?? best;
-  const isDisproved = !current.varies
-    ? best.varies
-    : !current.isNamed && !others.some((other) => agree(current, other));
-  return doubtsCurrent && isDisproved ? best : current;
+    .filter(({ positions }) => !isConstant(positions.x) || !isConstant(positions.y));
 }

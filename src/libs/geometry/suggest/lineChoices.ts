@@ -1,145 +1,128 @@
-import {
-  type ByteMapping,
-  type FieldMapping,
-  isSameField,
-  isShotKey,
-  SHOT_KEY,
-  signedAt,
-  TRACE_FIELDS,
-} from '@/src/libs/segy';
-import { isConstant } from '@/src/utils/isConstant';
+import { cross, descending } from 'd3-array';
+
+import { type ByteMapping, type FieldMapping, isSameField, signedAt } from '@/src/libs/segy';
+import { extentOf } from '@/src/utils/extentOf';
 import type { Job } from '@/src/utils/job';
 
-import { type Bins, binTraces, cellCount, type LineNumbers } from '../binTraces';
-import { areGathers, findDuplicates } from '../duplicates';
-import { lineRange } from '../lineRange';
+import { bulkOf, linesSpanned, stepWithin } from '../bulk';
 import type { NamedBytes } from './namedBytes';
-import type { HeaderSample } from './sampleHeaders';
+import type { FieldSample } from './sampleFields';
 
-export interface LineChoice {
-  inline: FieldMapping;
-  crossline: FieldMapping;
-  numbers: LineNumbers;
-  bins: Bins;
-  /** How likely these bytes are before the coordinates are asked. */
-  merit: number;
+/** A header field whose values could be line numbers. */
+export interface LineField {
+  field: FieldMapping;
+  numbers: Float64Array;
+  first: number;
+  last: number;
+  step: number;
+  /** About how many lines its bulk spans. */
+  lines: number;
+  /** How often it changes from one trace to the next, and how often by a single step. */
+  changes: number;
+  singleSteps: number;
 }
 
-export const CDP = signedAt(TRACE_FIELDS.cdp.start);
+export interface LineChoice {
+  inline: LineField;
+  crossline: LineField;
+}
 
 // Where writers are known to put them, commonest first.
 const INLINE_BYTES = [189, 9, 5, 221, 17];
 const CROSSLINE_BYTES = [193, 21, 13, 17];
 const OTHER_BYTES = [1, 25, 181, 185, 197, 201, 205, 209, 213, 217, 225, 229, 233, 237];
 const LEAST_FILL = 0.05;
-const MOST_FIELDS_PAIRED = 10;
 
-/** The share of changes from one trace to the next that are by a single step. */
-function steadiness(numbers: Float64Array, step: number): { steady: number; changes: number } {
-  let changes = 0;
-  let single = 0;
-  for (let at = 1; at < numbers.length; at++) {
+function lineFieldOf(field: FieldMapping, numbers: Float64Array): LineField {
+  const bulk = bulkOf(numbers);
+  const step = stepWithin(numbers, bulk);
+  let [changes, singleSteps] = [0, 0];
+  for (let at = 1; at < numbers.length && bulk.low < bulk.high; at++) {
     const change = numbers[at] - numbers[at - 1];
     if (change !== 0) changes++;
-    if (change === step || change === -step) single++;
+    if (change === step || change === -step) singleSteps++;
   }
-  return { steady: changes && single / changes, changes };
+  const { min: first, max: last } = extentOf(numbers);
+  return {
+    field,
+    numbers,
+    first,
+    last,
+    step,
+    lines: (bulk.high - bulk.low) / step + 1,
+    changes,
+    singleSteps,
+  };
 }
 
-function familiarity(field: FieldMapping, usual: number[], named: FieldMapping[]): number {
-  const rank = usual.indexOf(field.startByte);
-  return (named.some((other) => isSameField(other, field)) ? 3 : 0) + (rank < 0 ? 0 : 1 - rank / 20);
+const isAmong = ({ field }: LineField, fields: FieldMapping[]): boolean =>
+  fields.some((other) => isSameField(other, field));
+
+export function countNamed({ inline, crossline }: LineChoice, named: NamedBytes): number {
+  return Number(isAmong(inline, named.inline)) + Number(isAmong(crossline, named.crossline));
 }
 
-/** Null unless the pair gives most traces a bin of their own, or a place in a gather, on a reasonably full grid. */
-export async function tryLines(
-  sample: HeaderSample,
-  [inline, crossline]: FieldMapping[],
-  named: NamedBytes,
-  job: Job,
-): Promise<LineChoice | null> {
-  const numbers = { inline: sample.column(inline), crossline: sample.column(crossline) };
-  const traces = { ...sample.traces, ...numbers };
-  const bins = await binTraces(numbers, job);
-  const binsInFile = bins.count * sample.weight;
-  const fill = binsInFile / cellCount(bins);
-  if (bins.count < 2 || fill < LEAST_FILL) return null;
+const placeIn = (usual: number[], { field }: LineField): number => usual.indexOf(field.startByte);
 
-  // A running trace counter has a number for every bin, so beside another changing field it is no line number.
-  const lineCounts = [bins.inlines.count, bins.crosslines.count];
-  if (Math.min(...lineCounts) > 1 && Math.max(...lineCounts) > 0.75 * binsInFile) return null;
-  // More traces than cells and offsets to tell them apart must be duplicates, even if none was sampled.
-  if (traces.count * sample.weight > 1.5 * cellCount(bins) * sample.possibleOffsets) return null;
-  const duplicates = await findDuplicates(
-    traces,
-    bins,
-    await areGathers(traces, bins, sample.weight > 1, job),
-    job,
-  );
-  if (duplicates.length > traces.count / 2) return null;
+/** Of two pairs, the one with more of the first quality in which they differ is the likelier. */
+const QUALITIES: Record<
+  string,
+  (choice: LineChoice, known: { mapping: ByteMapping; named: NamedBytes }) => number | boolean
+> = {
+  // What the user has set is only given up for something that fits better.
+  isInUse: ({ inline, crossline }, { mapping }) =>
+    isSameField(inline.field, mapping.inline) && isSameField(crossline.field, mapping.crossline),
+  namedInText: (choice, { named }) => countNamed(choice, named),
+  atUsualBytes: ({ inline, crossline }) =>
+    Number(placeIn(INLINE_BYTES, inline) >= 0) + Number(placeIn(CROSSLINE_BYTES, crossline) >= 0),
+  stepsSteadily: ({ inline, crossline }) => {
+    const fast = inline.changes > crossline.changes ? inline : crossline;
+    return fast.singleSteps > fast.changes / 2;
+  },
+  sortedByInline: ({ inline, crossline }) => inline.changes <= crossline.changes,
+  atCommonerBytes: ({ inline, crossline }) =>
+    -placeIn(INLINE_BYTES, inline) - placeIn(CROSSLINE_BYTES, crossline),
+};
 
-  const slow = steadiness(numbers.inline, bins.inlines.step);
-  const fast = steadiness(numbers.crossline, bins.crosslines.step);
-  const merit =
-    familiarity(inline, INLINE_BYTES, named.inline) +
-    familiarity(crossline, CROSSLINE_BYTES, named.crossline) +
-    (isShotKey({ inline, crossline }) ? 0.1 : 0) +
-    Math.min(1, fill) +
-    (slow.changes <= fast.changes ? fast.steady + 0.25 : slow.steady);
-  return { inline, crossline, numbers, bins, merit };
+/** Whether most traces have a bin of their own, or an offset of their own within it. */
+export function tellsTracesApart({ inline, crossline }: LineChoice, { live }: FieldSample): boolean {
+  const width = crossline.last - crossline.first + 1;
+  const seen = new Set<number>();
+  for (let row = 0; row < live.count; row++)
+    seen.add(
+      (inline.numbers[row] - inline.first) * width + crossline.numbers[row] + Math.PI * live.offset[row],
+    );
+  return seen.size > 0.75 * live.count;
 }
 
-/** The pairs of changing fields that could number a grid, likeliest first. */
-export async function gridChoices(
-  sample: HeaderSample,
+/** The pairs of fields whose ranges make a grid of about the file's size, likeliest first. */
+export async function lineChoices(
+  sample: FieldSample,
   mapping: ByteMapping,
   named: NamedBytes,
   job: Job,
 ): Promise<LineChoice[]> {
   const usual = [...INLINE_BYTES, ...CROSSLINE_BYTES, ...OTHER_BYTES].map((start) => signedAt(start));
-  const fields: FieldMapping[] = [];
+  const traces = sample.live.count * sample.weight;
+  const fields: LineField[] = [];
   for (const field of [mapping.inline, mapping.crossline, ...named.inline, ...named.crossline, ...usual]) {
-    if (fields.length === MOST_FIELDS_PAIRED || fields.some((other) => isSameField(other, field))) continue;
-    const { count } = await lineRange(sample.column(field), job);
-    if (count > 1 && count <= 0.75 * sample.traces.count * sample.weight) fields.push(field);
+    if (fields.some((other) => isSameField(other.field, field))) continue;
+    fields.push(lineFieldOf(field, sample.column(field)));
+    await job.checkpoint();
   }
-
-  const choices: LineChoice[] = [];
-  for (const inline of fields) {
-    for (const crossline of fields.filter((field) => field !== inline)) {
-      const choice = await tryLines(sample, [inline, crossline], named, job);
-      if (choice) choices.push(choice);
-    }
-  }
-  return choices.sort((a, b) => b.merit - a.merit);
-}
-
-/** The first key that holds of those that need no grid: the named bytes, shots, or the CDP number of a 2D line. */
-export async function gridlessChoice(
-  sample: HeaderSample,
-  mapping: ByteMapping,
-  named: NamedBytes,
-  job: Job,
-): Promise<LineChoice | null> {
-  const { sourceX, sourceY, receiverX, receiverY, offset } = sample.traces;
-  const shots = [SHOT_KEY.inline, SHOT_KEY.crossline];
-  const [records, channels, cdps] = [...shots, CDP].map(
-    (field) => steadiness(sample.column(field), 1).changes,
-  );
-  const isOneShot =
-    isConstant(sourceX) && isConstant(sourceY) && ![offset, receiverX, receiverY].every(isConstant);
-  const isInShotOrder =
-    isOneShot || (records > 0 && records < channels && records < cdps && !isConstant(offset));
-  // Where the current inline bytes hold a vendor's changing values, any field that stays put will do instead.
-  const inlines = [mapping.inline, ...[...INLINE_BYTES, ...OTHER_BYTES].map((start) => signedAt(start))];
-  const steadyInline = inlines.find((field) => isConstant(sample.column(field))) ?? mapping.inline;
-  const pairs = [
-    ...named.inline.flatMap((inline) => named.crossline.map((crossline) => [inline, crossline])),
-    ...(isInShotOrder ? [shots, [steadyInline, CDP]] : [[steadyInline, CDP], shots]),
-  ];
-  for (const pair of pairs) {
-    const choice = await tryLines(sample, pair, named, job);
-    if (choice) return choice;
-  }
-  return null;
+  // A running trace counter has a number for every bin, so beside another changing field it is no line number.
+  const changing = fields.filter(({ lines }) => lines > 1 && lines <= 0.6 * traces);
+  const offsets = linesSpanned(sample.live.offset);
+  return cross(changing, changing, (inline, crossline) => ({ inline, crossline }))
+    .filter(({ inline, crossline }) => {
+      const cells = inline.lines * crossline.lines;
+      // More traces than cells and offsets to tell them apart must be duplicates, even if none was sampled.
+      return inline !== crossline && traces >= LEAST_FILL * cells && traces <= 1.8 * cells * offsets;
+    })
+    .map((choice) => ({
+      choice,
+      has: Object.values(QUALITIES).map((of) => Number(of(choice, { mapping, named }))),
+    }))
+    .sort((a, b) => a.has.reduce((order, own, at) => order || descending(own, b.has[at]), 0))
+    .map(({ choice }) => choice);
 }

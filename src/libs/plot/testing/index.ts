@@ -1,7 +1,5 @@
-import { analyse } from '@/src/libs/qc';
-import { DEFAULT_MAPPING } from '@/src/libs/segy';
+import { imported } from '@/src/libs/analysis/testing';
 import { writeSegy } from '@/src/libs/synthetic';
-import { memorySource } from '@/src/utils/byteSource';
 import { createJob } from '@/src/utils/job';
 
 import { areaOf, defaultLayers, drawPlot, fitView, gridPlot, mapPlot, plotSource } from '..';
@@ -10,7 +8,7 @@ import { toScreen } from '../view';
 /** A file with these trace headers, and both its plots. */
 export async function plotted(headers, spec = {}) {
   const bytes = writeSegy({ samplesPerTrace: 1, traces: headers.map((header) => ({ header })), ...spec });
-  const file = await analyse(memorySource(bytes), DEFAULT_MAPPING, createJob());
+  const file = await imported(bytes);
   const source = await plotSource(file, createJob());
   const map = await mapPlot(source, defaultLayers(source.survey), createJob());
   return { file, source, map, grid: await gridPlot(source, createJob()) };

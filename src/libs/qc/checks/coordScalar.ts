@@ -1,33 +1,65 @@
+import { mode } from 'd3-array';
+
+import { pickByValue } from '@/src/libs/columns';
+import { span } from '@/src/libs/geometry';
 import { isLegalScalar } from '@/src/libs/segy';
 import { formatCount, formatValue } from '@/src/utils/formatNumber';
-import { selectByValue } from '@/src/utils/selectIndexes';
-import { commonest, tally } from '@/src/utils/tally';
 
-import { affecting, type Check, NO_TRACES, verdict } from '../Check';
-import { agreeing, extentAt, span, whereAre } from '../whereAre';
+import { type Check, NO_TRACES, verdict } from '../Check';
 
 function effectOf(scalar: number): string {
   if (Math.abs(scalar) <= 1) return 'coordinates are used as stored';
   return `coordinates are ${scalar < 0 ? 'divided' : 'multiplied'} by ${formatCount(Math.abs(scalar))}`;
 }
 
-export const coordScalar: Check = async ({ survey, traces }, job) => {
-  if (traces.count === 0) return NO_TRACES;
-  const counts = await tally(job, traces.scalar);
-  const usual = commonest(counts);
-  if (counts.size === 1 && isLegalScalar(usual)) {
-    return verdict('pass', `Every trace has scalar ${usual}: ${effectOf(usual)}.`);
-  }
-
-  const odd = await selectByValue(job, traces.scalar, (scalar) => scalar !== usual || !isLegalScalar(scalar));
-  const found = `${whereAre(odd, traces, survey)} ${agreeing(odd, 'has', 'have')} ${span('scalar', ...extentAt(traces.scalar, odd))}`;
-  const others = [...counts.keys()].filter((scalar) => scalar !== usual);
-  const illegal = [usual, ...others].find((scalar) => !isLegalScalar(scalar));
-  let why = `, where the rest have ${usual}. Each trace is scaled by its own, but a loader that takes one for the file would misplace these.`;
-  if (illegal !== undefined) {
-    why = `. ${formatValue(illegal)} is not a power of ten, so it is probably not a scalar, and ${effectOf(illegal)} in error.`;
-  } else if ([usual, ...others].every((scalar) => Math.abs(scalar) <= 1)) {
-    why = `, where the rest have ${usual}. Neither changes a coordinate, but the traces may come from different sources.`;
-  }
-  return verdict('warn', found + why, affecting(odd, traces));
+export const coordScalar: Check<'headers'> = {
+  id: 'coordScalar',
+  reads: 'headers',
+  title: 'Coordinate scalar',
+  evidence: () => ['scalar'],
+  explanation: {
+    summary: 'Whether the scalar is valid, and the same throughout.',
+    tags: ['scalco', 'power of ten'],
+    tests: `
+Warns for traces whose [scalar](coordinates), at bytes 71–72 by default, is neither 0 nor a power of ten up to
+10,000, of either sign. It also warns for those whose scalar is not the file’s commonest.`,
+    causes: [
+      'Files written with different precision were merged.',
+      'Padding traces were left with a scalar of 0.',
+      'The writer stored an exponent, such as −2 for −100, or used the bytes for something else.',
+    ],
+    remedy: `
+Compare the scaled X and Y in the Trace Inventory with the corners on the load sheet. Mixed scalars do no
+harm if each trace’s coordinates match its own, which the [grid fit](check-gridFit) shows, but some programs
+apply the first trace’s scalar to all. Query a scalar that is not a power of ten.`,
+  },
+  rule({ survey, sample }) {
+    if (survey.dataTraces === 0) return NO_TRACES;
+    const usual = mode(sample.live.scalar);
+    let [min, max] = [Infinity, -Infinity];
+    let illegal = isLegalScalar(usual) ? null : usual;
+    const isOdd = (scalar: number): boolean => scalar !== usual || illegal === usual;
+    return {
+      columns: ['scalar'],
+      visit: ({ scalar: scalars, count }, cells, pick) =>
+        pickByValue(scalars, count, isOdd, (row) => {
+          if (cells[row] < 0) return;
+          const scalar = scalars[row];
+          if (scalar < min) min = scalar;
+          if (scalar > max) max = scalar;
+          if (illegal === null && !isLegalScalar(scalar)) illegal = scalar;
+          pick(row);
+        }),
+      conclude({ count, who, verb, details }) {
+        if (count === 0) return verdict('pass', `Every trace has scalar ${usual}: ${effectOf(usual)}.`);
+        let why = `, where the rest have ${usual}. Each trace is scaled by its own, but a loader that takes one for the file would misplace these.`;
+        if (illegal !== null) {
+          why = `. ${formatValue(illegal)} is not a power of ten, so it is probably not a scalar, and ${effectOf(illegal)} in error.`;
+        } else if ([usual, min, max].every((scalar) => Math.abs(scalar) <= 1)) {
+          why = `, where the rest have ${usual}. Neither changes a coordinate, but the traces may come from different sources.`;
+        }
+        return verdict('warn', `${who} ${verb('has', 'have')} ${span('scalar', min, max)}${why}`, details);
+      },
+    };
+  },
 };

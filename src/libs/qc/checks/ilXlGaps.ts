@@ -1,40 +1,123 @@
-import { type Gaps, MOST_LISTED } from '@/src/libs/geometry';
-import { extentOf } from '@/src/utils/extentOf';
-import { countOf } from '@/src/utils/formatNumber';
+import { sum } from 'd3-array';
 
-import { type Check, NO_GRID, NO_LINE_NUMBERS, verdict } from '../Check';
-import { span } from '../whereAre';
+import {
+  alongLine,
+  isGrid,
+  KEYS,
+  type LostChannels,
+  MOST_LISTED,
+  span,
+  type Survey,
+} from '@/src/libs/geometry';
+import { countOf, formatCount } from '@/src/utils/formatNumber';
 
-function describeHoles({ holes, holeCells, absentInlines, absentCrosslines }: Gaps): string {
-  const [inlines, crosslines] = ['inline', 'crossline'].map((noun, axis) => {
-    const { min, max } = extentOf(holeCells.map((cell) => cell[axis]));
-    return span(noun, min, max);
-  });
-  const absent = [
-    absentInlines > 0 && countOf(absentInlines, 'whole inline'),
-    absentCrosslines > 0 && countOf(absentCrosslines, 'whole crossline'),
-  ].filter(Boolean);
-  const where = `${holes > holeCells.length ? 'the first within ' : ''}${inlines}, ${crosslines}`;
-  const including = absent.length > 0 ? `, including ${absent.join(' and ')}` : '';
-  return `${countOf(holes, 'hole')} inside the survey (${where})${including}: traces were dropped or never recorded.`;
+import { type Check, unnumbered, verdict } from '../Check';
+import { listSome } from '../describePlaces';
+
+const MOST_SENTENCES = 4;
+
+const capitalised = (text: string): string => text[0].toUpperCase() + text.slice(1);
+
+/** The noun for the numbers of a single line, or null for a grid. */
+function nounAlong({ numbering }: Survey): string | null {
+  const key = numbering && !isGrid(numbering) && alongLine(numbering).key;
+  return key ? KEYS[key].noun : null;
 }
 
-export const ilXlGaps: Check = ({ survey, gaps }) => {
-  if (!survey.numbering) return NO_LINE_NUMBERS;
-  if (survey.numbering.shape === 'sparse') return NO_GRID;
-  if (!gaps) {
-    return verdict(
-      'skipped',
-      'The traces are not sorted by line, so an empty cell may be filled beyond the inventory bound.',
-    );
+/** A sentence for each run of records that lack the same, and one for the channels that none has. */
+function describeLost({ records, channels }: LostChannels, step: number): string[] {
+  const runs: (LostChannels['records'][number] & { last: number })[] = [];
+  for (const lost of records) {
+    const run = runs[runs.length - 1];
+    const goesOn =
+      run?.last === lost.record - step && run.channels === lost.channels && run.expected === lost.expected;
+    if (goesOn) run.last = lost.record;
+    else runs.push({ ...lost, last: lost.record });
   }
-  const { holes, outside, holeCells, outsideCells } = gaps;
-  if (holes + outside === 0) return verdict('pass', 'Every cell of the grid has a trace.');
-
-  const ragged = `${countOf(outside, 'cell')} outside a ragged outline, which is usual where a survey is not a rectangle.`;
-  const parts = [holes > 0 ? describeHoles(gaps) : 'No holes inside the survey.', outside > 0 && ragged];
-  return verdict('warn', parts.filter(Boolean).join(' '), {
-    count: holes + outside,
-    cells: [...holeCells, ...outsideCells].slice(0, MOST_LISTED),
+  const sentences = runs.map(({ record, last, channels: held, expected }) => {
+    const which = capitalised(span('record', record, last));
+    if (held === 0) return `${which} ${record === last ? 'is' : 'are'} missing.`;
+    return `${which} ${record === last ? 'has' : 'have'} ${formatCount(held)} of ${countOf(expected, 'channel')}.`;
   });
+  const shown = sentences.length > MOST_SENTENCES ? MOST_SENTENCES - 1 : MOST_SENTENCES;
+  const more = sum(runs.slice(shown), ({ record, last }) => (last - record) / step + 1);
+  return [
+    ...sentences.slice(0, shown),
+    ...(more > 0 ? [`${countOf(more, 'more record')} lack channels or are missing.`] : []),
+    ...(channels.length > 0
+      ? [
+          `No record has ${listSome(
+            channels.map((one) => `channel ${one}`),
+            'others',
+          )}.`,
+        ]
+      : []),
+  ];
+}
+
+export const ilXlGaps: Check<'headers'> = {
+  id: 'ilXlGaps',
+  reads: 'headers',
+  title: 'Missing grid cells',
+  wordsFor(survey) {
+    if (survey.kind === 'shots') return { title: 'Missing records and channels' };
+    const noun = nounAlong(survey);
+    if (noun && survey.numbering!.binCount > 1) return { title: `Missing ${noun}s`, unit: noun };
+    return survey.kind === 'line' || survey.kind === 'unknown'
+      ? { title: 'Missing traces' }
+      : { unit: 'cell' };
+  },
+  explanation: {
+    summary: 'Bins within the line ranges that have no trace.',
+    tags: ['gaps', 'holes', 'missing lines', 'coverage', 'ragged outline'],
+    tests: `
+Warns for cells of the [grid](inline-crossline-fold) that hold no trace, and counts cells, not traces. It
+uses the file’s own line steps, so a file of every second inline has no gaps.
+
+The finding tells holes (enclosed cells and absent lines) from cells outside a ragged outline. Where the scan
+stopped at its bound, cells beyond it do not count, and a file that is not sorted by line is not checked.`,
+    causes: [
+      'The survey is not a rectangle. This is normal.',
+      'An obstacle, such as a platform or a village, left a hole.',
+      'Lines were lost in an export, or the file was cut short.',
+      'A wrong line number in one trace stretched the ranges.',
+    ],
+    remedy: `
+Compare the grid plot with the coverage map that came with the delivery. Query holes that it does not show,
+and any whole line that is absent.`,
+  },
+  rule({ survey, gaps }) {
+    const { numbering } = survey;
+    if (!numbering) return unnumbered(survey);
+    if (!gaps)
+      return verdict(
+        'skipped',
+        'The traces are not in order, so a gap may be filled in the part not yet read.',
+      );
+    const { holes, outside, outsideCells, lost } = gaps;
+    const noun = nounAlong(survey);
+    if (holes.count + outside === 0) {
+      if (lost) return verdict('pass', 'No record is missing, and none lacks channels.');
+      return verdict('pass', noun ? `No ${noun} is missing.` : 'Every cell of the grid has a trace.');
+    }
+
+    const where = `(${listSome(holes.groups)})`;
+    const dropped = 'traces were dropped or never recorded';
+    let sentences = [`${countOf(holes.count, 'hole')} inside the survey ${where}: ${dropped}.`];
+    if (lost) sentences = describeLost(lost, numbering.rows.step);
+    else if (noun)
+      sentences = [
+        `${countOf(holes.count, noun)} ${holes.count === 1 ? 'is' : 'are'} missing ${where}: ${dropped}.`,
+      ];
+    else if (holes.count === 0) sentences = ['No holes inside the survey.'];
+    if (outside > 0)
+      sentences.push(
+        `${countOf(outside, 'cell')} outside a ragged outline, which is usual where a survey is not a rectangle.`,
+      );
+    return verdict('warn', sentences.join(' '), {
+      count: holes.count + outside,
+      cells: [...holes.listed.map(({ cell }) => cell!), ...outsideCells].slice(0, MOST_LISTED),
+      groups: holes.groups,
+    });
+  },
 };

@@ -1,9 +1,16 @@
-import { formatLineRange } from '@/src/libs/geometry';
+import { ASTRAY, BLANK, describeRanges, keyColumns, KEYS, listKeys, type Survey } from '@/src/libs/geometry';
 import { type ByteMapping, isSameField } from '@/src/libs/segy';
 import { formatValue } from '@/src/utils/formatNumber';
 
-import { affecting, affectingAll, type Check, NO_TRACES, verdict } from '../Check';
-import { whereAre } from '../whereAre';
+import {
+  affectingAll,
+  type Check,
+  type CheckInputs,
+  NO_TRACES,
+  type Scan,
+  type Verdict,
+  verdict,
+} from '../Check';
 
 function whereElse(mapping: ByteMapping, suggested: ByteMapping = mapping): string {
   const moved = (['inline', 'crossline'] as const).filter(
@@ -13,25 +20,97 @@ function whereElse(mapping: ByteMapping, suggested: ByteMapping = mapping): stri
   return `Try ${moved.map((name) => `${name} at byte ${suggested[name].startByte}`).join(' and ')} in Byte Mapping.`;
 }
 
-export const lineNumbers: Check = ({ survey, traces, inventory, mapping, suggested }) => {
-  if (traces.count === 0) return NO_TRACES;
-  const { numbering } = survey;
-  const bytes = `bytes ${mapping.inline.startByte} and ${mapping.crossline.startByte}`;
-  const ranges =
-    numbering && `${formatLineRange(numbering.inlines)} and ${formatLineRange(numbering.crosslines)}`;
-  if (numbering && numbering.shape !== 'sparse') {
-    const found = `Inline and crossline at ${bytes} run ${ranges}`;
-    const { unnumbered } = traces;
-    if (unnumbered.length === 0) return verdict('pass', `${found}.`);
-    const which = whereAre(unnumbered, inventory, { numbering: null });
-    const message = `${found}, but both are 0 in ${which}: probably padding or blank headers, left out of the grid.`;
-    return verdict('warn', message, affecting(unnumbered));
+function withoutNumbering({ survey, mapping, suggestion, sample }: CheckInputs['headers']): Verdict {
+  const { kind, keys } = survey;
+  if (kind === 'line' || kind === 'shots') {
+    if (!keys)
+      return verdict('skipped', 'The traces have no numbers, so they are taken in the file’s order.');
+    const numbers = `The ${listKeys(keys)
+      .map((key) => KEYS[key].noun)
+      .join(' and ')} numbers`;
+    return verdict(
+      'warn',
+      `${numbers} are too scattered to tell whether any is missing.`,
+      affectingAll(survey),
+    );
   }
+  if (survey.traces === 1) return verdict('skipped', 'A single trace needs no numbers.');
+  const isUnset = sample.live.inline.every((value, row) => value === 0 && sample.live.crossline[row] === 0);
+  const found = `Inline and crossline at bytes ${mapping.inline.startByte} and ${mapping.crossline.startByte} ${isUnset ? 'are not set' : 'form no grid'}`;
+  const what =
+    kind === 'unknown' ? ', and no CDP or record number steps' : ', though the data look like a 3D volume';
+  return verdict('warn', `${found}${what}. ${whereElse(mapping, suggestion?.mapping)}`, affectingAll(survey));
+}
 
-  const pair = [traces.inline[0], traces.crossline[0]].map(formatValue);
-  const constant = `are ${pair[0] === pair[1] ? `both ${pair[0]}` : pair.join(' and ')} in every trace`;
-  const found = numbering ? `run ${ranges} and fill under 1% of that grid` : constant;
-  const next = whereElse(mapping, suggested);
-  const message = `Inline and crossline at ${bytes} ${found}: not a 3D volume, or numbered elsewhere. ${next}`;
-  return verdict('warn', message, affectingAll(traces, traces));
+function scanNumbers(survey: Survey): Scan {
+  const keys = listKeys(survey.keys);
+  let example = '';
+  let blanks = 0;
+  return {
+    columns: [],
+    visit(chunk, cells, pick) {
+      if (survey.unnumberedTraces === 0) return;
+      for (let row = 0; row < cells.length; row++) {
+        if (cells[row] !== ASTRAY && cells[row] !== BLANK) continue;
+        pick(row);
+        if (cells[row] === BLANK) blanks++;
+        else
+          example ||= keys
+            .map((key) => `${KEYS[key].noun} ${formatValue(chunk[KEYS[key].column][row])}`)
+            .join(', ');
+      }
+    },
+    conclude({ count, who, verb, details }) {
+      const ranges = describeRanges({ ...survey, isPartial: false });
+      const found = `${ranges.map(({ label, value }) => `${label}: ${value}`).join('. ')}.`;
+      if (count === 0) return verdict('pass', found);
+      const fault = example
+        ? `${verb('is', 'are')} numbered apart from the rest${verb(', as', ', such as')} ${example}${blanks > 0 ? ', or not at all' : ''}: probably mistyped`
+        : `${verb('has', 'have')} only 0 for ${keys.map((key) => KEYS[key].noun).join(' and ')}: probably padding or blank headers`;
+      return verdict(
+        'warn',
+        `${who} ${fault}, and left out of the other checks of the numbers. ${found}`,
+        details,
+      );
+    },
+  };
+}
+
+export const lineNumbers: Check<'headers'> = {
+  id: 'lineNumbers',
+  reads: 'headers',
+  title: 'Line numbers',
+  wordsFor({ keys, kind }) {
+    if (kind === 'shots') return { title: 'Record and channel numbers' };
+    return keys && !keys.rows ? { title: `${KEYS[keys.columns].title} numbers` } : {};
+  },
+  evidence: ({ keys }) => (keys ? keyColumns(keys) : ['inline', 'crossline']),
+  explanation: {
+    summary: 'Whether the mapped bytes hold inline and crossline numbers at all.',
+    tags: ['not a 3D volume', 'numbered elsewhere', '2D'],
+    tests: `
+Warns when [inline and crossline](inline-crossline-fold) are zero in every trace, or are one constant pair
+over more than two traces of a revision 0 file. Duplicates, missing cells, fold and the grid fit are then not
+checked.
+
+It also warns when the pairs fill under 1% of the grid that they span. Then only missing cells and the grid
+fit are not checked.
+
+When only some traces have both numbers zero, in a survey that does not reach there, it warns of those traces.
+They are padding or blank headers, and are left out of the grid so that they hide none of its faults.`,
+    causes: [
+      'The line numbers are at other bytes.',
+      'The file is a 2D line or shot records, which have no inlines.',
+      'A revision 0 writer used bytes 189–196 for something else.',
+      'One wild line number makes the grid enormous.',
+    ],
+    remedy: `
+Try the suggested mapping, or set the [byte mapping](byte-mapping) from the text header. For a 2D line, map
+the CDP number (byte 21) as the crossline. For shots, map the field record (9) as the inline and the channel
+(13) as the crossline.`,
+  },
+  rule(input) {
+    if (input.survey.traces === 0) return NO_TRACES;
+    return input.survey.numbering ? scanNumbers(input.survey) : withoutNumbering(input);
+  },
 };

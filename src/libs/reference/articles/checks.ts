@@ -1,10 +1,6 @@
-import { CHECK_TITLES, type CheckId } from '@/src/libs/qc';
+import { CHECKS } from '@/src/libs/qc';
 
 import type { ArticleText } from '../Article';
-import type { CheckNote } from './CheckNote';
-import { GEOMETRY_CHECK_NOTES } from './geometryCheckNotes';
-import { HEADER_CHECK_NOTES } from './headerCheckNotes';
-import { POSITION_CHECK_NOTES } from './positionCheckNotes';
 
 const QC_RESULTS: ArticleText = {
   id: 'qc-results',
@@ -35,22 +31,16 @@ rest against the delivery papers.
 `,
 };
 
-const NOTES: Record<CheckId, CheckNote> = {
-  ...HEADER_CHECK_NOTES,
-  ...GEOMETRY_CHECK_NOTES,
-  ...POSITION_CHECK_NOTES,
-};
-
-function checkArticle(check: CheckId): ArticleText {
-  const { summary, tags, tests, causes, remedy } = NOTES[check];
+function checkArticle({ id, title, explanation }: (typeof CHECKS)[number]): ArticleText {
+  const { summary, tags, tests, causes, remedy } = explanation;
   const causeList = causes.map((cause) => `- ${cause}`).join('\n');
   return {
-    id: `check-${check}`,
-    title: CHECK_TITLES[check],
+    id: `check-${id}`,
+    title,
     summary,
     tags: ['QC', 'check', ...tags],
     body: ['## What it tests', tests, '## Likely causes', causeList, '## What to do', remedy].join('\n\n'),
   };
 }
 
-export const CHECK_ARTICLES = [QC_RESULTS, ...(Object.keys(CHECK_TITLES) as CheckId[]).map(checkArticle)];
+export const CHECK_ARTICLES = [QC_RESULTS, ...CHECKS.map(checkArticle)];

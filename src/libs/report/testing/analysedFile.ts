@@ -1,14 +1,12 @@
-import { analyse } from '@/src/libs/qc';
-import { DEFAULT_MAPPING } from '@/src/libs/segy';
+import { analysed } from '@/src/libs/analysis/testing';
 import { stackBytes } from '@/src/libs/segy/testing';
-import { memorySource } from '@/src/utils/byteSource';
-import { createJob } from '@/src/utils/job';
 
-export async function analysedFile(spec = {}, mapping = DEFAULT_MAPPING) {
-  return { ...(await analyse(memorySource(stackBytes(spec)), mapping, createJob())), mapping };
+export function analysedFile(spec = {}, mapping = {}) {
+  return analysed(stackBytes(spec), { mapping });
 }
 
 /** As if the file went on past the traces that were scanned. */
-export function pastTheBound(file) {
-  return { ...file, segy: { ...file.segy, layout: { ...file.segy.layout, traceCount: 300_000 } } };
+export function pastTheBound({ analysis, ...file }) {
+  const survey = { ...analysis.survey, isPartial: true };
+  return { ...file, analysis: { ...analysis, survey, coverage: { headers: 40, samples: 40 } } };
 }

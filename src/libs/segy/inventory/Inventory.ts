@@ -1,60 +1,34 @@
-import { locateTrace, type Segy } from '../Segy';
+import type { Columns, Table } from '@/src/libs/columns';
 
-export const INVENTORY_COLUMNS = [
-  'inline',
-  'crossline',
-  'x',
-  'y',
-  'scalar',
-  'offset',
-  'sourceX',
-  'sourceY',
-  'receiverX',
-  'receiverY',
-  'coordinateUnits',
-  'traceId',
-  'statedSamples',
-  'statedInterval',
-] as const;
+export const INVENTORY_TITLES = {
+  inline: 'Inline',
+  crossline: 'Crossline',
+  x: 'CDP X',
+  y: 'CDP Y',
+  scalar: 'Scalar',
+  offset: 'Offset',
+  sourceX: 'Source X',
+  sourceY: 'Source Y',
+  receiverX: 'Receiver X',
+  receiverY: 'Receiver Y',
+  coordinateUnits: 'Units',
+  traceId: 'Code',
+  statedSamples: 'Samples',
+  statedInterval: 'Interval µs',
+  record: 'Record',
+  channel: 'Channel',
+  cdp: 'CDP',
+  sourcePoint: 'Source point',
+  shotpoint: 'Shotpoint',
+};
 
-export type InventoryColumn = (typeof INVENTORY_COLUMNS)[number];
+export type InventoryColumn = keyof typeof INVENTORY_TITLES;
 
-/** The scanned trace headers, a column for each field. Coordinates are scaled, and every value is finite. */
-export type Inventory = Record<InventoryColumn, Float64Array> & { count: number };
+/** Their order is that of the stored chunks. */
+export const INVENTORY_COLUMNS = Object.keys(INVENTORY_TITLES) as InventoryColumn[];
 
-export function createInventory(count: number, columnOf: (name: InventoryColumn) => Float64Array): Inventory {
-  const columns = Object.fromEntries(INVENTORY_COLUMNS.map((name) => [name, columnOf(name)]));
-  return { ...(columns as Record<InventoryColumn, Float64Array>), count };
-}
+/** The scanned trace headers, a column for each field. Scalars are applied, and every value is finite. */
+export type Inventory = Columns<InventoryColumn>;
 
-export interface TraceHeaderRow {
-  traceIndex: number;
-  inline: number;
-  crossline: number;
-  x: number;
-  y: number;
-  scalar: number;
-  offset: number;
-  /** The length in use, whatever the header states. */
-  nsamples: number;
-  byteOffset: number;
-}
-
-export function inventoryRow(
-  segy: Omit<Segy, 'source'>,
-  inventory: Inventory,
-  traceIndex: number,
-): TraceHeaderRow {
-  const { start, sampleCount } = locateTrace(segy, traceIndex);
-  return {
-    traceIndex,
-    inline: inventory.inline[traceIndex],
-    crossline: inventory.crossline[traceIndex],
-    x: inventory.x[traceIndex],
-    y: inventory.y[traceIndex],
-    scalar: inventory.scalar[traceIndex],
-    offset: inventory.offset[traceIndex],
-    nsamples: sampleCount,
-    byteOffset: start,
-  };
-}
+/** Some of its rows, in memory. */
+export type HeaderTable = Table<InventoryColumn>;

@@ -4,7 +4,7 @@ import type { Job } from '@/src/utils/job';
 import { afterStandardHeader, EXTENSION_FIELDS } from '../fields/extensionFields';
 import type { Segy } from '../Segy';
 import type { ByteMapping } from './byteMapping';
-import { forEachHeaderBlock, scannedCount } from './headerBlocks';
+import { forEachHeaderBlock } from './headerBlocks';
 import { type TraceField, traceFieldsUnder } from './mappedFields';
 import { readColumn } from './readColumn';
 
@@ -30,9 +30,13 @@ function fieldsOf({ layout }: Segy, mapping: ByteMapping): TraceField[] {
   return [...traceFieldsUnder(mapping), ...(layout.hasExtension ? extension : [])];
 }
 
-/** The range of each trace header field that is mapped, or is not zero throughout. */
-export async function headerRanges(segy: Segy, mapping: ByteMapping, job: Job): Promise<HeaderRange[]> {
-  const count = scannedCount(segy);
+/** Over the first `count` traces, the range of each field that is mapped, or is not zero throughout. */
+export async function headerRanges(
+  segy: Segy,
+  mapping: ByteMapping,
+  count: number,
+  job: Job,
+): Promise<HeaderRange[]> {
   const stretches = Math.min(count, MOST_STRETCHES);
   const ranges = fieldsOf(segy, mapping).map((field) => ({
     field,
@@ -44,7 +48,7 @@ export async function headerRanges(segy: Segy, mapping: ByteMapping, job: Job): 
     },
   }));
 
-  await forEachHeaderBlock(segy, job, async (block, firstIndex) => {
+  await forEachHeaderBlock(segy, 0, count, job, async (block, firstIndex) => {
     const values = new Float64Array(block.count);
     const parts: { stretch: number; values: Float64Array }[] = [];
     for (let from = 0; from < block.count;) {

@@ -1,3 +1,4 @@
+import { constantColumn, createTable } from '@/src/libs/columns';
 import { isConstant } from '@/src/utils/isConstant';
 import type { Job } from '@/src/utils/job';
 
@@ -7,8 +8,8 @@ import { TRACE_FIELDS } from '../fields/traceFields';
 import { applyScalar } from '../scalars';
 import type { Segy } from '../Segy';
 import { type ByteMapping, isFloatType, positionOf } from './byteMapping';
-import { forEachHeaderBlock, type HeaderBlock, scannedCount } from './headerBlocks';
-import { createInventory, type Inventory, INVENTORY_COLUMNS, type InventoryColumn } from './Inventory';
+import { forEachHeaderBlock, type HeaderBlock } from './headerBlocks';
+import { type HeaderTable, INVENTORY_COLUMNS, type InventoryColumn } from './Inventory';
 import { readColumn } from './readColumn';
 
 type Positions = Record<InventoryColumn, FieldPosition>;
@@ -23,6 +24,8 @@ const COORDINATES = COORDINATE_PAIRS.flat();
 const EXTENDABLE: InventoryColumn[][] = [
   ...COORDINATE_PAIRS,
   ['offset'],
+  ['record'],
+  ['cdp'],
   ['statedSamples'],
   ['statedInterval'],
 ];
@@ -57,7 +60,7 @@ function applyExtension(
   block: HeaderBlock,
   positions: Positions,
   group: InventoryColumn[],
-  into: Inventory,
+  into: HeaderTable,
 ): void {
   const twins = group.flatMap((name) => extendedTwinOf(positions[name]) ?? []);
   if (twins.length < group.length) return;
@@ -75,12 +78,8 @@ function applyExtension(
   }
 }
 
-/** The inventory of the headers in one block, read into `into`. */
-export function readInventory(
-  block: HeaderBlock,
-  mapping: ByteMapping,
-  into: Inventory = createInventory(block.count, () => new Float64Array(block.count)),
-): Inventory {
+/** Reads a block's headers into `into`. Gives the columns that are known to hold one value throughout. */
+function readInto(block: HeaderBlock, mapping: ByteMapping, into: HeaderTable): Set<InventoryColumn> {
   const positions = positionsOf(mapping);
   const constant = new Set(
     INVENTORY_COLUMNS.filter((name) => readColumn(block, positions[name], into[name])),
@@ -89,22 +88,54 @@ export function readInventory(
   for (const name of ['inline', 'crossline'] as const) {
     if (isFloatType(mapping[name].type)) into[name].set(into[name].map((value) => Math.round(value) || 0));
   }
-  const hasOneScalar = constant.has('scalar') || isConstant(into.scalar);
-  for (const name of COORDINATES) {
-    if (!hasOneScalar) scaleEach(into[name], into.scalar);
-    else if (constant.has(name)) into[name].fill(applyScalar(into[name][0], into.scalar[0]));
-    else scaleAll(into[name], into.scalar[0]);
+  function scale(names: InventoryColumn[], scalars: Float64Array, hasOneScalar: boolean): void {
+    for (const name of names) {
+      if (constant.has(name) && (hasOneScalar || into[name][0] === 0))
+        into[name].fill(applyScalar(into[name][0], scalars[0]));
+      else if (hasOneScalar) scaleAll(into[name], scalars[0]);
+      else {
+        scaleEach(into[name], scalars);
+        constant.delete(name);
+      }
+    }
   }
-  if (block.hasExtension) for (const group of EXTENDABLE) applyExtension(block, positions, group, into);
-  return into;
+  scale(COORDINATES, into.scalar, constant.has('scalar') || isConstant(into.scalar));
+  if (!constant.has('shotpoint') || into.shotpoint[0] !== 0) {
+    const scalars = new Float64Array(block.count);
+    scale(['shotpoint'], scalars, readColumn(block, TRACE_FIELDS.shotpointScalar, scalars));
+  }
+  for (const group of block.hasExtension ? EXTENDABLE : []) {
+    applyExtension(block, positions, group, into);
+    for (const name of group) constant.delete(name);
+  }
+  return constant;
 }
 
-export async function scanInventory(segy: Segy, mapping: ByteMapping, job: Job): Promise<Inventory> {
-  const count = scannedCount(segy);
-  const inventory = createInventory(count, () => new Float64Array(count));
-  await forEachHeaderBlock(segy, job, (block, first) => {
-    const part = createInventory(block.count, (name) => inventory[name].subarray(first, first + block.count));
-    readInventory(block, mapping, part);
+/** The inventory of the headers in one block. */
+export function readInventory(block: HeaderBlock, mapping: ByteMapping): HeaderTable {
+  const rows = createTable(INVENTORY_COLUMNS, block.count);
+  readInto(block, mapping, rows);
+  return rows;
+}
+
+/** The inventory of `count` traces from `first`. */
+export async function scanInventory(
+  segy: Segy,
+  mapping: ByteMapping,
+  first: number,
+  count: number,
+  job: Job,
+): Promise<HeaderTable> {
+  const rows = createTable(INVENTORY_COLUMNS, count);
+  const unchanging = new Set(INVENTORY_COLUMNS);
+  await forEachHeaderBlock(segy, first, count, job, (block, row) => {
+    const part = createTable(INVENTORY_COLUMNS, block.count, (name) =>
+      rows[name].subarray(row, row + block.count),
+    );
+    const constant = readInto(block, mapping, part);
+    for (const name of unchanging)
+      if (!constant.has(name) || part[name][0] !== rows[name][0]) unchanging.delete(name);
   });
-  return inventory;
+  for (const name of unchanging) rows[name] = constantColumn(rows[name][0], count);
+  return rows;
 }

@@ -126,7 +126,7 @@ const sampleInterval: Explanation = ({ header, layout: { sampleIntervalUs, decla
 const trailer: Explanation = ({ layout: { trailerRecords } }) =>
   trailerRecords > 0 && `The file ends with ${countOf(trailerRecords, 'trailer record')} after its traces.`;
 
-const trailingBytes: Explanation = ({ layout }) =>
+export const explainTrailingBytes = ({ layout }: Pick<Reading, 'layout'>): string | false =>
   layout.trailingBytes > 0 &&
   `The last ${countOf(layout.trailingBytes, 'byte')} hold no whole trace that can be found, and were left out.`;
 
@@ -155,7 +155,7 @@ const EXPLANATIONS = [
   sampleCount,
   sampleInterval,
   trailer,
-  trailingBytes,
+  explainTrailingBytes,
   doubt,
   timeScalar,
   layoutStanza,

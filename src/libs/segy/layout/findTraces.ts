@@ -4,6 +4,7 @@ import type { Job } from '@/src/utils/job';
 import { INVENTORY_BOUND } from '../sizes';
 import type { ArrangementChoice } from './chooseArrangement';
 import { likenessAt } from './compareHeaders';
+import { countSoundTraces } from './countSoundTraces';
 import { isProved } from './criteria';
 import type { Candidate } from './gatherEvidence';
 import { fixedTraceStart, traceStride, type UnreadCause } from './Layout';
@@ -21,12 +22,7 @@ export interface FoundTraces extends Candidate {
   stoppedAtBound: boolean;
 }
 
-const MOST_BYTES_SEARCHED = 16_384;
-
-/**
- * Keeps the real ones of `count` supposed traces. Past lost bytes, or in padding, the headers stop being headers,
- * so this steps back from the end to a sound one and then bisects.
- */
+/** Keeps the real ones of `count` supposed traces. */
 async function soundTraces(
   source: ByteSource,
   candidate: Candidate,
@@ -40,26 +36,7 @@ async function soundTraces(
     !candidate.dividesExactly &&
     (await likenessAt(source, candidate.reference, lastStart)) === 'alike';
 
-  async function isSound(index: number): Promise<boolean> {
-    if (index <= 0) return true;
-    const likeness = await likenessAt(source, candidate.reference, startOf(index));
-    if (hasShifted) return likeness === 'alike';
-    if (likeness !== 'blank') return likeness !== 'unlike';
-    // A blank header before samples is a trace. Zeros throughout are padding.
-    const length = Math.min(MOST_BYTES_SEARCHED, startOf(index + 1) - startOf(index));
-    return (await source.read(startOf(index), length)).some((byte) => byte !== 0);
-  }
-
-  let sound = count - 1;
-  let traceCount = count;
-  for (let step = 1; !(await isSound(sound)); step *= 2)
-    [traceCount, sound] = [sound, Math.max(0, sound - step)];
-  while (traceCount - sound > 1) {
-    const middle = Math.floor((sound + traceCount) / 2);
-    if (await isSound(middle)) sound = middle;
-    else traceCount = middle;
-  }
-
+  const traceCount = await countSoundTraces(source, candidate.reference, count, startOf, hasShifted);
   const end = startOf(traceCount);
   const unreadCause = await unreadCauseOf(
     source,

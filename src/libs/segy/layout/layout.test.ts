@@ -4,7 +4,7 @@ import { writeFileHeader, writeTrace } from '@/src/libs/synthetic';
 import { viewOf } from '@/src/utils/byteSource';
 import { createJob } from '@/src/utils/job';
 
-import { DEFAULT_MAPPING, isDecoded, isInventoryTruncated, openSegy, readTraceHeader, scanSegy } from '..';
+import { isDecoded, openSegy, readTraceHeader } from '..';
 import { joined, noise, repeatingSource, scan, stackBytes, stackTraces, withHeader } from '../testing';
 
 const STRIDE = 240 + 30 * 4;
@@ -340,11 +340,11 @@ describe('large files', () => {
   }
 
   test('the inventory stops at 250,000 traces, and the count does not', async () => {
-    const { segy, inventory } = await scanSegy(numberedFile(2, 250_003), DEFAULT_MAPPING, createJob());
+    const { segy, inventory, analysis } = await scan(numberedFile(2, 250_003));
     expect([segy.layout.traceCount, inventory.count, inventory.crossline[249_999]]).toEqual([
       250_003, 250_000, 249_999,
     ]);
-    expect(isInventoryTruncated(segy.layout)).toBe(true);
+    expect(analysis.survey.isPartial).toBe(true);
   });
 
   test('with lengths that vary, the count is "at least 250,000"', async () => {
@@ -352,7 +352,7 @@ describe('large files', () => {
       ...[2, 5].map((count) => writeTrace({ samplesPerTrace: count }, { header: { 189: count } })),
     );
     const source = repeatingSource(writeFileHeader({ samplesPerTrace: 2 }), () => pair, pair.length, 125_010);
-    const { segy, inventory } = await scanSegy(source, DEFAULT_MAPPING, createJob());
+    const { segy, inventory } = await scan(source);
     expect(segy.layout).toMatchObject({
       traceCount: 250_000,
       traceCountIsLowerBound: true,

@@ -31,7 +31,7 @@ export async function wasSentAsText(source: ByteSource, from: number): Promise<b
 /** Why the bytes after the last trace, which runs from `lastStart` to `end`, hold no more. Null if there are none. */
 export async function unreadCauseOf(
   source: ByteSource,
-  { arrangement: { dataEnd }, header, reference }: Candidate,
+  { arrangement: { dataEnd }, header, reference }: Pick<Candidate, 'arrangement' | 'header' | 'reference'>,
   lastStart: number,
   end: number,
   isUnderOneTrace: boolean,

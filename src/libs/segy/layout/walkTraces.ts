@@ -1,5 +1,6 @@
-import { type ByteSource, readAtLeast, viewOf } from '@/src/utils/byteSource';
+import { type ByteSource, viewOf } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
+import { BLOCK_BYTES, type ByteRange, readBlocks, WIDEST_GAP } from '@/src/utils/readBlocks';
 
 import { afterStandardHeader, EXTENSION_FIELDS } from '../fields/extensionFields';
 import { TRACE_FIELDS } from '../fields/traceFields';
@@ -13,10 +14,6 @@ export interface TraceTable {
   starts: Float64Array;
   sampleCounts: Float64Array;
 }
-
-export const BLOCK_BYTES = 4 * 2 ** 20;
-/** From this trace length up, one read for each header is quicker than reading the samples between them. */
-export const LONG_TRACE_BYTES = 64 * 2 ** 10;
 
 const SAMPLES = TRACE_FIELDS.samples.start - 1;
 const OWN_EXTRA_HEADERS = afterStandardHeader(EXTENSION_FIELDS.extraHeaders).start - 1;
@@ -39,10 +36,15 @@ export async function walkTraces(
   let length = Infinity;
   let end = dataEnd;
 
-  while (count < capacity && position + headerBytes <= end) {
-    const blockStart = position;
-    const wanted = length < LONG_TRACE_BYTES ? BLOCK_BYTES : headerBytes;
-    const block = await readAtLeast(source, blockStart, wanted, headerBytes);
+  function* plan(): Generator<ByteRange> {
+    while (count < capacity && position + headerBytes <= end)
+      yield {
+        start: position,
+        end: Math.min(end, position + (length < WIDEST_GAP ? BLOCK_BYTES : headerBytes)),
+      };
+  }
+
+  async function stepThrough(block: Uint8Array, { start: blockStart }: ByteRange): Promise<void> {
     const view = viewOf(block);
     const lastHeaderAt = Math.min(view.byteLength, end - blockStart) - headerBytes;
     for (let at = 0; at <= lastHeaderAt && count < capacity; at = position - blockStart) {
@@ -59,9 +61,9 @@ export async function walkTraces(
       sampleCounts[count++] = samples;
       position += length;
     }
-    source.release?.(block);
     await job.checkpoint(Math.max(count / most, position / dataEnd));
   }
+  await readBlocks(source, plan(), job, stepThrough, 1);
   starts[count] = position;
   return firstTraces({ starts, sampleCounts }, count);
 }

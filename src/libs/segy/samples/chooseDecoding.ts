@@ -27,15 +27,17 @@ export function canDecode(layout: Layout): boolean {
   return !isDecoded(layout) && hasDecoder(layout);
 }
 
-/** The layout of an opened file, with the format that its samples are read as. */
+export type Decoding = Pick<Layout, 'decodedAs' | 'evidentFormat'>;
+
+/** The format that an opened file's samples are read as. */
 export async function chooseDecoding(
   segy: Segy,
   { decode, isFormatGiven }: DecodingRequest,
   job: Job,
-): Promise<Layout> {
+): Promise<Decoding> {
   const { layout } = segy;
-  if (!hasDecoder(layout)) return { ...layout, decodedAs: null, evidentFormat: null };
+  if (!hasDecoder(layout)) return { decodedAs: null, evidentFormat: null };
   const evidentFormat = isFormatGiven ? null : await findMislabel(segy, job);
   const isWanted = decode || isFormatGiven || SAMPLE_FORMATS[layout.sampleFormat]?.isDecodedOnImport;
-  return { ...layout, decodedAs: isWanted ? (evidentFormat ?? layout.sampleFormat) : null, evidentFormat };
+  return { decodedAs: isWanted ? (evidentFormat ?? layout.sampleFormat) : null, evidentFormat };
 }

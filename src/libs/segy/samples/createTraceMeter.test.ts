@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 
-import { addTotals, createTraceMeter, histogramClasses, locateTrace, NO_TOTALS, SAMPLE_COLUMNS } from '..';
+import {
+  addTotals,
+  createTraceMeter,
+  histogramClasses,
+  locateTraces,
+  locationAt,
+  NO_TOTALS,
+  SAMPLE_COLUMNS,
+} from '..';
 import { EVERY_FORM, openWritten, seededRandom, VALUES_BY_FORMAT } from './testing';
 
 /** A new meter takes over at trace `resumeAt`. */
@@ -12,8 +20,9 @@ async function measured(form, traces, resumeAt = 0) {
   );
   const into = Object.fromEntries(SAMPLE_COLUMNS.map((name) => [name, new Float64Array(traces.length)]));
   const meters = [createTraceMeter(segy.layout), createTraceMeter(segy.layout)];
+  const locations = await locateTraces(segy, [...traces.keys()]);
   const rows = traces.map((_, row) => {
-    const { samplesStart, sampleCount } = locateTrace(segy, row);
+    const { samplesStart, sampleCount } = locationAt(locations, row);
     meters[row < resumeAt ? 0 : 1].measure(segy.bytes, samplesStart, sampleCount, into, row);
     return Object.fromEntries(SAMPLE_COLUMNS.map((name) => [name, into[name][row]]));
   });

@@ -13,7 +13,7 @@ describe.each(EVERY_FORM)('format $formatCode, $byteOrder-endian', (form) => {
       const out = new Float64Array(Math.ceil(7 / step));
       decodeSamples(
         viewOf(segy.bytes),
-        locateTrace(segy, 1).samplesStart,
+        (await locateTrace(segy, 1)).samplesStart,
         out.length,
         segy.layout,
         out,

@@ -2,8 +2,9 @@ import { viewOf } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
 import { spreadIndexes } from '@/src/utils/spreadIndexes';
 
+import { locateTrace } from '../locateTraces';
 import { IBM_FLOAT, IEEE_FLOAT } from '../sampleFormats';
-import { locateTrace, type Segy } from '../Segy';
+import type { Segy } from '../Segy';
 import { tellFloatsApart } from './tellFloatsApart';
 
 const MOST_TRACES = 24;
@@ -16,7 +17,7 @@ async function readSomeWords(segy: Segy, job: Job): Promise<Int32Array> {
   const words = new Int32Array(MOST_WORDS);
   let filled = 0;
   for (const [place, trace] of traces.entries()) {
-    const { samplesStart, sampleCount } = locateTrace(segy, trace);
+    const { samplesStart, sampleCount } = await locateTrace(segy, trace);
     const count = Math.min(sampleCount, Math.floor(MOST_WORDS / traces.length));
     const first = Math.floor(((sampleCount - count) * (place + 0.5)) / traces.length);
     const view = viewOf(await segy.source.read(samplesStart + 4 * first, 4 * count));

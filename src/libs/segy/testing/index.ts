@@ -1,8 +1,5 @@
+import { imported, wholeInventory } from '@/src/libs/analysis/testing';
 import { binHeader, surveyBins, writeSegy } from '@/src/libs/synthetic';
-import { memorySource } from '@/src/utils/byteSource';
-import { createJob } from '@/src/utils/job';
-
-import { DEFAULT_MAPPING, scanSegy } from '..';
 
 /** Repeatable values that look nothing like a header. */
 export function noise(count, seed = 1) {
@@ -30,8 +27,10 @@ export function withHeader(traces, values, indexes = traces.map((_, index) => in
   });
 }
 
-export function scan(bytes, mapping = {}) {
-  return scanSegy(memorySource(bytes), { ...DEFAULT_MAPPING, ...mapping }, createJob());
+/** A file's layout, with its whole inventory in memory. */
+export async function scan(bytesOrSource, mapping = {}) {
+  const file = await imported(bytesOrSource, { mapping });
+  return { ...file, inventory: await wholeInventory(file) };
 }
 
 export function joined(...parts) {

@@ -1,9 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { analyse } from '@/src/libs/qc';
-import { DEFAULT_MAPPING } from '@/src/libs/segy';
-import { memorySource } from '@/src/utils/byteSource';
-import { createJob } from '@/src/utils/job';
+import { analysed, wholeInventory } from '@/src/libs/analysis/testing';
 
 import { SAMPLE_WRITERS } from '.';
 
@@ -35,15 +32,13 @@ describe.each(Object.keys(SAMPLE_WRITERS))('%s', (name) => {
 });
 
 async function check(name: string) {
-  const { analysis, inventory, segy } = await analyse(
-    memorySource(committed(name)),
-    DEFAULT_MAPPING,
-    createJob(),
-  );
+  const file = await analysed(committed(name));
+  const { analysis, segy } = file;
+  const inventory = await wholeInventory(file);
   expect(segy.layout.notes).toEqual([]);
   expect(analysis.suggestion).toBeNull();
   const remarks = analysis.findings
-    .filter(({ severity }) => severity !== 'pass')
+    .filter(({ severity, applies }) => applies && severity !== 'pass')
     .map(({ check, severity, count, traceIndexes }) => [
       check,
       severity,
@@ -53,8 +48,8 @@ async function check(name: string) {
   return { remarks, survey: analysis.survey };
 }
 
-test('the stack passes every check but offsets, of which a stack has none', async () => {
-  expect((await check('stack.sgy')).remarks).toEqual([['offsets', 'skipped', 0, '']]);
+test('the stack passes every check that is for a stack', async () => {
+  expect((await check('stack.sgy')).remarks).toEqual([]);
 });
 
 test('the reprocessed stack has the errors that its text header lists, and no others', async () => {
@@ -64,12 +59,11 @@ test('the reprocessed stack has the errors that its text header lists, and no ot
     ['coordZero', 'warn', 4, '1006/2110 1006/2111 1006/2112 1006/2113'],
     ['gridFit', 'warn', 1, '1014/2040'],
     ['deadTraces', 'warn', 3, '1001/2100 1001/2101 1001/2102'],
-    ['offsets', 'skipped', 0, ''],
   ]);
 });
 
 test('the gathers pass every check, with a fold that tapers', async () => {
   const { remarks, survey } = await check('gathers.sgy');
   expect(remarks).toEqual([]);
-  expect(survey.numbering).toMatchObject({ isGathers: true, fold: { min: 12, median: 18, max: 24 } });
+  expect(survey).toMatchObject({ kind: 'gathers', numbering: { fold: { min: 12, median: 18, max: 24 } } });
 });

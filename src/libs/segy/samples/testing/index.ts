@@ -30,7 +30,11 @@ export async function openWritten(spec, { decode = true, overrides = {} as { for
   const bytes = spec instanceof Uint8Array ? spec : writeSegy(spec);
   const segy = await openSegy(memorySource(bytes), overrides, createJob());
   const request = { decode, isFormatGiven: overrides.formatCode !== undefined };
-  return { ...segy, bytes, layout: await chooseDecoding(segy, request, createJob()) };
+  return {
+    ...segy,
+    bytes,
+    layout: { ...segy.layout, ...(await chooseDecoding(segy, request, createJob())) },
+  };
 }
 
 export function seededRandom(seed) {

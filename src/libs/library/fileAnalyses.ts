@@ -1,0 +1,146 @@
+import { LRUCache } from 'lru-cache';
+
+import {
+  type AnalysedFile,
+  assemble,
+  finish,
+  isFinished,
+  prepare,
+  type Progress,
+  type ReadOptions,
+  summarise,
+  unread,
+  upToDate,
+} from '@/src/libs/analysis';
+import type { FileRecord, FileRepository, StoredAnalysis } from '@/src/libs/db';
+import { OutOfSpaceError, type Platform } from '@/src/libs/platform';
+import { createJob, type Job } from '@/src/utils/job';
+
+import { FILE_GONE, LibraryError } from './failures';
+import { storedColumns, sweepColumns } from './storedChunks';
+import type { StoredCopies } from './storedCopies';
+
+/** The stages of the stored files. Of `setOptions` and `finish`, one at a time may run on a file. */
+export interface FileAnalyses {
+  /** Loads no column. A file that an earlier release checked is checked again first. */
+  open(id: string): Promise<AnalysedFile>;
+  /** Reruns the quick stages that the change touches. If it fails or is cancelled, all stays as it was. */
+  setOptions(id: string, change: Partial<ReadOptions>, job: Job): Promise<void>;
+  /** Does the long work, storing each step. */
+  finish(id: string, job: Job, onStart: (activity: string) => void): Promise<void>;
+  /** Resolves once nothing of the file is being loaded. */
+  forget(id: string): Promise<void>;
+}
+
+interface Parts {
+  platform: Platform;
+  repository: FileRepository;
+  copies: StoredCopies;
+  /** Told when what a file shows has changed. */
+  onChange(id: string): void;
+}
+
+/** `file` is made from `stored`, unless there was no room to store it. */
+interface Held {
+  stored: Progress;
+  file: AnalysedFile;
+}
+
+const MOST_HELD = 16;
+
+export function toStore(progress: Progress): StoredAnalysis {
+  return { ...progress, summary: summarise(assemble(progress)), isFinished: isFinished(progress) };
+}
+
+export function fileAnalyses({ platform, repository, copies, onChange }: Parts): FileAnalyses {
+  const held = new LRUCache<string, Held>({ max: MOST_HELD });
+  const loading = new Map<string, Promise<Held>>();
+
+  async function recordOf(id: string): Promise<FileRecord> {
+    const record = await repository.find(id);
+    if (!record) throw new LibraryError(FILE_GONE);
+    return record;
+  }
+
+  /** What has not changed keeps its identity, so that a screen which shows only that is not redrawn. */
+  async function save(
+    id: string,
+    before: Held | { stored: Progress; file: null },
+    stored: Progress,
+  ): Promise<Held> {
+    await repository.saveAnalysis(id, toStore(stored), before.stored.records).catch((cause: unknown) => {
+      throw new OutOfSpaceError(undefined, { cause });
+    });
+    const [was, now] = [before.stored.records, stored.records];
+    let file = before.file;
+    if (!file || stored.options !== before.stored.options || now.survey !== was.survey)
+      file = assemble(stored);
+    else if (now.sampleChecks !== was.sampleChecks)
+      file = { ...assemble(stored), segy: file.segy, inventory: file.inventory };
+    held.set(id, { stored, file });
+    if (file !== before.file || isFinished(stored)) onChange(id);
+    return { stored, file };
+  }
+
+  // Leftovers only take space, and go at the next sweep.
+  const sweep = (id: string, { records }: Progress): Promise<void> =>
+    sweepColumns(platform, id, records).catch(() => {});
+
+  async function load(id: string): Promise<Held> {
+    const record = await recordOf(id);
+    const start = unread(await copies.sourceOf(record), record.options, storedColumns(platform, id));
+    const stored = upToDate({ ...start, records: await repository.loadStages(id) });
+    if (stored.records.survey && !record.isPending) return { stored, file: assemble(stored) };
+    await sweep(id, stored);
+    try {
+      return await save(id, { stored, file: null }, await prepare(stored, createJob()));
+    } catch (error) {
+      if (!(error instanceof OutOfSpaceError)) throw error;
+      // A full disk must not lock the user out of a file.
+      await sweep(id, stored);
+      return { stored, file: assemble(await prepare(unread(stored.source, stored.options), createJob())) };
+    }
+  }
+
+  function hold(id: string): Held | Promise<Held> {
+    const known = held.get(id) ?? loading.get(id);
+    if (known) return known;
+    const loaded = load(id)
+      .then((found) => (held.set(id, found), found))
+      .finally(() => loading.delete(id));
+    loading.set(id, loaded);
+    return loaded;
+  }
+
+  return {
+    open: async (id) => (await hold(id)).file,
+
+    async setOptions(id, change, job) {
+      let current = await hold(id);
+      const options = { ...current.stored.options, ...change };
+      try {
+        current = await save(id, current, await prepare({ ...current.stored, options }, job));
+      } catch (error) {
+        if (!(error instanceof OutOfSpaceError)) throw error;
+        const reason = 'The device may be full. The file is still read as it was, and its findings are kept.';
+        throw new LibraryError({ title: 'The change could not be saved', reason });
+      } finally {
+        await sweep(id, current.stored);
+      }
+    },
+
+    async finish(id, job, onStart) {
+      let current = await hold(id);
+      await sweep(id, current.stored);
+      const onStep = async (progress: Progress): Promise<void> =>
+        void (current = await save(id, current, progress));
+      if (!current.stored.records.survey) await onStep(await prepare(current.stored, job.part(0, 0)));
+      await finish(current.stored, job, { onStart, onStep });
+    },
+
+    async forget(id) {
+      await loading.get(id)?.catch(() => {});
+      held.delete(id);
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import type { Check } from '../Check';
+import { coordScalar } from './coordScalar';
+import { coordZero } from './coordZero';
+import { deadTraces } from './deadTraces';
+import { duplicateIlXl } from './duplicateIlXl';
+import { foldSpread } from './foldSpread';
+import { formatSupport } from './formatSupport';
+import { gridFit } from './gridFit';
+import { ilXlGaps } from './ilXlGaps';
+import { lineNumbers } from './lineNumbers';
+import { navigation } from './navigation';
+import { offsets } from './offsets';
+import { sampleCount } from './sampleCount';
+import { sampleInterval } from './sampleInterval';
+
+export type AnyCheck = Check<'file'> | Check<'headers'> | Check<'samples'>;
+
+/** Every check, in the order in which findings of one severity are shown. */
+export const CHECKS: AnyCheck[] = [
+  formatSupport,
+  sampleInterval,
+  sampleCount,
+  lineNumbers,
+  duplicateIlXl,
+  ilXlGaps,
+  foldSpread,
+  coordZero,
+  coordScalar,
+  gridFit,
+  navigation,
+  offsets,
+  deadTraces,
+];
+
+export function findCheck(id: string): AnyCheck | undefined {
+  return CHECKS.find((check) => check.id === id);
+}

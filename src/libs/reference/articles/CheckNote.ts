@@ -1,8 +1,0 @@
-/** What the article of one QC check says, in markdown. */
-export interface CheckNote {
-  summary: string;
-  tags: string[];
-  tests: string;
-  causes: string[];
-  remedy: string;
-}
