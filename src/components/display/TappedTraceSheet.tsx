@@ -1,6 +1,7 @@
 import { KeyValue } from '@/components';
 import { TraceHeaderSheet } from '@/src/components/headers';
 import type { OpenedFile } from '@/src/components/shared';
+import { VERTICAL_UNITS } from '@/src/libs/segy';
 import { formatCount, formatMeasure } from '@/src/utils/formatNumber';
 import type { TappedTrace } from './useTraceMark';
 
@@ -18,8 +19,12 @@ const formatStored = (value: number): string =>
 export function TappedTraceSheet({ file, tapped: { trace, sample, timeUnit }, onClose }: Props) {
   return (
     <TraceHeaderSheet inDisplay {...{ file, trace, onClose }}>
-      {sample && timeUnit === 'ms' && (
-        <KeyValue label="Time" value={formatMeasure(sample.time, 4)} unit="ms" />
+      {sample && timeUnit !== 'sample' && (
+        <KeyValue
+          label={VERTICAL_UNITS[timeUnit].quantity}
+          value={formatMeasure(sample.time, 4)}
+          unit={timeUnit}
+        />
       )}
       <KeyValue label="Sample" value={sample ? formatCount(sample.index + 1) : 'None at this time'} />
       {sample && <KeyValue label="Stored amplitude" value={formatStored(sample.amplitude)} />}

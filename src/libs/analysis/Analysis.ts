@@ -5,6 +5,7 @@ import { type Inventory, isDecoded, type SampleColumn, type SampleTotals, type S
 import type { ByteSource } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
 
+import { inVerticalUnit } from './inVerticalUnit';
 import { inventoryOf, samplesOf, segyOf } from './opened';
 import { DEFAULT_READ_OPTIONS, type ReadOptions } from './ReadOptions';
 import { finish, prepare } from './runStages';
@@ -44,7 +45,7 @@ export function assemble(progress: Progress): AnalysedFile {
   const { survey, suggestion, findings } = records.survey!.result;
   const checked = records.sampleChecks?.result;
   const why = isDecoded(segy.layout) ? 'The samples have not been read yet.' : 'The samples are not decoded.';
-  return {
+  return inVerticalUnit({
     segy,
     options,
     inventory: inventoryOf(progress, survey.traces),
@@ -60,7 +61,7 @@ export function assemble(progress: Progress): AnalysedFile {
       coverage: { headers: survey.traces, samples: checked?.traces ?? 0 },
       totals: checked?.totals ?? null,
     },
-  };
+  });
 }
 
 /** A file of which nothing is known yet. Its chunks are kept in memory unless a store is given. */

@@ -1,5 +1,5 @@
 import type { Kind } from '@/src/libs/geometry';
-import { type ByteMapping, DEFAULT_MAPPING, type LayoutOverrides } from '@/src/libs/segy';
+import { type ByteMapping, DEFAULT_MAPPING, type LayoutOverrides, type VerticalUnit } from '@/src/libs/segy';
 
 /** All that the user has chosen about reading one file. It is stored with the file, and only the stages apply it. */
 export interface ReadOptions {
@@ -11,6 +11,8 @@ export interface ReadOptions {
   kind: Kind | null;
   /** Check past the inventory bound. */
   wholeFile: boolean;
+  /** Unset until the user chooses, and milliseconds meanwhile. It only renames, so no stage depends on it. */
+  verticalUnit?: VerticalUnit;
 }
 
 export const DEFAULT_READ_OPTIONS: ReadOptions = {

@@ -1,5 +1,13 @@
 import { type Key } from '@/src/libs/geometry';
-import { locateTraces, type Locations, readHeaders, recordingDelayMs, type Segy } from '@/src/libs/segy';
+import {
+  locateTraces,
+  type Locations,
+  readHeaders,
+  recordingDelayMs,
+  type Segy,
+  type VerticalUnit,
+  verticalUnitOf,
+} from '@/src/libs/segy';
 import { viewOf } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
 
@@ -30,7 +38,7 @@ export interface Section extends ColumnLabels {
   firstRow: number;
   totalRows: number;
   /** A file with no sample interval is drawn against sample number, which then stands for time throughout. */
-  timeUnit: 'ms' | 'sample';
+  timeUnit: VerticalUnit | 'sample';
   topTime: number;
   interval: number;
 }
@@ -99,7 +107,7 @@ export async function openSection(
     rows,
     firstRow,
     totalRows,
-    timeUnit: isTimed ? 'ms' : 'sample',
+    timeUnit: isTimed ? verticalUnitOf(segy.layout) : 'sample',
     topTime: earliest + firstRow * interval,
     interval,
   };

@@ -1,6 +1,13 @@
 import { formatTraceCount } from '@/src/libs/analysis';
 import { type Survey } from '@/src/libs/geometry';
-import { type Layout, revisionLabel, sampleFormatName } from '@/src/libs/segy';
+import {
+  formatVertical,
+  VERTICAL_UNITS,
+  verticalUnitOf,
+  type Layout,
+  revisionLabel,
+  sampleFormatName,
+} from '@/src/libs/segy';
 import { formatCount, formatMeasure } from '@/src/utils/formatNumber';
 
 export interface SummaryRow {
@@ -17,6 +24,7 @@ export function boundNotice(traces: number): string {
 export function describeFile(layout: Layout, survey: Survey): SummaryRow[] {
   const { formatCode, sampleIntervalUs, variableLength, maxSamples } = layout;
   const upTo = variableLength ? 'up to ' : '';
+  const unit = verticalUnitOf(layout);
   const recordMs = ((maxSamples - 1) * sampleIntervalUs) / 1000;
   return [
     { label: 'Revision', value: revisionLabel(layout) },
@@ -24,14 +32,17 @@ export function describeFile(layout: Layout, survey: Survey): SummaryRow[] {
     { label: 'Sample format', value: `${formatCode}, ${sampleFormatName(formatCode)}` },
     {
       label: 'Sample interval',
-      value: sampleIntervalUs > 0 ? `${formatMeasure(sampleIntervalUs, 4)} µs` : 'not set',
+      value:
+        sampleIntervalUs > 0
+          ? `${formatMeasure(sampleIntervalUs, 4)} ${VERTICAL_UNITS[unit].thousandth}`
+          : 'not set',
     },
     { label: 'Samples per trace', value: upTo + formatCount(maxSamples) },
     {
       label: 'Record length',
-      value: sampleIntervalUs > 0 ? `${upTo}${formatMeasure(recordMs, 3)} ms` : 'unknown',
+      value: sampleIntervalUs > 0 ? upTo + formatVertical(recordMs, unit) : 'unknown',
     },
-    { label: 'First trace starts at', value: `${formatMeasure(layout.firstSampleMs, 3)} ms` },
+    { label: 'First trace starts at', value: formatVertical(layout.firstSampleMs, unit) },
     { label: 'Trace count', value: formatTraceCount(layout) },
     { label: 'Extended textual headers', value: formatCount(layout.extTextHeaders) },
     { label: 'Inventory bound reached', value: survey.isPartial ? 'yes' : 'no' },

@@ -10,6 +10,7 @@ import { revisionLabel } from './revision';
 import { SAMPLE_FORMATS } from './sampleFormats';
 import type { Segy } from './Segy';
 import { FILE_HEADER_BYTES } from './sizes';
+import { restateInterval, verticalUnitOf } from './verticalUnit';
 
 export interface BinaryHeaderRow {
   key: BinaryFieldKey;
@@ -50,12 +51,12 @@ function intervalProblem(interval: number, tracesInterval: number): Reading {
 
 /** Fields whose meaning or range depends on how the file was read. */
 const READERS: Partial<Record<BinaryFieldKey, Reader>> = {
-  sampleInterval: (value, { declared, revision }, _, tracesInterval) => {
+  sampleInterval: (value, { declared, revision, verticalUnit }, _, tracesInterval) => {
     if (declared.sampleIntervalUs === 0) return { problem: 'The sample interval is required.' };
     if (value !== declared.sampleIntervalUs) return { meaning: 'Replaced by bytes 3273–3280' };
     const overflows = revision < 2 && value > 0x7fff;
     return {
-      meaning: `${value / 1000} ms`,
+      meaning: `${value / 1000} ${verticalUnitOf({ verticalUnit })}`,
       problem: overflows ? `Revision ${revision} stores it signed, which makes it ${value - 0x10000}.` : null,
       ...intervalProblem(value, tracesInterval),
     };
@@ -128,6 +129,8 @@ export async function binaryHeaderRows(
       ...plainReading(field, value),
       ...READERS[key]?.(value, layout, header, tracesInterval),
     };
+    reading.meaning = restateInterval(reading.meaning, verticalUnitOf(layout));
+    reading.problem &&= restateInterval(reading.problem, verticalUnitOf(layout));
     const undefinedHere =
       isDefined || key === 'revision' ? {} : { meaning: 'Not in revision 0', problem: null };
     return { key, bytes: byteRange(field), name: field.name, ...reading, ...undefinedHere };

@@ -15,6 +15,7 @@ import { applyScalar } from './scalars';
 import type { Segy } from './Segy';
 import { TRACE_HEADER_BYTES } from './sizes';
 import { timeScalarOf } from './traceTiming';
+import { restateInterval, verticalUnitOf } from './verticalUnit';
 
 export interface TraceHeaderValue {
   field: TraceField;
@@ -46,7 +47,10 @@ export async function describeTraceHeader(
   }
 
   function meaningOf(field: TraceField, raw: number): string {
-    const { codes, mappedAs, unit } = field;
+    const { codes, mappedAs } = field;
+    const vertical = verticalUnitOf(layout);
+    const isDelay = field.start === TRACE_FIELDS.delay.start && field.unit === 'ms';
+    const unit = isDelay ? vertical : field.unit && restateInterval(field.unit, vertical);
     if (codes) return codeMeaning(field, raw) ?? '';
     const value = mappedAs ? row[mappedAs][0] : applyScalar(raw, scalarOf(field));
     if (value === 0 || (value === raw && !unit)) return '';

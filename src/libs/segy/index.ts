@@ -34,3 +34,5 @@ export { encodingDoubt } from './text/encodingDoubt';
 export { readTextRecord } from './text/readTextRecord';
 export { plainText, textLines } from './text/textLines';
 export { recordingDelayMs } from './traceTiming';
+export { suggestVerticalUnit, type UnitSuggestion } from './suggestVerticalUnit';
+export * from './verticalUnit';

@@ -35,7 +35,7 @@ export function GainControls({ settings, onChange, clipPct, timeUnit }: Props) {
       {settings.gainType === 'agc' && (
         <Slider
           label="AGC window"
-          unit={timeUnit === 'ms' ? 'ms' : 'samples'}
+          unit={timeUnit === 'sample' ? 'samples' : timeUnit}
           scale="log"
           {...SETTING_RANGES.agcWindowMs}
           value={settings.agcWindowMs}

@@ -14,7 +14,7 @@ function drawTimeAxis(
   'worklet';
   const gap = Math.max(LABEL_ROW_HEIGHT, Math.min(TIME_LABEL_GAP, plot.height / 3));
   const step = ((view.bottom - view.top) * gap) / plot.height;
-  for (const { time, label } of timeTicks(view, timeUnit === 'ms' ? step : Math.max(1, step))) {
+  for (const { time, label } of timeTicks(view, timeUnit === 'sample' ? Math.max(1, step) : step)) {
     const y = pen.yOf(time);
     const length = label ? TICK : TICK / 2;
     pen.box(colors.inkMuted, plot.x - 1 - length, y - 0.5, length, 1);

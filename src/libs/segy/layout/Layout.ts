@@ -1,6 +1,7 @@
 import type { ByteOrder, Revision } from '../revision';
 import { TRACE_HEADER_BYTES } from '../sizes';
 import type { TextEncoding } from '../text/characterSets';
+import type { VerticalUnit } from '../verticalUnit';
 import type { LayoutOverrides } from './LayoutOverrides';
 
 /** Where a file's traces start and end, and what each is made of. */
@@ -43,6 +44,8 @@ export interface Layout extends TraceArrangement {
   sampleIntervalUs: number;
   /** The first trace's recording delay. */
   firstSampleMs: number;
+  /** The user's choice, which no stage sees. Read it through `verticalUnitOf`. */
+  verticalUnit?: VerticalUnit;
   /** From bytes 3255-3256. */
   lengthUnit: 'm' | 'ft' | null;
   traceCount: number;
