@@ -7,6 +7,7 @@ import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/R
 
 import { IconButton, ListRow, makeStyles, Row, space, Text, Touchable, useTheme } from '@/components';
 import { VerdictBadge } from '@/src/components/shared';
+import { WorkLine } from '@/src/components/work';
 import { formatTraceCount } from '@/src/libs/analysis';
 import type { FileRecord } from '@/src/libs/db';
 import { formatDate } from '@/src/utils/formatDate';
@@ -81,6 +82,7 @@ export const FileRow = memo(function FileRow({ file, onAction }: Props) {
                 Imported {formatDate(file.importedAt)}
               </Text>
             </Row>
+            <WorkLine file={file} />
           </View>
         }
       />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { KeyValue, Notice, Panel, Screen, Text } from '@/components';
 import { MappingSuggestion } from '@/src/components/inventory';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
+import { FileWork } from '@/src/components/work';
 import { describeRanges } from '@/src/libs/geometry';
 import { boundNotice, describeFile, DISCLAIMER } from '@/src/libs/report';
 import { formatDate } from '@/src/utils/formatDate';
@@ -26,6 +27,7 @@ function Overview({ file }: { file: OpenedFile }) {
         </Text>
       </View>
       <ReviewLinks file={file} />
+      <FileWork file={file} />
       {isPartial && <Notice tone="warn" message={boundNotice(survey.traces)} />}
       <Panel label="Summary">
         {describeFile(segy.layout, survey).map((row) => (

@@ -4,6 +4,7 @@ import { Panel, Screen } from '@/components';
 import { MappingSuggestion } from '@/src/components/inventory';
 import { FindingsExport } from '@/src/components/report';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
+import { FileWork } from '@/src/components/work';
 import type { Severity } from '@/src/libs/qc';
 
 import { QuietRow, RaisedRow } from './FindingRows';
@@ -41,6 +42,7 @@ export function QcScreen() {
         <Screen>
           <Stack.Screen options={{ headerRight: () => <FindingsExport file={file} /> }} />
           <Verdict file={file} />
+          <FileWork file={file} />
           <Findings file={file} label="Findings" severities={['fail', 'warn']} row={RaisedRow} />
           <MappingSuggestion file={file} />
           <PlotPanels file={file} />

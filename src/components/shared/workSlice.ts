@@ -5,7 +5,7 @@ import type { Work } from '@/src/libs/library';
 
 type WorkByFile = Record<string, Work | undefined>;
 
-/** How the Library's long work is going, for the files that it is running on or has failed on. */
+/** How the Library's long work is going, for the files that have some left. */
 export const workSlice = createSlice({
   name: 'work',
   initialState: {} as WorkByFile,

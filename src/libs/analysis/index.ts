@@ -10,3 +10,10 @@ export {
   summarise,
   verdictOf,
 } from './verdict';
+export {
+  MOST_TRACES,
+  refuseUnlessWithinLimit,
+  spaceForWholeFile,
+  TOO_MANY,
+  TooManyTracesError,
+} from './wholeFile';

@@ -10,6 +10,7 @@ import { findLayout, layoutStage } from './stages/layout';
 import { sampleChecksStage } from './stages/sampleChecks';
 import { samplesStage } from './stages/samples';
 import { surveyStage } from './stages/survey';
+import { likelyTraceCount, refuseUnlessWithinLimit } from './wholeFile';
 
 type AnyStage = Stage<StageName>;
 
@@ -94,12 +95,13 @@ export async function prepare(start: Progress, job: Job): Promise<Progress> {
 /** The long work, in order: the samples of what is surveyed, and then, if asked, all of it for the whole file. */
 function longWork({ options, records }: Progress): [AnyStage, number][] {
   const surveyed = records.survey!.reach;
-  const first = [samplesStage, sampleChecksStage].map((stage): [AnyStage, number] => [
-    stage as AnyStage,
-    surveyed,
-  ]);
-  const rest = options.wholeFile && surveyed < WHOLE_FILE ? STAGES : [];
-  return [...first, ...rest.map((stage): [AnyStage, number] => [stage, WHOLE_FILE])];
+  const upTo = (wanted: number, stages: AnyStage[]) =>
+    stages.map((stage): [AnyStage, number] => [stage, wanted]);
+  const first = upTo(surveyed, [samplesStage, sampleChecksStage] as AnyStage[]);
+  if (!options.wholeFile) return first;
+  // Samples that were read past the survey have totals that its checks could not stand by.
+  const isFirstPast = surveyed === WHOLE_FILE || (records.samples?.reach ?? 0) > surveyed;
+  return [...(isFirstPast ? [] : first), ...upTo(WHOLE_FILE, STAGES)];
 }
 
 /** Whether `finish` has nothing to do for a prepared file. */
@@ -110,11 +112,11 @@ export function isFinished(progress: Progress): boolean {
   });
 }
 
-/** Runs the rest of the stages on a prepared file. */
+/** Runs the rest of the stages on a prepared file. Throws `TooManyTracesError`. */
 export async function finish(start: Progress, job: Job, watcher: Watcher = {}): Promise<Progress> {
   const { layout } = start.records.layout!.result;
-  const meanBytes = layout.samplesPerTrace * layout.bytesPerSample + 240;
-  const traces = layout.traceCountIsLowerBound ? layout.fileSize / meanBytes : layout.traceCount;
+  if (start.options.wholeFile) await refuseUnlessWithinLimit(start);
+  const traces = await likelyTraceCount(start);
   const isRead = samplesStage.inputs(start) !== null;
   const work = longWork(start).filter(([{ name }]) => isRead || !name.startsWith('sample'));
   const costs = work.map(([stage, wanted]) => stage.cost(layout) * Math.min(wanted, traces) + 1);

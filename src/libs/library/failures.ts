@@ -1,3 +1,4 @@
+import { TooManyTracesError } from '@/src/libs/analysis';
 import { NotSegyError } from '@/src/libs/segy';
 
 /** What went wrong and why, in words for the user. Plain data, so it can live in the store. */
@@ -22,6 +23,7 @@ export class LibraryError extends Error {
 /** An error that names its own failure keeps it; any other gets `title`, with its message as the reason. */
 export function failureOf(error: unknown, title: string = UNREADABLE): Failure {
   if (error instanceof LibraryError) return error.failure;
-  if (error instanceof NotSegyError) return { title: error.message, reason: error.reason };
+  if (error instanceof NotSegyError || error instanceof TooManyTracesError)
+    return { title: error.message, reason: error.reason };
   return { title, reason: error instanceof Error ? error.message : String(error) };
 }

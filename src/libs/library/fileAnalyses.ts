@@ -1,4 +1,5 @@
 import { LRUCache } from 'lru-cache';
+import prettyBytes from 'pretty-bytes';
 
 import {
   type AnalysedFile,
@@ -8,6 +9,8 @@ import {
   prepare,
   type Progress,
   type ReadOptions,
+  refuseUnlessWithinLimit,
+  spaceForWholeFile,
   summarise,
   unread,
   upToDate,
@@ -102,6 +105,16 @@ export function fileAnalyses({ platform, repository, copies, onChange }: Parts):
     }
   }
 
+  async function requireRoom(progress: Progress): Promise<void> {
+    await refuseUnlessWithinLimit(progress);
+    const [needed, free] = [await spaceForWholeFile(progress), await platform.files.freeBytes()];
+    if (free >= needed) return;
+    throw new LibraryError({
+      title: 'Not enough space to check the whole file',
+      reason: `It needs about ${prettyBytes(needed)} and ${prettyBytes(Math.max(0, free))} is free. Make room, then try again.`,
+    });
+  }
+
   function hold(id: string): Held | Promise<Held> {
     const known = held.get(id) ?? loading.get(id);
     if (known) return known;
@@ -118,6 +131,7 @@ export function fileAnalyses({ platform, repository, copies, onChange }: Parts):
     async setOptions(id, change, job) {
       let current = await hold(id);
       const options = { ...current.stored.options, ...change };
+      if (change.wholeFile && current.stored.records.survey) await requireRoom(current.stored);
       try {
         current = await save(id, current, await prepare({ ...current.stored, options }, job));
       } catch (error) {

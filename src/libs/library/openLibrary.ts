@@ -69,7 +69,7 @@ export async function openLibrary(platform: Platform): Promise<Library> {
   await connection.scrub().catch(() => {});
 
   for (const { id, isFinished, isPaused } of [...stored].reverse())
-    if (!isFinished && !isPaused) queue.add(id);
+    if (!isFinished) queue[isPaused ? 'pause' : 'add'](id);
 
   const awake =
     <Given extends unknown[], Result>(work: (...given: Given) => Promise<Result>) =>
@@ -92,7 +92,7 @@ export async function openLibrary(platform: Platform): Promise<Library> {
         await analyses.setOptions(id, change, createJob(options));
         // Asking for more checking is asking for it now.
         await repository.setPaused(id, false).catch(() => {});
-        queue.add(id);
+        queue.add(id, change.wholeFile);
       }),
     ),
     startWork(given) {
@@ -100,9 +100,9 @@ export async function openLibrary(platform: Platform): Promise<Library> {
       queue.start();
     },
     async setPaused(id, isPaused) {
-      // First, so that Pause works on a device too full to remember it.
-      queue[isPaused ? 'remove' : 'add'](id);
-      await repository.setPaused(id, isPaused);
+      // Both work on a device too full to remember them.
+      queue[isPaused ? 'pause' : 'add'](id);
+      await repository.setPaused(id, isPaused).catch(() => {});
     },
     whenIdle: queue.whenIdle,
     async deleteFiles(ids) {

@@ -3,6 +3,7 @@ import {
   indexesFrom,
   type Layout,
   LOCATION_COLUMNS,
+  locateTrace,
   type LocationColumn,
   openSegy,
   walkOn,
@@ -11,6 +12,7 @@ import type { Job } from '@/src/utils/job';
 
 import { segyOf } from '../opened';
 import { type Progress, reachOf, type Stage, type StageRecord } from '../Stage';
+import { MOST_TRACES, TooManyTracesError } from '../wholeFile';
 
 async function storeLocations(
   store: ColumnStore,
@@ -48,14 +50,16 @@ export const layoutStage: Stage<'layout'> = {
   async step(progress, before, _, job) {
     if (!before) return findLayout(progress, job);
     // Only traces that differ in length are left to find, past the inventory bound.
+    if (before.layout.traceCount >= MOST_TRACES) throw new TooManyTracesError();
+    const walked = await locateTrace(segyOf(progress), before.layout.traceCount - 1);
+    const done = walked.start / before.layout.fileSize;
     const { layout, rows } = await walkOn(
       { ...segyOf(progress), layout: before.layout },
       progress.store.chunkRows,
-      job.part(0, 0),
+      job.part(done, done),
     );
     const table =
       rows.count > 0 ? await progress.store.append(before.table!, LOCATION_COLUMNS, rows) : before.table;
-    if (rows.count > 0) await job.checkpoint(rows.start[rows.count - 1] / layout.fileSize);
     return { reach: reachOf(layout.traceCount, layout), result: { ...before, layout, table } };
   },
 };

@@ -1,0 +1,2 @@
+export { FileWork } from './FileWork';
+export { WorkLine } from './WorkLine';
