@@ -82,6 +82,10 @@ module.exports = defineConfig([
             message: "Hermes drops a match's named groups: use positional ones.",
           }),
         ),
+        {
+          selector: 'ImportDeclaration[source.value=d3-array] [imported.name=/^(median|quantile)$/]',
+          message: 'These give undefined on Hermes: use src/utils/quantile.',
+        },
       ],
     },
   },

@@ -1,7 +1,6 @@
-import { median } from 'd3-array';
-
 import type { Layout } from '@/src/libs/segy';
 import { inSlices, type Job } from '@/src/utils/job';
+import { median } from '@/src/utils/quantile';
 
 import type { Positions } from './positions';
 

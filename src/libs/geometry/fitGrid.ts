@@ -1,5 +1,4 @@
-import { median } from 'd3-array';
-
+import { median } from '@/src/utils/quantile';
 import { spreadIndexes } from '@/src/utils/spreadIndexes';
 
 import { type GridFit, type GridTransform, signedCellArea, squareness } from './gridTransform';

@@ -1,7 +1,8 @@
-import { ascending, median } from 'd3-array';
+import { ascending } from 'd3-array';
 
 import { type Point, type Positions } from '@/src/libs/geometry';
 import { inSlices, type Job } from '@/src/utils/job';
+import { median } from '@/src/utils/quantile';
 import { spreadIndexes } from '@/src/utils/spreadIndexes';
 
 import type { CodedPoints } from './Plot';

@@ -1,6 +1,5 @@
-import { median, quantile } from 'd3-array';
-
 import { inSlices, type Job } from '@/src/utils/job';
+import { median, quantile } from '@/src/utils/quantile';
 
 import type { Path } from './Path';
 
