@@ -17,11 +17,13 @@ import {
   type Segy,
   textLines,
 } from '@/src/libs/segy';
+import { readStatements, statedValues } from '@/src/libs/stated';
 import { viewOf } from '@/src/utils/byteSource';
 import { createJob } from '@/src/utils/job';
 import { forEachRange } from '@/src/utils/readBlocks';
 
 const ROW = ['inline', 'crossline', 'x', 'y', 'scalar', 'offset'] as const;
+const NOTHING_STATED = { inlines: null, crosslines: null, sampleIntervalUs: null, recordLengthMs: null };
 const TRACES_AT_ONCE = 10_000;
 
 async function traceSummary({ segy, inventory }: AnalysedFile, index: number): Promise<object | null> {
@@ -80,6 +82,7 @@ export async function describeAnalysed(file: AnalysedFile, withSamples: boolean)
   const { segy, inventory, analysis } = file;
   const { layout } = segy;
   const { survey, findings } = analysis;
+  const cards = textLines(await readTextRecord(segy.source, layout, 0), layout.textEncoding);
   const suggested = analysis.suggestion?.mapping;
   return {
     revision: layout.revision,
@@ -91,7 +94,8 @@ export async function describeAnalysed(file: AnalysedFile, withSamples: boolean)
     traceCount: layout.traceCount,
     extTextHeaders: layout.extTextHeaders,
     textEncoding: layout.textEncoding,
-    textLines: textLines(await readTextRecord(segy.source, layout, 0), layout.textEncoding),
+    textLines: cards,
+    stated: { ...NOTHING_STATED, ...statedValues(readStatements(cards)) },
     notes: layout.notes,
     inventoryCount: inventory.count,
     inventoryTruncated: survey.isPartial,

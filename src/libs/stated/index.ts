@@ -1,0 +1,7 @@
+export {
+  readStatements,
+  type StatedValues,
+  statedValues,
+  type Statement,
+  type Subject,
+} from './readStatements';
