@@ -55,13 +55,14 @@ export async function checkTraces<Reads extends 'headers' | 'samples'>(
   const scans = rules.filter((rule) => rule !== null && 'visit' in rule);
   const collectors = new Map(scans.map((scan) => [scan, collectPlaces(survey.numbering, survey.dataTraces)]));
   const names = scans.flatMap(({ columns }) => columns);
-  await forEachPlaced(traces, survey, names, job.part(0.4, 1), async (chunk, cells) => {
-    const { first } = chunk;
-    for (const [scan, { add }] of collectors) {
-      await scan.visit(chunk, cells, (row, measure = 0) => add(first + row, cells[row], measure));
-      await job.checkpoint();
-    }
-  });
+  if (scans.length > 0)
+    await forEachPlaced(traces, survey, names, job.part(0.4, 1), async (chunk, cells) => {
+      const { first } = chunk;
+      for (const [scan, { add }] of collectors) {
+        await scan.visit(chunk, cells, (row, measure = 0) => add(first + row, cells[row], measure));
+        await job.checkpoint();
+      }
+    });
 
   const findings: Finding[] = [];
   for (const [at, rule] of rules.entries()) {

@@ -1,4 +1,6 @@
 import type { Check } from '../Check';
+import { amplitude } from './amplitude';
+import { clipping } from './clipping';
 import { coordScalar } from './coordScalar';
 import { coordZero } from './coordZero';
 import { deadTraces } from './deadTraces';
@@ -9,9 +11,11 @@ import { gridFit } from './gridFit';
 import { ilXlGaps } from './ilXlGaps';
 import { lineNumbers } from './lineNumbers';
 import { navigation } from './navigation';
+import { nonFinite } from './nonFinite';
 import { offsets } from './offsets';
 import { sampleCount } from './sampleCount';
 import { sampleInterval } from './sampleInterval';
+import { zeroTraces } from './zeroTraces';
 
 export type AnyCheck = Check<'file'> | Check<'headers'> | Check<'samples'>;
 
@@ -30,6 +34,10 @@ export const CHECKS: AnyCheck[] = [
   navigation,
   offsets,
   deadTraces,
+  nonFinite,
+  zeroTraces,
+  amplitude,
+  clipping,
 ];
 
 export function findCheck(id: string): AnyCheck | undefined {

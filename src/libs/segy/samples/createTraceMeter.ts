@@ -12,7 +12,7 @@ import { addTotals, countInHistogram, NO_TOTALS, type SampleTotals } from './Sam
 /**
  * - `rms` and `peak` are of the finite samples. The peak is exact. So is the RMS, but of IEEE floats within 0.4%.
  * - `firstLive` and `lastLive` are the first and last sample that is not zero, NaN included, or -1.
- * - `clipped` counts the samples in runs of two or more at an integer format's limit.
+ * - `clipped` counts the samples in runs of two or more at an integer format's limit, but no constant layer.
  */
 export const SAMPLE_COLUMNS = ['rms', 'peak', 'firstLive', 'lastLive', 'nonFinite', 'clipped'] as const;
 export type SampleColumn = (typeof SAMPLE_COLUMNS)[number];
@@ -33,16 +33,24 @@ export interface TraceMeter {
 /** About how many of a file's samples its histogram counts. */
 const HISTOGRAM_SAMPLES = 100_000;
 
+/** A wave is cut in many short runs. One or two runs as long as this are constant layers, as of salt or water. */
+const THINNEST_LAYER = 8;
+
 /** Writers clip signed values at either -128 or -127, and so on. An unsigned 0 is a mute, not a clip. */
 function countClipped(samples: Float64Array, count: number, { min, max }: Extent): number {
   const floor = min < 0 ? -max : -Infinity;
   let clipped = 0;
+  let runs = 0;
   for (let index = 0; index < count; index++) {
     const value = samples[index];
     if (value < max && value > floor) continue;
-    if (samples[index - 1] === value || (index + 1 < count && samples[index + 1] === value)) clipped++;
+    const start = index;
+    while (index + 1 < count && samples[index + 1] === value) index++;
+    if (index === start) continue;
+    clipped += index - start + 1;
+    runs++;
   }
-  return clipped;
+  return runs <= 2 && clipped >= runs * THINNEST_LAYER ? 0 : clipped;
 }
 
 /** Doubles can be too large or too small to square, so their decoded `samples` are scaled by the peak first. */
