@@ -127,7 +127,10 @@ test('the inventory filters by inline, and a row opens its whole header', async 
 test('the inventory reaches its last row at the bound, and says that it stops there', async ({
   page,
 }, testInfo) => {
-  const traces = surveyBins({ inlines: 501, crosslines: 500 }).map((bin) => ({ header: binHeader(bin) }));
+  const traces = surveyBins({ inlines: 501, crosslines: 500 }).map((bin) => ({
+    header: binHeader(bin),
+    samples: [1],
+  }));
   const path = testInfo.outputPath('survey.sgy');
   writeFileSync(path, writeSegy({ samplesPerTrace: 1, traces }));
   await openFile(page, path);

@@ -6,8 +6,12 @@ import { expect } from './test';
 /** A sound stack of 6 inlines from 100 by 8 crosslines from 200, unless `spec` says otherwise. */
 export function stackFile(spec: Partial<SegySpec> = {}): Uint8Array {
   const samples = Array.from({ length: spec.samplesPerTrace ?? 50 }, (_, index) => Math.sin(index / 2) * 100);
-  const traces = surveyBins().map((bin) => ({ header: binHeader(bin), samples }));
-  return writeSegy({ samplesPerTrace: samples.length, traces, ...spec });
+  const traces = spec.traces ?? surveyBins().map((bin) => ({ header: binHeader(bin) }));
+  return writeSegy({
+    samplesPerTrace: samples.length,
+    ...spec,
+    traces: traces.map((trace) => ({ samples, ...trace })),
+  });
 }
 
 /** Chooses a file in the picker of the Library, which must be showing. A large one is given by its path. */
