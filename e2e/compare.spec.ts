@@ -28,12 +28,14 @@ test('acceptance 9: the sample interval row is highlighted as different', async 
   await expect(page.getByRole('group', { name: 'Samples per trace differs' })).toHaveCount(0);
 });
 
-test('a side that is not decoded still compares, and the other is drawn', async ({ page }) => {
+test('a side that is not decoded still compares, and is drawn after one tap', async ({ page }) => {
   await compare(page, stackFile(), stackFile({ formatCode: 1 }));
   await expect(page.getByRole('group', { name: 'Sample format differs: A Pass, B Fail' })).toBeVisible();
   await page.getByRole('radio', { name: 'Displays' }).click();
   await expect(shown(page, 'Sample format 1 not decoded')).toBeVisible();
   await expect(page.locator('canvas')).toHaveCount(1);
+  await page.getByRole('button', { name: 'Decode samples' }).click();
+  await expect(page.locator('canvas')).toHaveCount(2);
 });
 
 test('a comparison is saved, reopened and deleted, and one file is never on both sides', async ({ page }) => {

@@ -70,9 +70,11 @@ test('Byte Mapping asks inside its sheet before it discards', async ({ page }) =
 
 test('a suggestion waits for a tap', async ({ page }) => {
   await openFile(page, inlineAtByte9);
+  await expect(shown(page, 'Inline from bytes 9–12')).toBeVisible();
   await expect(shown(page, 'Bytes 9–12 step like inlines (100 to 105)')).toBeVisible();
   await expect(page.getByRole('button', { name: /^QC/ })).toContainText('Warn');
   await page.getByRole('button', { name: 'Apply' }).click();
   await expect(page.getByRole('button', { name: /^QC/ })).toContainText('Pass');
   await expect(shown(page, 'Suggested mapping')).toBeHidden();
+  await expect(shown(page, 'Inline read from')).toBeVisible();
 });

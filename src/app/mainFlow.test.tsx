@@ -83,3 +83,24 @@ test('a file is picked, read, remapped, checked, drawn and deleted through the r
   // Android names the user's own file. iOS hands over a copy, which is moved.
   expect(new File(original.uri).exists).toBe(Platform.OS === 'android');
 }, 300_000);
+
+test('a refused file is held for Read as…, and no copy outlives the choice', async () => {
+  const uncounted = stackBytes({ binary: { 3221: 0 }, traces: withHeader(stackTraces(), { 115: 0 }) });
+  // Android's copy is made in the cache, and iOS's by the picker.
+  const isHeld = ({ uri }) => (Platform.OS === 'android' ? Paths.cache.size > 0 : new File(uri).exists);
+  await renderRouter('./app');
+
+  const dropped = await pick('uncounted.sgy', uncounted);
+  await see('Not a valid SEG-Y file');
+  expect(isHeld(dropped)).toBe(true);
+  await press('OK');
+  expect(isHeld(dropped)).toBe(false);
+
+  const kept = await pick('uncounted.sgy', uncounted);
+  await press('Read as…');
+  await fireEvent.changeText(await screen.findByLabelText('Samples per trace', {}, patient), '30');
+  await see(/^Finds 48 traces/);
+  await press('Import');
+  await screen.findByRole('button', { name: /^uncounted\.sgy/ }, patient);
+  expect(isHeld(kept)).toBe(false);
+}, 300_000);

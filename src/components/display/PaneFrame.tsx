@@ -7,6 +7,8 @@ import type { Problem } from './openPane';
 interface Props {
   title?: ReactNode;
   problem?: Problem;
+  /** A way out of the problem. */
+  remedy?: ReactNode;
   /** Said over the picture. */
   remark?: string;
   onSize?(size: Size): void;
@@ -14,7 +16,7 @@ interface Props {
 }
 
 /** One file's share of the screen: its picture, or why it has none. */
-export function PaneFrame({ title, problem, remark, onSize, children }: Props) {
+export function PaneFrame({ title, problem, remedy, remark, onSize, children }: Props) {
   const styles = useStyles();
   return (
     <View style={styles.fill}>
@@ -25,7 +27,7 @@ export function PaneFrame({ title, problem, remark, onSize, children }: Props) {
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && onSize?.(layout)}
       >
         {children}
-        <View style={styles.middle}>
+        <View style={[styles.middle, !problem && styles.passive]}>
           {problem && (
             <>
               <Text role="heading" variant="heading" align="center">
@@ -34,6 +36,7 @@ export function PaneFrame({ title, problem, remark, onSize, children }: Props) {
               <Text color="inkMuted" align="center">
                 {problem.message}
               </Text>
+              {remedy}
             </>
           )}
           {remark && (
@@ -55,7 +58,7 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
     gap: space.sm,
     padding: space.xl,
-    pointerEvents: 'none',
   },
+  passive: { pointerEvents: 'none' },
   remark: { paddingHorizontal: space.md, paddingVertical: space.sm, backgroundColor: colors.surface },
 }));

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '@/components';
+import { DecodeOffer } from '@/src/components/reading';
 import { type OpenedFile, TaskPending } from '@/src/components/shared';
 import {
   ALL_ZERO,
@@ -131,6 +132,7 @@ export function SectionViewer(props: Props) {
               key={index}
               title={names && <PaneTitle {...{ names, index }} width={width ?? 0} />}
               problem={problem}
+              remedy={<DecodeOffer file={files[index]} />}
               remark={
                 isLoading ? 'Reading traces…' : loaded.amplitudes[index]?.peak === 0 ? ALL_ZERO : undefined
               }

@@ -30,7 +30,7 @@ export function displayProblem({ segy: { layout } }: SectionFile): Problem | nul
   if (!isDecoded(layout)) {
     return {
       title: notDecodedMessage(layout.formatCode),
-      message: 'Samples in this format cannot be drawn. The headers and QC cover the file in full.',
+      message: 'Traces are drawn once their samples are decoded.',
     };
   }
   return layout.traceCount === 0 ? { title: 'No traces', message: 'The file ends after its headers.' } : null;

@@ -8,6 +8,7 @@ import {
   describeSection,
   describeSettings,
   type DisplaySettings,
+  fit,
   limitsOf,
   openingView,
   type SectionFile,
@@ -19,6 +20,7 @@ import { createJob, type Job } from '@/src/utils/job';
 import { shortenMiddle } from '@/src/utils/shortenMiddle';
 import { CHARACTER_WIDTH, createPen } from './drawing/createPen';
 import { drawSection } from './drawing/drawSection';
+import { drawTraces } from './drawing/drawTraces';
 import { loadDrawingTools } from './drawing/loadDrawingTools';
 import { rasterise } from './drawing/rasterise';
 import { record } from './drawing/record';
@@ -42,6 +44,8 @@ interface Options {
   height?: number;
   /** Without it, as much of the settings' window as stays readable. */
   view?: Viewport;
+  /** Only the traces, all of the window, with no axes or caption. */
+  isBare?: boolean;
   job?: Job;
 }
 
@@ -73,6 +77,13 @@ function drawPage(
   pen.paint.dispose();
 }
 
+function drawBare(canvas: SkCanvas, scene: SectionScene, view: Viewport): void {
+  canvas.scale(PIXEL_RATIO, PIXEL_RATIO);
+  const pen = createPen(canvas, scene, view);
+  drawTraces(canvas, pen, scene, view);
+  pen.paint.dispose();
+}
+
 /**
  * Draws a file's section with axes and a caption, as a PNG on white. Resolves to null when there is nothing to
  * draw: a format that is not decoded, or no traces.
@@ -80,7 +91,7 @@ function drawPage(
 export async function snapshotSection(
   file: SectionFile & { record: { name: string } },
   settings: DisplaySettings,
-  { width = 720, height = 540, view: asked, job = createJob() }: Options = {},
+  { width = 720, height = 540, view: asked, isBare, job = createJob() }: Options = {},
 ): Promise<Snapshot | null> {
   const textures = { upload: uploadTile, release: (image: SkImage) => image.dispose() };
   const { picture } = await openPane(
@@ -93,9 +104,12 @@ export async function snapshotSection(
 
   try {
     const { section } = picture;
-    const plot = plotIn({ width, height: height - CAPTION_HEIGHT }, section.labels.length);
+    const plot = isBare
+      ? { x: 0, y: 0, width, height }
+      : plotIn({ width, height: height - CAPTION_HEIGHT }, section.labels.length);
     const limits = limitsOf([section], settings.mode, plot.width);
-    const view = asked ? constrain(asked, limits) : openingView(limits, automaticSpacing(limits));
+    const opening = isBare ? fit(limits) : openingView(limits, automaticSpacing(limits));
+    const view = asked ? constrain(asked, limits) : opening;
     await picture.refine(visibleAreaOf(section, view, plot.height * PIXEL_RATIO), () => {});
 
     const amplitudes = picture.amplitudes()!;
@@ -107,7 +121,11 @@ export async function snapshotSection(
       amplitudes.peak === 0 ? ALL_ZERO : describeSettings(settings, shading.clipPct),
     ];
     const scene = sceneOf(picture, { ...(await loadDrawingTools()), ...stage });
-    const page = record((canvas) => drawPage(canvas, scene, view, caption, height - CAPTION_HEIGHT));
+    const page = record((canvas) =>
+      isBare
+        ? drawBare(canvas, scene, view)
+        : drawPage(canvas, scene, view, caption, height - CAPTION_HEIGHT),
+    );
 
     const pixels = { width: width * PIXEL_RATIO, height: height * PIXEL_RATIO };
     const image = await rasterise(page, pixels, job).finally(() => page.dispose());

@@ -4,11 +4,11 @@ import { Panel, Text } from '@/components';
 import type { OpenedFile } from '@/src/components/shared';
 import {
   type ByteMapping,
-  describeMapping,
   isSameField,
   MAPPED_FIELD_NAMES,
   MAPPED_FIELDS,
   type MappedField,
+  spellMapping,
 } from '@/src/libs/segy';
 
 interface Props {
@@ -25,10 +25,8 @@ export function SuggestionPanel({ file, children }: Props) {
   const changed = MAPPED_FIELDS.filter((name) => !isSameField(mapping[name], file.options.mapping[name]));
   return (
     <Panel padded label="Suggested mapping">
-      <Text variant="mono">
-        {changed
-          .map((name) => `${MAPPED_FIELD_NAMES[name]}\u00a0${describeMapping(mapping[name])}`)
-          .join(', ')}
+      <Text variant="strong">
+        {changed.map((name) => `${MAPPED_FIELD_NAMES[name]} from ${spellMapping(mapping[name])}`).join('\n')}
       </Text>
       <Text variant="caption" color="inkMuted">
         {reasons.join(' ')}

@@ -79,7 +79,7 @@ export const FileRow = memo(function FileRow({ file, onAction }: Props) {
             <Row wrap>
               <VerdictBadge summary={file.isPending ? null : file.summary} />
               <Text variant="caption" color="inkMuted">
-                Imported {formatDate(file.importedAt)}
+                {[file.summary.kind, `Imported ${formatDate(file.importedAt)}`].filter(Boolean).join(' · ')}
               </Text>
             </Row>
             <WorkLine file={file} />

@@ -1,17 +1,23 @@
-import { useDispatch, useSelector } from 'react-redux';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
 
-import { Button, CancelButton, ProgressBar, Sheet, Text } from '@/components';
+import { Button, CancelButton, ProgressBar, Row, Sheet, Text } from '@/components';
+import { PickedReadAsSheet } from '@/src/components/reading';
 import { FailureNotice } from '@/src/components/shared';
 
-import { importDismissed, selectImport } from './importSlice';
+import { selectImport } from './importSlice';
+import type { Importer } from './useImport';
 
 const STAGE_NAMES = { copying: 'Copying the file', scanning: 'Scanning the headers' };
 
-export function ImportSheet({ onCancel }: { onCancel(): void }) {
-  const dispatch = useDispatch();
+export function ImportSheet({ importer }: { importer: Importer }) {
+  const { cancel, refused, retry, dismiss } = importer;
+  const [isReadingAs, setIsReadingAs] = useState(false);
+  if (isReadingAs && !refused) setIsReadingAs(false);
   const state = useSelector(selectImport);
   if (state.step !== 'importing' && state.step !== 'failed') return null;
-  const dismiss = (): unknown => dispatch(importDismissed());
+  if (isReadingAs && refused)
+    return <PickedReadAsSheet picked={refused} onImport={retry} onClose={dismiss} />;
   const failed = state.step === 'failed';
 
   return (
@@ -21,9 +27,14 @@ export function ImportSheet({ onCancel }: { onCancel(): void }) {
       onClose={failed ? dismiss : undefined}
       footer={
         failed ? (
-          <Button variant="secondary" label="OK" onPress={dismiss} />
+          <Row>
+            {refused && (
+              <Button grow variant="secondary" label="Read as…" onPress={() => setIsReadingAs(true)} />
+            )}
+            <Button grow variant="secondary" label="OK" onPress={dismiss} />
+          </Row>
         ) : (
-          <CancelButton onPress={onCancel} />
+          <CancelButton onPress={cancel} />
         )
       }
     >
@@ -33,6 +44,7 @@ export function ImportSheet({ onCancel }: { onCancel(): void }) {
           <FailureNotice error={state.failure} />
           <Text variant="caption" color="inkMuted">
             Nothing was saved, and your file is unchanged.
+            {refused && ' If you know its layout, Read as… may open it.'}
           </Text>
         </>
       ) : (

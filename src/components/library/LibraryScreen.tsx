@@ -12,7 +12,8 @@ import { useImport } from './useImport';
 
 export function LibraryScreen() {
   const { data: files, error, refetch } = useFilesQuery();
-  const { start, cancel } = useImport();
+  const importer = useImport();
+  const { start } = importer;
   const [showsSamples, setShowsSamples] = useState(false);
   const openFile = { label: 'Open a SEG-Y file', icon: FolderOpen, onPress: () => start() };
   const showSamples = (): void => setShowsSamples(true);
@@ -53,7 +54,7 @@ export function LibraryScreen() {
       {showsSamples && (
         <SamplesSheet files={files ?? []} onImport={start} onClose={() => setShowsSamples(false)} />
       )}
-      <ImportSheet onCancel={cancel} />
+      <ImportSheet importer={importer} />
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, ErrorState, Panel, Row, Screen, SegmentedControl, Text } from '@/components';
+import { FormatActions } from '@/src/components/reading';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
 import { countAffected, type Finding } from '@/src/libs/qc';
 import { formatCount } from '@/src/utils/formatNumber';
@@ -24,7 +25,7 @@ interface Props {
 /** From this height, a small plot fits above the list. */
 const TALL_WINDOW = 760;
 
-function About({ finding }: { finding: Finding }) {
+function About({ file, finding }: Props) {
   const openArticle = (): void => router.navigate(`/reference/check-${finding.check}`);
   return (
     <>
@@ -35,6 +36,7 @@ function About({ finding }: { finding: Finding }) {
       <Text selectable variant="caption">
         {finding.message}
       </Text>
+      <FormatActions file={file} finding={finding} />
     </>
   );
 }
@@ -58,7 +60,7 @@ function Affected({ file, finding }: Props) {
   const panel = {
     about: (
       <>
-        <About finding={finding} />
+        <About file={file} finding={finding} />
         {count > listed && (
           <Text variant="captionStrong">
             {isEverywhere ? `${first}. Every trace is affected, so none is marked.` : `${first} and marked.`}
@@ -108,7 +110,7 @@ function FindingOf({ file, check }: { file: OpenedFile; check?: string }) {
       ) : (
         <Screen>
           <Panel padded>
-            <About finding={finding} />
+            <About file={file} finding={finding} />
           </Panel>
         </Screen>
       )}

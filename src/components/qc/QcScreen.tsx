@@ -1,7 +1,9 @@
 import { router, Stack } from 'expo-router';
+import { View } from 'react-native';
 
 import { Panel, Screen } from '@/components';
 import { MappingSuggestion } from '@/src/components/inventory';
+import { FormatActions } from '@/src/components/reading';
 import { FindingsExport } from '@/src/components/report';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
 import { FileWork } from '@/src/components/work';
@@ -25,11 +27,13 @@ function Findings({ file, label, severities, row: FindingRow }: ListProps) {
   return (
     <Panel label={label}>
       {findings.map((finding) => (
-        <FindingRow
-          key={finding.check}
-          finding={finding}
-          onPress={() => router.navigate(`/file/${file.record.id}/finding?check=${finding.check}`)}
-        />
+        <View key={finding.check}>
+          <FindingRow
+            finding={finding}
+            onPress={() => router.navigate(`/file/${file.record.id}/finding?check=${finding.check}`)}
+          />
+          <FormatActions inset file={file} finding={finding} />
+        </View>
       ))}
     </Panel>
   );

@@ -1,11 +1,6 @@
-import { useState } from 'react';
-import { useDispatch } from 'react-redux';
-
 import { Panel, SegmentedControl } from '@/components';
-import { FailureNotice, settingsSlice, useServices, useSettings } from '@/src/components/shared';
-import type { Settings } from '@/src/libs/db';
+import { FailureNotice, useChangeSettings, useSettings } from '@/src/components/shared';
 import { COLOR_MAP_NAMES, MODE_NAMES } from '@/src/libs/display';
-import { type Failure, failureOf } from '@/src/libs/library';
 import { ENCODING_NAMES } from '@/src/libs/segy';
 
 function optionsOf<Value extends string>(names: Record<Value, string>): { value: Value; label: string }[] {
@@ -15,19 +10,8 @@ function optionsOf<Value extends string>(names: Record<Value, string>): { value:
 const ENCODINGS = optionsOf({ automatic: 'Automatic', ...ENCODING_NAMES });
 
 export function DefaultsPanel() {
-  const services = useServices();
-  const dispatch = useDispatch();
   const settings = useSettings();
-  const [failure, setFailure] = useState<Failure>();
-
-  async function change(part: Partial<Settings>): Promise<void> {
-    try {
-      dispatch(settingsSlice.actions.settingsSaved(await services.settings.save(part)));
-      setFailure(undefined);
-    } catch (error) {
-      setFailure(failureOf(error, 'The setting was not saved'));
-    }
-  }
+  const { change, failure } = useChangeSettings();
 
   return (
     <Panel padded label="Defaults" note="A file follows these until you choose otherwise on its own screens.">

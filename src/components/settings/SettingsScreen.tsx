@@ -3,7 +3,8 @@ import Info from 'lucide-react-native/icons/info';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { ConfirmDialog, ListRow, Panel, Screen, useToast } from '@/components';
+import { ConfirmDialog, ListRow, Panel, Screen, Text, useToast } from '@/components';
+import { AlwaysDecode } from '@/src/components/reading';
 import { FailureNotice, useDeleteFilesMutation, useFilesQuery } from '@/src/components/shared';
 import { countOf } from '@/src/utils/formatNumber';
 
@@ -25,6 +26,15 @@ export function SettingsScreen() {
   return (
     <Screen>
       <DefaultsPanel />
+      <Panel
+        padded
+        label="Import"
+        note="IBM float and the rarer formats otherwise wait until you ask. Files already in the Library stay as they are."
+      >
+        <AlwaysDecode>
+          <Text style={{ flex: 1 }}>Decode samples</Text>
+        </AlwaysDecode>
+      </Panel>
       <Panel label="Storage">
         <ListRow
           danger

@@ -13,6 +13,7 @@ export {
   useStorageUsedQuery,
 } from './storedApi';
 export { TaskPending } from './TaskPending';
+export { useChangeSettings } from './useChangeSettings';
 export { useRereading } from './useRereading';
 export { type TaskState, useTask } from './useTask';
 export { type OpenedFile, WithFile, WithRecord } from './WithFile';

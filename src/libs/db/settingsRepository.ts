@@ -10,6 +10,8 @@ export interface Settings {
   mode: DisplayMode;
   colorMap: ColorMap;
   textEncoding: EncodingChoice;
+  /** Import decodes every format that it can. */
+  alwaysDecode: boolean;
 }
 
 export interface SettingsRepository {
@@ -23,6 +25,7 @@ export const DEFAULT_SETTINGS: Settings = {
   mode: DEFAULT_DISPLAY_SETTINGS.mode,
   colorMap: DEFAULT_DISPLAY_SETTINGS.colorMap,
   textEncoding: 'automatic',
+  alwaysDecode: false,
 };
 
 export function settingsRepository(storage: KeyValueStorage): SettingsRepository {

@@ -55,7 +55,8 @@ function unitsName({ kind, lengthUnit, isMislabelled }: CoordinateSystem): strin
   return isMislabelled ? `${name} (too large for the angles that bytes 89–90 claim)` : name;
 }
 
-export function kindName({ kind, numbering }: Pick<Survey, 'kind' | 'numbering'>): string {
+export function kindName({ kind, numbering, traces }: Pick<Survey, 'kind' | 'numbering' | 'traces'>): string {
+  if (traces === 1) return 'Single trace';
   if (kind === 'line' && numbering?.columns.key === 'ping') return 'Profile';
   if (kind === 'shots' && numbering?.rows.count === 1) return 'Shot record';
   if (kind !== 'gathers' || !numbering) return KINDS[kind].name;

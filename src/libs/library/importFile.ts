@@ -3,7 +3,7 @@ import prettyBytes from 'pretty-bytes';
 import { prepare, type ReadOptions, unread } from '@/src/libs/analysis';
 import type { FileRepository } from '@/src/libs/db';
 import { OutOfSpaceError, type PickedFile, type Platform, type StoreOptions } from '@/src/libs/platform';
-import { type LayoutOverrides, refuseUnlessSegy } from '@/src/libs/segy';
+import { type LayoutOverrides, NotSegyError, refuseUnlessSegy } from '@/src/libs/segy';
 import { CancelledError, createJob } from '@/src/utils/job';
 import { uniqueName } from '@/src/utils/uniqueName';
 
@@ -24,6 +24,8 @@ export interface ImportOptions {
   isSample?: boolean;
   /** What differs from the defaults. */
   readOptions?: Partial<ReadOptions>;
+  /** Takes over a refused file that overrides might open. It must then import or discard it. */
+  onMightBeSegy?(picked: PickedFile): void;
 }
 
 interface Parts {
@@ -93,6 +95,7 @@ async function store(
 /** Resolves to the new file's id. On a `LibraryError` or a `CancelledError`, nothing is kept. */
 export async function importFile(parts: Parts, picked: PickedFile, options: ImportOptions): Promise<string> {
   const id = parts.platform.newId();
+  let takeOver: ImportOptions['onMightBeSegy'];
   try {
     await store(parts, id, picked, options);
     return id;
@@ -100,9 +103,11 @@ export async function importFile(parts: Parts, picked: PickedFile, options: Impo
     // What cannot be removed now is swept at the next start, and must not hide the first failure.
     await parts.copies.remove(id).catch(() => {});
     if (options.signal.aborted) throw new CancelledError();
+    if (error instanceof NotSegyError && error.mightBeSegy) takeOver = options.onMightBeSegy;
     const ranOut = { title: NO_SPACE, reason: `The file could not be saved on the device. ${FREE_UP}` };
     throw new LibraryError(error instanceof OutOfSpaceError ? ranOut : failureOf(error));
   } finally {
-    await picked.discard().catch(() => {});
+    if (takeOver) takeOver(picked);
+    else await picked.discard().catch(() => {});
   }
 }

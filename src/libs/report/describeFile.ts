@@ -22,14 +22,15 @@ export function boundNotice(traces: number): string {
 
 /** The summary card, as the Overview and the report show it. */
 export function describeFile(layout: Layout, survey: Survey): SummaryRow[] {
-  const { formatCode, sampleIntervalUs, variableLength, maxSamples } = layout;
+  const { formatCode, decodedAs, sampleIntervalUs, variableLength, maxSamples } = layout;
   const upTo = variableLength ? 'up to ' : '';
   const unit = verticalUnitOf(layout);
+  const readAs = decodedAs && decodedAs !== formatCode ? `, read as ${sampleFormatName(decodedAs)}` : '';
   const recordMs = ((maxSamples - 1) * sampleIntervalUs) / 1000;
   return [
     { label: 'Revision', value: revisionLabel(layout) },
     { label: 'Byte order', value: `${layout.byteOrder}-endian` },
-    { label: 'Sample format', value: `${formatCode}, ${sampleFormatName(formatCode)}` },
+    { label: 'Sample format', value: `${formatCode}, ${sampleFormatName(formatCode)}${readAs}` },
     {
       label: 'Sample interval',
       value:

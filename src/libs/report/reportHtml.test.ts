@@ -24,6 +24,7 @@ test('holds each part, with the values that the file was written with', async ()
     'Trace count 48',
     'Inline 189–192, signed',
     'Scalar (custom) 69–70, signed',
+    'Scalar read from bytes 69–70',
     'Inlines 100 to 105',
     'Pass Duplicate inline/crossline',
     '3217–3218 Sample interval 2000 2 ms',

@@ -1,6 +1,6 @@
 import prettyBytes from 'pretty-bytes';
 
-import { type AnalysedFile, summarise, verdictOf } from '@/src/libs/analysis';
+import { type AnalysedFile, describeReadOptions, summarise, verdictOf } from '@/src/libs/analysis';
 import { describeSurvey } from '@/src/libs/geometry';
 import { geometrySvg } from '@/src/libs/plot';
 import {
@@ -42,6 +42,13 @@ function longSection(title: string, body: Markup): Markup {
 }
 
 const remark = (text: string): Markup => markup`<p class="muted">${text}</p>`;
+
+function howItWasRead(file: AnalysedFile): Markup | false {
+  const chosen = describeReadOptions(file);
+  const inferred = file.segy.layout.notes.map((note) => markup`<p>${note}</p>`);
+  const body = markup`${chosen.length > 0 && markup`${remark('Chosen by the reviewer:')}${valueTable(chosen)}`}${inferred}`;
+  return chosen.length + inferred.length > 0 && section('How this file was read', body);
+}
 
 function picture({ file, snapshot }: ReportContent): Markup {
   const { layout } = file.segy;
@@ -94,7 +101,7 @@ export async function reportHtml(content: ReportContent, job: Job): Promise<stri
     <div>${section('Summary', valueTable(describeFile(layout, survey)))}${section('Byte mapping', mappingTable(file.options.mapping, survey))}</div>
     <div>${section(scoped('Survey'), valueTable(describeSurvey(survey)))}</div>
   </div>
-  ${layout.notes.length > 0 && section('How this file was read', markup`${layout.notes.map((line) => markup`<p>${line}</p>`)}`)}
+  ${howItWasRead(file)}
   ${longSection(scoped('QC findings'), findingsTable(findings))}
   ${longSection('Notes', note.trim() ? markup`<p class="note">${note.trim()}</p>` : remark('No note.'))}
   ${section(scoped(map?.kind === 'grid' ? 'Inline/crossline grid' : 'Map'), map ? { trusted: map.svg } : remark('The traces have no positions or line numbers to draw.'))}

@@ -1,4 +1,4 @@
-import type { FieldPosition } from '../fields/HeaderField';
+import { byteRange, type FieldPosition } from '../fields/HeaderField';
 import { TRACE_FIELDS } from '../fields/traceFields';
 import { TRACE_HEADER_BYTES } from '../sizes';
 
@@ -60,6 +60,13 @@ export function mappingProblem({ startByte, length, type }: FieldMapping): strin
 /** "189/4", or "181/4 float" where the type is not the usual one. */
 export function describeMapping({ startByte, length, type }: FieldMapping): string {
   return `${startByte}/${length}${type === 'signed' ? '' : ` ${type === 'ibm' ? 'IBM float' : type}`}`;
+}
+
+const TYPE_WORDS = { signed: '', unsigned: ', unsigned', float: ', IEEE float', ibm: ', IBM float' };
+
+/** "bytes 189–192", or "bytes 181–184, IEEE float" where the type is not the usual one. */
+export function spellMapping(field: FieldMapping): string {
+  return `bytes ${byteRange(positionOf(field))}${TYPE_WORDS[field.type]}`;
 }
 
 export const SHOT_KEY = {

@@ -3,7 +3,7 @@ import { toHex } from '@/src/utils/toHex';
 
 import { BINARY_FIELDS } from '../fields/binaryFields';
 import { revisionLabel } from '../revision';
-import { SAMPLE_FORMATS, sampleFormatName } from '../sampleFormats';
+import { SAMPLE_FORMATS } from '../sampleFormats';
 import { FILE_HEADER_BYTES, TEXT_BYTES } from '../sizes';
 import type { Layout } from './Layout';
 import { BYTE_ORDER_CONSTANT, type FileHeader } from './readFileHeader';
@@ -20,11 +20,8 @@ export interface Reading {
 
 type Explanation = (reading: Reading) => string | false;
 
-const BY_HAND = 'as set by hand';
-
 const byteOrder: Explanation = ({ header: { byteOrder, overrides, value } }) => {
-  if (overrides.byteOrder) return `Read as ${byteOrder}-endian, ${BY_HAND}.`;
-  if (byteOrder === 'big') return false;
+  if (overrides.byteOrder || byteOrder === 'big') return false;
   if (value('byteOrderConstant') === BYTE_ORDER_CONSTANT)
     return 'Little-endian: the byte order constant at bytes 3297–3300 says so.';
   const why = SAMPLE_FORMATS[value('formatCode')]
@@ -61,7 +58,7 @@ const staleOffset: Explanation = ({ header, layout }) =>
 
 const firstTrace: Explanation = ({ layout: { firstTraceOffset, textOffset, extTextHeaders, overrides } }) => {
   const start = `The traces start ${formatCount(firstTraceOffset)} bytes into the file`;
-  if (overrides.firstTraceOffset) return `${start}, ${BY_HAND}.`;
+  if (overrides.firstTraceOffset) return false;
   const afterText = textOffset + FILE_HEADER_BYTES + extTextHeaders * TEXT_BYTES;
   return firstTraceOffset !== afterText && `${start}, as bytes 3521–3528 say.`;
 };
@@ -79,9 +76,8 @@ const extraHeaders: Explanation = ({ header, layout }) => {
   return `${each}${count}.${use}`;
 };
 
-const sampleSize: Explanation = ({ layout: { formatCode, sampleFormat, bytesPerSample, overrides } }) => {
-  if (overrides.formatCode)
-    return `Read as format ${sampleFormat} (${sampleFormatName(sampleFormat)}), ${BY_HAND}. Bytes 3225–3226 hold ${formatCode}.`;
+const sampleSize: Explanation = ({ layout: { formatCode, bytesPerSample, overrides } }) => {
+  if (overrides.formatCode) return false;
   const expected = SAMPLE_FORMATS[formatCode]?.bytes;
   const fits = `only ${countOf(bytesPerSample, 'byte')} a sample fits the file`;
   if (expected === undefined) return `Format code ${formatCode} is in no revision of the standard; ${fits}.`;
@@ -96,7 +92,7 @@ const sampleCount: Explanation = ({
   layout: { samplesPerTrace, declared, variableLength, statedAt },
 }) => {
   const samples = `${countOf(samplesPerTrace, 'sample')} per trace`;
-  if (header.overrides.samplesPerTrace) return `${samples}, ${BY_HAND}.`;
+  if (header.overrides.samplesPerTrace) return false;
   if (variableLength)
     return 'The traces differ in length, so each was found from the length of the one before.';
   if (samplesPerTrace !== declared.samplesPerTrace) {
@@ -110,7 +106,7 @@ const sampleCount: Explanation = ({
 
 const sampleInterval: Explanation = ({ header, layout: { sampleIntervalUs, declared } }) => {
   const interval = `Sample interval ${formatValue(sampleIntervalUs)} µs`;
-  if (header.overrides.sampleIntervalUs) return `${interval}, ${BY_HAND}.`;
+  if (header.overrides.sampleIntervalUs) return false;
   if (sampleIntervalUs === 0)
     return 'No header gives a sample interval, so samples are counted instead of timed.';
   if (declared.sampleIntervalUs === 0)
@@ -161,7 +157,7 @@ const EXPLANATIONS = [
   layoutStanza,
 ];
 
-/** Says in plain words where the file was not read by the basic arithmetic, and why. */
+/** Says in plain words where the file was not read by the basic arithmetic, and why. Overrides need no reason. */
 export function explainLayout(reading: Reading): string[] {
   return EXPLANATIONS.map((explain) => explain(reading)).filter((note) => note !== false);
 }
