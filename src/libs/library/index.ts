@@ -2,3 +2,4 @@ export { type Failure, failureOf, FILE_GONE, LibraryError } from './failures';
 export type { ImportProgress } from './importFile';
 export { type Library, openLibrary } from './openLibrary';
 export type { Work } from './workQueue';
+export { JOINT } from './storedOutputs';

@@ -18,7 +18,7 @@ import { importFile, type ImportOptions } from './importFile';
 import { type Notes, openNotes } from './openNotes';
 import { removeRows } from './removeRows';
 import { storedCopies } from './storedCopies';
-import { type StoredOutputs, storedOutputs } from './storedOutputs';
+import { JOINT, storedOutputs, type StoredOutputs } from './storedOutputs';
 import { type Work, type WorkQueue, workQueue } from './workQueue';
 
 type Preferences = Pick<
@@ -50,6 +50,7 @@ export interface Library extends Preferences {
   comparisons: ComparisonRepository;
   saveReport: StoredOutputs['saveReport'];
   saveExport: StoredOutputs['saveExport'];
+  saveJointReport: StoredOutputs['saveJointReport'];
 }
 
 export async function openLibrary(platform: Platform): Promise<Library> {
@@ -113,7 +114,7 @@ export async function openLibrary(platform: Platform): Promise<Library> {
         await Promise.all(ids.map(analyses.forget));
       };
       await ids.reduce((change, id) => () => queue.interrupt(id, change), remove)();
-      await Promise.allSettled([notes.forget(ids), ...ids.map(copies.remove)]);
+      await Promise.allSettled([notes.forget(ids), ...[...ids, JOINT].map(copies.remove)]);
       await connection.scrub().catch(() => {});
     },
     rename,
@@ -124,5 +125,6 @@ export async function openLibrary(platform: Platform): Promise<Library> {
     comparisons: comparisonRepository(connection, platform.newId),
     saveReport: awake(outputs.saveReport),
     saveExport: awake(outputs.saveExport),
+    saveJointReport: awake(outputs.saveJointReport),
   };
 }

@@ -32,6 +32,18 @@ test('deleting the files takes their reports and exports', async () => {
   expect([platform.files.contents.size, await reportRows(database)]).toEqual([0, []]);
 });
 
+test('a report of several files goes at a restart, and with any file', async () => {
+  const { library, platform, restart, b } = await stockedLibrary();
+  await library.saveJointReport('a and b', 'first');
+  const path = await library.saveJointReport('a and b', 'second');
+  expect(outputsOf(platform)).toEqual([path]);
+  await library.deleteFiles([b]);
+  expect(outputsOf(platform)).toEqual([]);
+  await library.saveJointReport('a alone', 'third');
+  await restart();
+  expect(outputsOf(platform)).toEqual([]);
+});
+
 /** Makes the file or database call numbered `step` go wrong. Resolves when that call is made. */
 function breakStep({ platform, database }, step, goWrong) {
   let calls = 0;

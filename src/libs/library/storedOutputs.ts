@@ -13,12 +13,18 @@ export interface StoredOutputs {
   saveReport(fileId: string, stem: string, html: string): Promise<string>;
   /** Resolves to the export's path. */
   saveExport(fileId: string, name: string, content: FileContent): Promise<string>;
+  /** Prints a page about several files, which is kept like an export of `JOINT`. */
+  saveJointReport(stem: string, html: string): Promise<string>;
   /** Removes exports, and what a killed app left half made. */
   tidy(fileId: string): Promise<void>;
 }
 
+/** In place of a file's id, for what is made from several. That goes when any file is deleted. */
+export const JOINT = 'joint';
+
 // Each output has a folder of its own, so that it can carry the name under which it is shared.
 const PREFIX = 'output-';
+const NO_REPORT = 'The report was not generated';
 const DEVICE_FULL = 'The device is full. Delete files from the Library or from the device, then try again.';
 
 export function storedOutputs(
@@ -40,7 +46,7 @@ export function storedOutputs(
 
   /** Whether the file was deleted meanwhile. Writing will have brought its folder back, so that goes again. */
   async function wasDeleted(fileId: string): Promise<boolean> {
-    if (await repository.find(fileId)) return false;
+    if (fileId === JOINT || (await repository.find(fileId))) return false;
     await files.remove(folderOf(fileId));
     return true;
   }
@@ -69,7 +75,7 @@ export function storedOutputs(
 
   return {
     saveReport: (fileId, stem, html) =>
-      inTurn(make, fileId, 'The report was not generated', async (folder) => {
+      inTurn(make, fileId, NO_REPORT, async (folder) => {
         const path = await platform.printToFile(html, `${folder}/${stem}`);
         await reports.replace({ id: platform.newId(), fileId, path, createdAt: new Date().toISOString() });
         return path;
@@ -79,6 +85,8 @@ export function storedOutputs(
         await files.write(`${folder}/${name}`, content);
         return `${folder}/${name}`;
       }),
+    saveJointReport: (stem, html) =>
+      inTurn(make, JOINT, NO_REPORT, (folder) => platform.printToFile(html, `${folder}/${stem}`)),
     tidy: (fileId) => inTurn(() => sweep(fileId)),
   };
 }

@@ -19,7 +19,7 @@ import type { Job } from '@/src/utils/job';
 import { describeFile } from './describeFile';
 import { DISCLAIMER } from './disclaimer';
 import { type Markup, markup } from './markup';
-import { REPORT_STYLE } from './reportStyle';
+import { longSection, page, remark, section } from './page';
 import { binaryTable, findingsTable, mappingTable, statusBadge, valueTable } from './reportTables';
 
 export interface ReportContent {
@@ -30,18 +30,6 @@ export interface ReportContent {
   snapshot: { base64: string; caption: string[] } | null;
   createdAt: string;
 }
-
-/** Moves to the next page as a whole when it does not fit. */
-function section(title: string, body: Markup): Markup {
-  return markup`<section class="whole"><h2>${title}</h2>${body}</section>`;
-}
-
-/** May be longer than a page, so it runs on. */
-function longSection(title: string, body: Markup): Markup {
-  return markup`<section><h2>${title}</h2>${body}</section>`;
-}
-
-const remark = (text: string): Markup => markup`<p class="muted">${text}</p>`;
 
 function howItWasRead(file: AnalysedFile): Markup | false {
   const chosen = describeReadOptions(file);
@@ -71,7 +59,7 @@ async function textHeader({ file: { segy }, textEncoding }: ReportContent): Prom
   );
 }
 
-/** The one page behind both the preview and the PDF. It holds no script and refers to nothing outside itself. */
+/** The one page behind both the preview and the PDF. */
 export async function reportHtml(content: ReportContent, job: Job): Promise<string> {
   const { file, name, note, createdAt } = content;
   const { layout } = file.segy;
@@ -81,16 +69,9 @@ export async function reportHtml(content: ReportContent, job: Job): Promise<stri
   const scoped = (title: string): string => (isPartial ? `${title} (partial)` : title);
   const map = await geometrySvg(file, job);
 
-  return markup`<!DOCTYPE html>
-<html lang="en">
-<head>
-  <meta charset="utf-8">
-  <meta name="viewport" content="width=device-width, initial-scale=1">
-  <title>${name} report</title>
-  <style>${{ trusted: REPORT_STYLE }}</style>
-</head>
-<body>
-  <header>
+  return page(
+    `${name} report`,
+    markup`<header>
     <p class="kicker">Seismic Data Viewer · QC report</p>
     <h1>${name}</h1>
     <p class="muted">${statusBadge(verdict.tone === 'neutral' ? 'skipped' : verdict.tone, verdict.label)} &nbsp; ${prettyBytes(layout.fileSize)} · ${formatDate(createdAt)}</p>
@@ -107,7 +88,6 @@ export async function reportHtml(content: ReportContent, job: Job): Promise<stri
   ${section(scoped(map?.kind === 'grid' ? 'Inline/crossline grid' : 'Map'), map ? { trusted: map.svg } : remark('The traces have no positions or line numbers to draw.'))}
   ${section('Display', picture(content))}
   ${section('Binary header', binaryTable(await describeBinaryHeader(file.segy)))}
-  ${await textHeader(content)}
-</body>
-</html>`.trusted;
+  ${await textHeader(content)}`,
+  );
 }

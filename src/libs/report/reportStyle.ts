@@ -14,7 +14,7 @@ table { width: 100%; border-collapse: collapse; }
 th, td { padding: 0.18em 0.5em; border-bottom: 1px solid #dde3e6; text-align: left; vertical-align: baseline; overflow-wrap: break-word; }
 th { color: #4c5b63; font-weight: 400; }
 thead th { background: #eef1f2; font-weight: 700; }
-pre, .figure, .bytes { font-family: Menlo, 'Roboto Mono', 'DejaVu Sans Mono', monospace; font-size: 0.92em; }
+pre, .figure, .bytes, .value { font-family: Menlo, 'Roboto Mono', 'DejaVu Sans Mono', monospace; font-size: 0.92em; }
 .figure, .right { text-align: right; }
 .bytes, .muted { color: #4c5b63; }
 .bytes, .status, .findings .figure, .binary .figure { white-space: nowrap; }
@@ -25,7 +25,9 @@ pre, .figure, .bytes { font-family: Menlo, 'Roboto Mono', 'DejaVu Sans Mono', mo
 .fail { color: #b0211c; background: #fbe4e2; }
 .skipped { color: #4c5b63; background: #e2e7e9; }
 .box { margin-top: 0.8em; padding: 0.5em 0.7em; border-radius: 3px; }
-.note { white-space: pre-wrap; }
+.note, .value { white-space: pre-wrap; }
+.sides { table-layout: fixed; }
+.sides th:first-child { width: 24%; }
 .pair { display: table; width: 100%; table-layout: fixed; }
 .pair > div { display: table-cell; vertical-align: top; }
 .pair > div + div { padding-left: 2em; }
