@@ -62,6 +62,8 @@ export interface Survey {
   kind: Kind;
   /** Why it is taken to be of that kind, in words for the user. */
   kindReason: string;
+  /** The user has set it, so the headers may not bear it out. */
+  isKindChosen: boolean;
   /** The scanned traces, and those of them that have a place: all but the auxiliary and the misnumbered. */
   traces: number;
   dataTraces: number;

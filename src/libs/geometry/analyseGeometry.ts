@@ -28,7 +28,8 @@ import { placeTraces } from './numbering/placeTraces';
 import { navigate, type Navigation } from './path/navigate';
 import type { Layer } from './positions';
 import { sampleTraces, type TraceSample } from './sampleTraces';
-import { type MappingSuggestion, suggestMapping } from './suggest/suggestMapping';
+import type { MappingSuggestion } from './suggest/Proposal';
+import { suggestMapping } from './suggest/suggestMapping';
 import type { FittedGrid, Survey } from './Survey';
 
 /** The survey, and the working behind it that the checks need. */
@@ -139,6 +140,7 @@ export async function analyseGeometry(
   const { bins, gaps, ...numbers } = numbered;
   const survey: Survey = {
     ...numbers,
+    isKindChosen: chosen !== null,
     traces: inventory.count,
     dataTraces: bins.dataTraces,
     auxiliaryTraces: bins.auxiliaryTraces,

@@ -18,12 +18,15 @@ const ANGLE_NAMES = {
   packedDegrees: 'Degrees, minutes, seconds',
 };
 
+/** For a figure that the rest of the file may change. */
+const marked = (value: string, isPartial: boolean): string => (isPartial ? `${value} (partial)` : value);
+
 export function formatRange(
   { first, last, step }: Pick<Axis, 'first' | 'last' | 'step'>,
   isPartial: boolean = false,
 ): string {
   const range = first === last ? formatValue(first) : `${formatValue(first)} to ${formatValue(last)}`;
-  return `${range}${step > 1 ? `, step ${formatValue(step)}` : ''}${isPartial ? ' (partial)' : ''}`;
+  return marked(`${range}${step > 1 ? `, step ${formatValue(step)}` : ''}`, isPartial);
 }
 
 export function formatDistance(
@@ -74,7 +77,7 @@ export function describeRanges({
   );
 }
 
-function coverageRows(numbering: Numbering, { kind }: Survey): SurveyRow[] {
+function coverageRows(numbering: Numbering, { kind, isPartial }: Survey): SurveyRow[] {
   const { binCount, missing, fold } = numbering;
   const cells = binCount + (missing ? missing.holes + missing.outside : 0);
   // Rounded down, so that a grid with one hole is never 100% filled.
@@ -84,12 +87,18 @@ function coverageRows(numbering: Numbering, { kind }: Survey): SurveyRow[] {
   return [
     isBinned &&
       missing &&
-      isGrid(numbering) && { label: 'Grid filled', value: `${share}% of ${countOf(cells, 'cell')}` },
-    isBinned && { label: 'Fold', value: fold.min === fold.max ? formatCount(fold.max) : spread },
+      isGrid(numbering) && {
+        label: 'Grid filled',
+        value: marked(`${share}% of ${countOf(cells, 'cell')}`, isPartial),
+      },
+    isBinned && {
+      label: 'Fold',
+      value: marked(fold.min === fold.max ? formatCount(fold.max) : spread, isPartial),
+    },
   ].filter((row) => !!row);
 }
 
-function lineRows(line: MeasuredLine, { kind, numbering, coordinates }: Survey): SurveyRow[] {
+function lineRows(line: MeasuredLine, { kind, numbering, coordinates, isPartial }: Survey): SurveyRow[] {
   const { start, end } = line;
   const along = numbering && (numbering.rows.count > 1 ? numbering.rows : numbering.columns).key;
   const [length, spacing] =
@@ -97,17 +106,17 @@ function lineRows(line: MeasuredLine, { kind, numbering, coordinates }: Survey):
   return [
     start.shotpoint !== end.shotpoint && {
       label: 'Shotpoints',
-      value: `${formatValue(start.shotpoint)} to ${formatValue(end.shotpoint)}`,
+      value: marked(`${formatValue(start.shotpoint)} to ${formatValue(end.shotpoint)}`, isPartial),
     },
-    { label: length, value: formatDistance(line.length, coordinates) },
+    { label: length, value: marked(formatDistance(line.length, coordinates), isPartial) },
     { label: `${spacing} spacing`, value: formatDistance(line.spacing, coordinates) },
-    { label: 'Azimuth, start to end', value: `${formatMeasure(line.azimuthDeg, 1)}°` },
-    { label: 'Start', value: formatPosition(start.position, coordinates) },
-    { label: 'End', value: formatPosition(end.position, coordinates) },
+    { label: 'Azimuth, start to end', value: marked(`${formatMeasure(line.azimuthDeg, 1)}°`, isPartial) },
+    { label: 'Start', value: marked(formatPosition(start.position, coordinates), isPartial) },
+    { label: 'End', value: marked(formatPosition(end.position, coordinates), isPartial) },
   ].filter((row) => !!row);
 }
 
-function gridRows(grid: FittedGrid, system: CoordinateSystem): SurveyRow[] {
+function gridRows(grid: FittedGrid, { coordinates: system, isPartial }: Survey): SurveyRow[] {
   return [
     { label: 'Inline spacing', value: formatDistance(grid.inlineSpacing, system) },
     { label: 'Crossline spacing', value: formatDistance(grid.crosslineSpacing, system) },
@@ -115,22 +124,22 @@ function gridRows(grid: FittedGrid, system: CoordinateSystem): SurveyRow[] {
     ...(grid.angleDeg < 89
       ? [{ label: 'Angle between lines', value: `${formatMeasure(grid.angleDeg, 1)}°` }]
       : []),
-    { label: 'Area covered', value: formatArea(grid.area, system) },
+    { label: 'Area covered', value: marked(formatArea(grid.area, system), isPartial) },
   ];
 }
 
 /** The survey card, as the QC screen, Compare and the report all show it. */
 export function describeSurvey(survey: Survey): SurveyRow[] {
-  const { numbering, grid, line, coordinates, layers, auxiliaryTraces } = survey;
+  const { numbering, grid, line, coordinates, layers, auxiliaryTraces, unnumberedTraces, isPartial } = survey;
   const rows: SurveyRow[] = [{ label: 'Kind of data', value: kindName(survey) }, ...describeRanges(survey)];
-  const add = (label: string, value: string): number => rows.push({ label, value });
+  const add = (label: string, value: string): number => rows.push({ label, value: marked(value, isPartial) });
 
-  if (grid) rows.push(...gridRows(grid, coordinates));
+  if (grid) rows.push(...gridRows(grid, survey));
   if (line) rows.push(...lineRows(line, survey));
   if (numbering) rows.push(...coverageRows(numbering, survey));
   if (auxiliaryTraces > 0) add('Auxiliary traces left out', formatCount(auxiliaryTraces));
-  if (survey.unnumberedTraces > 0) add('Misnumbered traces left out', formatCount(survey.unnumberedTraces));
-  add('Coordinates', layers.length > 0 ? unitsName(coordinates) : 'None');
+  if (unnumberedTraces > 0) add('Misnumbered traces left out', formatCount(unnumberedTraces));
+  rows.push({ label: 'Coordinates', value: layers.length > 0 ? unitsName(coordinates) : 'None' });
   grid?.corners.forEach(({ inline, crossline, position }) => {
     add(`Corner ${formatValue(inline)} / ${formatValue(crossline)}`, formatPosition(position, coordinates));
   });

@@ -25,6 +25,6 @@ export {
 export type { PathFault } from './path/followPath';
 export { stationsOf } from './path/Path';
 export * from './positions';
-export type { MappingSuggestion } from './suggest/suggestMapping';
+export type { MappingSuggestion } from './suggest/Proposal';
 export type { Numbering, Survey } from './Survey';
 export { isDead } from './traceIds';

@@ -7,7 +7,7 @@ import type { Job } from '@/src/utils/job';
 import { bulkOf } from './bulk';
 import { type CoordinateSystem, coordinateSystem, type Point } from './coordinateSystem';
 import { areFloatBits, areLineNumbers, areTogether } from './falsePositions';
-import { type Layer, LAYER_COLUMNS, LAYERS, positionsOf, samplePositioned } from './positions';
+import { type Layer, LAYER_COLUMNS, LAYERS, midpointsOf, positionsOf, samplePositioned } from './positions';
 
 /** What a file's positions are worth, before its kind is known. */
 export interface JudgedPositions {
@@ -61,7 +61,8 @@ export async function judgePositions(
   const isVouchedFor =
     !doubtsCdp ||
     others.length === 0 ||
-    others.some((other) => areTogether(traces, positionsOf(traces, other)));
+    others.some((other) => areTogether(traces, positionsOf(traces, other))) ||
+    (others.length === 2 && areTogether(traces, midpointsOf(traces)));
   const trusted = mayFitGrid && isVouchedFor ? usable : others;
 
   const samples = trusted.map((layer) => {
@@ -80,6 +81,6 @@ export async function judgePositions(
     moving: samples.find((sample) => extentOfBulk(sample.points) > 0)?.layer ?? null,
     mayFitGrid,
     coordinates,
-    isLocal: coordinates.kind === 'length' && !!nearest && Math.hypot(...nearest) <= extentOfBulk(points) / 2,
+    isLocal: coordinates.kind === 'length' && !!nearest && Math.hypot(...nearest) <= 2 * extentOfBulk(points),
   };
 }

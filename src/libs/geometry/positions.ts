@@ -24,6 +24,14 @@ export function positionsOf(traces: Table<PositionColumn>, layer: Layer): Positi
   return { x: traces[x], y: traces[y] };
 }
 
+/** Halfway between each trace's source and receiver. */
+export function midpointsOf(traces: Table<PositionColumn>): Positions {
+  return {
+    x: traces.sourceX.map((source, row) => (source + traces.receiverX[row]) / 2),
+    y: traces.sourceY.map((source, row) => (source + traces.receiverY[row]) / 2),
+  };
+}
+
 function nextSet({ x, y }: Positions, from: number, to: number): number {
   let index = from;
   while (index < to && x[index] === 0 && y[index] === 0) index++;

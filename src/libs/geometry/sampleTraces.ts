@@ -10,7 +10,7 @@ import { isAuxiliary, isDead } from './traceIds';
 export interface TraceSample {
   /** Without the auxiliary traces. */
   traces: HeaderTable;
-  /** Without the dead ones too, whose headers are often blank. */
+  /** Without the dead ones too, whose headers are often blank, and without other padding that has blank headers. */
   live: HeaderTable;
   /** The index in the file of each live trace. */
   liveIndexes: number[];
@@ -22,6 +22,9 @@ export interface TraceSample {
 
 const RUNS = 32;
 const RUN_LENGTH = 48;
+const PLACING = ['inline', 'crossline', 'cdp', 'record', 'channel', 'x', 'sourceX', 'receiverX'] as const;
+/** With fewer filled headers than this, it is they that are the exception. */
+const LEAST_FILLED_SHARE = 0.1;
 
 function sampledIndexes(count: number): number[] {
   if (count <= RUNS * RUN_LENGTH) return range(count);
@@ -39,7 +42,9 @@ export async function sampleTraces(inventory: Inventory): Promise<TraceSample> {
   const tableOf = (rows: number[]): HeaderTable =>
     rows.length === all.count ? all : pickRows(all, INVENTORY_COLUMNS, rows);
   const data = without(range(all.count), isAuxiliary);
-  const live = without(data, isDead);
+  const alive = without(data, isDead);
+  const filled = alive.filter((row) => PLACING.some((name) => all[name][row] !== 0));
+  const live = filled.length >= Math.max(8, LEAST_FILLED_SHARE * alive.length) ? filled : alive;
   return {
     traces: tableOf(data),
     live: tableOf(live),

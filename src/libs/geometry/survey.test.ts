@@ -94,6 +94,20 @@ test('the survey card gives what a load sheet does', async () => {
   });
 });
 
+test.each([
+  [
+    { inlines: 4, crosslines: 5 },
+    ['Area covered', 'Grid filled', 'Fold', 'Corner 103 / 204'],
+    'Inline spacing',
+  ],
+  [{ inlines: 1, crosslines: 20 }, ['Line length', 'Start', 'End'], 'Crossline spacing'],
+])('figures from part of a file are marked: %j', async (grid, partial, certain) => {
+  const { survey } = await checkHeaders(surveyBins(grid).map(binHeader));
+  const card = cardOf({ survey: { ...survey, isPartial: true } });
+  for (const label of partial) expect(card[label]).toMatch(/ \(partial\)$/);
+  expect(card[certain]).toMatch(/ m$/);
+});
+
 test.each([0, 1, 2, 3])('in a grid of four, stray trace %d is the one blamed', async (stray) => {
   const bins = surveyBins({ inlines: 2, crosslines: 2 });
   const { gridFit } = await checkHeaders(

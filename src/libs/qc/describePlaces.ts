@@ -13,15 +13,28 @@ export function listSome(names: string[], rest: string = 'other places'): string
   return (isCut ? [...names.slice(0, MOST_NAMED), `and ${rest}`] : names).join('; ');
 }
 
-export function describePicked({ count, groups, listed }: Places, survey: Survey): Picked {
+export const capitalised = (text: string): string => text[0].toUpperCase() + text.slice(1);
+
+/** "a, b and c". */
+export function listAll(names: string[]): string {
+  return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names[names.length - 1]}` : names[0];
+}
+
+/** "Trace 71", "Traces 2 to 3", "The trace at CDP 1091" or "12 traces (inline 5; inline 9)". */
+function nameSome({ count, groups, listed }: Places): string {
+  if (groups.length === 1 && listed[0].cell === null && count === listed.length)
+    return capitalised(groups[0]);
+  return count === 1 ? `The trace at ${groups[0]}` : `${countOf(count, 'trace')} (${listSome(groups)})`;
+}
+
+export function describePicked(places: Places, survey: Survey): Picked {
+  const { count, groups, listed } = places;
   const isAll = count === survey.traces || (count === survey.dataTraces && count > 2);
   const all = ['The only trace', 'Both traces'][count - 1] ?? `All ${countOf(count, 'trace')}`;
   const measures = listed.map(({ measure }) => measure);
   return {
     count,
-    who: isAll
-      ? `${all}${survey.isPartial ? ' read' : ''}`
-      : `${countOf(count, 'trace')} (${listSome(groups)})`,
+    who: isAll ? `${all}${survey.isPartial ? ' read' : ''}` : nameSome(places),
     worst: max(measures) ?? 0,
     verb: (one, several) => (count === 1 ? one : several),
     details: {

@@ -20,6 +20,10 @@ export const KINDS: Record<Kind, KindOfData> = {
       evidence.formGrid ? LINE_NUMBER_KEYS : (evidence.lineKeys ?? { rows: null, columns: 'cdp' }),
   },
   line: { name: '2D line', cell: 'trace', keysIn: (evidence) => evidence.lineKeys },
-  shots: { name: 'Shot records', cell: 'channel', keysIn: () => SHOT_KEYS },
+  shots: {
+    name: 'Shot records',
+    cell: 'channel',
+    keysIn: ({ isSet }) => (isSet('channel') ? SHOT_KEYS : null),
+  },
   unknown: { name: 'Traces of unknown kind', cell: 'trace', keysIn: () => null },
 };

@@ -32,15 +32,10 @@ const CRITERIA: Record<string, Criterion> = {
   shotsInOrder: ({ areShotsInOrder }) =>
     areShotsInOrder && shots('Channel follows channel within each field record, from one source.'),
 
-  lineNumberGrid: (evidence, { doubtsLineNumbers, hasMovingPosition }) => {
-    const isPlainLine = (): boolean =>
-      hasMovingPosition && evidence.winding('cdp') < 1.5 && evidence.lineKeys?.columns === 'cdp';
-    return (
-      evidence.formGrid &&
-      !(doubtsLineNumbers && isPlainLine()) &&
-      volume('Inline and crossline form a grid.')
-    );
-  },
+  lineNumberGrid: (evidence, { doubtsLineNumbers }) =>
+    evidence.formGrid &&
+    !(doubtsLineNumbers && evidence.isPlainLine) &&
+    volume('Inline and crossline form a grid.'),
 
   // Two traces say little, and the same line numbers in both are a fault by any reading.
   pairInOneBin: ({ count, varies, isSet }) =>

@@ -1,7 +1,7 @@
 import { inSlices, type Job } from '@/src/utils/job';
 import { commonest } from '@/src/utils/tally';
 
-import { bulkOf, FEW, gcd, stepWithin } from '../bulk';
+import { bulkOf, FEW, fewOf, gcd, stepWithin } from '../bulk';
 import type { Key } from '../kinds/keys';
 import type { Axis } from './Axis';
 
@@ -69,7 +69,7 @@ export function countNumbers(key: Key, sampled: number[], mostNumbers: number): 
       const phases = new Map<number, number>();
       await forEachHeld(job, 0, 1, (at) => phases.set(at % step, (phases.get(at % step) ?? 0) + counts[at]));
       const phase = commonest(phases);
-      if (seen.traces - phases.get(phase)! <= FEW * seen.traces) return { step, phase };
+      if (seen.traces - phases.get(phase)! <= fewOf(seen.traces)) return { step, phase };
     }
     return { step: common || 1, phase: Math.max(0, last) % (common || 1) };
   }
@@ -77,7 +77,7 @@ export function countNumbers(key: Key, sampled: number[], mostNumbers: number): 
   /** Where the bulk begins, coming in from one end. */
   function edgeOfBulk(end: number, inward: number, usualTraces: number): number {
     let edge = end;
-    for (let at = end, beyond = 0; (beyond += counts[at]) <= FEW * seen.traces;) {
+    for (let at = end, beyond = 0; (beyond += counts[at]) <= fewOf(seen.traces);) {
       let empty = 0;
       while (counts[(at += inward)] === 0) empty++;
       if (empty * usualTraces > MOST_HOLES_PER_TRACE * beyond) edge = at;

@@ -57,6 +57,7 @@ export async function findRepeats(
   ): void {
     const count = cells.length;
     const sums = new Float64Array(count);
+    const words = new Uint32Array(sums.buffer);
     columns.forEach((name, at) => {
       const [values, origin, weight, into] = [chunk[name], origins[at], WEIGHTS[at], sums];
       if (values[0] === origin && isUniform(values)) return;
@@ -65,10 +66,10 @@ export async function findRepeats(
     for (let row = 0, slots = table, slotCount = size, held = fold; row < count; row++) {
       const cell = cells[row];
       if (!(held[cell] > 1)) continue;
-      const sum = sums[row] + cell * CELL_WEIGHT;
+      const sum = (sums[row] += cell * CELL_WEIGHT);
+      // The sum's bits scatter the slots, however large it is.
       // The cell moves the slot by itself too, so that sums which meet by chance in different cells never touch.
-      let slot = (((sum < 0 ? -sum : sum) * 7919 + cell * 0.618_033_988_75) % 1) * slotCount;
-      slot |= 0;
+      let slot = ((words[2 * row] + words[2 * row + 1] + cell * 7919) % slotCount) | 0;
       while (slots[slot] !== sum && slots[slot] !== Infinity) if (++slot === slotCount) slot = 0;
       if (slots[slot] === sum) visit(row, slot);
       else slots[slot] = sum;

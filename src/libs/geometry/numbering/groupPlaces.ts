@@ -1,9 +1,5 @@
-import { group, range } from 'd3-array';
-
-import { formatCount } from '@/src/utils/formatNumber';
-
-import { KEYS, span } from '../kinds/keys';
-import { type Axes, type Axis, type Cell, cellCount, isGrid, numberAt, numbersOf } from './Axis';
+import { type Axes, type Cell, cellCount, isGrid, numbersOf } from './Axis';
+import { findGroups, type Form } from './findGroups';
 
 export const MOST_LISTED = 500;
 
@@ -27,27 +23,6 @@ const MOST_NAMED = 50;
 const STRETCHES = 2000;
 const WHOLE_LINE = 0.9;
 
-/** For each number, a label that it shares with the numbers that adjoin it, and with those that adjoin them. */
-function patchesOf(numbers: number[], neighboursOf: (number: number) => number[]): Map<number, number> {
-  const unseen = new Set(numbers);
-  const labels = new Map<number, number>();
-  for (const seed of numbers) {
-    for (const stack = unseen.delete(seed) ? [seed] : []; stack.length > 0;) {
-      const number = stack.pop()!;
-      labels.set(number, seed);
-      for (const next of neighboursOf(number)) if (unseen.delete(next)) stack.push(next);
-    }
-  }
-  return labels;
-}
-
-const inRow = (number: number): number[] => [number - 1, number + 1];
-
-function nameOf(axis: Axis, indexes: number[]): string {
-  const [least, most] = [Math.min(...indexes), Math.max(...indexes)];
-  return span(KEYS[axis.key!].noun, numberAt(axis, least), numberAt(axis, most));
-}
-
 /** `total` is how many there could be, which tells when a whole line is affected. */
 export function collectPlaces(axes: Axes | null, total: number): PlaceCollector {
   const width = axes?.columns.count ?? 1;
@@ -58,7 +33,9 @@ export function collectPlaces(axes: Axes | null, total: number): PlaceCollector 
   const [traces, cells, measures]: number[][] = [[], [], []];
   // Past the room for all, each row or stretch keeps only its worst.
   const worstIn = new Map<number, number>();
-  const stretch = grid ? width : (axes ? cellCount(axes) : total) / STRETCHES;
+  const stretch = grid
+    ? width * Math.ceil(grid.rows.count / MOST_KEPT)
+    : (axes ? cellCount(axes) : total) / STRETCHES;
   let count = 0;
 
   function add(trace: number, cell: number, measure: number): void {
@@ -80,56 +57,17 @@ export function collectPlaces(axes: Axes | null, total: number): PlaceCollector 
     measures[slot] = measure;
   }
 
-  /** The kept items in groups, each with the way to name it. */
-  function findGroups(): { members: number[]; name(): string }[] {
-    const rowOf = (item: number): number => Math.floor(cells[item] / width);
-    const columnOf = (item: number): number => cells[item] % width;
-    const formOf = (item: number): 'loose' | 'rows' | 'columns' | 'patch' => {
-      if (cells[item] < 0) return 'loose';
-      if (grid && inRows[rowOf(item)] >= (WHOLE_LINE * total) / grid.rows.count) return 'rows';
-      return grid && inColumns[columnOf(item)] >= (WHOLE_LINE * total) / width ? 'columns' : 'patch';
-    };
-    const around = (cell: number): number[] =>
-      [-width, 0, width].flatMap((down) => [
-        cell + down,
-        ...inRow(cell % width).flatMap((column) =>
-          column >= 0 && column < width ? cell + down + column - (cell % width) : [],
-        ),
-      ]);
-    const nameRows = (members: number[]): string => nameOf(axes!.rows, members.map(rowOf));
-    const nameColumns = (members: number[]): string => nameOf(axes!.columns, members.map(columnOf));
-    const forms = {
-      loose: {
-        numberOf: (item: number) => traces[item],
-        neighboursOf: inRow,
-        name(members: number[]) {
-          const numbers = members.map((item) => traces[item] + 1);
-          return span('trace', Math.min(...numbers), Math.max(...numbers), formatCount);
-        },
-      },
-      rows: { numberOf: rowOf, neighboursOf: inRow, name: nameRows },
-      columns: { numberOf: columnOf, neighboursOf: inRow, name: nameColumns },
-      patch: {
-        numberOf: (item: number) => cells[item],
-        neighboursOf: grid ? around : inRow,
-        name(members: number[]) {
-          if (axes!.rows.key && (grid || cellCount(axes!) === 1))
-            return `${nameRows(members)}, ${nameColumns(members)}`;
-          return axes!.rows.count > 1 ? nameRows(members) : nameColumns(members);
-        },
-      },
-    };
-    return [...group(range(traces.length), formOf)].flatMap(([form, items]) => {
-      const { numberOf, neighboursOf, name } = forms[form];
-      const labels = patchesOf(items.map(numberOf), neighboursOf);
-      const groups = group(items, (item) => labels.get(numberOf(item))).values();
-      return [...groups].map((members) => ({ members, name: () => name(members) }));
-    });
+  const isWhole = (inLines: Int32Array, line: number): boolean =>
+    inLines[line] >= (WHOLE_LINE * total) / inLines.length;
+  function formOf(cell: number): Form {
+    if (cell < 0) return 'loose';
+    if (grid && isWhole(inRows, Math.floor(cell / width))) return 'rows';
+    return grid && isWhole(inColumns, cell % width) ? 'columns' : 'patch';
   }
 
   function places(): Places {
     const isMeasured = measures.some(Boolean);
-    const groups = findGroups();
+    const groups = findGroups(axes, { traces, cells }, formOf);
     if (isMeasured)
       for (const { members } of groups) members.sort((a, b) => measures[b] - measures[a] || a - b);
     groups.sort(

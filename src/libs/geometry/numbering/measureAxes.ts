@@ -16,6 +16,11 @@ function mostCells(traces: number): number {
   return Math.min(Math.max(100 * traces, 2 ** 18), 100_000_000);
 }
 
+/** A line takes twelve bytes for each of its numbers, present or not. */
+function mostNumbers(traces: number): number {
+  return Math.min(mostCells(traces) / 3, Math.max(1.25 * traces, 4_000_000));
+}
+
 /** How many steps 0 lies beyond an axis; Infinity if it is off the step. */
 function stepsToZero({ first, last, step }: Axis): number {
   return first % step === 0 ? Math.max(0, first, -last) / step : Infinity;
@@ -37,7 +42,7 @@ export async function measureAxes(
   const sampleMarks = markLeftOut(sample, placing, true);
   const counters = keys.flatMap((key) => {
     const numbers = Array.from(sample[KEYS[key].column]).filter((_, row) => sampleMarks[row] === 0);
-    return (numbers.length > 0 && countNumbers(key, numbers, mostCells(inventory.count) / 3)) || [];
+    return (numbers.length > 0 && countNumbers(key, numbers, mostNumbers(inventory.count))) || [];
   });
   if (keys.length === 0 || counters.length < keys.length) return null;
 

@@ -1,7 +1,7 @@
 import type { Inventory, InventoryColumn } from '@/src/libs/segy';
 import type { Job } from '@/src/utils/job';
 
-import { FEW } from '../bulk';
+import { fewOf } from '../bulk';
 import type { Evidence } from '../kinds/Evidence';
 import type { Reading } from '../kinds/inferKind';
 import { keyColumns } from '../kinds/keys';
@@ -93,14 +93,16 @@ export async function numberTraces(
     const placing = { keys, numbering: axes, hasOnlyAuxiliary };
     if (await areGathers(inventory, placing, bins, isPartial, job.part(0.7, 0.9))) {
       [kind, reason] = ['gathers', `${reason} Most bins hold several offsets.`];
-    } else if (liesApart && bins.dataTraces - bins.count >= FEW * bins.count && bins.dataTraces > 2) {
+    } else if (liesApart && bins.dataTraces - bins.count > fewOf(bins.count) && bins.dataTraces > 2) {
       [kind, reason] = ['gathers', `${reason} Some bins hold several sources and receivers.`];
     }
   }
   let toldApartBy: InventoryColumn[] = liesApart ? SPREAD : [];
-  // The components of one receiver may share a channel number.
-  if (kind === 'shots') toldApartBy = ['traceId'];
-  else if (kind === 'gathers' || (!axes && evidence.varies('offset')))
+  if (kind === 'shots') {
+    // The components of one receiver may share a channel number, and each cable or node may count its own from 1.
+    const countsAfresh = bins.dataTraces >= 1.5 * bins.count && evidence.spreadsFromSource;
+    toldApartBy = ['traceId', ...(countsAfresh ? LAYER_COLUMNS.receiver : [])];
+  } else if (kind === 'gathers' || (!axes && evidence.varies('offset')))
     toldApartBy = ['offset', ...SPREAD, 'traceId'];
 
   const gaps = axes && (await gapsOf(axes, bins, kind === 'shots', isPartial, job));

@@ -14,9 +14,10 @@ export interface PathFault {
 }
 
 export interface Course {
-  /** With the usual step in place of each wild one. */
+  /** Without the jitter of its positions, and with the usual step in place of each wild one. */
   length: number;
-  /** The usual distance from one station to the next. */
+  /** The usual distance from one station to the next, as they stand and along that length. */
+  usualStep: number;
   spacing: number;
   /** The stations at which the line begins and ends, strays aside. */
   first: number;
@@ -45,6 +46,9 @@ const MOST_SAMPLED = 512;
 const MOST_FAULTS = 50_000;
 const MOST_STEPS_ASTRAY = 8;
 const END_SHARE = 0.02;
+/** Noise, rounding and alternating sources make a path zigzag, so it is measured in chords this many jitters long. */
+const CHORD_JITTERS = 8;
+const LEAST_STEPS_FOR_JITTER = 12;
 
 const lengthOf = ({ east, north }: Pick<Step, 'east' | 'north'>): number =>
   Math.sqrt(east * east + north * north);
@@ -71,11 +75,15 @@ async function forEachStep({ x, y }: Path, job: Job, visit: (step: Step) => void
   return step;
 }
 
-/** An even spread of the steps, however many there are. */
-async function sampleSteps(path: Path, job: Job): Promise<{ steps: Step[]; count: number }> {
-  let steps: Step[] = [];
+/** An even spread of the steps, however many there are, each with how far the next one differs from it. */
+async function sampleSteps(path: Path, job: Job) {
+  let steps: (Step & { jitter?: number })[] = [];
   let [count, stride] = [0, 1];
   await forEachStep(path, job, (step) => {
+    if (count > 0 && (count - 1) % stride === 0) {
+      const before = steps[steps.length - 1];
+      before.jitter ??= lengthOf({ east: step.east - before.east, north: step.north - before.north });
+    }
     if (count++ % stride !== 0 || steps.push({ ...step }) < 2 * MOST_SAMPLED) return;
     steps = steps.filter((_, at) => at % 2 === 0);
     stride *= 2;
@@ -127,19 +135,30 @@ export async function followPath(path: Path, job: Job): Promise<Course | null> {
 
   const wild: Step[] = [];
   const freezes: PathFault[] = [];
+  const jitter = count < LEAST_STEPS_FOR_JITTER ? 0 : quantile(steps, 0.6, (step) => step.jitter ?? NaN)!;
+  const chord = { east: 0, north: 0 };
+  const shortestSquared = (CHORD_JITTERS * jitter) ** 2;
   let length = 0;
   function checkHeld({ began, ended, held }: Step): void {
     if (held > longestHeld && freezes.length < MOST_FAULTS / 2)
       freezes.push({ type: 'freeze', from: began, to: ended, distance: spacing * (ended - began) });
   }
   const final = await forEachStep(path, job, (step) => {
-    const distance = lengthOf(step);
     const stations = step.reached - step.began;
-    const isWild = distance > fastest * (stations > usualHeld ? stations : usualHeld);
-    length += isWild ? spacing * stations : distance;
-    if (isWild && wild.length < MOST_FAULTS / 2) wild.push({ ...step });
+    const longest = fastest * (stations > usualHeld ? stations : usualHeld);
     if (step.held > longestHeld) checkHeld(step);
+    if (step.east * step.east + step.north * step.north > longest * longest) {
+      length += spacing * stations;
+      if (wild.length < MOST_FAULTS / 2) wild.push({ ...step });
+      return;
+    }
+    const east = (chord.east += step.east);
+    const north = (chord.north += step.north);
+    if (east * east + north * north < shortestSquared) return;
+    length += Math.sqrt(east * east + north * north);
+    chord.east = chord.north = 0;
   });
+  length += lengthOf(chord);
   checkHeld(final);
 
   let [first, last] = [steps[0].began, final.ended];
@@ -157,9 +176,11 @@ export async function followPath(path: Path, job: Job): Promise<Course | null> {
     const [low, high] = [0.1, 0.9].map((share) => quantile(steps, share, ({ began }) => values[began])!);
     return high - low;
   });
+  length -= spacing * (whole - (last - first));
   return {
-    length: length - spacing * (whole - (last - first)),
-    spacing,
+    length,
+    usualStep: spacing,
+    spacing: jitter > 0.01 * spacing && last > first ? length / (last - first) : spacing,
     first,
     last,
     faults: [...faults, ...freezes].sort((a, b) => a.from - b.from),

@@ -30,12 +30,12 @@ export async function misplacedShots(path: Path, course: Course, job: Job): Prom
     if (type === 'freeze') return true;
     if (type === 'stray') {
       const isFew = to - from < Math.max(1, MOST_ASTRAY_SHARE * (course.last - course.first));
-      return isFew && nearestOther(path, from, from, to + 1) > LONE_STEPS * course.spacing;
+      return isFew && nearestOther(path, from, from, to + 1) > LONE_STEPS * course.usualStep;
     }
     const heading = (at: number): number[] => [x[at + 1] - x[at], y[at + 1] - y[at]];
     const [was, is] = [heading(from - 2), heading(from)];
     return (
-      distance > JUMP_STEPS * course.spacing &&
+      distance > JUMP_STEPS * course.usualStep &&
       was[0] * is[0] + was[1] * is[1] > 0 &&
       nearestOther(path, from, from, x.length) > 0.9 * distance
     );

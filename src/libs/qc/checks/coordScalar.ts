@@ -52,9 +52,10 @@ apply the first trace’s scalar to all. Query a scalar that is not a power of t
         }),
       conclude({ count, who, verb, details }) {
         if (count === 0) return verdict('pass', `Every trace has scalar ${usual}: ${effectOf(usual)}.`);
-        let why = `, where the rest have ${usual}. Each trace is scaled by its own, but a loader that takes one for the file would misplace these.`;
+        let why = `, where the rest have ${usual}. Each trace is scaled by its own, but a loader that takes one for the file would misplace ${verb('it', 'these')}.`;
         if (illegal !== null) {
-          why = `. ${formatValue(illegal)} is not a power of ten, so it is probably not a scalar, and ${effectOf(illegal)} in error.`;
+          const which = min === max ? ', which' : `, and ${formatValue(illegal)}`;
+          why = `${which} is not a power of ten. The bytes probably hold something else, so ${effectOf(illegal)} in error.`;
         } else if ([usual, min, max].every((scalar) => Math.abs(scalar) <= 1)) {
           why = `, where the rest have ${usual}. Neither changes a coordinate, but the traces may come from different sources.`;
         }

@@ -1,6 +1,7 @@
 import { isUniform } from '@/src/libs/columns';
 import {
   AUXILIARY,
+  BLANK,
   cellPosition,
   LAYER_COLUMNS,
   LAYER_NOUNS,
@@ -13,8 +14,8 @@ import { affectingAll, type Check, NO_TRACES, verdict } from '../Check';
 
 /** In local coordinates 0, 0 is a place. A grid can tell which trace is there; elsewhere `navigation` does. */
 function isAtOrigin({ isLocal, grid, numbering }: Survey, cell: number): boolean {
-  if (!isLocal || cell < 0) return false;
-  if (!grid || !numbering) return true;
+  if (!isLocal || cell === BLANK) return false;
+  if (!grid || !numbering || cell < 0) return true;
   const away = Math.hypot(...cellPosition(grid.transform, ...numbersOf(numbering, cell)));
   return away < Math.min(grid.inlineSpacing, grid.crosslineSpacing);
 }
@@ -66,8 +67,9 @@ If a few are, see whether they are also [dead](check-deadTraces). Query live tra
       );
     }
 
-    const which = mainLayers.map((layer) => LAYER_NOUNS[layer]).join(' or ');
-    const where = mainLayers[0] === 'cdp' ? `X and Y both zero at ${bytes}` : `${which} X and Y both zero`;
+    const nouns = mainLayers.map((layer) => LAYER_NOUNS[layer]);
+    const where =
+      mainLayers[0] === 'cdp' ? `X and Y both zero at ${bytes}` : `${nouns.join(' or ')} X and Y both zero`;
     return {
       columns: mainLayers.flatMap((layer) => LAYER_COLUMNS[layer]),
       visit(chunk, cells, pick) {
@@ -96,7 +98,7 @@ If a few are, see whether they are also [dead](check-deadTraces). Query live tra
         const isDoubted = survey.possiblyUnassigned.coordinates && mainLayers[0] === 'cdp';
         return verdict(
           'pass',
-          `No trace has ${where}.${isDoubted ? ' In revision 0 these bytes are possibly unassigned.' : ''}`,
+          `Every trace has a ${mainLayers[0] === 'cdp' ? `position at ${bytes}` : `${nouns.join(' and a ')} position`}.${isDoubted ? ' In revision 0 these bytes are possibly unassigned.' : ''}`,
         );
       },
     };

@@ -1,13 +1,14 @@
 import { KEYS, listKeys, type Survey } from '@/src/libs/geometry';
 
 import { type Check, unnumbered, verdict } from '../Check';
+import { listAll } from '../describePlaces';
 
-/** What two traces must share to be duplicates. */
-function shared({ keys, toldApartBy }: Survey): string {
-  const parts = listKeys(keys).map((key) => KEYS[key].noun);
-  if (toldApartBy.includes('offset')) parts.push('offset');
-  if (toldApartBy.includes('sourceX')) parts.push('source', 'receiver');
-  return parts.join(', ').replace(/, ([^,]*)$/, ' and $1');
+/** What two traces must share, besides their numbers, to be duplicates. */
+function alsoShared({ toldApartBy }: Survey): string[] {
+  const nouns = { offset: 'offset', sourceX: 'source', receiverX: 'receiver' };
+  return Object.entries(nouns).flatMap(([column, noun]) =>
+    toldApartBy.some((one) => one === column) ? noun : [],
+  );
 }
 
 export const duplicateIlXl: Check<'headers'> = {
@@ -41,18 +42,24 @@ file.`,
   },
   rule({ survey, repeats }) {
     if (!survey.keys) return unnumbered(survey);
-    const sound = verdict('pass', `No two traces have the same ${shared(survey)}.`);
+    const also = alsoShared(survey);
+    const shared = listAll([...listKeys(survey.keys).map((key) => KEYS[key].noun), ...also]);
+    const sound = verdict('pass', `No two traces have the same ${shared}.`);
     if (!repeats) return sound;
     return {
       columns: repeats.columns,
       visit: repeats.pickFrom,
       conclude({ count, who, details }) {
+        if (count === 0) return sound;
+        const [place] = (count === 2 && survey.numbering && details.groups) || [];
+        const fault = place
+          ? `2 traces share ${place}${also.length > 0 ? `, with the same ${listAll(also)}` : ''}. One was`
+          : `${who} share their ${shared} with another. They were`;
         const cause =
           count > Math.max(2, survey.dataTraces / 2)
-            ? 'The data may have been written twice, be gathers without offsets, or be numbered at other bytes.'
-            : 'They were probably written twice or misnumbered; a loader would keep only one of each.';
-        const message = `${who} have the same ${shared(survey)} as ${count === 2 ? 'each other' : 'another'}. ${cause}`;
-        return count > 0 ? verdict('fail', message, details) : sound;
+            ? 'written twice, or lack the offsets or numbers that would tell them apart. Check the byte mapping first.'
+            : 'written twice or misnumbered, and a loader may keep either.';
+        return verdict('fail', `${fault} probably ${cause}`, details);
       },
     };
   },

@@ -79,7 +79,7 @@ sheet.`,
       conclude({ count, who, verb, worst, details }) {
         if (count === 0) return verdict('pass', 'Every position lies within its own bin of the fitted grid.');
         const howFar = `${verb('', 'up to ')}${formatDistance(worst, coordinates)} from the centre`;
-        const message = `${who} ${verb('lies outside its', 'lie outside their')} own bin, ${howFar}. Suspect a mistyped coordinate, a wrong scalar or a misnumbered line.`;
+        const message = `${who} ${verb('lies outside its own bin', 'lie outside their own bins')}, ${howFar}. Suspect a mistyped coordinate, a wrong scalar or a misnumbered line.`;
         return verdict('warn', message, details);
       },
     };

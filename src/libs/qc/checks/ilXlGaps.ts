@@ -6,17 +6,16 @@ import {
   KEYS,
   type LostChannels,
   MOST_LISTED,
+  type Places,
   span,
   type Survey,
 } from '@/src/libs/geometry';
 import { countOf, formatCount } from '@/src/utils/formatNumber';
 
 import { type Check, unnumbered, verdict } from '../Check';
-import { listSome } from '../describePlaces';
+import { capitalised, listSome } from '../describePlaces';
 
 const MOST_SENTENCES = 4;
-
-const capitalised = (text: string): string => text[0].toUpperCase() + text.slice(1);
 
 /** The noun for the numbers of a single line, or null for a grid. */
 function nounAlong({ numbering }: Survey): string | null {
@@ -25,34 +24,32 @@ function nounAlong({ numbering }: Survey): string | null {
 }
 
 /** A sentence for each run of records that lack the same, and one for the channels that none has. */
-function describeLost({ records, channels }: LostChannels, step: number): string[] {
-  const runs: (LostChannels['records'][number] & { last: number })[] = [];
-  for (const lost of records) {
-    const run = runs[runs.length - 1];
-    const goesOn =
-      run?.last === lost.record - step && run.channels === lost.channels && run.expected === lost.expected;
-    if (goesOn) run.last = lost.record;
-    else runs.push({ ...lost, last: lost.record });
-  }
-  const sentences = runs.map(({ record, last, channels: held, expected }) => {
-    const which = capitalised(span('record', record, last));
-    if (held === 0) return `${which} ${record === last ? 'is' : 'are'} missing.`;
-    return `${which} ${record === last ? 'has' : 'have'} ${formatCount(held)} of ${countOf(expected, 'channel')}.`;
-  });
-  const shown = sentences.length > MOST_SENTENCES ? MOST_SENTENCES - 1 : MOST_SENTENCES;
-  const more = sum(runs.slice(shown), ({ record, last }) => (last - record) / step + 1);
+function describeLost({ records, recordCount, channels }: LostChannels, step: number): string[] {
+  const shown = records.slice(0, records.length > MOST_SENTENCES ? MOST_SENTENCES - 1 : MOST_SENTENCES);
+  const more = recordCount - sum(shown, ({ record, last }) => (last - record) / step + 1);
+  const absent = channels.map((channel) => `channel ${channel}`);
   return [
-    ...sentences.slice(0, shown),
-    ...(more > 0 ? [`${countOf(more, 'more record')} lack channels or are missing.`] : []),
-    ...(channels.length > 0
-      ? [
-          `No record has ${listSome(
-            channels.map((one) => `channel ${one}`),
-            'others',
-          )}.`,
-        ]
-      : []),
-  ];
+    ...shown.map(({ record, last, channels: held, expected }) => {
+      const which = capitalised(span('record', record, last));
+      if (held === 0) return `${which} ${record === last ? 'is' : 'are'} missing.`;
+      return `${which} ${record === last ? 'has' : 'have'} ${formatCount(held)} of ${countOf(expected, 'channel')}.`;
+    }),
+    more > 0 && `${countOf(more, 'more record')} lack channels or are missing.`,
+    absent.length > 0 && `No record has ${listSome(absent, 'others')}.`,
+  ].filter((sentence) => sentence !== false);
+}
+
+/** `noun` is that of a single line's numbers. */
+function describeHoles({ count, groups }: Places, noun: string | null): string {
+  if (count === 0) return 'The survey has no holes.';
+  const where = listSome(groups);
+  let fault = `${countOf(count, 'cell')} inside the survey ${count === 1 ? 'is' : 'are'} empty (${where})`;
+  if (noun)
+    fault =
+      count === 1
+        ? `${capitalised(where)} is missing`
+        : `${countOf(count, noun)} are missing (${where.replaceAll(`${noun}s `, '').replaceAll(`${noun} `, '')})`;
+  return `${fault}: dropped, or never recorded.`;
 }
 
 export const ilXlGaps: Check<'headers'> = {
@@ -97,23 +94,22 @@ and any whole line that is absent.`,
     const { holes, outside, outsideCells, lost } = gaps;
     const noun = nounAlong(survey);
     if (holes.count + outside === 0) {
+      if (lost?.isPatchChanging) {
+        const message =
+          'No record is missing. The number of channels goes up and down, as with a 3D patch, so hold it against the observer’s log.';
+        return verdict('pass', message);
+      }
       if (lost) return verdict('pass', 'No record is missing, and none lacks channels.');
       return verdict('pass', noun ? `No ${noun} is missing.` : 'Every cell of the grid has a trace.');
     }
 
-    const where = `(${listSome(holes.groups)})`;
-    const dropped = 'traces were dropped or never recorded';
-    let sentences = [`${countOf(holes.count, 'hole')} inside the survey ${where}: ${dropped}.`];
-    if (lost) sentences = describeLost(lost, numbering.rows.step);
-    else if (noun)
-      sentences = [
-        `${countOf(holes.count, noun)} ${holes.count === 1 ? 'is' : 'are'} missing ${where}: ${dropped}.`,
-      ];
-    else if (holes.count === 0) sentences = ['No holes inside the survey.'];
-    if (outside > 0)
+    const sentences = lost ? describeLost(lost, numbering.rows.step) : [describeHoles(holes, noun)];
+    if (outside > 0) {
+      const cells = `${countOf(outside, 'empty cell')} ${outside === 1 ? 'lies' : 'lie'}`;
       sentences.push(
-        `${countOf(outside, 'cell')} outside a ragged outline, which is usual where a survey is not a rectangle.`,
+        `${cells} outside its ragged outline, which is usual where a survey is not a rectangle.`,
       );
+    }
     return verdict('warn', sentences.join(' '), {
       count: holes.count + outside,
       cells: [...holes.listed.map(({ cell }) => cell!), ...outsideCells].slice(0, MOST_LISTED),

@@ -1,4 +1,14 @@
-import { ASTRAY, BLANK, describeRanges, keyColumns, KEYS, listKeys, type Survey } from '@/src/libs/geometry';
+import {
+  ASTRAY,
+  type Axes,
+  type Axis,
+  BLANK,
+  keyColumns,
+  KEYS,
+  listKeys,
+  span,
+  type Survey,
+} from '@/src/libs/geometry';
 import { type ByteMapping, isSameField } from '@/src/libs/segy';
 import { formatValue } from '@/src/utils/formatNumber';
 
@@ -21,8 +31,14 @@ function whereElse(mapping: ByteMapping, suggested: ByteMapping = mapping): stri
 }
 
 function withoutNumbering({ survey, mapping, suggestion, sample }: CheckInputs['headers']): Verdict {
-  const { kind, keys } = survey;
-  if (kind === 'line' || kind === 'shots') {
+  const { kind, keys, isKindChosen } = survey;
+  if (isKindChosen && kind === 'unknown') return verdict('skipped', 'The kind of data is set to unknown.');
+  if (isKindChosen && !keys && kind !== 'volume') {
+    const message =
+      'The headers have no numbers that suit the kind of data that was set, so duplicates and gaps are not checked.';
+    return verdict('warn', message, affectingAll(survey));
+  }
+  if (kind === 'line' || kind === 'shots' || keys?.rows === null) {
     if (!keys)
       return verdict('skipped', 'The traces have no numbers, so they are taken in the file’s order.');
     const numbers = `The ${listKeys(keys)
@@ -37,12 +53,18 @@ function withoutNumbering({ survey, mapping, suggestion, sample }: CheckInputs['
   if (survey.traces === 1) return verdict('skipped', 'A single trace needs no numbers.');
   const isUnset = sample.live.inline.every((value, row) => value === 0 && sample.live.crossline[row] === 0);
   const found = `Inline and crossline at bytes ${mapping.inline.startByte} and ${mapping.crossline.startByte} ${isUnset ? 'are not set' : 'form no grid'}`;
-  const what =
+  let what =
     kind === 'unknown' ? ', and no CDP or record number steps' : ', though the data look like a 3D volume';
+  if (isKindChosen) what = '';
   return verdict('warn', `${found}${what}. ${whereElse(mapping, suggestion?.mapping)}`, affectingAll(survey));
 }
 
-function scanNumbers(survey: Survey): Scan {
+function nameRange({ key, first, last, step }: Axis): string {
+  return `${span(KEYS[key!].noun, first, last)}${step > 1 ? ` (step ${formatValue(step)})` : ''}`;
+}
+
+function scanNumbers(survey: Survey, { rows, columns }: Axes): Scan {
+  const ranges = (rows.key ? [rows, columns] : [columns]).map(nameRange).join(' and ');
   const keys = listKeys(survey.keys);
   let example = '';
   let blanks = 0;
@@ -61,17 +83,13 @@ function scanNumbers(survey: Survey): Scan {
       }
     },
     conclude({ count, who, verb, details }) {
-      const ranges = describeRanges({ ...survey, isPartial: false });
-      const found = `${ranges.map(({ label, value }) => `${label}: ${value}`).join('. ')}.`;
-      if (count === 0) return verdict('pass', found);
+      if (count === 0) return verdict('pass', `The traces have ${ranges}.`);
+      const nouns = keys.map((key) => KEYS[key].noun).join(' and ');
       const fault = example
-        ? `${verb('is', 'are')} numbered apart from the rest${verb(', as', ', such as')} ${example}${blanks > 0 ? ', or not at all' : ''}: probably mistyped`
-        : `${verb('has', 'have')} only 0 for ${keys.map((key) => KEYS[key].noun).join(' and ')}: probably padding or blank headers`;
-      return verdict(
-        'warn',
-        `${who} ${fault}, and left out of the other checks of the numbers. ${found}`,
-        details,
-      );
+        ? `${verb('has', 'have numbers such as')} ${example}${blanks > 0 ? ', or none' : ''}: probably mistyped`
+        : `${verb('has', 'have')} 0 for ${nouns}: probably padding or ${verb('a blank header', 'blank headers')}`;
+      const message = `${who} ${fault}. The rest have ${ranges}, and are checked without ${verb('it', 'them')}.`;
+      return verdict('warn', message, details);
     },
   };
 }
@@ -111,6 +129,8 @@ the CDP number (byte 21) as the crossline. For shots, map the field record (9) a
   },
   rule(input) {
     if (input.survey.traces === 0) return NO_TRACES;
-    return input.survey.numbering ? scanNumbers(input.survey) : withoutNumbering(input);
+    return input.survey.numbering
+      ? scanNumbers(input.survey, input.survey.numbering)
+      : withoutNumbering(input);
   },
 };

@@ -34,7 +34,7 @@ function describeFault(survey: Survey, fault: PathFault): string {
   const [where, distance] = [nameStations(survey, fault), formatDistance(fault.distance, survey.coordinates)];
   const what = survey.kind === 'shots' ? 'source' : 'position';
   return {
-    stray: `The ${what} of ${where} lies ${distance} off the line.`,
+    stray: `The ${what} of ${where} is ${fault.from < fault.to ? 'up to ' : ''}${distance} out of line.`,
     jump: `The ${what} jumps ${distance} at ${where}, and goes on from there.`,
     freeze: `The ${what} is frozen over ${where}, or about ${distance} of line.`,
   }[fault.type];
@@ -70,7 +70,7 @@ function scanPositions(survey: Survey, faults: PathFault[], unfollowed: string |
         if (station >= fault.from && station <= fault.to && !isImpossible.has(row)) pick(row, fault.distance);
       }
     },
-    conclude({ count, details }) {
+    conclude({ count, who, verb, details }) {
       if (count === 0) {
         if (unfollowed) return verdict('skipped', unfollowed);
         return verdict(
@@ -82,7 +82,7 @@ function scanPositions(survey: Survey, faults: PathFault[], unfollowed: string |
       const more = worst.length - MOST_DESCRIBED;
       const sentences = [
         impossible > 0 &&
-          `In ${countOf(impossible, 'trace')} X or Y is impossible: off the Earth, or at the limit of its integer, as writers mark a lost fix.`,
+          `${impossible === count ? `${who} ${verb('has', 'have')}` : `${formatCount(impossible)} of the traces ${impossible === 1 ? 'has' : 'have'}`} an impossible X or Y: off the Earth, or the largest integer, which marks a lost fix.`,
         ...worst.slice(0, MOST_DESCRIBED).map((fault) => describeFault(survey, fault)),
         more > 0 && `There ${more === 1 ? 'is' : 'are'} ${countOf(more, 'smaller fault')} too.`,
       ];
@@ -150,7 +150,7 @@ short freeze can be mended from the navigation log.`,
     const scan = scanPositions(
       survey,
       [],
-      course ? 'The sources follow no line that can be checked.' : 'There is no path to follow.',
+      course ? 'The sources follow no line that can be checked.' : 'There is no run of positions to follow.',
     );
     if (kind !== 'line' || survey.dataTraces < LEAST_STILL) return scan;
     const frozen = verdict(

@@ -75,8 +75,8 @@ and velocities are worked out from these offsets.`,
             continue;
           if (cells[row] < 0 || !isComparable(sourceX[row], sourceY[row], receiverX[row], receiverY[row]))
             continue;
-          const distance = Math.sqrt(squared);
-          example ||= `states ${formatMeasure(offset[row])} for ${formatMeasure(distance, 1)}`;
+          const distance = Math.hypot(east, north);
+          example ||= `states ${formatMeasure(offset[row])}, but they are ${formatDistance(distance, coordinates)} apart`;
           pick(row, Math.abs(distance - stated));
         }
       },
@@ -85,7 +85,7 @@ and velocities are worked out from these offsets.`,
         const cause = survey.layers.includes('source')
           ? 'Suspect nominal offsets, mixed units or a wrong scalar.'
           : 'The source is at 0, 0: its position may not be set, or the units or the scalar may differ.';
-        const message = `${who} ${verb('has', 'have')} an offset that is not the distance from source to receiver: ${verb('it', 'the first')} ${example}. ${cause}`;
+        const message = `${who} ${verb('has', 'have')} an offset that is not the distance from source to receiver. ${verb('It', 'The first')} ${example}. ${cause}`;
         return verdict('warn', message, details);
       },
     };

@@ -1,0 +1,87 @@
+import { extent, group, range } from 'd3-array';
+
+import { formatCount } from '@/src/utils/formatNumber';
+
+import { KEYS, span } from '../kinds/keys';
+import { type Axes, type Axis, cellCount, isGrid, numberAt } from './Axis';
+
+/** What an item is a part of: traces with no cell, whole rows, whole columns, or a patch of cells. */
+export type Form = 'loose' | 'rows' | 'columns' | 'patch';
+
+interface Items {
+  traces: number[];
+  cells: number[];
+}
+
+export interface Group {
+  members: number[];
+  name(): string;
+}
+
+/** For each number, a label that it shares with the numbers that adjoin it, and with those that adjoin them. */
+function patchesOf(numbers: number[], neighboursOf: (number: number) => number[]): Map<number, number> {
+  const unseen = new Set(numbers);
+  const labels = new Map<number, number>();
+  for (const seed of numbers) {
+    for (const stack = unseen.delete(seed) ? [seed] : []; stack.length > 0;) {
+      const number = stack.pop()!;
+      labels.set(number, seed);
+      for (const next of neighboursOf(number)) if (unseen.delete(next)) stack.push(next);
+    }
+  }
+  return labels;
+}
+
+const beside = (number: number): number[] => [number - 1, number + 1];
+
+function around(cell: number, width: number): number[] {
+  const inColumn = (one: number): number[] => [one - width, one, one + width];
+  const column = cell % width;
+  return [cell, ...(column > 0 ? [cell - 1] : []), ...(column < width - 1 ? [cell + 1] : [])].flatMap(
+    inColumn,
+  );
+}
+
+function nameAlong(axis: Axis, indexes: number[]): string {
+  const [least, most] = extent(indexes) as number[];
+  return span(KEYS[axis.key!].noun, numberAt(axis, least), numberAt(axis, most));
+}
+
+/** Puts items of one form that adjoin each other in a group. `axes` may be null only if all are loose. */
+export function findGroups(
+  axes: Axes | null,
+  { traces, cells }: Items,
+  formOf: (cell: number) => Form,
+): Group[] {
+  const width = axes?.columns.count ?? 1;
+  const isArea = axes !== null && isGrid(axes);
+  const rowOf = (item: number): number => Math.floor(cells[item] / width);
+  const columnOf = (item: number): number => cells[item] % width;
+  const nameRows = (members: number[]): string => nameAlong(axes!.rows, members.map(rowOf));
+  const nameColumns = (members: number[]): string => nameAlong(axes!.columns, members.map(columnOf));
+
+  function nameTraces(members: number[]): string {
+    const [first, last] = extent(members, (item) => traces[item] + 1) as number[];
+    return span('trace', first, last, formatCount);
+  }
+  function namePatch(members: number[]): string {
+    if (axes!.rows.key && (isArea || cellCount(axes!) === 1))
+      return `${nameRows(members)}, ${nameColumns(members)}`;
+    return axes!.rows.count > 1 ? nameRows(members) : nameColumns(members);
+  }
+  const forms = {
+    loose: { numberOf: (item: number) => traces[item], name: nameTraces },
+    rows: { numberOf: rowOf, name: nameRows },
+    columns: { numberOf: columnOf, name: nameColumns },
+    patch: { numberOf: (item: number) => cells[item], name: namePatch },
+  };
+  return [...group(range(traces.length), (item) => formOf(cells[item]))].flatMap(([form, items]) => {
+    const { numberOf, name } = forms[form];
+    const labels = patchesOf(
+      items.map(numberOf),
+      form === 'patch' && isArea ? (cell) => around(cell, width) : beside,
+    );
+    const groups = group(items, (item) => labels.get(numberOf(item))).values();
+    return [...groups].map((members) => ({ members, name: () => name(members) }));
+  });
+}
