@@ -30,14 +30,17 @@ export const coordZero: Check<'headers'> = {
     summary: 'Traces that have no position.',
     tags: ['missing coordinates', 'navigation', 'origin'],
     tests: `
-Warns for traces whose mapped X and Y are both zero. The default is the CDP position at bytes 181–188.`,
+Warns for traces whose X and Y are both zero. In a volume these are the mapped X and Y, by default at bytes 181–188.
+Along a line they are the first of the CDP, source and receiver positions that moves. Shots need a source and a receiver.
+
+Where the survey lies about the origin, its coordinates are local and 0, 0 is a place. A trace that does not belong
+there is still found, here or by [navigation](check-navigation).`,
     causes: [
       'In every trace: the coordinates are at other bytes, or navigation has not been merged yet.',
       'In a few traces: they are padding, or navigation dropped out.',
-      'In a model or a test line, the first trace really is at the origin.',
     ],
     remedy: `
-If every trace is listed, try 73 and 77 (source) or 81 and 85 (receiver) in the [byte mapping](byte-mapping).
+If every trace of a volume is listed, try 73 and 77 (source) or 81 and 85 (receiver) in the [byte mapping](byte-mapping).
 If a few are, see whether they are also [dead](check-deadTraces). Query live traces with no position.`,
   },
   rule({ survey, mapping }) {

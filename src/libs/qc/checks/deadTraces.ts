@@ -13,9 +13,9 @@ export const deadTraces: Check<'headers'> = {
     tags: ['killed', 'dummy', 'padding', 'trace identification'],
     tests: `
 Warns for traces whose identification code at bytes 29–30 is 2 (dead) or 3 (dummy). They still fill their
-cell of the grid.
+bin, CDP or channel. So does an interpolated trace, whose code has 16,384 added.
 
-It reads no samples, so a trace of zeros that is marked live is not found.`,
+A trace of zeros that is marked live is found by the check for [zero traces](check-zeroTraces).`,
     causes: [
       'A volume with a ragged outline was padded to a rectangle.',
       'Noisy traces were killed in processing.',

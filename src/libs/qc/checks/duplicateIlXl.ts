@@ -21,24 +21,26 @@ export const duplicateIlXl: Check<'headers'> = {
   },
   evidence: () => ['offset'],
   explanation: {
-    summary: 'Traces that claim the same place in the grid.',
+    summary: 'Traces that claim the same bin, CDP or channel.',
     tags: ['duplicates', 'repeated'],
     tests: `
-Fails when traces share an inline and a crossline. The count is of every trace involved, so one repeated
-trace counts 2.
+Fails when traces share their numbers: inline and crossline in a volume, the CDP or ping along a line, or record and
+channel in shots. The count is of every trace involved, so one repeated trace counts 2.
 
-[Gathers](inline-crossline-fold) have several traces in a bin by design. A file is read as gathers when it
-has more than two traces and most of its bins hold several at different offsets. A duplicate is then a trace
-that also repeats the offset, the source and receiver positions and the identification code.`,
+[Gathers](inline-crossline-fold) have several traces in a bin by design. There a duplicate also repeats the offset, the
+source, the receiver and the identification code. Nor are traces of a stack duplicates if they have real sources and
+receivers that differ.
+
+In shots, the components of a receiver may share a channel if their identification codes differ. Where each cable or
+node counts its own channels, a duplicate also repeats the receiver.`,
     causes: [
-      'Parts that overlap were merged, or a line was written twice.',
+      'Parts that overlap were merged, or a line or a record was written twice.',
       'The mapping reads a field that does not change from trace to trace.',
       'The file holds gathers with no offsets, or several volumes one after another.',
     ],
     remedy: `
-If nearly every trace is listed, check the [byte mapping](byte-mapping) first. If only a few are, compare
-them in the display and query the delivery: a program that loads it may keep either trace, or refuse the
-file.`,
+If nearly every trace is listed, check the kind of data and the [byte mapping](byte-mapping) first. If only a few are,
+compare them in the display and query the delivery: a program that loads it may keep either trace, or refuse the file.`,
   },
   rule({ survey, repeats }) {
     if (!survey.keys) return unnumbered(survey);

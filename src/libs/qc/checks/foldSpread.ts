@@ -14,7 +14,8 @@ export const foldSpread: Check<'headers'> = {
     tags: ['uneven fold', 'median', 'coverage'],
     tests: `
 Warns when the largest [fold](inline-crossline-fold) is more than twice the median fold of the bins that hold
-traces, and lists the traces in such bins. Low fold at the edges is not reported in itself.`,
+traces, and lists the traces in such bins. Low fold at the edges is not reported in itself. It is for volumes and
+gathers, and for a single line of a volume.`,
     causes: [
       'Infill or reshot lines overlap the first pass.',
       'Traces with no geometry all fell into one bin.',

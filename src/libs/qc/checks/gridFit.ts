@@ -44,8 +44,8 @@ Fits one regular [grid](inline-crossline-fold) to the traces’ line numbers and
 stray traces do not bend. It warns for traces that lie outside their own bin. The same fit gives the survey
 card its bin size, azimuth and corners.
 
-If no grid fits, it warns for every trace. A single line is not checked, nor are shot records or “possibly
-unassigned” coordinates that fit no grid. Traces with [zero coordinates](check-coordZero) are left to that
+If no grid fits, it warns for every trace. “Possibly unassigned” coordinates that fit no grid are not
+checked. Lines and shots have the [navigation](check-navigation) check instead. Traces with [zero coordinates](check-coordZero) are left to that
 check.`,
     causes: [
       'A coordinate, a scalar or a line number is wrong in those traces.',

@@ -65,23 +65,30 @@ export const ilXlGaps: Check<'headers'> = {
       : { unit: 'cell' };
   },
   explanation: {
-    summary: 'Bins within the line ranges that have no trace.',
-    tags: ['gaps', 'holes', 'missing lines', 'coverage', 'ragged outline'],
+    summary: 'Bins, CDPs, records or channels that have no trace.',
+    tags: ['gaps', 'holes', 'missing lines', 'coverage', 'ragged outline', 'lost record'],
     tests: `
-Warns for cells of the [grid](inline-crossline-fold) that hold no trace, and counts cells, not traces. It
-uses the file’s own line steps, so a file of every second inline has no gaps.
+Warns for numbers within the file’s ranges that have no trace. It uses the file’s own steps, so a file of every second
+inline has no gaps.
 
-The finding tells holes (enclosed cells and absent lines) from cells outside a ragged outline. Where the scan
-stopped at its bound, cells beyond it do not count, and a file that is not sorted by line is not checked.`,
+On a [grid](inline-crossline-fold), an empty cell is a hole if it has traces on both sides along either line, or if its
+whole line is absent. Other empty cells lie outside a ragged outline. Along a line, it names the missing CDPs or pings.
+
+In shots, it names the records that are missing or lack channels. None of these is a fault: a spread that rolls on or
+off, a step in the channel numbers from one cable to the next, and record numbers that start afresh at a round hundred.
+Where the number of channels keeps going up and down, as with a 3D patch, a record that stops short cannot be told.
+
+If only part of the file was read, the rest does not count, and a file that is not in order is not checked.`,
     causes: [
       'The survey is not a rectangle. This is normal.',
       'An obstacle, such as a platform or a village, left a hole.',
+      'Misfires, test records or bad channels were edited out.',
       'Lines were lost in an export, or the file was cut short.',
-      'A wrong line number in one trace stretched the ranges.',
+      'A [misnumbered trace](check-lineNumbers) left its own place empty.',
     ],
     remedy: `
-Compare the grid plot with the coverage map that came with the delivery. Query holes that it does not show,
-and any whole line that is absent.`,
+Compare the plot with the coverage map or the observer’s log that came with the delivery. Query gaps that they do not
+show, and any whole line that is absent.`,
   },
   rule({ survey, gaps }) {
     const { numbering } = survey;

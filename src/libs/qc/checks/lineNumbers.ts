@@ -104,28 +104,25 @@ export const lineNumbers: Check<'headers'> = {
   },
   evidence: ({ keys }) => (keys ? keyColumns(keys) : ['inline', 'crossline']),
   explanation: {
-    summary: 'Whether the mapped bytes hold inline and crossline numbers at all.',
-    tags: ['not a 3D volume', 'numbered elsewhere', '2D'],
+    summary: 'Whether every trace has numbers that belong with the rest.',
+    tags: ['not a 3D volume', 'numbered elsewhere', 'mistyped', 'CDP', 'record', 'channel', 'blank header'],
     tests: `
-Warns when [inline and crossline](inline-crossline-fold) are zero in every trace, or are one constant pair
-over more than two traces of a revision 0 file. Duplicates, missing cells, fold and the grid fit are then not
-checked.
+Each kind of data has its own numbers: [inline and crossline](inline-crossline-fold) in a volume, the CDP or
+ping along a line, and record and channel in shots. Their range and step are taken from the bulk of the traces.
 
-It also warns when the pairs fill under 1% of the grid that they span. Then only missing cells and the grid
-fit are not checked.
+It warns for a trace whose number is far from the rest or off their step, or is 0 in a survey that does not reach
+there. Such a trace is left out of the other checks of the geometry, so that it hides no fault in the rest.
 
-When only some traces have both numbers zero, in a survey that does not reach there, it warns of those traces.
-They are padding or blank headers, and are left out of the grid so that they hide none of its faults.`,
+It warns for the whole file when the numbers are not set or are too scattered to lay out, or do not suit the kind
+of data that you set. A line or a shot with no numbers at all is taken in the file’s order, and is not checked.`,
     causes: [
-      'The line numbers are at other bytes.',
-      'The file is a 2D line or shot records, which have no inlines.',
+      'In a few traces: a mistyped number, or padding with blank headers.',
+      'In every trace: the numbers are at other bytes.',
       'A revision 0 writer used bytes 189–196 for something else.',
-      'One wild line number makes the grid enormous.',
     ],
     remedy: `
-Try the suggested mapping, or set the [byte mapping](byte-mapping) from the text header. For a 2D line, map
-the CDP number (byte 21) as the crossline. For shots, map the field record (9) as the inline and the channel
-(13) as the crossline.`,
+For a few traces, look for the [gaps](check-ilXlGaps) where they belong, and query them. For a whole file, try the
+suggested mapping, or set the [byte mapping](byte-mapping) from the text header.`,
   },
   rule(input) {
     if (input.survey.traces === 0) return NO_TRACES;

@@ -114,7 +114,8 @@ as often as is usual in the file, since several pings may share one fix.
 It also finds values that are off the Earth or at the limit of their integer, and floats that are read as integers.
 
 In shots it follows the sources. Crews skip obstacles and start new lines, so a shot is astray only when no other is
-near it, and a jump counts only when it is over twenty steps long and the shooting goes on in the same direction.`,
+near it, and a jump counts only when it is over twenty steps long and the shooting goes on in the same direction.
+Receivers are checked through their [offsets](check-offsets).`,
     causes: [
       'The satellite receiver lost its fix, and the logger repeated the last one or wrote a marker.',
       'A coordinate was mistyped, or has another [scalar](check-coordScalar) than its neighbours.',

@@ -104,7 +104,7 @@ summed into a stacked trace, if it was kept, is at bytes 33–34.
 
 The sample stack and the sample gathers show the same ground both ways. The checks for
 [duplicates](check-duplicateIlXl), [missing cells](check-ilXlGaps) and [uneven fold](check-foldSpread) all
-work on this grid.
+work on this grid. In 2D gathers the CDP number takes its place.
 `,
   },
   {
@@ -123,7 +123,7 @@ and later files do not always follow them either.
 
 ## Signs of a wrong mapping
 
-- Line numbers that are all zero, constant or huge.
+- In a 3D volume, line numbers that are all zero, constant or huge.
 - Nearly every trace reported as a duplicate.
 - A map that is empty, a single point or a cloud.
 
@@ -138,14 +138,14 @@ and later files do not always follow them either.
 
 ## Positions worth trying
 
-| Data | Inline | Crossline |
-| --- | --: | --: |
-| 3D volume | 9 | 21 |
-| 3D volume | 5 | 21 |
-| 3D volume | 9 | 13 |
-| 3D volume | 221 | 21 |
-| 2D line, by CDP | as it is | 21 |
-| Shots, by record and channel | 9 | 13 |
+| Inline | Crossline |
+| --: | --: |
+| 9 | 21 |
+| 5 | 21 |
+| 9 | 13 |
+| 221 | 21 |
+
+Lines, profiles and shots need no mapping: the app finds their CDP (21), record (9) and channel (13) itself.
 
 X and Y are often at 73 and 77, or at 81 and 85. A few writers store them as IEEE floats.
 `,
