@@ -6,6 +6,8 @@ import { touchTarget, useTheme } from './theme';
 
 interface Props extends SliderRange {
   label: string;
+  /** Leaves the label and the value to screen readers, where the screen shows them elsewhere. */
+  hideLabel?: boolean;
   value: number;
   unit?: string;
   format?(value: number): string;
@@ -15,13 +17,22 @@ interface Props extends SliderRange {
   onCommit?(value: number): void;
 }
 
-export function Slider({ label, value, unit, format = String, onChange, onCommit, ...range }: Props) {
+export function Slider({
+  label,
+  hideLabel,
+  value,
+  unit,
+  format = String,
+  onChange,
+  onCommit,
+  ...range
+}: Props) {
   const { colors } = useTheme();
   const { last, stopOf, valueAt } = sliderStops(range);
   const spoken = [format(value), unit].join(' ').trim();
   return (
     <View>
-      <FieldLabel label={label} value={format(value)} unit={unit} />
+      {!hideLabel && <FieldLabel label={label} value={format(value)} unit={unit} />}
       <NativeSlider
         accessibilityLabel={label}
         // The native view reads only the first of these, and a browser only the second.

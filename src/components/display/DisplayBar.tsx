@@ -1,13 +1,23 @@
 import Maximize from 'lucide-react-native/icons/maximize';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { View } from 'react-native';
-import { IconButton, makeStyles, Row, space } from '@/components';
-import type { DisplaySettings, Part } from '@/src/libs/display';
+import { useMemo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { IconButton, makeStyles, Row, space, Text } from '@/components';
+import type { OpenedFile } from '@/src/components/shared';
+import { describeFilters, describeScan, type DisplaySettings, partsShown } from '@/src/libs/display';
+import { LineSlider } from './LineSlider';
+import type { Pane } from './openPane';
 import { Stepper } from './Stepper';
+import { useLineSteps } from './useLineSteps';
+import type { ViewerStore } from './viewerStore';
 
 interface Props {
-  parts: Part[];
+  files: OpenedFile[];
+  panes: Pane[];
+  settings: DisplaySettings;
+  store: ViewerStore;
   onChange(change: Partial<DisplaySettings>): void;
+  onError(error: Error): void;
   /** Left out while there is no picture. */
   onFit?(): void;
   /** Left out while the controls are open. */
@@ -15,22 +25,69 @@ interface Props {
 }
 
 /** Under the section: which part of the file it shows, and the way to the rest and to the controls. */
-export function DisplayBar({ parts, onChange, onFit, onOpenControls }: Props) {
+export function DisplayBar({
+  files,
+  panes,
+  settings,
+  store,
+  onChange,
+  onError,
+  onFit,
+  onOpenControls,
+}: Props) {
   const styles = useStyles();
-  return (
-    <Row gap="xs" style={styles.bar}>
-      <View style={styles.parts}>
-        {parts.map((part) => (
-          <Stepper key={part.noun} part={part} onChange={onChange} />
-        ))}
+  const screen = useWindowDimensions();
+  const stepLine = useLineSteps(files, store, onChange, onError);
+  const sections = useMemo(() => panes.flatMap(({ section }) => section ?? []), [panes]);
+  const { line } = settings;
+  const { steps, timeUnit = 'ms' } = sections[0] ?? {};
+  const partial = sections.find(({ scannedOnly }) => scannedOnly);
+  const notes = [...describeFilters(settings, timeUnit), ...(partial ? [describeScan(partial)] : [])];
+
+  const isWide = screen.width > screen.height;
+  const isSameUnit =
+    line?.axis === sections[0]?.line?.axis &&
+    (line?.bin === undefined) === (sections[0]?.line?.bin === undefined);
+  // Open controls take its room, and have the number.
+  const slider = line &&
+    steps &&
+    isSameUnit &&
+    onOpenControls &&
+    steps.stops.some(({ length }) => length > 1) && (
+      <View style={[styles.slider, isWide && styles.beside]}>
+        <LineSlider line={line} stops={steps.stops} onChange={(chosen) => onChange({ line: chosen })} />
       </View>
-      {onFit && <IconButton icon={Maximize} label="Fit to screen" onPress={onFit} />}
-      {onOpenControls && <IconButton icon={SlidersHorizontal} label="Controls" onPress={onOpenControls} />}
-    </Row>
+    );
+  return (
+    <View style={styles.bar}>
+      {notes.length > 0 && (
+        <Text variant="caption" color="inkMuted" style={styles.notes}>
+          {notes.join(' · ')}
+        </Text>
+      )}
+      {!isWide && slider}
+      <Row gap="xs">
+        <View style={styles.parts}>
+          {partsShown(sections, settings).map((part) => (
+            <Stepper
+              key={part.noun}
+              {...{ part, store }}
+              onStep={(side) => (part[side]?.line ? stepLine(side) : onChange(part[side]!))}
+            />
+          ))}
+          {isWide && slider}
+        </View>
+        {onFit && <IconButton icon={Maximize} label="Fit to screen" onPress={onFit} />}
+        {onOpenControls && <IconButton icon={SlidersHorizontal} label="Controls" onPress={onOpenControls} />}
+      </Row>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: { paddingHorizontal: space.xs, paddingVertical: 2, borderTopWidth: 1, borderColor: colors.rule },
   parts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  slider: { paddingHorizontal: space.md },
+  beside: { flexGrow: 8, flexBasis: 140 },
+  notes: { paddingHorizontal: space.md, paddingTop: space.xs },
 }));

@@ -8,6 +8,7 @@ import {
   describeSection,
   type SectionPicture,
   type Shading,
+  type Touch,
   visibleAreaOf,
   type ViewLimits,
   type Viewport,
@@ -34,7 +35,7 @@ interface Props {
   size: Size;
   labelRows: number;
   mark?: Mark;
-  onTap(column: number, time: number): void;
+  onTap(touch: Touch): void;
   onRefined(): void;
   onError(error: Error): void;
 }

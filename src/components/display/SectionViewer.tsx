@@ -3,24 +3,25 @@ import { useWindowDimensions, View } from 'react-native';
 import { makeStyles } from '@/components';
 import { DecodeOffer } from '@/src/components/reading';
 import { type OpenedFile, TaskPending } from '@/src/components/shared';
+import { FileWork } from '@/src/components/work';
 import {
-  ALL_ZERO,
-  automaticSpacing,
   type DisplaySettings,
   fit,
   GAP,
   limitsOf,
   type Line,
-  lineKeysOf,
   lineThrough,
-  partsShown,
+  type LineUnit,
+  lineUnitsOf,
   shadingOf,
-  spacingOf,
+  spacingFor,
+  spacingSetting,
   type Viewport,
 } from '@/src/libs/display';
 import { ControlsSheet } from './controls/ControlsSheet';
 import { GainControls } from './controls/GainControls';
 import { PictureControls } from './controls/PictureControls';
+import { SpectrumControls } from './controls/SpectrumControls';
 import { TraceControls } from './controls/TraceControls';
 import { DisplayBar } from './DisplayBar';
 import { plotWidthIn, type Size } from './drawing/SectionScene';
@@ -55,8 +56,6 @@ interface Props {
 /** Under this height, two sections and the controls leave no room for anything else. */
 const LOW_SCREEN = 750;
 
-const isNear = (a: number, b: number): boolean => Math.abs(a / b - 1) < 0.002;
-
 /** Sections with their gestures and controls. */
 export function SectionViewer(props: Props) {
   const { files, names, initial, markedTrace, onSettings, onViewport, onHasPicture, onCramped } = props;
@@ -79,22 +78,23 @@ export function SectionViewer(props: Props) {
     () => shadingOf(settings, amplitudes?.flatMap((found) => found ?? []) ?? []),
     [settings, amplitudes],
   );
-  const request = loaded?.request;
-  const parts = useMemo(() => (request ? partsShown(sections, request) : []), [sections, request]);
 
-  const automatic = limits ? automaticSpacing(limits) : 1;
-  const spacing = settings.traceSpacingPx ?? automatic;
+  const spacing = limits ? spacingFor(settings.traceSpacingPx, limits) : 1;
   const viewport = useViewport(store, {
     limits,
     spacing,
-    firstColumn: request?.firstTrace ?? 0,
+    firstColumn: sections[0]?.firstColumn ?? 0,
     focus: marks[0]?.column,
   });
   useViewportPause(viewport, (view) => {
     onViewport?.(view);
-    const reached = limits && spacingOf(view, limits);
-    if (!reached || isNear(reached, store.getState().latest.traceSpacingPx ?? automatic)) return;
-    apply('pinched', { traceSpacingPx: isNear(reached, automatic) ? null : reached });
+    store.dispatch({ type: 'rested', view });
+    const traceSpacingPx = limits
+      ? spacingSetting(view, limits, store.getState().latest.traceSpacingPx)
+      : undefined;
+    // A fit is rendered, so that it follows the next change of size.
+    if (traceSpacingPx !== undefined)
+      apply(traceSpacingPx === 'fit' ? 'changed' : 'pinched', { traceSpacingPx });
   });
 
   const beside = screen.width > screen.height;
@@ -105,12 +105,12 @@ export function SectionViewer(props: Props) {
 
   const change = (changed: Partial<DisplaySettings>): void => apply('changed', changed);
 
-  function lineInView(axis: Line['axis']): Promise<Line> {
-    const file = files.find((one) => lineKeysOf(one).includes(axis))!;
+  function lineInView(unit: LineUnit): Promise<Line> {
+    const file = files.find((one) => lineUnitsOf(one).includes(unit))!;
     const { left, right } = viewport.get() ?? { left: 0, right: 0 };
     const traces = sections.find(({ segy }) => segy === file.segy)?.traces ?? [];
     const middle = traces.findLast((trace, column) => trace !== GAP && column <= (left + right) / 2);
-    return lineThrough(file, axis, middle ?? 0);
+    return lineThrough(file, unit, middle ?? 0);
   }
 
   if (failure || !loaded)
@@ -127,15 +127,19 @@ export function SectionViewer(props: Props) {
     <View style={[styles.viewer, beside && styles.row]}>
       <View style={styles.fill}>
         <View style={[styles.fill, beside && styles.row]}>
-          {loaded.panes.map(({ picture, problem }, index) => (
+          {loaded.panes.map(({ picture, section, problem }, index) => (
             <PaneFrame
               key={index}
               title={names && <PaneTitle {...{ names, index }} width={width ?? 0} />}
               problem={problem}
-              remedy={<DecodeOffer file={files[index]} />}
-              remark={
-                isLoading ? 'Reading traces…' : loaded.amplitudes[index]?.peak === 0 ? ALL_ZERO : undefined
+              remedy={
+                section?.scannedOnly && section.totalColumns === 0 ? (
+                  <FileWork file={files[index]} />
+                ) : (
+                  <DecodeOffer file={files[index]} />
+                )
               }
+              remark={isLoading ? 'Reading traces…' : loaded.amplitudes[index]?.blank}
               onSize={index === 0 ? setSize : undefined}
             >
               {picture && limits && size && (
@@ -144,7 +148,7 @@ export function SectionViewer(props: Props) {
                   tools={loaded.tools}
                   labelRows={Math.max(...sections.map(({ labels }) => labels.length))}
                   mark={marks[index]}
-                  onTap={(column, time) => tap(index, column, time)}
+                  onTap={(touch) => tap(index, touch, shading).catch(fail)}
                   onRefined={checkAmplitudes}
                   onError={fail}
                 />
@@ -154,12 +158,15 @@ export function SectionViewer(props: Props) {
         </View>
         {!isCramped && !files.every(displayProblem) && (
           <DisplayBar
-            parts={parts}
+            {...{ files, settings, store }}
+            panes={loaded.panes}
+            onError={fail}
             onChange={change}
             onFit={limits ? () => glideTo(viewport, fit(limits)) : undefined}
             onOpenControls={hasControls ? undefined : () => store.dispatch({ type: 'controlsOpened' })}
           />
         )}
+        {tapped && <TappedTraceSheet file={files[tapped.pane]} tapped={tapped} onClose={closeTapped} />}
       </View>
       {hasControls && (
         <ControlsSheet
@@ -174,11 +181,11 @@ export function SectionViewer(props: Props) {
                 timeUnit={sections[0]?.timeUnit ?? 'ms'}
               />
             ),
+            Spectrum: <SpectrumControls {...controls} panes={loaded.panes} store={store} />,
             Traces: <TraceControls {...controls} {...{ files, totalColumns, lineInView }} />,
           }}
         />
       )}
-      {tapped && <TappedTraceSheet file={files[tapped.pane]} tapped={tapped} onClose={closeTapped} />}
     </View>
   );
 }

@@ -4,12 +4,15 @@ import {
   GAP,
   loadPicture,
   openSection,
+  type Processing,
+  type Section,
   type SectionFile,
   type SectionPicture,
   type Selection,
   type Textures,
 } from '@/src/libs/display';
 import { isDecoded, notDecodedMessage } from '@/src/libs/segy';
+import { countOf } from '@/src/utils/formatNumber';
 import type { Job } from '@/src/utils/job';
 
 export interface Problem {
@@ -18,12 +21,11 @@ export interface Problem {
 }
 
 /** One file's share of the display: its picture, or why it has none. */
-export type Pane =
-  { picture: SectionPicture<SkImage>; problem?: never } | { picture?: never; problem: Problem };
+export type Pane = { section?: Section } & (
+  { picture: SectionPicture<SkImage>; problem?: never } | { picture?: never; problem: Problem }
+);
 
-export interface PaneRequest extends Selection {
-  agcWindowMs: number | null;
-}
+export type PaneRequest = Selection & Processing;
 
 /** Why no setting could draw this file, or null. */
 export function displayProblem({ segy: { layout } }: SectionFile): Problem | null {
@@ -34,6 +36,16 @@ export function displayProblem({ segy: { layout } }: SectionFile): Problem | nul
     };
   }
   return layout.traceCount === 0 ? { title: 'No traces', message: 'The file ends after its headers.' } : null;
+}
+
+function whyEmpty({ line, totalColumns, scannedOnly }: Section): Problem {
+  const message = 'Choose other traces in the controls.';
+  if (!line || totalColumns > 0) return { title: 'No traces in this part', message };
+  if (!scannedOnly) return { title: `${describeLine(line)} is not in this file`, message };
+  return {
+    title: `${describeLine(line)} is not in the first ${countOf(scannedOnly, 'trace')}`,
+    message: 'The rest of the file has not been checked, and may hold it.',
+  };
 }
 
 export async function openPane(
@@ -47,10 +59,8 @@ export async function openPane(
   if (problem) return { problem };
 
   const section = await openSection(file, request, job, linked);
-  if (section.rows === 0 || section.traces.every((trace) => trace === GAP)) {
-    const isAbsent = request.line && section.totalColumns === 0;
-    const title = isAbsent ? `${describeLine(request.line!)} is not in this file` : 'No traces in this part';
-    return { problem: { title, message: 'Choose other traces in the controls.' } };
-  }
-  return { picture: await loadPicture({ section, agcWindowMs: request.agcWindowMs }, textures, job) };
+  if (section.rows === 0 || section.traces.every((trace) => trace === GAP))
+    return { section, problem: whyEmpty(section) };
+  const { agcWindowMs, bandPass, balanced } = request;
+  return { section, picture: await loadPicture({ section, agcWindowMs, bandPass, balanced }, textures, job) };
 }

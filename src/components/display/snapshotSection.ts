@@ -2,7 +2,6 @@ import { Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
 import { themes } from '@/components';
 import {
   agcWindowOf,
-  ALL_ZERO,
   automaticSpacing,
   constrain,
   describeSection,
@@ -118,7 +117,7 @@ export async function snapshotSection(
     const caption = [
       file.record.name,
       describeSection(section, view),
-      amplitudes.peak === 0 ? ALL_ZERO : describeSettings(settings, shading.clipPct),
+      amplitudes.blank ?? describeSettings(settings, shading.clipPct, section.timeUnit),
     ];
     const scene = sceneOf(picture, { ...(await loadDrawingTools()), ...stage });
     const page = record((canvas) =>

@@ -25,6 +25,7 @@ interface LoadedPanes {
 }
 
 const SLIDER_PAUSE_MS = 150;
+const SLIDER_SHOWS_EVERY_MS = 500;
 
 const textures: Textures<SkImage> = {
   upload: uploadTile,
@@ -41,13 +42,13 @@ const dispose = (panes: Pane[]): void => panes.forEach(({ picture }) => picture?
 
 /** Loads a picture of each file. The old pictures stay until all the new ones are ready. */
 export function usePanes(files: SectionFile[], settings: DisplaySettings) {
-  const { line, firstTrace, traceWindow, firstTime } = settings;
+  const { line, firstTrace, traceWindow, everyNth, firstTime, bandPass, balanced } = settings;
   const agcWindowMs = agcWindowOf(settings);
   const wanted = useMemo(
-    () => ({ line, firstTrace, traceWindow, firstTime, agcWindowMs }),
-    [line, firstTrace, traceWindow, firstTime, agcWindowMs],
+    () => ({ line, firstTrace, traceWindow, everyNth, firstTime, agcWindowMs, bandPass, balanced }),
+    [line, firstTrace, traceWindow, everyNth, firstTime, agcWindowMs, bandPass, balanced],
   );
-  const [request] = useDebounce(wanted, SLIDER_PAUSE_MS, { leading: true });
+  const [request] = useDebounce(wanted, SLIDER_PAUSE_MS, { leading: true, maxWait: SLIDER_SHOWS_EVERY_MS });
   const [loaded, setLoaded] = useState<LoadedPanes | null>(null);
   const [failed, setFailed] = useState<{ request: PaneRequest; error: Error } | null>(null);
   const [attempt, setAttempt] = useState(0);

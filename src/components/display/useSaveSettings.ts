@@ -6,7 +6,7 @@ import { useServices } from '@/src/components/shared';
 import type { DisplaySettings } from '@/src/libs/display';
 
 const DRAG_PAUSE_MS = 400;
-const DRAGGED = ['gainValue', 'agcWindowMs', 'clipPct', 'traceSpacingPx'];
+const DRAGGED = ['gainValue', 'agcWindowMs', 'clipPct', 'traceSpacingPx', 'line'];
 
 /** Gives the function that saves a change with its file: at once, or for a slider's drag when it pauses. */
 export function useSaveSettings(fileId: string) {

@@ -8,12 +8,14 @@ import {
 } from 'react-native-gesture-handler';
 import { cancelAnimation, type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { fit, pan, type ViewLimits, type Viewport, zoom } from '@/src/libs/display';
+import { fit, pan, type Touch, type ViewLimits, type Viewport, zoom } from '@/src/libs/display';
 import { glideTo } from './glideTo';
 
 /** Fingers nearer than this along an axis do not zoom it, so a level pinch leaves time alone. */
 const LEAST_SPAN = 56;
 const SLOP = 8;
+/** A tap takes in this many points above and below itself. */
+const TAP_REACH = 3;
 const FLING_SECONDS = 0.12;
 const SLOWEST_FLING = 300;
 
@@ -35,7 +37,7 @@ export function useSectionGestures(
   viewport: SharedValue<Viewport | null>,
   limits: ViewLimits,
   plot: SkRect,
-  onTap: (column: number, time: number) => void,
+  onTap: (touch: Touch) => void,
 ) {
   const grip = useSharedValue<ReturnType<typeof gripOf> | null>(null);
   const pinched = useSharedValue(false);
@@ -82,11 +84,12 @@ export function useSectionGestures(
       const x = (event.x - plot.x) / plot.width;
       const y = (event.y - plot.y) / plot.height;
       if (!view || pinched.get() || x < 0 || x > 1 || y < 0 || y > 1) return;
-      scheduleOnRN(
-        onTap,
-        Math.round(view.left + x * (view.right - view.left)),
-        view.top + y * (view.bottom - view.top),
-      );
+      const height = view.bottom - view.top;
+      scheduleOnRN(onTap, {
+        column: view.left + x * (view.right - view.left),
+        time: view.top + y * height,
+        reach: (TAP_REACH * height) / plot.height,
+      });
     },
   });
   return useCompetingGestures(drag, useExclusiveGestures(doubleTap, tap));

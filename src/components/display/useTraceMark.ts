@@ -1,12 +1,20 @@
 import { useMemo, useState } from 'react';
-import { GAP, type ProbedSample, probeSample, type Section } from '@/src/libs/display';
+import {
+  GAP,
+  pickColumn,
+  type ProbedSample,
+  probeSample,
+  type Section,
+  type Shading,
+  type Touch,
+} from '@/src/libs/display';
 import type { Mark } from './drawing/SectionScene';
 import type { Pane } from './openPane';
 
 export interface TappedTrace {
   pane: number;
   trace: number;
-  /** Null beyond the trace's ends, or where it could not be read. */
+  /** Null beyond the trace's ends. */
   sample: ProbedSample | null;
   timeUnit: Section['timeUnit'];
 }
@@ -26,12 +34,14 @@ export function useTraceMark(panes: Pane[] | undefined, markedTrace: number | un
     [panes, tapped, opening],
   );
 
-  async function tap(pane: number, column: number, time: number): Promise<void> {
-    const section = panes?.[pane].picture?.section;
-    const trace = section?.traces[column] ?? GAP;
-    if (!section || trace === GAP) return;
-    // A failed read is reported by the sheet, which reads the same trace's header.
-    const sample = await probeSample(section, column, time).catch(() => null);
+  async function tap(pane: number, touch: Touch, shading: Shading): Promise<void> {
+    const picture = panes?.[pane].picture;
+    if (!picture) return;
+    const { section } = picture;
+    const column = await pickColumn(picture, shading, touch);
+    const trace = section.traces[column] ?? GAP;
+    if (trace === GAP) return;
+    const sample = await probeSample(section, column, touch.time);
     setOpening(undefined);
     setTapped({ pane, trace, sample, timeUnit: section.timeUnit });
   }

@@ -22,7 +22,7 @@ export function useViewport(
 
   useEffect(() => {
     if (!limits) return;
-    const { bounds, plotWidth } = limits;
+    const { bounds, opening, plotWidth } = limits;
     const before = store.getState().laidOut;
     const view = viewport.get();
     store.dispatch({ type: 'laidOut', layout: { limits, spacing, firstColumn } });
@@ -33,7 +33,9 @@ export function useViewport(
     const width = plotWidth / (spacing === before.spacing ? spacingOf(view, before.limits) : spacing);
     const staysLeft = firstColumn !== before.firstColumn || view.left <= old.left;
     const left = staysLeft ? bounds.left : (view.left + view.right - width) / 2;
-    const { top, bottom } = old.top === bounds.top && old.bottom === bounds.bottom ? view : bounds;
+    const { opening: oldTimes } = before.limits;
+    const { top, bottom } =
+      oldTimes.top === opening.top && oldTimes.bottom === opening.bottom ? view : opening;
     viewport.set(constrain({ left, right: left + width, top, bottom }, limits));
   }, [store, viewport, limits, spacing, firstColumn, focus]);
 

@@ -1,5 +1,5 @@
 import { legacy_createStore as createStore, type Store } from '@reduxjs/toolkit';
-import type { DisplaySettings, ViewLimits } from '@/src/libs/display';
+import type { DisplaySettings, ViewLimits, Viewport } from '@/src/libs/display';
 
 interface ViewportLayout {
   limits: ViewLimits;
@@ -15,11 +15,14 @@ interface ViewerState {
   hasControls: boolean;
   /** What the viewport was last fitted to. */
   laidOut: ViewportLayout | null;
+  /** Where the viewport last came to rest. */
+  view?: Viewport;
 }
 
 type ViewerAction =
   | { type: 'changed' | 'pinched'; change: Partial<DisplaySettings> }
   | { type: 'controlsOpened' | 'controlsClosed' }
+  | { type: 'rested'; view: Viewport }
   | { type: 'laidOut'; layout: ViewportLayout };
 
 export type ViewerStore = Store<ViewerState, ViewerAction>;
@@ -39,6 +42,8 @@ function reduce(state: ViewerState, action: ViewerAction): ViewerState {
       return { ...state, shown: state.latest, hasControls: true };
     case 'controlsClosed':
       return { ...state, hasControls: false };
+    case 'rested':
+      return { ...state, view: action.view };
     case 'laidOut':
       return { ...state, laidOut: action.layout };
     default:

@@ -8,6 +8,8 @@ export interface Amplitudes {
   hasNegative: boolean;
   /** The largest of all, which a large section's sample of amplitudes may have missed. */
   peak: number;
+  /** What the samples are, if the peak is zero. */
+  blank?: string;
 }
 
 /** Counts samples by their code, which sorts them in one pass. */

@@ -1,12 +1,11 @@
-import { KEYS } from '@/src/libs/geometry';
-import { formatCount, formatValue } from '@/src/utils/formatNumber';
+import { KEYS, span } from '@/src/libs/geometry';
+import { VERTICAL_UNITS } from '@/src/libs/segy';
+import { countOf, formatCount, formatMeasure, formatValue } from '@/src/utils/formatNumber';
 
 import { type DisplaySettings, type Line, MODE_NAMES } from './displaySettings';
-import { GAP } from './lines';
+import { binKeyOf } from './lines';
 import type { Section } from './openSection';
-import { rowAt, type Viewport } from './viewport';
-
-export const ALL_ZERO = 'Every sample here is zero';
+import { cellsInView, type Viewport } from './viewport';
 
 /** Three significant figures, at any size. */
 export function formatAmplitude(value: number): string {
@@ -15,63 +14,89 @@ export function formatAmplitude(value: number): string {
   return isPlain ? String(rounded) : rounded.toExponential().replace('e+', 'e');
 }
 
-function partOf(name: string, first: number, count: number, total: string): string {
-  if (count === 1) return `${name} ${formatCount(first + 1)} of ${total}`;
-  return `${name}s ${formatCount(first + 1)}–${formatCount(first + count)} of ${total}`;
+function partOf(name: string, first: number, last: number, total: string): string {
+  if (first >= last) return `${name} ${formatCount(first + 1)} of ${total}`;
+  return `${name}s ${formatCount(first + 1)}–${formatCount(last + 1)} of ${total}`;
 }
 
-/** "Traces 1–2,000 of 250,000". Along a line, empty bins are counted too. */
-export function describeColumns({ segy, line, traces, firstColumn, totalColumns }: Section): string {
+/** "Traces 1–2,000 of 250,000", of those in view if one is given. Along a line, empty bins are counted too. */
+export function describeColumns(section: Section, view?: Viewport): string {
+  const { segy, line, firstColumn, columnStep, totalColumns } = section;
+  const { fromColumn, toColumn } = cellsInView(section, view);
   const total = `${!line && segy.layout.traceCountIsLowerBound ? 'at least ' : ''}${formatCount(totalColumns)}`;
-  return partOf(line ? 'Position' : 'Trace', firstColumn, traces.length, total);
+  const [first, last] = [fromColumn, toColumn - 1].map((column) => firstColumn + column * columnStep);
+  const thinning = columnStep > 1 ? `, 1 in ${formatCount(columnStep)}` : '';
+  return partOf(line ? 'Position' : 'Trace', first, last, total) + thinning;
 }
 
-export function describeRows({ firstRow, rows, totalRows }: Section): string {
-  return partOf('Sample', firstRow, rows, formatCount(totalRows));
+/** "512 to 856 ms of 0 to 1,376". Rows are not samples where delays differ, so it gives times. */
+export function describeRows(section: Section, view?: Viewport): string {
+  const { firstRow, totalRows, topTime, interval, timeUnit } = section;
+  const { fromRow, toRow } = cellsInView(section, view);
+  if (timeUnit === 'sample')
+    return partOf('Sample', firstRow + fromRow, firstRow + toRow - 1, formatCount(totalRows));
+  const times = (from: number, to: number): string =>
+    [from, to - 1].map((row) => formatMeasure(topTime + row * interval, 3)).join(' to ');
+  return `${times(fromRow, toRow)} ${timeUnit} of ${times(-firstRow, totalRows - firstRow)}`;
 }
 
-export function describeLine({ axis, number }: Line): string {
-  return `${KEYS[axis].title} ${formatValue(number)}`;
+export function describeLine({ axis, number, bin }: Line): string {
+  const line = `${KEYS[axis].title} ${formatValue(number)}`;
+  return bin === undefined ? line : `${line}, ${KEYS[binKeyOf(axis)].noun} ${formatValue(bin)}`;
 }
 
-/** The part of a section whose traces and samples lie in view. It serves only to be described. */
-function crop(section: Section, view: Viewport): Section {
-  const fromColumn = Math.max(0, Math.ceil(view.left));
-  const cut = (values: number[]): number[] => values.slice(fromColumn, Math.floor(view.right) + 1);
-  const fromRow = Math.max(0, Math.ceil(rowAt(section, view.top)));
-  return {
-    ...section,
-    traces: cut(section.traces),
-    labels: section.labels.map((row) => ({ ...row, values: cut(row.values) })),
-    firstColumn: section.firstColumn + fromColumn,
-    firstRow: section.firstRow + fromRow,
-    rows: Math.min(section.rows, Math.floor(rowAt(section, view.bottom)) + 1) - fromRow,
-  };
+export function describeScan({ scannedOnly }: Section): string {
+  return `From the first ${countOf(scannedOnly ?? 0, 'trace')} only`;
 }
 
 /** Which traces and samples a section holds, or shows in a view, naming every cut. */
-export function describeSection(whole: Section, view?: Viewport): string {
-  const section = view ? crop(whole, view) : whole;
-  const { line, along, traces, labels, totalColumns, rows, totalRows } = section;
+export function describeSection(section: Section, view?: Viewport): string {
+  const { line, along, traces, labels, totalColumns, totalRows, scannedOnly } = section;
+  const { fromColumn, toColumn, fromRow, toRow } = cellsInView(section, view);
   const parts: string[] = [];
   if (line) {
-    const numbers = labels[0].values.filter((_, column) => traces[column] !== GAP);
-    const span = `${along && KEYS[along].noun}s ${numbers[0]} to ${numbers[numbers.length - 1]}`;
-    parts.push(`${describeLine(line)}, ${numbers.length > 0 ? span : 'no traces'}`);
+    const numbers = labels[0].values.slice(fromColumn, toColumn).filter((value) => !Number.isNaN(value));
+    const extent =
+      along && numbers.length > 0
+        ? span(KEYS[along].noun, numbers[0], numbers.at(-1)!)
+        : countOf(numbers.length, 'trace');
+    parts.push(`${describeLine(line)}, ${extent}`);
   }
-  if (!line || whole.traces.length < totalColumns) parts.push(describeColumns(section));
-  if (rows < totalRows) parts.push(describeRows(section));
+  const isCut = (along ? traces.length : toColumn - fromColumn) < totalColumns;
+  if (!line || isCut) parts.push(describeColumns(section, view));
+  if (toRow - fromRow < totalRows) parts.push(describeRows(section, view));
+  if (scannedOnly) parts.push(describeScan(section));
   return parts.join(' · ');
 }
 
-export function describeSettings(settings: DisplaySettings, clipPct: number): string {
+/** What changes the samples besides gain, such as "Band-pass 10–60 Hz". */
+export function describeFilters(
+  { bandPass, balanced }: DisplaySettings,
+  timeUnit: Section['timeUnit'],
+): string[] {
+  const band = bandPass?.map((corner) => formatMeasure(corner, 3)).join('–');
+  return [band && `Band-pass ${band} ${frequencyUnitOf(timeUnit)}`, balanced && 'Trace balance'].filter(
+    (name): name is string => !!name,
+  );
+}
+
+export function frequencyUnitOf(timeUnit: Section['timeUnit']): string {
+  return timeUnit === 'sample' ? 'per 1,000 samples' : VERTICAL_UNITS[timeUnit].frequency;
+}
+
+export function describeSettings(
+  settings: DisplaySettings,
+  clipPct: number,
+  timeUnit: Section['timeUnit'],
+): string {
   const gains = {
     none: 'No gain',
     constant: `Gain ×${formatValue(settings.gainValue)}`,
-    agc: `AGC ${formatCount(settings.agcWindowMs)} ms`,
+    agc: `AGC ${formatCount(settings.agcWindowMs)} ${timeUnit === 'sample' ? 'samples' : timeUnit}`,
   };
   return [
     MODE_NAMES[settings.mode],
+    ...describeFilters(settings, timeUnit),
     gains[settings.gainType],
     `Clip ${formatValue(clipPct)}%`,
     `${settings.reversed ? 'Reversed' : 'Normal'} polarity`,

@@ -1,13 +1,16 @@
 import { type Key } from '@/src/libs/geometry';
+import type { Band } from '@/src/libs/signal';
 
 export type DisplayMode = 'wiggle' | 'wiggleFill' | 'density';
 type GainType = 'none' | 'constant' | 'agc';
 export type ColorMap = 'grey' | 'rwb';
 
-/** The traces that share a number: an inline, a crossline, a record or a channel. */
+/** The traces that share a number: an inline, a crossline, a record, a channel or a CDP gather. */
 export interface Line {
   axis: Key;
   number: number;
+  /** Narrows a line to the gather that has this number along it. */
+  bin?: number;
 }
 
 export interface DisplaySettings {
@@ -16,16 +19,21 @@ export interface DisplaySettings {
   /** Applies only with constant gain. */
   gainValue: number;
   agcWindowMs: number;
+  bandPass: Band | null;
+  /** Gives every trace the same RMS. */
+  balanced: boolean;
   /** Null takes the percentile that suits the section's amplitudes. */
   clipPct: number | null;
   reversed: boolean;
-  /** Null fits the traces to the width. */
-  traceSpacingPx: number | null;
+  /** `fit` puts the window across the width, whatever it holds. So does null, unless that is too tight to read. */
+  traceSpacingPx: number | 'fit' | null;
   /** Null shows the traces in file order. */
   line: Line | null;
   /** The window that is loaded, counted from 0 through the file or along the line. */
   firstTrace: number;
   traceWindow: number;
+  /** Shows too long a line whole, as every Nth trace. Null does so for stacked lines. */
+  everyNth: boolean | null;
   /** Where the window starts in traces too long to draw at once. Null is their top. */
   firstTime: number | null;
   colorMap: ColorMap;
@@ -48,12 +56,15 @@ export const DEFAULT_DISPLAY_SETTINGS: DisplaySettings = {
   gainType: 'none',
   gainValue: 1,
   agcWindowMs: 500,
+  bandPass: null,
+  balanced: false,
   clipPct: null,
   reversed: false,
   traceSpacingPx: null,
   line: null,
   firstTrace: 0,
   traceWindow: MAX_TRACES,
+  everyNth: null,
   firstTime: null,
   colorMap: 'grey',
 };

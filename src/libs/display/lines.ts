@@ -1,8 +1,9 @@
-import { forEachChunk, rowsAt } from '@/src/libs/columns';
+import { rowsAt } from '@/src/libs/columns';
 import { type Axis, gcd, type Key, KEYS, listKeys } from '@/src/libs/geometry';
 import type { Job } from '@/src/utils/job';
 
 import type { Line } from './displaySettings';
+import { numberIndex } from './numberIndex';
 import type { SectionFile } from './SectionFile';
 
 /** Stands in a list of traces where the file has none. */
@@ -11,9 +12,20 @@ export const GAP = -1;
 // One stray line number must not push the real traces out of sight.
 const LONGEST_GAP = 100;
 
-/** The keys by which a line of this file can be chosen. */
+/** The keys by which a line or a gather of this file can be chosen. */
 export function lineKeysOf({ analysis: { survey } }: SectionFile): Key[] {
-  return survey.keys?.rows ? listKeys(survey.keys) : [];
+  return survey.keys?.rows || survey.kind === 'gathers' ? listKeys(survey.keys) : [];
+}
+
+/** What can be stepped through: the lines of a key, or the gathers of a grid, bin by bin. */
+export type LineUnit = Key | 'gather';
+
+/** The key of a line's `bin`. Only a grid has gathers along a line. */
+export const binKeyOf = (axis: Key): Key => (axis === 'inline' ? 'crossline' : 'inline');
+
+export function lineUnitsOf(file: SectionFile): LineUnit[] {
+  const keys = lineKeysOf(file);
+  return keys.length > 1 && file.analysis.survey.kind === 'gathers' ? [...keys, 'gather'] : keys;
 }
 
 /** The numbers that a file has of one key. Null if they are too scattered to have a range. */
@@ -23,46 +35,38 @@ export function axisOf({ analysis: { survey } }: SectionFile, key: Key): Axis | 
 
 /** A file's traces on one line. */
 export interface FoundLine {
-  along: Pick<Axis, 'first' | 'last' | 'step'> & { key: Key };
+  along: Pick<Axis, 'first' | 'last' | 'step'> & { key: Key | null };
   /** In order along the line, with the number that each has there. */
   traces: number[];
   numbers: number[];
-  /** The nearest lines that the file has below and above this one. */
-  neighbours: [number | null, number | null];
 }
 
 export async function findLine(
   file: SectionFile,
-  { axis, number }: Line,
+  { axis, number, bin }: Line,
   job: Job,
 ): Promise<FoundLine | null> {
   const keys = lineKeysOf(file);
   if (!keys.includes(axis)) return null;
-  const key = keys.find((other) => other !== axis)!;
-  const [lineName, alongName] = [KEYS[axis].column, KEYS[key].column];
-  let traces: number[] = [];
-  let [below, above] = [-Infinity, Infinity];
-  await forEachChunk(file.inventory, [lineName], job.part(0, 0), (chunk) => {
-    let [low, high] = [below, above];
-    for (let row = 0, { count } = chunk, lines = chunk[lineName], wanted = number; row < count; row++) {
-      const line = lines[row];
-      if (line < wanted) {
-        if (line > low) low = line;
-      } else if (line === wanted) traces.push(chunk.first + row);
-      else if (line < high) high = line;
-    }
-    [below, above] = [low, high];
+  const key = keys.find((other) => other !== axis);
+  const indexOf = (of: Key, part: Job) => numberIndex(file.inventory, KEYS[of].column, part);
+  const gather = (traces: number[]): FoundLine => ({
+    along: { first: 0, last: 0, step: 1, key: null },
+    traces,
+    numbers: traces.map(() => 0),
   });
-  let numbers = Array.from((await rowsAt(file.inventory, [alongName], traces))[alongName]);
+
+  let traces = await (await indexOf(axis, job.part(0, 0.5))).tracesWith(number, job);
+  if (!key) return gather(traces);
+  let numbers = await (await indexOf(key, job.part(0.5, 1))).numbersOf(traces, job);
+  if (bin !== undefined) return gather(traces.filter((_, at) => numbers[at] === bin));
   if (numbers.some((value, at) => value < numbers[at - 1])) {
     const order = [...numbers.keys()].sort((a, b) => numbers[a] - numbers[b] || a - b);
     [traces, numbers] = [traces, numbers].map((values) => order.map((at) => values[at]));
   }
   const [first, last] = [numbers[0], numbers[numbers.length - 1]];
   const own = { first, last, step: numbers.reduce((step, value) => gcd(step, value - first), 0) };
-  const along = { ...(axisOf(file, key) ?? own), key };
-  const found = (line: number): number | null => (Number.isFinite(line) ? line : null);
-  return { along, traces, numbers, neighbours: [found(below), found(above)] };
+  return { along: { ...(axisOf(file, key) ?? own), key }, traces, numbers };
 }
 
 /**
@@ -106,8 +110,11 @@ export function columnsOfLine(own: FoundLine | null, linked = [own]): number[] {
 }
 
 /** The line through a trace, or through the last one scanned if it lies beyond the inventory. */
-export async function lineThrough({ inventory }: SectionFile, axis: Key, trace: number): Promise<Line> {
-  const name = KEYS[axis].column;
-  const rows = await rowsAt(inventory, [name], [Math.min(trace, inventory.count - 1)]);
-  return { axis, number: rows[name][0] };
+export async function lineThrough(file: SectionFile, unit: LineUnit, trace: number): Promise<Line> {
+  const { inventory } = file;
+  const keys = unit === 'gather' ? lineKeysOf(file) : [unit];
+  const names = keys.map((key) => KEYS[key].column);
+  const rows = await rowsAt(inventory, names, [Math.min(trace, inventory.count - 1)]);
+  const [number, bin] = names.map((name) => rows[name][0]);
+  return { axis: keys[0], number, ...(unit === 'gather' && { bin }) };
 }

@@ -5,6 +5,7 @@ import type { Job } from '@/src/utils/job';
 import { type Amplitudes, createTally } from './Amplitudes';
 import { buildTile, type Tile, type TileGeometry } from './buildTile';
 import { createAmplitudeCorrector } from './createAmplitudeCorrector';
+import { describeBlank } from './describeBlank';
 import { type GainedSection, runFormat } from './readRuns';
 import { type Area, bucketFor, cellsOf, overlaps, previewRegion, regionOf } from './tileGrid';
 
@@ -67,6 +68,12 @@ export async function loadPicture<Texture>(
   const tally = createTally(runFormat(gained, whole.rowStep));
   const coarse = await buildTile(gained, whole, 1, job, tally.add);
   const corrector = createAmplitudeCorrector(gained, whole, tally.amplitudes(), cells);
+  let amplitudes: Amplitudes | null = null;
+  async function takeAmplitudes(): Promise<void> {
+    const found = corrector.amplitudes();
+    amplitudes = found?.peak === 0 ? { ...found, blank: await describeBlank(gained, job) } : found;
+  }
+  await takeAmplitudes();
   const preview = store(coarse);
 
   const cache = new LRUCache<string, Stored>({
@@ -93,7 +100,9 @@ export async function loadPicture<Texture>(
     const region = regionOf(section, cell, size);
     if (size === 1) return buildTile(gained, region, size, job);
     const tile = await buildTile(gained, region, size, job, (run) => corrector.addRun(cell, run));
+    const before = corrector.amplitudes();
     corrector.finishCell(cell, tile.range);
+    if (corrector.amplitudes() !== before) await takeAmplitudes();
     return tile;
   }
 
@@ -123,7 +132,7 @@ export async function loadPicture<Texture>(
 
   return {
     ...gained,
-    amplitudes: corrector.amplitudes,
+    amplitudes: () => amplitudes,
     isSharp: () => !missing(),
     patches() {
       const distance = (size: number): number => Math.abs(Math.log2(size / bucket));

@@ -36,7 +36,8 @@ describe('lines', () => {
     const file = await sectionFile(survey(bins.filter(({ inline }) => inline !== 110)));
     const settings = { ...DEFAULT_DISPLAY_SETTINGS, line: { axis: 'inline' as const, number: 100 } };
     const [part] = partsShown([await openSection(file, settings, createJob())], settings);
-    expect(part).toMatchObject({ label: 'Inline 100', previous: null, next: { line: { number: 120 } } });
+    expect(part.label()).toBe('Inline 100');
+    expect(part).toMatchObject({ previous: null, next: { line: { number: 120 } } });
   });
 
   test('a volume opens on the live inline nearest its middle, and a tiny one in file order', async () => {
@@ -94,13 +95,13 @@ describe('the window', () => {
     const labels = [];
     for (let settings = DEFAULT_DISPLAY_SETTINGS, more = true; more;) {
       const [, part] = partsShown([await openSection(file, settings, createJob())], settings);
-      labels.push(part.label);
+      labels.push(part.label());
       more = part.next !== null;
       settings = { ...settings, ...part.next };
     }
     expect(labels).toEqual(
-      ['1–8,000', '8,001–16,000', '16,001–24,000', '22,001–30,000'].map(
-        (part) => `Samples ${part} of 30,000`,
+      ['0 to 31,996', '32,000 to 63,996', '64,000 to 95,996', '88,000 to 119,996'].map(
+        (part) => `${part} ms of 0 to 119,996`,
       ),
     );
   });

@@ -1,10 +1,14 @@
-import { type Key } from '@/src/libs/geometry';
+import { max, min } from 'd3-array';
+
 import {
+  type HeaderBlock,
+  intervalOfTraces,
   locateTraces,
   type Locations,
   readHeaders,
   recordingDelayMs,
   type Segy,
+  statedInterval,
   type VerticalUnit,
   verticalUnitOf,
 } from '@/src/libs/segy';
@@ -13,52 +17,43 @@ import type { Job } from '@/src/utils/job';
 
 import { type DisplaySettings, MAX_SAMPLES } from './displaySettings';
 import { labelColumns, type ColumnLabels } from './labelColumns';
-import { columnsOfLine, findLine, type FoundLine, GAP } from './lines';
+import { GAP } from './lines';
 import type { SectionFile } from './SectionFile';
+import { type SelectedTraces, selectTraces, type TraceSelection } from './selectTraces';
+import { type TimeSpan, usualSpan } from './timeSpan';
 
-export type Selection = Pick<DisplaySettings, 'line' | 'firstTrace' | 'traceWindow' | 'firstTime'>;
+export type Selection = TraceSelection & Pick<DisplaySettings, 'firstTime'>;
 
 /** The part of a file that is drawn at once: a column for each trace, and a row for each step in time. */
-export interface Section extends ColumnLabels {
+export interface Section extends SelectedTraces, ColumnLabels {
   segy: Segy;
-  line: Selection['line'];
-  /** The key that changes along the line, and the nearest lines below and above it. */
-  along: Key | null;
-  neighbours: FoundLine['neighbours'];
-  /** The trace in each column, or `GAP`, and where it lies in the file. */
-  traces: number[];
+  /** Where each column's trace lies in the file. */
   locations: Locations;
-  /** The first column's place among the `totalColumns` of the file or the line. */
-  firstColumn: number;
-  totalColumns: number;
   /** The row of each trace's first sample. It is fractional where delays differ by part of a sample. */
   startRows: number[];
+  /** The rows from one of a trace's samples to its next: 1 unless it has an interval of its own. */
+  rowsPerSample: number[];
   rows: number;
   /** The first row's place among the `totalRows` that these traces reach. */
   firstRow: number;
   totalRows: number;
+  /** The times that hold all the traces but the strays. */
+  usualTimes: TimeSpan;
   /** A file with no sample interval is drawn against sample number, which then stands for time throughout. */
   timeUnit: VerticalUnit | 'sample';
   topTime: number;
   interval: number;
 }
 
-async function selectTraces(
-  file: SectionFile,
-  { line, firstTrace, traceWindow }: Selection,
-  linked: SectionFile[],
-  job: Job,
-) {
-  const lines: (FoundLine | null)[] = [];
-  for (const each of line ? linked : []) lines.push(await findLine(each, line!, job));
-  const own = lines[linked.indexOf(file)] ?? null;
-  const all = line && columnsOfLine(own, lines);
-  const totalColumns = all ? all.length : file.segy.layout.traceCount;
-  const length = Math.max(0, Math.min(traceWindow, totalColumns - firstTrace));
-  const traces = Array.from({ length }, (_, column) =>
-    all ? all[firstTrace + column] : firstTrace + column,
-  );
-  return { traces, totalColumns, along: own?.along.key ?? null, neighbours: own?.neighbours ?? [null, null] };
+/** What most traces state is not a trace's own: the file's interval, which the user can set, stands for it. */
+async function stretchesOf(segy: Segy, { bytes, stride, count }: HeaderBlock): Promise<number[]> {
+  const { layout } = segy;
+  const view = viewOf(bytes);
+  const stated = Array.from({ length: count }, (_, column) => statedInterval(view, column * stride, layout));
+  const differs = (interval: number): boolean =>
+    interval > 0 && layout.sampleIntervalUs > 0 && interval !== layout.sampleIntervalUs;
+  const usual = stated.some(differs) ? await intervalOfTraces(segy) : 0;
+  return stated.map((own) => (differs(own) && own !== usual ? own / layout.sampleIntervalUs : 1));
 }
 
 /** Chooses the traces and reads their headers, but no sample. Along a line, `linked` files share columns. */
@@ -69,10 +64,12 @@ export async function openSection(
   linked = [file],
 ): Promise<Section> {
   const { segy } = file;
-  const { traces, totalColumns, along, neighbours } = await selectTraces(file, selection, linked, job);
+  const selected = await selectTraces(file, selection, linked, job);
+  const { traces } = selected;
   await job.checkpoint();
   const headers = await readHeaders(segy, traces, job);
   const locations = await locateTraces(segy, traces);
+  const rowsPerSample = await stretchesOf(segy, headers);
   const view = viewOf(headers.bytes);
 
   const isTimed = segy.layout.sampleIntervalUs > 0;
@@ -80,35 +77,35 @@ export async function openSection(
   const delays = traces.map((_, column) =>
     isTimed ? recordingDelayMs(view, column * headers.stride, segy.layout) : 1,
   );
-  let earliest = Infinity;
-  let latest = -Infinity;
-  traces.forEach((trace, column) => {
-    if (trace === GAP) return;
-    earliest = Math.min(earliest, delays[column]);
-    latest = Math.max(latest, delays[column] + locations.sampleCount[column] * interval);
+  const spans = delays.flatMap((top, column) => {
+    const length = rowsOfTrace(locations.sampleCount[column], rowsPerSample[column]);
+    return traces[column] === GAP ? [] : { top, bottom: top + length * interval };
   });
-  if (earliest > latest) earliest = latest = 0;
+  const earliest = min(spans, ({ top }) => top) ?? 0;
+  const latest = max(spans, ({ bottom }) => bottom) ?? 0;
+  const usualTimes = usualSpan(spans);
 
   const totalRows = Math.round((latest - earliest) / interval);
   const rows = Math.min(totalRows, MAX_SAMPLES);
-  const wantedRow = Math.round(((selection.firstTime ?? earliest) - earliest) / interval);
+  const wantedRow = Math.round(((selection.firstTime ?? usualTimes.top) - earliest) / interval);
   const firstRow = Math.max(0, Math.min(wantedRow, totalRows - rows));
   return {
-    ...labelColumns(headers, traces, file.options.mapping, along),
+    ...selected,
+    ...labelColumns(headers, traces, file.options.mapping, selected.along),
     segy,
-    line: selection.line,
-    along,
-    neighbours,
-    traces,
     locations,
-    firstColumn: selection.firstTrace,
-    totalColumns,
     startRows: delays.map((delay) => (delay - earliest) / interval - firstRow),
+    rowsPerSample,
     rows,
     firstRow,
     totalRows,
+    usualTimes,
     timeUnit: isTimed ? verticalUnitOf(segy.layout) : 'sample',
     topTime: earliest + firstRow * interval,
     interval,
   };
+}
+
+export function rowsOfTrace(sampleCount: number, rowsPerSample: number): number {
+  return sampleCount && Math.floor((sampleCount - 1) * rowsPerSample + 1e-6) + 1;
 }

@@ -3,54 +3,67 @@ import { greatest } from 'd3-array';
 import { KEYS } from '@/src/libs/geometry';
 
 import { describeColumns, describeLine, describeRows } from './captions';
-import { type DisplaySettings, MAX_SAMPLES } from './displaySettings';
+import { type DisplaySettings, type Line, MAX_SAMPLES } from './displaySettings';
 import type { Section, Selection } from './openSection';
+import type { Viewport } from './viewport';
 
 /** One way in which what is shown is a part of the file, and the settings that give the parts beside it. */
 export interface Part {
-  label: string;
   noun: string;
+  label(view?: Viewport): string;
   previous: Partial<DisplaySettings> | null;
   next: Partial<DisplaySettings> | null;
 }
 
-function linePart(sections: Section[], line: NonNullable<Selection['line']>): Part {
-  function step(direction: 1 | -1): Part['next'] {
-    const numbers = sections.flatMap(({ neighbours }) => neighbours[direction > 0 ? 1 : 0] ?? []);
-    const number = greatest(numbers, (found) => -direction * found);
-    return number === undefined ? null : { line: { ...line, number }, firstTrace: 0 };
-  }
-  return { label: describeLine(line), noun: KEYS[line.axis].noun, previous: step(-1), next: step(1) };
+export function lineNoun({ axis, bin }: Line): string {
+  return bin === undefined ? KEYS[axis].noun : 'gather';
 }
 
-function columnPart(section: Section, traceWindow: number): Part {
-  const { firstColumn, totalColumns } = section;
+function linePart({ steps }: Section, line: Line): Part {
   return {
-    label: describeColumns(section),
+    noun: lineNoun(line),
+    label: () => describeLine(line),
+    previous: steps?.previous ? { line: steps.previous } : null,
+    next: steps?.next ? { line: steps.next } : null,
+  };
+}
+
+function columnPart(section: Section, { firstTrace, traceWindow }: Selection): Part {
+  const { totalColumns, columnStep } = section;
+  const first = firstTrace < totalColumns ? firstTrace : section.firstColumn;
+  const from = (place: number): Part['next'] => ({ firstTrace: Math.max(0, place), everyNth: false });
+  return {
     noun: 'traces',
-    previous: firstColumn > 0 ? { firstTrace: Math.max(0, firstColumn - traceWindow) } : null,
-    next: firstColumn + traceWindow < totalColumns ? { firstTrace: firstColumn + traceWindow } : null,
+    label: (view) => describeColumns(section, view),
+    previous: first > 0 ? from(first - traceWindow) : null,
+    next: first + traceWindow * columnStep < totalColumns ? from(first + traceWindow) : null,
   };
 }
 
-function rowPart(section: Section): Part {
+function rowPart(section: Section, { firstTime }: Selection): Part {
   const { firstRow, rows, totalRows, topTime, interval } = section;
-  const page = MAX_SAMPLES * interval;
+  const earliest = topTime - firstRow * interval;
+  const lastRow = totalRows - rows;
+  const asked = firstTime === null ? firstRow : Math.round((firstTime - earliest) / interval);
+  const row = Math.max(0, Math.min(lastRow, asked));
   return {
-    label: describeRows(section),
     noun: 'samples',
-    previous: firstRow > 0 ? { firstTime: topTime - page } : null,
-    next: firstRow + rows < totalRows ? { firstTime: topTime + page } : null,
+    label: (view) => describeRows(section, view),
+    previous: row > 0 ? { firstTime: earliest + (row - MAX_SAMPLES) * interval } : null,
+    next: row < lastRow ? { firstTime: earliest + (row + MAX_SAMPLES) * interval } : null,
   };
 }
 
-/** The line, the traces and the samples on show. Of files seen in step, the one with the most to page through leads. */
-export function partsShown(sections: Section[], { line, traceWindow }: Selection): Part[] {
+/**
+ * The line, the traces and the samples on show. Of files seen in step, the one with the most to page through leads.
+ * `asked` may be ahead of the sections, and pages are counted from it, so that quick taps add up.
+ */
+export function partsShown(sections: Section[], asked: Selection): Part[] {
   const widest = greatest(sections, ({ totalColumns }) => totalColumns);
   const longest = greatest(sections, ({ totalRows }) => totalRows);
-  const parts = line ? [linePart(sections, line)] : [];
-  if (widest && (!line || widest.traces.length < widest.totalColumns))
-    parts.push(columnPart(widest, traceWindow));
-  if (longest && longest.rows < longest.totalRows) parts.push(rowPart(longest));
+  if (!widest || !longest) return [];
+  const parts = asked.line ? [linePart(widest, asked.line)] : [];
+  if (!asked.line || widest.traces.length < widest.totalColumns) parts.push(columnPart(widest, asked));
+  if (longest.rows < longest.totalRows) parts.push(rowPart(longest, asked));
   return parts;
 }

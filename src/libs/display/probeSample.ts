@@ -18,13 +18,17 @@ export async function probeSample(
   column: number,
   time: number,
 ): Promise<ProbedSample | null> {
-  const { segy, locations, startRows, topTime, interval } = section;
+  const { segy, locations, startRows, rowsPerSample, topTime, interval } = section;
   const { samplesStart, sampleCount } = locationAt(locations, column);
-  const index = Math.floor(rowAt(section, time) - startRows[column] + 0.5);
+  const index = Math.floor((rowAt(section, time) - startRows[column]) / rowsPerSample[column] + 0.5);
   if (index < 0 || index >= sampleCount) return null;
 
   const size = segy.layout.bytesPerSample;
   const value = new Float64Array(1);
   decodeSamples(viewOf(await segy.source.read(samplesStart + index * size, size)), 0, 1, segy.layout, value);
-  return { index, time: topTime + (startRows[column] + index) * interval, amplitude: value[0] };
+  return {
+    index,
+    time: topTime + (startRows[column] + index * rowsPerSample[column]) * interval,
+    amplitude: value[0],
+  };
 }

@@ -1,10 +1,12 @@
 import { decodeSamples, locationAt } from '@/src/libs/segy';
+import { balance, type Band, bandPass, resample, settlingSamples } from '@/src/libs/signal';
 import { viewOf } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
-import { forEachListedRange } from '@/src/utils/readBlocks';
+import { type ByteRange, forEachListedRange } from '@/src/utils/readBlocks';
 
 import { applyAgc } from './applyAgc';
-import type { Section } from './openSection';
+import { MAX_SAMPLES } from './displaySettings';
+import { rowsOfTrace, type Section } from './openSection';
 import { hasCodes, NATIVE_FLOAT, type SampleFormat, type SampleRun } from './sampleCodes';
 
 /** Every `columnStep`th column and `rowStep`th row of a rectangle of a section, the ends left out. */
@@ -17,19 +19,91 @@ export interface Region {
   rowStep: number;
 }
 
-/** A section and the one setting that changes its samples. */
-export interface GainedSection {
-  section: Section;
+/** The settings that change a section's samples, in the order in which they apply. */
+export interface Processing {
+  bandPass?: Band | null;
+  balanced?: boolean;
   agcWindowMs: number | null;
 }
 
-/** Samples that need no work are handed on as they are stored. */
-export function runFormat({ section, agcWindowMs }: GainedSection, rowStep: number): SampleFormat {
-  const { layout } = section.segy;
-  return agcWindowMs === null && rowStep === 1 && hasCodes(layout) ? layout : NATIVE_FLOAT;
+export interface GainedSection extends Processing {
+  section: Section;
 }
 
-/** Visits each trace's samples in a region, after AGC, with the trace's place in the region and their first row. */
+/** Samples that need no work are handed on as they are stored. */
+export function runFormat(gained: GainedSection, rowStep: number): SampleFormat {
+  const { segy, rowsPerSample } = gained.section;
+  const needsWork = gained.agcWindowMs !== null || gained.bandPass || gained.balanced || rowStep > 1;
+  const isStored = !needsWork && hasCodes(segy.layout) && rowsPerSample.every((rows) => rows === 1);
+  return isStored ? segy.layout : NATIVE_FLOAT;
+}
+
+/** The bytes to read for some rows of a trace, and the way from them to those rows' values. */
+interface Reading extends ByteRange {
+  decode(view: DataView, at: number): Float32Array;
+}
+
+/** `count` rows of a column's trace, `step` apart from its own row `first`. */
+function plainReading(
+  { section }: GainedSection,
+  column: number,
+  first: number,
+  count: number,
+  step: number,
+): Reading {
+  const { layout } = section.segy;
+  const start = section.locations.samplesStart[column] + first * layout.bytesPerSample;
+  return {
+    start,
+    end: start + ((count - 1) * step + 1) * layout.bytesPerSample,
+    decode(view, at) {
+      const samples = new Float32Array(count);
+      decodeSamples(view, at, count, layout, samples, step);
+      return samples;
+    },
+  };
+}
+
+/**
+ * The same, filtered, balanced and brought to the section's interval. That is done to all of the trace that the section
+ * holds, whatever rows are asked for, so that a sample has the same value in every tile.
+ */
+function processedReading(
+  gained: GainedSection,
+  column: number,
+  first: number,
+  count: number,
+  step: number,
+): Reading {
+  const { section, bandPass: band, balanced, agcWindowMs } = gained;
+  const stretch = section.rowsPerSample[column];
+  const interval = section.interval * stretch;
+  const reach = Math.min(MAX_SAMPLES, band ? settlingSamples(band, interval) : 0) + 2;
+  // AGC's rows beyond the section's ends are asked for too.
+  const agcRows =
+    agcWindowMs === null ? 0 : agcWindowMs / section.interval + 2 * Math.ceil(section.rows / 500);
+  const top = -section.startRows[column];
+  const from = Math.max(0, Math.floor((top - agcRows) / stretch) - reach);
+  const to = Math.ceil((top + section.rows + agcRows) / stretch) + reach;
+  const length = Math.min(section.locations.sampleCount[column], to) - from;
+  const stored = plainReading(gained, column, from, length, 1);
+  return {
+    ...stored,
+    decode(view, at) {
+      const samples = stored.decode(view, at);
+      for (let index = 0; index < length; index++) if (samples[index] * 0 !== 0) samples[index] = 0;
+      if (band) bandPass(samples, band, interval);
+      if (balanced) balance(samples);
+      if (stretch !== 1) return resample(samples, first / stretch - from, step / stretch, count);
+      if (step === 1) return samples.subarray(first - from, first - from + count);
+      const picked = new Float32Array(count);
+      for (let index = 0; index < count; index++) picked[index] = samples[first - from + index * step];
+      return picked;
+    },
+  };
+}
+
+/** Visits each trace's processed samples in a region, with the trace's place in the region and their first row. */
 export async function readRuns(
   gained: GainedSection,
   { fromColumn, toColumn, columnStep, fromRow, toRow, rowStep }: Region,
@@ -37,33 +111,46 @@ export async function readRuns(
   visit: (place: number, run: SampleRun, firstRow: number) => void,
 ): Promise<void> {
   const { section, agcWindowMs } = gained;
-  const { segy, locations, startRows, interval } = section;
-  const size = segy.layout.bytesPerSample;
+  const { segy, locations, startRows, rowsPerSample, interval } = section;
   const format = runFormat(gained, rowStep);
   const half = agcWindowMs === null ? 0 : Math.max(1, Math.round(agcWindowMs / interval / rowStep / 2));
 
   function pieceOf(column: number) {
-    const { samplesStart, sampleCount } = locationAt(locations, column);
+    const rows = rowsOfTrace(locationAt(locations, column).sampleCount, rowsPerSample[column]);
     const shift = Math.round(startRows[column]);
     const from = Math.max(0, fromRow - shift);
-    const count = Math.ceil((Math.min(sampleCount, toRow - shift) - from) / rowStep);
+    const count = Math.ceil((Math.min(rows, toRow - shift) - from) / rowStep);
     // AGC looks beyond the region, so that a sample has the same value wherever the trace is cut.
     const before = Math.min(half, Math.floor(from / rowStep));
-    const total = before + Math.min(count + half, Math.ceil((sampleCount - from) / rowStep));
-    const start = samplesStart + (from - before * rowStep) * size;
-    const end = count > 0 ? start + ((total - 1) * rowStep + 1) * size : start;
-    return { start, end, before, count, total, firstRow: startRows[column] + from };
+    const total = before + Math.min(count + half, Math.ceil((rows - from) / rowStep));
+    const isPlain = !gained.bandPass && !gained.balanced && rowsPerSample[column] === 1;
+    const read = isPlain ? plainReading : processedReading;
+    const { start, end, decode } = read(gained, column, from - before * rowStep, total, rowStep);
+    return { start, end: count > 0 ? end : start, decode, before, count, firstRow: startRows[column] + from };
   }
   const length = Math.ceil((toColumn - fromColumn) / columnStep);
   const pieces = Array.from({ length }, (_, place) => pieceOf(fromColumn + place * columnStep));
 
   await forEachListedRange(segy.source, pieces, job, (place, block, at) => {
-    const { before, count, total, firstRow } = pieces[place];
+    const { decode, before, count, firstRow } = pieces[place];
     if (format !== NATIVE_FLOAT)
-      return visit(place, { bytes: block.subarray(at, at + count * size), format }, firstRow);
-    const samples = new Float32Array(total);
-    decodeSamples(viewOf(block), at, total, segy.layout, samples, rowStep);
-    const { buffer } = half > 0 ? applyAgc(samples, half) : samples;
-    visit(place, { bytes: new Uint8Array(buffer, 4 * before, 4 * count), format }, firstRow);
+      return visit(
+        place,
+        { bytes: block.subarray(at, at + count * format.bytesPerSample), format },
+        firstRow,
+      );
+    const samples = decode(viewOf(block), at);
+    const { buffer, byteOffset } = half > 0 ? applyAgc(samples, half) : samples;
+    visit(place, { bytes: new Uint8Array(buffer, byteOffset + 4 * before, 4 * count), format }, firstRow);
   });
+}
+
+/** The processed samples of each trace that has any in a region, by the trace's place in it. */
+export async function readSamples(gained: GainedSection, region: Region, job: Job): Promise<Float32Array[]> {
+  const traces: Float32Array[] = [];
+  await readRuns(gained, region, job, (place, { bytes, format }) => {
+    traces[place] = new Float32Array(bytes.length / format.bytesPerSample);
+    decodeSamples(viewOf(bytes), 0, traces[place].length, format, traces[place]);
+  });
+  return traces;
 }

@@ -1,6 +1,8 @@
-import { type DisplayMode, SETTING_RANGES } from './displaySettings';
+import { type DisplayMode, type DisplaySettings, SETTING_RANGES } from './displaySettings';
 import type { Section } from './openSection';
 import type { VisibleArea } from './loadPicture';
+import type { Area } from './tileGrid';
+import type { TimeSpan } from './timeSpan';
 
 /** What the plot shows. Across, a trace stands at its column's number; down is time. */
 export interface Viewport {
@@ -12,6 +14,8 @@ export interface Viewport {
 
 export interface ViewLimits {
   bounds: Viewport;
+  /** The times of a first view, which leaves out traces that lie far from the rest. */
+  opening: TimeSpan;
   plotWidth: number;
   shortestTime: number;
   /** The tightest spacing that still makes a readable picture, in this mode and with these gathers. */
@@ -30,6 +34,13 @@ export function marginOf(mode: DisplayMode): number {
   return mode === 'density' ? 0.5 : 1;
 }
 
+function openingTimes({ usualTimes, topTime, interval, rows }: Section): TimeSpan {
+  const end = topTime + rows * interval;
+  const [top, bottom] = [Math.max(topTime, usualTimes.top), Math.min(end, usualTimes.bottom)];
+  const span = top < bottom ? { top, bottom } : { top: topTime, bottom: end };
+  return { top: span.top - interval / 2, bottom: span.bottom - interval / 2 };
+}
+
 /** The limits of sections that are seen in step.  */
 export function limitsOf(sections: Section[], mode: DisplayMode, plotWidth: number): ViewLimits {
   const margin = marginOf(mode);
@@ -45,8 +56,13 @@ export function limitsOf(sections: Section[], mode: DisplayMode, plotWidth: numb
       breaks.length > 0 ? (GATHER_WIDTH * (breaks.length + 1)) / traces.length : 0,
     ),
   );
+  const openings = sections.map(openingTimes);
   return {
     bounds,
+    opening: {
+      top: Math.min(...openings.map(({ top }) => top)),
+      bottom: Math.max(...openings.map(({ bottom }) => bottom)),
+    },
     plotWidth,
     shortestTime: Math.min(FEWEST_ROWS * finest, bounds.bottom - bounds.top),
     readableSpacing: Math.max(
@@ -121,16 +137,51 @@ export function automaticSpacing(limits: ViewLimits): number {
   return fitted >= 0.75 * limits.readableSpacing ? fitted : limits.readableSpacing;
 }
 
-/** All of the window's time at a spacing, from its first trace or about the column `focus`. */
+/** The spacing in px that a setting gives. One under the slider's range comes from fitting, and fits no tighter than it must. */
+export function spacingFor(setting: DisplaySettings['traceSpacingPx'], limits: ViewLimits): number {
+  const fitted = spacingOf(fit(limits), limits);
+  if (setting === null) return automaticSpacing(limits);
+  if (setting === 'fit') return fitted;
+  return setting < SETTING_RANGES.traceSpacingPx.min ? Math.max(setting, fitted) : setting;
+}
+
+/** The setting that keeps a view's spacing, or undefined if `current` already does. */
+export function spacingSetting(
+  view: Viewport,
+  limits: ViewLimits,
+  current: DisplaySettings['traceSpacingPx'],
+): DisplaySettings['traceSpacingPx'] | undefined {
+  const reached = spacingOf(view, limits);
+  const gives = (setting: typeof current): boolean =>
+    Math.abs(spacingFor(setting, limits) / reached - 1) < 0.002;
+  if (gives(current)) return undefined;
+  return gives(null) ? null : gives('fit') ? 'fit' : reached;
+}
+
+/** The window's usual times at a spacing, from its first trace or about the column `focus`. */
 export function openingView(limits: ViewLimits, spacing: number, focus?: number): Viewport {
   const width = limits.plotWidth / spacing;
   const left = focus === undefined ? limits.bounds.left : focus - width / 2;
-  return constrain({ ...limits.bounds, left, right: left + width }, limits);
+  return constrain({ ...limits.opening, left, right: left + width }, limits);
 }
 
 export function rowAt({ topTime, interval }: Pick<Section, 'topTime' | 'interval'>, time: number): number {
   'worklet';
   return (time - topTime) / interval;
+}
+
+/** The columns and rows of a section whose middles lie in a view. */
+export function cellsInView(section: Section, view?: Viewport): Area {
+  const { traces, rows } = section;
+  if (!view) return { fromColumn: 0, toColumn: traces.length, fromRow: 0, toRow: rows };
+  const fromColumn = clamp(Math.ceil(view.left), 0, traces.length);
+  const fromRow = clamp(Math.ceil(rowAt(section, view.top)), 0, rows);
+  return {
+    fromColumn,
+    toColumn: clamp(Math.floor(view.right) + 1, fromColumn, traces.length),
+    fromRow,
+    toRow: clamp(Math.floor(rowAt(section, view.bottom)) + 1, fromRow, rows),
+  };
 }
 
 export function visibleAreaOf(section: Section, view: Viewport, plotPixels: number): VisibleArea {

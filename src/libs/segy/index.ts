@@ -33,6 +33,7 @@ export { decodeDetected, detectEncoding } from './text/detectEncoding';
 export { encodingDoubt } from './text/encodingDoubt';
 export { readTextRecord } from './text/readTextRecord';
 export { plainText, textLines } from './text/textLines';
-export { recordingDelayMs } from './traceTiming';
+export { intervalOfTraces } from './intervalOfTraces';
+export { recordingDelayMs, statedInterval } from './traceTiming';
 export { suggestVerticalUnit, type UnitSuggestion } from './suggestVerticalUnit';
 export * from './verticalUnit';

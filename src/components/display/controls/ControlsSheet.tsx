@@ -59,7 +59,7 @@ const useStyles = makeStyles(({ colors }) => ({
   head: { paddingHorizontal: space.xs, borderBottomWidth: 1, borderColor: colors.rule },
   tabs: { flex: 1, flexDirection: 'row' },
   tab: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: 2,

@@ -1,4 +1,4 @@
-import { SegmentedControl, Slider } from '@/components';
+import { Row, SegmentedControl, Slider, Toggle } from '@/components';
 import { type Section, SETTING_RANGES } from '@/src/libs/display';
 import { formatMeasure } from '@/src/utils/formatNumber';
 import { optionsOf } from '@/src/utils/optionsOf';
@@ -51,6 +51,13 @@ export function GainControls({ settings, onChange, clipPct, timeUnit }: Props) {
         value={clipPct}
         onChange={(percent) => onChange({ clipPct: percent })}
       />
+      <Row>
+        <Toggle
+          label="Trace balance"
+          value={settings.balanced}
+          onChange={(balanced) => onChange({ balanced })}
+        />
+      </Row>
     </>
   );
 }

@@ -1,6 +1,16 @@
-import { Row, SegmentedControl, Text } from '@/components';
-import { axisOf, type Line, lineKeysOf, type SectionFile, SETTING_RANGES } from '@/src/libs/display';
-import { KEYS } from '@/src/libs/geometry';
+import { Row, SegmentedControl, Text, Toggle } from '@/components';
+import {
+  axisOf,
+  binKeyOf,
+  isThinned,
+  type Line,
+  type LineUnit,
+  lineUnitsOf,
+  MAX_TRACES,
+  type SectionFile,
+  SETTING_RANGES,
+} from '@/src/libs/display';
+import { type Key, KEYS } from '@/src/libs/geometry';
 import { formatCount } from '@/src/utils/formatNumber';
 import type { ControlsProps } from './ControlsProps';
 import { NumberSetting } from './NumberSetting';
@@ -9,28 +19,46 @@ interface Props extends ControlsProps {
   files: SectionFile[];
   totalColumns: number;
   /** The line through the trace in the middle of the screen. */
-  lineInView(axis: Line['axis']): Promise<Line>;
+  lineInView(unit: LineUnit): Promise<Line>;
 }
 
 const ANY_NUMBER = { first: -(2 ** 31), last: 2 ** 32 };
 
-type Order = 'file' | Line['axis'];
+type Order = 'file' | LineUnit;
 
 export function TraceControls({ settings, onChange, files, totalColumns, lineInView }: Props) {
   const { line } = settings;
-  const keys = [...new Set(files.flatMap(lineKeysOf))];
-  const orders = keys.map((key) => ({ value: key, label: KEYS[key].title }));
-  const ranges = files.map((file) => (line && axisOf(file, line.axis)) ?? ANY_NUMBER);
-  const partial = files.find(({ analysis }) => analysis.survey.isPartial);
-  const show = (chosen: Line | null): void => onChange({ line: chosen, firstTrace: 0, traceSpacingPx: null });
+  const units = [...new Set(files.flatMap(lineUnitsOf))];
+  const orders = units.map((unit) => ({
+    value: unit,
+    label: unit === 'gather' ? 'Gather' : KEYS[unit].title,
+  }));
+  const show = (chosen: Line | null): void =>
+    onChange({ line: chosen, firstTrace: 0, traceSpacingPx: null, everyNth: null });
 
+  function numberField(key: Key, value: number, lineWith: (number: number) => Line) {
+    // A partly scanned file may have any number further on.
+    const ranges = files.map((file) => (!file.analysis.survey.isPartial && axisOf(file, key)) || ANY_NUMBER);
+    return (
+      <NumberSetting
+        key={key}
+        label={KEYS[key].title}
+        value={value}
+        min={Math.min(...ranges.map(({ first }) => first))}
+        max={Math.max(...ranges.map(({ last }) => last))}
+        onChange={(number) => onChange({ line: lineWith(number), firstTrace: settings.firstTrace })}
+      />
+    );
+  }
+
+  const lineField = line && numberField(line.axis, line.number, (number) => ({ ...line, number }));
   return (
     <>
-      {keys.length > 0 ? (
+      {units.length > 0 ? (
         <SegmentedControl<Order>
           label="Show"
           options={[{ value: 'file', label: 'File order' }, ...orders]}
-          value={line?.axis ?? 'file'}
+          value={line?.bin === undefined ? (line?.axis ?? 'file') : 'gather'}
           onChange={async (order) => show(order === 'file' ? null : await lineInView(order))}
         />
       ) : (
@@ -38,23 +66,20 @@ export function TraceControls({ settings, onChange, files, totalColumns, lineInV
           Traces are in file order: there are no lines or records to choose from.
         </Text>
       )}
+      {line?.bin !== undefined && (
+        <Row>
+          {lineField}
+          {numberField(binKeyOf(line.axis), line.bin, (bin) => ({ ...line, bin }))}
+        </Row>
+      )}
       <Row>
-        {line && (
-          <NumberSetting
-            key={line.axis}
-            label={KEYS[line.axis].title}
-            value={line.number}
-            min={Math.min(...ranges.map(({ first }) => first))}
-            max={Math.max(...ranges.map(({ last }) => last))}
-            onChange={(number) => onChange({ line: { ...line, number }, firstTrace: 0 })}
-          />
-        )}
+        {line?.bin === undefined && lineField}
         <NumberSetting
           label="First trace"
           value={settings.firstTrace + 1}
           min={1}
           max={Math.max(totalColumns, settings.firstTrace + 1)}
-          onChange={(first) => onChange({ firstTrace: first - 1 })}
+          onChange={(first) => onChange({ firstTrace: first - 1, everyNth: false })}
         />
         <NumberSetting
           label="Trace count"
@@ -63,15 +88,25 @@ export function TraceControls({ settings, onChange, files, totalColumns, lineInV
           onChange={(traceWindow) => onChange({ traceWindow })}
         />
       </Row>
+      {totalColumns > MAX_TRACES && (
+        <Row>
+          <Toggle
+            label={`Whole ${line ? 'line' : 'file'}, 1 trace in ${formatCount(Math.ceil(totalColumns / MAX_TRACES))}`}
+            value={isThinned(files, settings)}
+            onChange={(everyNth) =>
+              onChange({
+                everyNth,
+                firstTrace: 0,
+                traceWindow: MAX_TRACES,
+                traceSpacingPx: everyNth ? 'fit' : null,
+              })
+            }
+          />
+        </Row>
+      )}
       {line && totalColumns > 0 && (
         <Text variant="caption" color="inkMuted">
-          First trace is a position along this line, 1 to {formatCount(totalColumns)}, not a trace number.
-        </Text>
-      )}
-      {line && partial && (
-        <Text variant="caption" color="inkMuted">
-          Lines hold only the first {formatCount(partial.inventory.count)} traces. File order reaches the
-          rest.
+          First trace is a position here, 1 to {formatCount(totalColumns)}, not a trace number.
         </Text>
       )}
     </>

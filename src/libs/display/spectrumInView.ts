@@ -1,0 +1,51 @@
+import type { Chart } from '@/src/libs/plot';
+import { amplitudeSpectrum, bandwidthOf, type Spectrum } from '@/src/libs/signal';
+import { formatMeasure } from '@/src/utils/formatNumber';
+import type { Job } from '@/src/utils/job';
+
+import { type GainedSection, readSamples } from './readRuns';
+import { cellsInView, type Viewport } from './viewport';
+
+/** An even spread of traces with this many samples in all is enough for a steady spectrum, and quick on a phone. */
+const MOST_SAMPLES = 200_000;
+/** Bandwidth is measured this far below the peak. */
+const BAND_DROP_DB = 20;
+const SHOWN_DB = 60;
+
+/** The spectrum of the samples in view, after any band-pass and balance. AGC would distort it, and is left out. */
+export async function spectrumInView(
+  { section, bandPass, balanced }: GainedSection,
+  view: Viewport,
+  job: Job,
+): Promise<Spectrum | null> {
+  const area = cellsInView(section, view);
+  const samples = (area.toColumn - area.fromColumn) * (area.toRow - area.fromRow);
+  if (samples <= 0) return null;
+  const region = { ...area, columnStep: Math.ceil(samples / MOST_SAMPLES), rowStep: 1 };
+  const traces = await readSamples({ section, bandPass, balanced, agcWindowMs: null }, region, job);
+  return amplitudeSpectrum(traces.filter(Boolean), section.interval, job);
+}
+
+/** "Peak 31 Hz · 8 to 62 Hz at -20 dB". */
+export function describeSpectrum(spectrum: Spectrum, unit: string): string {
+  const figure = (value: number): string => formatMeasure(value, value < 100 ? 1 : 0);
+  const band = bandwidthOf(spectrum, BAND_DROP_DB).map(figure).join(' to ');
+  return `Peak ${figure(spectrum.peakFrequency)} ${unit} · ${band} at -${BAND_DROP_DB} dB`;
+}
+
+/** Spectra on one scale, with 0 dB at the highest of their peaks. */
+export function spectrumChart(spectra: { spectrum: Spectrum; label?: string }[], unit: string): Chart {
+  const top = Math.max(...spectra.map(({ spectrum }) => spectrum.peakLevel));
+  const nyquist = Math.max(...spectra.map(({ spectrum }) => spectrum.frequencies.at(-1)!));
+  return {
+    description: `Amplitude spectrum. ${spectra.map(({ spectrum }) => describeSpectrum(spectrum, unit)).join('. ')}`,
+    x: { title: unit, domain: [0, nyquist] },
+    y: { title: 'dB', domain: [-SHOWN_DB, 0] },
+    series: spectra.map(({ spectrum: { frequencies, decibels, peakLevel }, label }) => ({
+      kind: 'line',
+      x: frequencies,
+      y: decibels.map((level) => level + peakLevel - top),
+      label,
+    })),
+  };
+}
