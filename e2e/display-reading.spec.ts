@@ -32,7 +32,7 @@ test('the bar counts the traces in view, and Fit follows the trace count, also a
   await press(page, 'Fit to screen');
   await expect(shown(page, 'Traces 1–414 of 414')).toBeVisible();
   await type(page, 'Traces', { 'Trace count': '18' });
-  for (const _ of range(2)) {
+  for (let start = 0; start < 2; start++) {
     await expect(shown(page, 'Traces 1–18 of 414')).toBeVisible();
     await expectPlot(page, ({ grey, width, height }) => {
       for (const x of [4, width - 4]) expect(grey(x, height / 8)).toBeLessThan(20);

@@ -59,7 +59,7 @@ test('a typed number applies when its field is left or closed, and a refused one
   await fireEvent.press(screen.getByRole('button', { name: 'Close controls' }));
   expect(onSettings.mock.calls.map(([, change]) => change)).toEqual([
     { traceWindow: 1000 },
-    { firstTrace: 1 },
+    { firstTrace: 1, everyNth: false },
   ]);
 });
 

@@ -48,7 +48,7 @@ test('the caption names the file, the traces in view, gain, clip and polarity', 
   const snapshot = await snapshotSection(await sectionFile(spec), settings, { ...SMALL, view });
   expect(snapshot!.caption).toEqual([
     'line.sgy',
-    'Traces 2–4 of 5 · Samples 6–19 of 20',
+    'Traces 2–4 of 5 · 20 to 72 ms of 0 to 76',
     'Wiggle with fill · AGC 500 ms · Clip 97.5% · Reversed polarity',
   ]);
 });

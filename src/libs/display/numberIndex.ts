@@ -93,7 +93,7 @@ function createIndexer(inventory: Inventory, column: InventoryColumn) {
       chunks[number] ??= addChunk(chunk[column], chunk.count);
       await job.checkpoint((number * inventory.chunkRows) / inventory.count);
     }
-    return { chunks, numbers: (numbers ??= Array.from(Float64Array.from(seen).sort())) };
+    return { chunks, numbers: (numbers ??= [...seen].sort((a, b) => a - b)) };
   };
 }
 

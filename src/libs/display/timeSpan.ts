@@ -1,4 +1,6 @@
-import { greatest, max, median } from 'd3-array';
+import { greatest, max } from 'd3-array';
+
+import { median } from '@/src/utils/quantile';
 
 export interface TimeSpan {
   top: number;

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Row, Text, Toggle } from '@/components';
 import { ChartView } from '@/src/components/plot';
@@ -37,7 +37,7 @@ export function SpectrumControls({ settings: { bandPass }, onChange, panes, stor
   );
   const sections = panes.flatMap(({ section }) => section ?? []);
   const unit = frequencyUnitOf(sections[0]?.timeUnit ?? 'ms');
-  const chart = useMemo(() => (result?.length ? spectrumChart(result, unit) : null), [result, unit]);
+  const chart = result?.length ? spectrumChart(result, unit) : null;
   if (sections.length === 0) return null;
 
   const nyquist = rounded(Math.max(...sections.map(({ interval }) => nyquistOf(interval))));

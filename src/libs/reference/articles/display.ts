@@ -44,7 +44,10 @@ trace, the section is a pale blue-grey.
 - A wiggle at the [clip level](gain-and-clip) swings by one trace spacing.
 - Traces are not blended into each other, so an empty one shows as a stripe.
 - Zoomed out, several samples share a pixel, and a spike among them still shows.
-- At most ${formatCount(MAX_TRACES)} traces of ${formatCount(MAX_SAMPLES)} samples are drawn at once.
+- At most ${formatCount(MAX_TRACES)} traces of ${formatCount(MAX_SAMPLES)} samples are drawn at once. A longer
+  stacked line is shown whole by leaving traces out: “1 in 3” means every third.
+- The arrows and the slider under the section step by line, record or gather.
+- Tap a trace for its time and stored amplitude, and pull that sheet up for its header.
 - Revision 2 marks a trace in depth with code 25 at bytes 29–30, but few files use it. The
   [text header](text-header) should say whether the samples are in time or in depth.
 `,
@@ -53,7 +56,16 @@ trace, the section is a pale blue-grey.
     id: 'gain-and-clip',
     title: 'Gain and clip',
     summary: 'Bringing out weak events, and what that hides.',
-    tags: ['AGC', 'automatic gain control', 'RMS', 'amplitude', 'percentile', 'scaling', 'contrast'],
+    tags: [
+      'AGC',
+      'automatic gain control',
+      'RMS',
+      'amplitude',
+      'percentile',
+      'scaling',
+      'contrast',
+      'balance',
+    ],
     body: `
 Amplitudes in SEG-Y have no fixed scale, and they fade with time. Gain and clip fit them to the screen.
 Neither changes the file.
@@ -79,15 +91,49 @@ and strong parts of a trace come out alike, and the shorter the window, the more
 AGC destroys relative amplitude. It dims a bright spot, lifts the noise in the water column and leaves a
 quiet band beside a strong event. Turn it off before you judge or compare amplitudes.
 
+## Trace balance
+
+Divides each trace by its own RMS, so that near and far traces of a record come out alike. Amplitudes down a
+trace keep their proportions, but a weak or noisy channel no longer stands out.
+
 ## The order
 
 1. Samples that are not finite numbers become zero.
-2. AGC is applied, if it is on.
+2. The [band-pass](spectrum-and-band-pass), trace balance and AGC are applied in turn, if they are on.
 3. The clip level is found.
 4. Constant gain and [polarity](polarity) are applied.
 5. The result is clipped and drawn.
 
 Compare uses one clip level for both files, the greater of the two, so that a change in amplitude shows.
+`,
+  },
+  {
+    id: 'spectrum-and-band-pass',
+    title: 'Spectrum and band-pass',
+    summary: 'Which frequencies the traces hold, and how to look past noise.',
+    tags: ['frequency', 'filter', 'Hz', 'dB', 'bandwidth', 'Nyquist', 'Butterworth', 'notch', 'ground roll'],
+    body: `
+The amplitude spectrum shows how strong each frequency is in the traces and times in view. Zoom in to
+measure one part of a section. [AGC](gain-and-clip) is left out of it.
+
+## Reading it
+
+The strongest frequency is the peak, at 0 dB. At −6 dB the amplitude is half of that, and at −20 dB a tenth.
+The bandwidth is given at −20 dB. The axis ends at the Nyquist frequency, the highest that the sample
+interval can hold: 125 Hz at 4 ms.
+
+| What you see | A usual cause |
+| --- | --- |
+| A narrow spike at 50 or 60 Hz | Power lines |
+| A hump below about 15 Hz | Ground roll on land, swell at sea |
+| Evenly spaced notches | The ghost from the sea surface |
+| No fall before the Nyquist frequency | Spikes, clipping or aliasing |
+
+## Band-pass
+
+The band-pass keeps the frequencies between its low and high corners. Amplitude is halved at each corner,
+and falls by 24 dB an octave beyond it. The filter is zero-phase, so no event moves in time, but a sharp
+first break gains a small ripple before it. It does not change the file, and the caption names it.
 `,
   },
   {
