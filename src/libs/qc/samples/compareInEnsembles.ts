@@ -157,8 +157,8 @@ export async function compareInEnsembles(
   const across = Array.from({ length: usedPlanes }, (_, plane) =>
     linesOfGrid(height, width, plane * height * width),
   );
-  const ofTraces = await judgeLines([rms, peaks], [within], ratio, job);
-  const ofEnsembles = await judgeLines([levels], across.flat(), ratio, job);
+  const ofTraces = await judgeLines([rms, peaks], [within], { ratio, hasSources: true }, job);
+  const ofEnsembles = await judgeLines([levels], across.flat(), { ratio, hasSources: false }, job);
   if (!ofTraces && !ofEnsembles) return null;
 
   next.set(starts.subarray(0, count));

@@ -38,7 +38,8 @@ export async function compareInPlace(
   });
 
   const lines = axes ? linesOfGrid(axes.rows.count, axes.columns.count) : linesOfGrid(1, size);
-  const excesses = await judgeLines([rms, peaks], lines, ratio, job);
+  const hasSources = survey.kind !== 'volume' && survey.kind !== 'line';
+  const excesses = await judgeLines([rms, peaks], lines, { ratio, hasSources }, job);
   return (
     excesses && {
       columns: ['peak'],

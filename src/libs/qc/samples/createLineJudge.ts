@@ -5,10 +5,19 @@ import { excessOf, levelsIn, middleOf, usualLevel } from './levels';
 // that is most likely sound. The rules are explained in docs/qc.md.
 
 export const LONGEST_LINE = 2048;
-/** How many sound traces speak for one side. A run no longer than half of this cannot outvote the rest. */
+/** How many sound traces speak for one side. A run of under half as many is judged by its jumps alone. */
 const SIDE = 5;
-/** A steady rise or fall excuses this many more steps like its last. */
-const TREND_STEPS = 3;
+const LONE = SIDE >> 1;
+/** A steady rise or fall excuses one more step like its last; a rise towards a source, this many. */
+const STEPS_TO_SOURCE = 3;
+/** Amplitude falls no faster than the square of the distance. */
+const STEEPEST_TREND = levelsIn(4);
+
+export interface Tolerance {
+  /** How many times stronger or weaker a trace must be. */
+  ratio: number;
+  hasSources: boolean;
+}
 
 /** Judges `count` levels, `stride` apart, and gives `mark` the excess of each that is off. True if the line jumps. */
 export type LineJudge = (levels: Uint16Array, first: number, stride: number, count: number) => boolean;
@@ -28,16 +37,21 @@ function hasJump(levels: Uint16Array, first: number, stride: number, count: numb
   return false;
 }
 
-/** The last step of a rise or fall that has lasted, as towards a source or along a taper. The latest level is last. */
+/**
+ * The last step of a rise or fall that has lasted, as towards a source or along a taper: the change for each halving of
+ * the distance, which must show both near by and over the whole side. The latest level is last.
+ */
 function trendOf(side: number[]): number {
-  const step = (back: number): number => side[side.length - back] - side[side.length - back - 1] || 0;
-  return lesser(step(1), lesser(2 * step(2), 4 * step(3)));
+  const { length } = side;
+  if (length < 3) return 0;
+  const over = (traces: number): number => (side[length - 1] - side[length - traces]) / Math.log2(traces);
+  return lesser(over(3), over(length));
 }
 
-/** `typical` is the level of the file as a whole, and `ratio` how far off a trace must be. */
+/** `typical` is the level of the file as a whole. */
 export function createLineJudge(
   typical: number,
-  ratio: number,
+  { ratio, hasSources }: Tolerance,
   mark: (at: number, excess: number) => void,
 ): LineJudge {
   const limit = levelsIn(ratio);
@@ -60,10 +74,23 @@ export function createLineJudge(
   }
 
   /** Whether a run is natural for all its jump: it eases back to where it came from, or lies at the line's level. */
-  function belongs(from: number, to: number, off: number, beside: number, usual: number): boolean {
-    if (to - from <= SIDE / 2) return false;
-    const sign = Math.sign(off);
-    for (let at = from; at < to; at++) if (sign * (line[at] - beside) < jump / 2) return true;
+  function belongs(
+    starts: number[],
+    run: number,
+    way: number,
+    sign: number,
+    beside: number,
+    usual: number,
+  ): boolean {
+    const [from, to] = [starts[run], starts[run + 1]];
+    // The easing may go on beyond a lone bad trace.
+    const isCut = starts[run + way + 1] - starts[run + way] <= LONE;
+    for (const part of isCut ? [run, run + 2 * way] : [run]) {
+      const [start, end] = [starts[part], starts[part + 1]];
+      const change = way > 0 ? line[start] - line[to - 1] : line[end - 1] - line[from];
+      if (part !== run && !(Math.abs(change) < jump)) break;
+      for (let at = start; at < end; at++) if (sign * (line[at] - beside) < jump / 2) return true;
+    }
     return sign * (usualLevel(line, from, to, 9) - usual) < jump;
   }
 
@@ -83,10 +110,16 @@ export function createLineJudge(
         jumped += line[entry] - line[entry - way];
         off = lesser(lesser(jumped, line[entry] - last), line[entry] - middleOf(side.slice()));
         const hasNext = run + way >= 0 && run + way < runs;
-        if (hasNext && Math.abs(line[exit + way] - last) < limit)
-          off = lesser(off, line[exit] - line[exit + way]);
-        const allowed = limit + TREND_STEPS * Math.abs(lesser(trendOf(side), off));
-        if (Math.abs(off) < allowed || belongs(from, to, off, last, usual)) off = 0;
+        const returns = hasNext && Math.abs(line[exit + way] - last) < limit;
+        if (returns) off = lesser(off, line[exit] - line[exit + way]);
+        const standsAlone = to - from <= LONE && (returns || !hasNext);
+        const trend = Math.min(STEEPEST_TREND, Math.abs(lesser(trendOf(side), off)));
+        const allowed = limit + trend * (hasSources && off > 0 ? STEPS_TO_SOURCE : 1);
+        if (
+          Math.abs(off) < allowed ||
+          (!standsAlone && belongs(starts, run, way, Math.sign(off), last, usual))
+        )
+          off = 0;
       }
       if (off !== 0) for (let at = from, excess = excessOf(off); at < to; at++) mark(places[at], excess);
       else {

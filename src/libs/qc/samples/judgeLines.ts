@@ -1,6 +1,6 @@
 import type { Job } from '@/src/utils/job';
 
-import { createLineJudge, type LineJudge, LONGEST_LINE } from './createLineJudge';
+import { createLineJudge, type LineJudge, LONGEST_LINE, type Tolerance } from './createLineJudge';
 import { usualLevel } from './levels';
 
 /** Some lines through an array of levels. */
@@ -51,7 +51,7 @@ async function judgeEach(judge: LineJudge, levels: Uint16Array, lines: Lines, jo
 export async function judgeLines(
   measures: Uint16Array[],
   allLines: Lines[],
-  ratio: number,
+  tolerance: Tolerance,
   job: Job,
 ): Promise<Int8Array | null> {
   let excesses: Int8Array | null = null;
@@ -60,7 +60,7 @@ export async function judgeLines(
     if (Math.abs(excess) > Math.abs(excesses[at])) excesses[at] = excess;
   };
   for (const levels of measures) {
-    const judge = createLineJudge(usualLevel(levels, 0, levels.length, 1009), ratio, mark);
+    const judge = createLineJudge(usualLevel(levels, 0, levels.length, 1009), tolerance, mark);
     for (const lines of allLines) await judgeEach(judge, levels, lines, job);
   }
   return excesses;
