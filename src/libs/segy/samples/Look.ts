@@ -9,6 +9,23 @@ export interface Look extends Extent {
   nonFinite: number;
 }
 
+/** Fills in the live span of the `count` samples from `start`. */
+export function withLiveSpan(
+  look: Look,
+  samples: Float64Array | Uint16Array,
+  start: number,
+  count: number,
+): Look {
+  let last = start + count - 1;
+  while (last >= start && samples[last] === 0) last--;
+  if (last < start) return look;
+  let first = start;
+  while (samples[first] === 0) first++;
+  look.firstLive = first - start;
+  look.lastLive = last - start;
+  return look;
+}
+
 export function fullLook(samples: Float64Array, count: number): Look {
   let sumOfSquares = 0;
   let nonFinite = 0;
@@ -23,9 +40,5 @@ export function fullLook(samples: Float64Array, count: number): Look {
       if (value > max) max = value;
     }
   }
-  let lastLive = count - 1;
-  while (samples[lastLive] === 0) lastLive--;
-  let firstLive = Math.min(0, lastLive);
-  while (samples[firstLive] === 0) firstLive++;
-  return { sumOfSquares, firstLive, lastLive, nonFinite, min, max };
+  return withLiveSpan({ sumOfSquares, nonFinite, min, max, firstLive: -1, lastLive: -1 }, samples, 0, count);
 }

@@ -96,13 +96,16 @@ export function createTraceMeter(
   }
 
   const measure: TraceMeter['measure'] = (bytes, at, count, into, row) => {
-    const look =
-      quickLook(bytes, at, count, Math.min(max, -min)) ?? fullLook(decoded(bytes, at, count, 1), count);
+    const quick = quickLook(bytes, at, count, Math.min(max, -min));
+    const look = quick ?? fullLook(decoded(bytes, at, count, 1), count);
     const peak = Math.max(0, look.max, -look.min);
     const finite = count - look.nonFinite;
-    // Doubles and integers get no quick look, so the scratch holds their samples.
+    // Doubles get no quick look, so the scratch holds their samples.
     into.rms[row] = rmsOf(look.sumOfSquares, peak, finite, scratch, count);
-    into.clipped[row] = limits && peak >= limits.max ? countClipped(scratch, count, limits) : 0;
+    into.clipped[row] =
+      limits && peak >= limits.max
+        ? countClipped(quick ? decoded(bytes, at, count, 1) : scratch, count, limits)
+        : 0;
     into.peak[row] = peak;
     into.firstLive[row] = look.firstLive;
     into.lastLive[row] = look.lastLive;

@@ -3,16 +3,21 @@ import type { Extent } from '@/src/utils/extentOf';
 import { IBM_FLOAT, IEEE_FLOAT } from '../sampleFormats';
 import type { SampleEncoding } from './decodeSamples';
 import { IBM_UNITS } from './ibmFloat';
-import type { Look } from './Look';
+import { type Look, withLiveSpan } from './Look';
 
-// Decoding a sample costs an interpreter twice as much as all that is done with it here. So the two common formats
+// Decoding a sample costs an interpreter twice as much as all that is done with it here. So the common formats
 // are summed straight from their bits.
 
 /** Making a view costs as much as summing a hundred samples, so one set serves all the traces in a buffer. */
 function viewsOf(buffer: ArrayBufferLike) {
   const wordCount = Math.floor(buffer.byteLength / 4);
   const words = new Int32Array(buffer, 0, wordCount);
-  return { buffer, words, halves: new Uint16Array(buffer, 0, 2 * wordCount), view: new DataView(buffer) };
+  return {
+    buffer,
+    words,
+    halves: new Uint16Array(buffer, 0, buffer.byteLength >>> 1),
+    view: new DataView(buffer),
+  };
 }
 type Views = ReturnType<typeof viewsOf>;
 
@@ -89,9 +94,44 @@ const ALL_ZERO: Look = { sumOfSquares: 0, min: 0, max: 0, firstLive: -1, lastLiv
  */
 type QuickLook = (bytes: Uint8Array, at: number, count: number, covered: number) => Look | null;
 
+const INT16 = 3;
+let swappedInt16: Int16Array | undefined;
+
+/** Big-endian 16-bit integers, through a table that swaps their bytes. */
+function createInt16Look(): QuickLook {
+  if (!swappedInt16) {
+    swappedInt16 = new Int16Array(0x10000);
+    for (let half = 0; half < 0x10000; half++) swappedInt16[half] = (half << 8) | (half >> 8);
+  }
+  let views = viewsOf(new ArrayBuffer(0));
+  return (bytes, at, count) => {
+    const start = (bytes.byteOffset + at) / 2;
+    if (start % 1 !== 0) return null;
+    if (bytes.buffer !== views.buffer) views = viewsOf(bytes.buffer);
+    const { halves } = views;
+    const values = swappedInt16!;
+    let sumOfSquares = 0;
+    let min = Infinity;
+    let max = -Infinity;
+    for (let index = start, end = start + count; index < end; index++) {
+      const value = values[halves[index]];
+      sumOfSquares += value * value;
+      if (value < min) min = value;
+      if (value > max) max = value;
+    }
+    return withLiveSpan(
+      { sumOfSquares, nonFinite: 0, min, max, firstLive: -1, lastLive: -1 },
+      halves,
+      start,
+      count,
+    );
+  };
+}
+
 /** Everything is exact but the sum of squares of IEEE floats, which is within 0.8%. */
 export function createQuickLook({ decodedAs, byteOrder }: SampleEncoding): QuickLook {
   const little = byteOrder === 'little';
+  if (decodedAs === INT16 && !little) return createInt16Look();
   const isIeee = decodedAs === IEEE_FLOAT;
   if (!isIeee && (decodedAs !== IBM_FLOAT || little)) return () => null;
   // The bits that make a sample other than zero.
