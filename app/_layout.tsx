@@ -23,6 +23,7 @@ export default function RootLayout() {
           <Stack.Screen name="file/[id]/ranges" options={fileScreenOptions('Header Ranges')} />
           <Stack.Screen name="file/[id]/qc" options={fileScreenOptions('QC')} />
           <Stack.Screen name="file/[id]/finding" options={fileScreenOptions('Finding')} />
+          <Stack.Screen name="file/[id]/records" options={fileScreenOptions('Records')} />
           <Stack.Screen name="file/[id]/plot" options={fileScreenOptions('Geometry')} />
           <Stack.Screen name="file/[id]/display" options={fileScreenOptions('Display')} />
           <Stack.Screen name="file/[id]/notes" options={{ title: 'Notes' }} />

@@ -19,11 +19,13 @@ interface Props {
   cell(row: number, column: number): string;
   rowTone?(row: number): Tone | undefined;
   onRowPress?(row: number): void;
+  /** Told the topmost row as the table scrolls, for rows that are loaded on demand. */
+  onTopRow?(row: number): void;
   ref?: Ref<DataTableHandle>;
 }
 
 /** A virtualised table that fills its parent, which must have a height: not a scrolling screen or sheet. */
-export function DataTable({ label, columns, rowCount, cell, rowTone, onRowPress, ref }: Props) {
+export function DataTable({ label, columns, rowCount, cell, rowTone, onRowPress, onTopRow, ref }: Props) {
   const list = useRef<FlatList<undefined>>(null);
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const height = Math.ceil(touchTarget * Math.max(1, fontScale));
@@ -62,6 +64,9 @@ export function DataTable({ label, columns, rowCount, cell, rowTone, onRowPress,
               onOverflow={widen}
             />
           )}
+          onScroll={({ nativeEvent }) =>
+            onTopRow?.(Math.max(0, Math.floor(nativeEvent.contentOffset.y / height)))
+          }
           initialNumToRender={20}
           maxToRenderPerBatch={20}
           windowSize={5}

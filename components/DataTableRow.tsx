@@ -14,9 +14,11 @@ export interface Column {
   /** Words are left-aligned in the text face. Anything else is a figure: monospace and right-aligned. */
   words?: boolean;
   muted?: boolean;
+  /** Goes under the column before it, as a Y under its X, where even short titles leave the table too wide. */
+  stacks?: boolean;
 }
 
-export type SizedColumn = Column & { heading: string; width: number };
+export type SizedColumn = Column & { heading: string; width: number; isStacked: boolean };
 
 export const cellPadding = 6;
 export const rowPadding = space.lg - cellPadding;
@@ -40,13 +42,25 @@ function cellLayout({ width, words }: SizedColumn) {
   } as const;
 }
 
+/** The cells of a row, with the text of a stacked column as a second line of the one before. */
+function cellsOf(columns: SizedColumn[], texts: string[]) {
+  return columns.flatMap((column, index) =>
+    column.isStacked
+      ? []
+      : { column, lines: texts.slice(index, index + (columns[index + 1]?.isStacked ? 2 : 1)) },
+  );
+}
+
 export function DataTableHead({ columns }: { columns: SizedColumn[] }) {
   const styles = useStyles();
   return (
     <View style={[styles.row, styles.head]}>
-      {columns.map((column, index) => (
+      {cellsOf(
+        columns,
+        columns.map(({ heading }) => heading),
+      ).map(({ column, lines }, index) => (
         <Text key={index} variant="captionStrong" color="inkMuted" style={cellLayout(column)}>
-          {column.heading}
+          {lines.join('\n')}
         </Text>
       ))}
     </View>
@@ -70,15 +84,15 @@ export const DataTableRow = memo(function DataTableRow(props: Props) {
     children: (
       <>
         {tone && <View style={[styles.mark, { backgroundColor: colors[tones[tone].color] }]} />}
-        {columns.map((column, index) => (
+        {cellsOf(columns, texts).map(({ column, lines }, index) => (
           <Text
             key={index}
             variant={column.words ? 'caption' : 'monoSmall'}
             color={column.muted ? 'inkMuted' : 'ink'}
-            numberOfLines={column.words ? 2 : 1}
+            numberOfLines={column.words ? 2 : lines.length}
             style={cellLayout(column)}
           >
-            {texts[index]}
+            {lines.join('\n')}
           </Text>
         ))}
       </>

@@ -11,6 +11,8 @@ interface Props {
    * scrolls by itself. `fill`: edge to edge with no padding, for a table or a canvas.
    */
   layout?: 'scroll' | 'column' | 'fill';
+  /** Gives the `scroll` layout room for two reading columns. */
+  wide?: boolean;
   /** Actions pinned under the thumb, and above the keyboard when it is open. */
   footer?: ReactNode;
   /** The scroll view of the `scroll` layout. */
@@ -18,7 +20,7 @@ interface Props {
 }
 
 /** The body of a screen under a navigation header: safe areas, the keyboard and the reading width. */
-export function Screen({ children, layout = 'scroll', footer, scrollRef }: Props) {
+export function Screen({ children, layout = 'scroll', wide, footer, scrollRef }: Props) {
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
   const frame = useRef<ComponentRef<typeof View>>(null);
@@ -41,7 +43,7 @@ export function Screen({ children, layout = 'scroll', footer, scrollRef }: Props
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.grow, edges]}
           >
-            <View style={[styles.grow, styles.column]}>{children}</View>
+            <View style={[styles.grow, styles.column, wide && styles.wide]}>{children}</View>
           </ScrollView>
         ) : (
           <View style={[styles.fill, edges]}>
@@ -63,6 +65,7 @@ const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
   grow: { flexGrow: 1 },
   column: { width: '100%', maxWidth: readingWidth, alignSelf: 'center', padding: space.lg, gap: space.lg },
+  wide: { maxWidth: 2 * readingWidth },
   footer: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.rule },
   actions: { paddingVertical: space.md, gap: space.sm },
 }));

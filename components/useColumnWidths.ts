@@ -23,15 +23,20 @@ export function useColumnWidths(columns: Column[], room: number): Widths {
   }, []);
 
   return useMemo(() => {
-    function fit(headingOf: (column: Column) => string): Widths {
+    function fit(headingOf: (column: Column) => string, mayStack: boolean = false): Widths {
       const sized = columns.map((column, index) => {
         const [heading, chars] = [headingOf(column), Math.max(column.chars, longest[index] ?? 0)];
         const width = Math.ceil(Math.max(chars, charsOf(heading)) * charWidth) + 2 * cellPadding + 1;
-        return { ...column, heading, chars, width };
+        return { ...column, heading, chars, width, isStacked: mayStack && !!column.stacks };
+      });
+      sized.forEach((column, index) => {
+        if (!column.isStacked) return;
+        sized[index - 1].width = Math.max(sized[index - 1].width, column.width);
+        column.width = 0;
       });
       return { sized, width: sized.reduce((sum, { width }) => sum + width, 2 * rowPadding), widen };
     }
-    const full = fit(({ title }) => title);
-    return full.width <= room ? full : fit(({ title, shortTitle }) => shortTitle ?? title);
+    const short = ({ title, shortTitle }: Column): string => shortTitle ?? title;
+    return [fit(({ title }) => title), fit(short)].find(({ width }) => width <= room) ?? fit(short, true);
   }, [columns, longest, charWidth, room, widen]);
 }

@@ -54,9 +54,10 @@ test('a sound file passes, with its survey, both plots and what was not checked'
   await expect(shown(page, '100% of 48 cells')).toBeVisible();
   await expect(plot(page, 'Map').getByText('IL 105')).toHaveCount(2);
   await expect(plot(page, 'Inline/crossline grid').getByText('207')).toBeVisible();
-  await button(page, /^Offsets/).click();
+  await expect(shown(page, /^Checks that do not apply to this file: .*Offsets/)).toBeVisible();
+  await button(page, /^Grid fit Pass 0 affected/).click();
   await button(page, 'About this check').click();
-  await expect(page).toHaveURL(/reference\/check-offsets$/);
+  await expect(page).toHaveURL(/reference\/check-gridFit$/);
 });
 
 test('one hole and one duplicate show on both plots, and a tap names them', async ({ page }) => {
@@ -95,7 +96,7 @@ test('a long finding lists its first 500 traces and gives the true count', async
   const bins = surveyBins({ inlines: 40, crosslines: 40 });
   await openFile(page, fileOf(bins.map((bin) => ({ ...binHeader(bin), 29: bin.row < 15 ? 2 : 1 }))), 'QC');
   await button(page, /^Dead traces Warn 600 traces/).click();
-  await expect(shown(page, 'The first 500 of 600 traces are listed and marked.')).toBeVisible();
+  await expect(shown(page, 'The first 500 of 600 traces are listed. Only those are marked.')).toBeVisible();
 });
 
 test('the map follows a drag, the wheel and a pinch, and a double tap fits it again', async ({ page }) => {
@@ -141,6 +142,7 @@ test('the map follows a drag, the wheel and a pinch, and a double tap fits it ag
 test('a swipe that starts on a plot scrolls the page', async ({ page }) => {
   await openFile(page, stackFile(), 'QC');
   const map = plot(page, 'Map');
+  await map.scrollIntoViewIfNeeded();
   const { x, y } = (await map.boundingBox())!;
   const touch = await page.context().newCDPSession(page);
   for (let up = 0; up <= 150; up += 10) {

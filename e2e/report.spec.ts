@@ -78,7 +78,7 @@ test('the inventory is exported as CSV', async ({ page }) => {
   await page.getByRole('button', { name: 'Export inventory as CSV' }).click();
   const { name, bytes } = await share(page);
   const lines = String(bytes).trimEnd().split('\r\n');
-  expect([name, lines.length, lines[1]]).toEqual([
+  expect([name, lines.length, lines[1].split(',').slice(0, 9).join()]).toEqual([
     'survey inventory.csv',
     49,
     '1,100,200,452000,6734000,-100,0,50,3600',

@@ -26,3 +26,9 @@ export function formatValue(value: number): string {
 export function countOf(count: number, singular: string, plural: string = `${singular}s`): string {
   return `${formatCount(count)} ${count === 1 ? singular : plural}`;
 }
+
+/** An amplitude, which may be of any size, to four significant digits. Whole numbers of up to six stay whole. */
+export function formatSignificant(value: number): string {
+  const size = Math.abs(value);
+  return format(size >= 1e3 && size < 1e6 ? '.0f' : size > 0 && size < 1e-3 ? '.3~e' : '.4~g')(value);
+}

@@ -2,7 +2,14 @@ import { Stack, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
 import { Screen } from '@/components';
 import { type OpenedFile, TaskPending, useTask, WithFile } from '@/src/components/shared';
-import { type DisplaySettings, settingsAtTrace, type Viewport } from '@/src/libs/display';
+import {
+  type DisplaySettings,
+  type Line,
+  MAX_TRACES,
+  settingsAtTrace,
+  type Viewport,
+} from '@/src/libs/display';
+import { listKeys } from '@/src/libs/geometry';
 import type { Job } from '@/src/utils/job';
 import { SectionViewer } from './SectionViewer';
 import { type Snapshot, snapshotSection } from './snapshotSection';
@@ -15,7 +22,20 @@ interface Props {
   headerAction?(file: OpenedFile, snapshot: (job: Job) => Promise<Snapshot | null>): ReactNode;
 }
 
-function FileDisplay({ trace, headerAction, ...props }: Props & { file: OpenedFile; trace?: number }) {
+/** Reads "record:114", if the file's traces are known by that key. */
+function readLine(text: string | undefined, { analysis }: OpenedFile): Line | null {
+  const [name, digits] = String(text).split(':');
+  const axis = listKeys(analysis.survey.keys).find((key) => key === name);
+  const number = Number(digits || NaN);
+  return axis && Number.isFinite(number) ? { axis, number } : null;
+}
+
+function FileDisplay({
+  trace,
+  line,
+  headerAction,
+  ...props
+}: Props & { file: OpenedFile; trace?: number; line?: string }) {
   const file = useDrawnFile(props.file);
   const [hasPicture, setHasPicture] = useState(false);
   const save = useSaveSettings(file.record.id);
@@ -26,12 +46,17 @@ function FileDisplay({ trace, headerAction, ...props }: Props & { file: OpenedFi
     useCallback(
       async (job) => {
         const settings = await loadSettings(file, job);
+        const asked = readLine(line, file);
+        if (asked) {
+          const whole = { firstTrace: 0, traceWindow: MAX_TRACES, traceSpacingPx: null };
+          return { files: [file], initial: { ...settings, ...whole, line: asked } };
+        }
         return {
           files: [file],
           initial: trace === undefined ? settings : settingsAtTrace(settings, file, trace),
         };
       },
-      [loadSettings, file, trace],
+      [loadSettings, file, trace, line],
     ),
   );
 
@@ -59,9 +84,10 @@ function FileDisplay({ trace, headerAction, ...props }: Props & { file: OpenedFi
   );
 }
 
-/** A file's traces. The search parameter `trace`, counted from 0, opens it at that trace. */
+/** A file's traces. The search parameter `trace`, counted from 0, opens it at that trace, and `line=record:114` at that line. */
 export function DisplayScreen({ headerAction }: Props) {
-  const asked = Number(useLocalSearchParams<{ trace?: string }>().trace || NaN);
+  const { line, ...params } = useLocalSearchParams<{ trace?: string; line?: string }>();
+  const asked = Number(params.trace || NaN);
   return (
     <WithFile>
       {(file) => {
@@ -69,7 +95,7 @@ export function DisplayScreen({ headerAction }: Props) {
           Number.isInteger(asked) && asked >= 0 && asked < file.segy.layout.traceCount ? asked : undefined;
         return (
           <Screen layout="fill">
-            <FileDisplay key={trace} {...{ file, trace, headerAction }} />
+            <FileDisplay key={`${trace} ${line}`} {...{ file, trace, line, headerAction }} />
           </Screen>
         );
       }}

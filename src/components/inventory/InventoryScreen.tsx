@@ -1,86 +1,90 @@
 import { router, Stack } from 'expo-router';
 import Columns3Cog from 'lucide-react-native/icons/columns-3-cog';
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import {
   Button,
-  DataTable,
-  type DataTableHandle,
   EmptyState,
   makeStyles,
   Notice,
   NumberField,
   Row,
   Screen,
+  SegmentedControl,
   space,
   Text,
 } from '@/components';
 import { TraceHeaderSheet } from '@/src/components/headers';
 import { InventoryExport } from '@/src/components/report';
-import { type OpenedFile, TaskPending, WithFile } from '@/src/components/shared';
+import { type OpenedFile, TaskPending, useTask, WithFile } from '@/src/components/shared';
 import { formatTraceCount } from '@/src/libs/analysis';
+import { type Field, type KindFields, kindFields } from '@/src/libs/inventory';
 import { countOf, formatCount } from '@/src/utils/formatNumber';
 import { readNumber } from '@/src/utils/readNumber';
 
-import { inventoryColumns } from './inventoryColumns';
-import { EVERY_INLINE, INLINE_BOUND, useInlineFilter } from './useInlineFilter';
-import { PAGE_ROWS, useInventoryPage } from './useInventoryPage';
+import { isDoubted } from './inventoryColumns';
+import { InventoryTable } from './InventoryTable';
+import { useLatest } from './useLatest';
+import { useTraceFilter } from './useTraceFilter';
 
-function describeRows({ segy, inventory, analysis }: OpenedFile, matching: number | null): string {
-  const { inline, crossline, coordinates } = analysis.survey.possiblyUnassigned;
-  const doubted = [inline && 'inline', crossline && 'crossline', coordinates && 'X and Y'].filter(Boolean);
-  const scanned = analysis.survey.isPartial
+const DOUBTED_NAMES: Record<string, string> = { inline: 'inline', crossline: 'crossline', x: 'X and Y' };
+
+function describeRows(
+  { segy, inventory, analysis: { survey } }: OpenedFile,
+  fields: Field[],
+  matching?: number,
+): string {
+  const doubted = fields.flatMap(({ column }) => (isDoubted(column, survey) && DOUBTED_NAMES[column]) || []);
+  const scanned = survey.isPartial
     ? `the first ${countOf(inventory.count, 'trace')} of ${formatTraceCount(segy.layout)}`
     : countOf(inventory.count, 'trace');
-  const shown = `Showing ${matching === null ? '' : `${formatCount(matching)} of `}${scanned}.`;
+  const shown = `Showing ${matching === undefined ? '' : `${formatCount(matching)} of `}${scanned}.`;
   return doubted.length > 0 ? `${shown} In revision 0, possibly unassigned: ${doubted.join(', ')}.` : shown;
 }
 
-function Inventory({ file }: { file: OpenedFile }) {
+function Inventory({ file, fields: { shown, filters } }: { file: OpenedFile; fields: KindFields }) {
   const styles = useStyles();
   const { inventory, segy, record } = file;
-  const table = useRef<DataTableHandle>(null);
-  const { survey } = file.analysis;
-  const { range, setRange, bounds } = useInlineFilter();
+  const filter = useTraceFilter(inventory, filters);
+  const { list } = filter;
   const [soughtText, setSoughtText] = useState('');
   const [opened, setOpened] = useState<number | null>(null);
   const soughtRule = { min: 1, max: segy.layout.traceCount, optional: true };
   const sought = (readNumber(soughtText, soughtRule).value ?? 0) - 1;
   const isBeyond = sought >= inventory.count;
-  const reached = Math.max(0, Math.min(sought, inventory.count - 1));
 
-  const [page, task] = useInventoryPage(file, bounds, reached - (reached % PAGE_ROWS));
-  const columns = useMemo(() => (page ? inventoryColumns(page, survey) : []), [page, survey]);
-  const cell = useCallback((row: number, column: number) => columns[column].text(row), [columns]);
-  const openRow = useCallback((row: number) => setOpened(page!.traces[row]), [page]);
-  useEffect(
-    () => table.current?.scrollToRow(page?.matching === null ? reached % PAGE_ROWS : 0),
-    [reached, page],
-  );
-
-  const filterBy = (change: Partial<typeof range>): void => {
+  const filterBy: typeof filter.change = (change) => {
     setSoughtText('');
-    setRange({ ...range, ...change });
+    filter.change(change);
   };
   return (
     <Screen layout="fill">
       <Stack.Screen options={{ headerRight: () => <InventoryExport file={file} /> }} />
       <View style={styles.tools}>
+        {filters.length > 1 && (
+          <SegmentedControl
+            hideLabel
+            label="Filter by"
+            options={filters.map(({ column, title }) => ({ value: column, label: title }))}
+            value={filter.field.column}
+            onChange={(by) => filterBy({ by, from: '', to: '' })}
+          />
+        )}
         <Row>
           <NumberField
             grow
-            label="Inline from"
-            rule={INLINE_BOUND}
-            value={range.from}
+            label={`${filter.field.title} from`}
+            rule={filter.rule}
+            value={filter.from}
             onChangeText={(from) => filterBy({ from })}
           />
           <NumberField
             grow
-            label="Inline to"
-            rule={INLINE_BOUND}
-            value={range.to}
-            error={bounds.from > bounds.to ? 'It is below the first inline.' : undefined}
+            label={`${filter.field.title} to`}
+            rule={filter.rule}
+            value={filter.to}
+            error={filter.isBackwards ? 'It is below the start of the range.' : undefined}
             onChangeText={(to) => filterBy({ to })}
           />
           <NumberField
@@ -90,7 +94,7 @@ function Inventory({ file }: { file: OpenedFile }) {
             returnKeyType="go"
             value={soughtText}
             onChangeText={(text) => {
-              setRange(EVERY_INLINE);
+              filter.clear();
               setSoughtText(text);
             }}
             onSubmitEditing={() => isBeyond && setOpened(sought)}
@@ -104,7 +108,7 @@ function Inventory({ file }: { file: OpenedFile }) {
         )}
         <Row>
           <Text variant="caption" color="inkMuted" style={styles.fill}>
-            {describeRows(file, page?.matching ?? null)}
+            {describeRows(file, shown, filter.isSet ? list?.count : undefined)}
           </Text>
           <Button
             variant="secondary"
@@ -114,24 +118,35 @@ function Inventory({ file }: { file: OpenedFile }) {
           />
         </Row>
       </View>
-      {!page || task.failure ? (
-        <TaskPending title="Reading the inventory" task={task} />
-      ) : page.matching === 0 ? (
+      {!list ? (
+        <TaskPending title="Finding the traces" task={filter.task} />
+      ) : list.count === 0 ? (
         <EmptyState title="No trace in that range">
-          <Button variant="secondary" label="Clear the filter" onPress={() => setRange(EVERY_INLINE)} />
+          <Button variant="secondary" label="Clear the filter" onPress={filter.clear} />
         </EmptyState>
       ) : (
-        <DataTable
-          ref={table}
-          label="Trace inventory"
-          columns={columns}
-          rowCount={page.traces.length}
-          cell={cell}
-          rowTone={(row) => (page.traces[row] === sought ? 'info' : undefined)}
-          onRowPress={openRow}
+        <InventoryTable
+          key={filter.key}
+          file={file}
+          fields={shown}
+          list={list}
+          sought={sought}
+          onOpen={setOpened}
         />
       )}
       <TraceHeaderSheet file={file} trace={opened} onClose={() => setOpened(null)} />
+    </Screen>
+  );
+}
+
+function WithFields({ file }: { file: OpenedFile }) {
+  const { inventory, analysis } = file;
+  const task = useTask(useCallback(() => kindFields(inventory, analysis.survey), [inventory, analysis]));
+  const fields = useLatest(task.result);
+  if (fields && !task.failure) return <Inventory file={file} fields={fields} />;
+  return (
+    <Screen>
+      <TaskPending title="Reading the inventory" task={task} />
     </Screen>
   );
 }
@@ -141,7 +156,7 @@ export function InventoryScreen() {
     <WithFile>
       {(file) =>
         file.inventory.count > 0 ? (
-          <Inventory file={file} />
+          <WithFields file={file} />
         ) : (
           <Screen>
             <EmptyState title="No traces" message="The file holds its headers and nothing more." />

@@ -1,53 +1,43 @@
+import { max } from 'd3-array';
+
 import type { Column } from '@/components';
-import { type Survey } from '@/src/libs/geometry';
-import { formatValue } from '@/src/utils/formatNumber';
-import { spreadIndexes } from '@/src/utils/spreadIndexes';
+import type { Survey } from '@/src/libs/geometry';
+import type { Field, RowColumn, Rows } from '@/src/libs/inventory';
+import type { InventoryColumn } from '@/src/libs/segy';
+import { formatSignificant } from '@/src/utils/formatNumber';
 
-import { type InventoryPage } from './useInventoryPage';
+import { alignedTexts } from './alignedTexts';
 
-export interface InventoryColumn extends Column {
-  text(row: number): string;
+/** Revision 0 leaves the bytes of some fields free for a vendor's own use. */
+export function isDoubted(column: InventoryColumn, { possiblyUnassigned }: Survey): boolean {
+  if (column === 'x' || column === 'y') return possiblyUnassigned.coordinates;
+  return (column === 'inline' || column === 'crossline') && possiblyUnassigned[column];
 }
 
-const MOST_DECIMALS = 7;
-
-function decimalsOf(value: number): number {
-  return formatValue(value).split('.')[1]?.length ?? 0;
-}
-
-/** The table's columns, each with one number of decimals, so that digits line up. */
+/** The table's columns, with their texts for some traces. */
 export function inventoryColumns(
-  { traces, values: table }: InventoryPage,
+  fields: Field[],
   survey: Survey,
-): InventoryColumn[] {
-  const doubts = survey.possiblyUnassigned;
-  const sample = spreadIndexes(traces.length, 200);
-
-  function column(title: string, key: Exclude<keyof typeof table, 'count'>, muted = false): InventoryColumn {
-    const values = table[key];
-    const decimals = Math.min(
-      MOST_DECIMALS,
-      Math.max(0, ...sample.map((trace) => decimalsOf(values[trace]))),
-    );
-    const format = (value: number): string =>
-      decimalsOf(value) < decimals ? value.toFixed(decimals) : formatValue(value);
-    const chars = Math.max(1, ...sample.map((trace) => format(values[trace]).length));
-    return { title, chars, muted, text: (row) => format(values[row]) };
-  }
-
-  return [
-    {
-      title: 'Trace',
-      chars: String(survey.traces).length,
-      muted: true,
-      text: (row) => String(traces[row] + 1),
-    },
-    { ...column('Inline', 'inline', doubts.inline), shortTitle: 'IL' },
-    { ...column('Crossline', 'crossline', doubts.crossline), shortTitle: 'XL' },
-    column('CDP X', 'x', doubts.coordinates),
-    column('CDP Y', 'y', doubts.coordinates),
-    column('Scalar', 'scalar'),
-    column('Offset', 'offset'),
-    column('Samples', 'sampleCount'),
+  traces: ArrayLike<number>,
+  rows: Rows,
+): (Column & { texts: string[] })[] {
+  const measured = (column: RowColumn): string[] =>
+    Array.from(rows[column], (value) => (Number.isNaN(value) ? '–' : formatSignificant(value)));
+  const columns = [
+    { title: 'Trace', muted: true, texts: Array.from(traces, (trace) => String(trace + 1)) },
+    ...fields.map(({ column, ...titles }) => ({
+      ...titles,
+      muted: isDoubted(column, survey),
+      texts: alignedTexts(rows[column]),
+    })),
+    { title: 'Samples', texts: alignedTexts(rows.sampleCount) },
+    { title: 'RMS', texts: measured('rms') },
+    { title: 'Peak', texts: measured('peak') },
   ];
+  // The trace column is as wide as its last number throughout, so that the table holds still as it scrolls.
+  const least = [String(survey.traces).length];
+  return columns.map((column, at) => ({
+    ...column,
+    chars: least[at] ?? max(column.texts, (text) => text.length) ?? 1,
+  }));
 }

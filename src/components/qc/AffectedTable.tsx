@@ -18,7 +18,7 @@ export function AffectedTable({ file, finding }: { file: OpenedFile; finding: Fi
   return (
     <>
       <DataTable
-        label={hasTraces ? 'Traces affected' : 'Missing cells'}
+        label={hasTraces ? 'Traces affected' : finding.title}
         columns={columns}
         rowCount={columns[0].texts.length}
         cell={cell}

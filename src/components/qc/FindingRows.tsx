@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Row, space, Text, tones, Touchable } from '@/components';
 import { QcBadge, toneOf } from '@/src/components/shared';
 import { countAffected, type Finding, SEVERITY_NAMES } from '@/src/libs/qc';
+import { formatCount } from '@/src/utils/formatNumber';
 
 interface Props {
   finding: Finding;
@@ -59,8 +60,8 @@ export function QuietRow({ finding: { title, severity, message, count }, onPress
           <Text variant="captionStrong" color={color}>
             {SEVERITY_NAMES[severity]}
           </Text>
-          <Text variant="monoSmall" color="inkMuted">
-            {count}
+          <Text variant="caption" color="inkMuted">
+            {`${formatCount(count)} affected`}
           </Text>
         </>
       )}

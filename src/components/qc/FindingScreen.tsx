@@ -6,8 +6,8 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button, ErrorState, Panel, Row, Screen, SegmentedControl, Text } from '@/components';
 import { FormatActions } from '@/src/components/reading';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
-import { countAffected, type Finding } from '@/src/libs/qc';
-import { formatCount } from '@/src/utils/formatNumber';
+import type { Finding } from '@/src/libs/qc';
+import { describeGroups, describeListed } from '@/src/libs/report';
 
 import { AffectedTable } from './AffectedTable';
 import { FindingStatus } from './FindingRows';
@@ -52,18 +52,26 @@ function Affected({ file, finding }: Props) {
   const marked = isEverywhere ? undefined : finding;
   const kinds = plotKindsOf(survey);
   const options = [
-    { value: 'list' as const, label: cells.length > 0 ? 'Cells' : 'Traces' },
+    { value: 'list' as const, label: cells.length > 0 ? 'Missing' : 'Traces' },
     ...kinds.map((kind) => PLOT_TABS[kind]),
   ];
-  const first = `The first ${formatCount(listed)} of ${countAffected(finding)} are listed`;
+  const which = describeListed(finding);
+  const where = describeGroups(finding);
 
   const panel = {
     about: (
       <>
         <About file={file} finding={finding} />
-        {count > listed && (
+        {which && (
           <Text variant="captionStrong">
-            {isEverywhere ? `${first}. Every trace is affected, so none is marked.` : `${first} and marked.`}
+            {which}
+            {kinds.length > 0 &&
+              (isEverywhere ? ' Every trace is affected, so none is marked.' : ' Only those are marked.')}
+          </Text>
+        )}
+        {where && (
+          <Text selectable variant="caption" color="inkMuted">
+            {where}
           </Text>
         )}
       </>

@@ -1,26 +1,37 @@
-import { StyleSheet, View } from 'react-native';
+import { router } from 'expo-router';
+import Table from 'lucide-react-native/icons/table';
 
-import { KeyValue, Panel, space } from '@/components';
-import { ChartView } from '@/src/components/plot';
-import { describeSurvey, type Survey } from '@/src/libs/geometry';
+import { KeyValue, ListRow, Panel } from '@/components';
+import type { OpenedFile } from '@/src/components/shared';
+import { describeSurvey, listKeys } from '@/src/libs/geometry';
+import { hasRecords } from '@/src/libs/inventory';
 import { foldChart } from '@/src/libs/plot';
 
-export function SurveyCard({ survey }: { survey: Survey }) {
-  const fold = survey.numbering?.fold;
-  const { inline, crossline } = survey.possiblyUnassigned;
-  const doubt = 'The line numbers are possibly unassigned: revision 0 leaves their bytes free.';
+import { ChartRow } from './ChartRow';
+
+const DOUBT = 'The line numbers are possibly unassigned: revision 0 leaves their bytes free.';
+
+export function SurveyCard({ file: { record, analysis } }: { file: OpenedFile }) {
+  const { survey } = analysis;
+  const { kind, keys, numbering, possiblyUnassigned } = survey;
+  const fold = kind === 'volume' || kind === 'gathers' ? numbering?.fold : undefined;
+  const isDoubted = listKeys(keys).some(
+    (key) => (key === 'inline' || key === 'crossline') && possiblyUnassigned[key],
+  );
   return (
-    <Panel label="Survey" note={survey.numbering && (inline || crossline) ? doubt : undefined}>
+    <Panel label="Survey" note={numbering && isDoubted ? DOUBT : undefined}>
       {describeSurvey(survey).map((row) => (
         <KeyValue key={row.label} {...row} />
       ))}
-      {fold && fold.min < fold.max && (
-        <View style={styles.chart}>
-          <ChartView chart={foldChart(fold)} height={150} />
-        </View>
+      {fold && fold.min < fold.max && <ChartRow chart={foldChart(fold)} />}
+      {hasRecords(survey) && (
+        <ListRow
+          icon={Table}
+          title="Table of records"
+          detail="Channels, source and offsets of each shot"
+          onPress={() => router.navigate(`/file/${record.id}/records`)}
+        />
       )}
     </Panel>
   );
 }
-
-const styles = StyleSheet.create({ chart: { paddingHorizontal: space.lg, paddingVertical: space.sm } });

@@ -5,6 +5,7 @@ import type { OpenedFile } from '@/src/components/shared';
 import { formatTraceCount, summarise, verdictOf } from '@/src/libs/analysis';
 import { describeRanges } from '@/src/libs/geometry';
 import { type Finding, type Severity } from '@/src/libs/qc';
+import { CANNOT_JUDGE } from '@/src/libs/report';
 
 const TALLIES: [Severity, string][] = [
   ['fail', 'failed'],
@@ -50,6 +51,9 @@ export function Verdict({ file }: { file: OpenedFile }) {
           </View>
         ))}
       </Row>
+      <Text variant="caption" color="inkMuted">
+        {CANNOT_JUDGE}
+      </Text>
     </View>
   );
 }

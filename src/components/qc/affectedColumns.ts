@@ -1,7 +1,15 @@
 import type { Column } from '@/components';
 import type { AnalysedFile } from '@/src/libs/analysis';
 import { type Columns, rowsAt } from '@/src/libs/columns';
-import { type Key, keyColumns, KEYS, listKeys, type Survey } from '@/src/libs/geometry';
+import {
+  isGrid,
+  type Key,
+  keyColumns,
+  KEYS,
+  LAYER_COLUMNS,
+  listKeys,
+  type Survey,
+} from '@/src/libs/geometry';
 import { COLUMN_TITLES, findCheck, type Finding, measuredTraces, type TraceColumn } from '@/src/libs/qc';
 import { formatCount, formatValue } from '@/src/utils/formatNumber';
 
@@ -13,11 +21,17 @@ function filled(column: Omit<Column, 'chars'>, texts: string[]): FilledColumn {
 
 const titlesOf = (key: Key) => ({ title: KEYS[key].title, shortTitle: KEYS[key].short });
 
-function cellColumns({ cells }: Finding, { numbering }: Survey): FilledColumn[] {
+const isPosition = (first: TraceColumn, second: TraceColumn): boolean =>
+  Object.values(LAYER_COLUMNS).some(([x, y]) => x === first && y === second);
+
+function cellColumns({ cells }: Finding, { kind, numbering }: Survey): FilledColumn[] {
   const holes = numbering?.missing?.holes ?? 0;
   const what = cells.map((_, index) => (index < holes ? 'Hole' : 'Outside the outline'));
   return [
-    filled({ title: 'Cell', words: true }, what),
+    // Only an area has holes and an outline.
+    ...(kind !== 'shots' && numbering && isGrid(numbering)
+      ? [filled({ title: 'Cell', words: true }, what)]
+      : []),
     ...[numbering?.rows.key, numbering?.columns.key].flatMap((key, axis) =>
       key
         ? filled(
@@ -51,7 +65,6 @@ export async function affectedColumns(
       traceIndexes.map((trace) => formatCount(trace + 1)),
     ),
     ...listKeys(survey.keys).map((key) => filled(titlesOf(key), textsOf(KEYS[key].column))),
-    ...judged.map((name) => filled({ title: COLUMN_TITLES[name] }, textsOf(name))),
     ...(measure && measures.length > 0
       ? [
           filled(
@@ -60,5 +73,8 @@ export async function affectedColumns(
           ),
         ]
       : []),
+    ...judged.map((name, at) =>
+      filled({ title: COLUMN_TITLES[name], stacks: isPosition(judged[at - 1], name) }, textsOf(name)),
+    ),
   ];
 }

@@ -13,7 +13,7 @@ export { findGaps } from './numbering/findGaps';
 export { findLostChannels, type LostChannels } from './numbering/findLostChannels';
 export { findRepeats } from './numbering/findRepeats';
 export type { FoldStatistics } from './numbering/foldStatistics';
-export { collectPlaces, MOST_LISTED, type Places } from './numbering/groupPlaces';
+export { collectPlaces, MOST_LISTED, MOST_NAMED, type Places } from './numbering/groupPlaces';
 export {
   ASTRAY,
   AUXILIARY,

@@ -13,5 +13,6 @@ export { type Palette, PALETTES } from './palette';
 export { pickAt } from './pickAt';
 export type { Plot } from './Plot';
 export { type PlotSource, plotSource } from './plotSource';
+export { sampleChart } from './sampleChart';
 export { FONT_SIZE, type Rect, type PlotScene, type Shape, type Size } from './Shape';
 export { areaOf, fitView, heightFor, type View as PlotView } from './view';

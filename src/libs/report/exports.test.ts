@@ -21,9 +21,9 @@ describe('the inventory', () => {
     const header = { 37: -250, 71: -100, 181: -12345, 185: 673400001, 189: -7, 193: 9 };
     const csv = (await piecesOf(await analysedFile({ traces: [{ header }, { header }] }))).join('');
     expect(csv.split('\r\n')).toEqual([
-      'Trace,Inline,Crossline,CDP X,CDP Y,Coordinate scalar,Offset,Samples,Byte offset',
-      '1,-7,9,-123.45,6734000.01,-100,-250,30,3600',
-      '2,-7,9,-123.45,6734000.01,-100,-250,30,3960',
+      'Trace,Inline,Crossline,CDP X,CDP Y,Coordinate scalar,Offset,Samples,Byte offset,RMS,Peak',
+      '1,-7,9,-123.45,6734000.01,-100,-250,30,3600,0,0',
+      '2,-7,9,-123.45,6734000.01,-100,-250,30,3960,0,0',
       '',
     ]);
   });
@@ -52,9 +52,9 @@ describe('the findings', () => {
       Result: 'Fail',
       Count: '2',
       Coverage: 'all traces',
-      'Traces (first 500)': '10 11',
+      'Traces (up to 500)': '10 11',
     });
-    expect(rows.find((row) => row.Check === 'Missing grid cells')['Missing cells (first 500)']).toBe(
+    expect(rows.find((row) => row.Check === 'Missing grid cells')['Missing (up to 500)']).toBe(
       'IL 101 XL 202',
     );
     expect(rowsOf(findingsCsv('a.sgy', pastTheBound(file)))[0].Coverage).toMatch(/^partial/);

@@ -1,4 +1,6 @@
 export { boundNotice, describeFile } from './describeFile';
+export { CANNOT_JUDGE, describeGroups, describeInapplicable, describeListed } from './describeFindings';
+export { describeSamples } from './describeSamples';
 export { DISCLAIMER } from './disclaimer';
 export { exportName } from './exportName';
 export { findingsCsv } from './findingsCsv';

@@ -1,8 +1,8 @@
 import prettyBytes from 'pretty-bytes';
 
 import { type AnalysedFile, describeReadOptions, summarise, verdictOf } from '@/src/libs/analysis';
-import { describeSurvey } from '@/src/libs/geometry';
-import { geometrySvg } from '@/src/libs/plot';
+import { describeSurvey, KEYS, listKeys, type Survey } from '@/src/libs/geometry';
+import { chartSvg, geometrySvg } from '@/src/libs/plot';
 import {
   describeBinaryHeader,
   ENCODING_NAMES,
@@ -17,6 +17,8 @@ import { formatDate } from '@/src/utils/formatDate';
 import type { Job } from '@/src/utils/job';
 
 import { describeFile } from './describeFile';
+import { CANNOT_JUDGE } from './describeFindings';
+import { describeSamples } from './describeSamples';
 import { DISCLAIMER } from './disclaimer';
 import { type Markup, markup } from './markup';
 import { longSection, page, remark, section } from './page';
@@ -49,6 +51,24 @@ function picture({ file, snapshot }: ReportContent): Markup {
   );
 }
 
+function sampleValues(file: AnalysedFile): Markup | null {
+  const summary = describeSamples(file);
+  if (!summary) return null;
+  const { title, rows, chart, note } = summary;
+  const histogram = chart && { trusted: chartSvg(chart, { width: 360, height: 150 }) };
+  return section(
+    title,
+    markup`<div class="pair"><div>${valueTable(rows)}${remark(note)}</div><div>${histogram}</div></div>`,
+  );
+}
+
+/** "Inline/crossline grid", or "Record/channel grid". */
+function gridTitle({ keys }: Survey): string {
+  return `${listKeys(keys)
+    .map((key, at) => KEYS[key][at === 0 ? 'title' : 'noun'])
+    .join('/')} grid`;
+}
+
 async function textHeader({ file: { segy }, textEncoding }: ReportContent): Promise<Markup> {
   const record = await readTextRecord(segy.source, segy.layout, 0);
   const lines = textLines(record, textEncoding).map((line) => line.trimEnd());
@@ -76,16 +96,18 @@ export async function reportHtml(content: ReportContent, job: Job): Promise<stri
     <h1>${name}</h1>
     <p class="muted">${statusBadge(verdict.tone === 'neutral' ? 'skipped' : verdict.tone, verdict.label)} &nbsp; ${prettyBytes(layout.fileSize)} · ${formatDate(createdAt)}</p>
     ${verdict.caveat && markup`<p class="box warn">${isPartial && markup`<b>This report is partial.</b> `}${verdict.caveat}</p>`}
+    <p>${CANNOT_JUDGE}</p>
     <p class="box skipped">${DISCLAIMER}</p>
   </header>
   <div class="pair">
     <div>${section('Summary', valueTable(describeFile(layout, survey)))}${section('Byte mapping', mappingTable(file.options.mapping, survey))}</div>
-    <div>${section(scoped('Survey'), valueTable(describeSurvey(survey)))}</div>
+    <div>${section(scoped('Survey'), markup`${valueTable(describeSurvey(survey))}${remark(survey.kindReason)}`)}</div>
   </div>
   ${howItWasRead(file)}
   ${longSection(scoped('QC findings'), findingsTable(findings))}
+  ${sampleValues(file)}
   ${longSection('Notes', note.trim() ? markup`<p class="note">${note.trim()}</p>` : remark('No note.'))}
-  ${section(scoped(map?.kind === 'grid' ? 'Inline/crossline grid' : 'Map'), map ? { trusted: map.svg } : remark('The traces have no positions or line numbers to draw.'))}
+  ${section(scoped(map?.kind === 'grid' ? gridTitle(survey) : 'Map'), map ? { trusted: map.svg } : remark('The traces have no positions or numbers to draw.'))}
   ${section('Display', picture(content))}
   ${section('Binary header', binaryTable(await describeBinaryHeader(file.segy)))}
   ${await textHeader(content)}`,

@@ -31,7 +31,7 @@ pre, .figure, .bytes, .value { font-family: Menlo, 'Roboto Mono', 'DejaVu Sans M
 .pair { display: table; width: 100%; table-layout: fixed; }
 .pair > div { display: table-cell; vertical-align: top; }
 .pair > div + div { padding-left: 2em; }
-img, section > svg { display: block; width: 100%; height: auto; max-height: 110mm; margin-top: 0.6em; object-fit: contain; }
+img, section > svg, .pair svg { display: block; width: 100%; height: auto; max-height: 110mm; margin-top: 0.6em; object-fit: contain; }
 pre { margin: 0.5em 0 0; line-height: 1.2; overflow-x: auto; }
 
 @media screen {

@@ -12,6 +12,7 @@ import {
 } from '@/src/libs/segy';
 
 import type { SummaryRow } from './describeFile';
+import { describeGroups, describeInapplicable } from './describeFindings';
 import { type Markup, markup } from './markup';
 
 const SIGNS: Record<Severity, string> = { pass: '✓', warn: '▲', fail: '✕', skipped: '–' };
@@ -43,16 +44,19 @@ export function mappingTable(mapping: ByteMapping, { possiblyUnassigned }: Surve
 }
 
 export function findingsTable(findings: Finding[]): Markup {
-  const rows = findings.map(
-    (finding) => markup`<tr>
+  const muted = (text: string | null): Markup | null => (text ? markup`<p class="muted">${text}</p>` : null);
+  const rows = findings
+    .filter(({ applies }) => applies)
+    .map(
+      (finding) => markup`<tr>
       <td>${statusBadge(finding.severity)}</td><th scope="row">${finding.title}</th>
-      <td class="figure">${finding.count > 0 && countAffected(finding)}</td><td>${finding.message}</td>
+      <td class="figure">${finding.count > 0 && countAffected(finding)}</td><td>${finding.message}${muted(describeGroups(finding))}</td>
     </tr>`,
-  );
+    );
   return markup`<table class="findings">
     <thead><tr><th>Result</th><th>Check</th><th class="right">Count</th><th>Finding</th></tr></thead>
     <tbody>${rows}</tbody>
-  </table>`;
+  </table>${muted(describeInapplicable(findings))}`;
 }
 
 export function binaryTable(fields: BinaryHeaderRow[]): Markup {

@@ -19,7 +19,7 @@ export interface PlaceCollector {
 }
 
 const MOST_KEPT = 6000;
-const MOST_NAMED = 50;
+export const MOST_NAMED = 50;
 const STRETCHES = 2000;
 const WHOLE_LINE = 0.9;
 
