@@ -30,4 +30,11 @@ export const SAMPLES: Sample[] = [
     asset: require('@/assets/samples/gathers.sgy'),
     sizeBytes: 977_664,
   },
+  {
+    name: 'Sample land shots.sgy',
+    title: 'Land shots',
+    description: 'Field records along a 2D line, with planted faults.',
+    asset: require('@/assets/samples/shots.sgy'),
+    sizeBytes: 752_880,
+  },
 ];

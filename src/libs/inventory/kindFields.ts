@@ -7,6 +7,7 @@ import {
   listKeys,
   type Survey,
 } from '@/src/libs/geometry';
+import { isUniform } from '@/src/libs/columns';
 import { type Inventory, INVENTORY_TITLES, type InventoryColumn } from '@/src/libs/segy';
 
 /** A column of the inventory, under the name that the file's kind of data gives it. */
@@ -41,7 +42,7 @@ function layersOf({ kind, layers, mainLayers }: Survey): Layer[] {
 /** A line's shotpoint is at bytes 197-200, or in older files at 17-20, or nowhere. */
 async function shotpointField(inventory: Inventory): Promise<Field[]> {
   const chunk = await inventory.chunk(0, SHOTPOINTS);
-  const column = SHOTPOINTS.find((name) => chunk[name].some(Boolean));
+  const column = SHOTPOINTS.find((name) => !isUniform(chunk[name]));
   return column ? [{ column, title: 'Shotpoint', shortTitle: 'SP' }] : [];
 }
 

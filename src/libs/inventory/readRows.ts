@@ -9,6 +9,9 @@ export type RowColumn = InventoryColumn | LocationColumn | (typeof MEASURES)[num
 /** Of the header columns, it holds only those asked for. RMS and peak are NaN until the samples are read. */
 export type Rows = Table<RowColumn>;
 
+/** An RMS of IEEE floats is measured to within 0.4%, so more digits would be false. */
+export const roundRms = (rms: number): number => Number(rms.toPrecision(3));
+
 export async function readRows(
   { segy, inventory, samples }: Pick<AnalysedFile, 'segy' | 'inventory' | 'samples'>,
   columns: readonly InventoryColumn[],
@@ -20,5 +23,6 @@ export async function readRows(
     : { rms: new Float64Array(length), peak: new Float64Array(length) };
   for (let row = 0, read = samples?.count ?? 0; row < length; row++)
     if (traces[row] >= read) rms[row] = peak[row] = NaN;
+    else rms[row] = roundRms(rms[row]);
   return { ...(await rowsAt(inventory, columns, traces)), ...(await locateTraces(segy, traces)), rms, peak };
 }

@@ -1,3 +1,4 @@
+import { KINDS } from '@/src/libs/geometry';
 import { CHECKS } from '@/src/libs/qc';
 import { BINARY_FIELDS, EXTENSION_FIELDS, TRACE_FIELDS } from '@/src/libs/segy';
 
@@ -21,6 +22,10 @@ test.each(ARTICLES)('every link in $id leads to another article', (article) => {
 
 test.each(CHECKS.map(({ id }) => id))('the %s check has its article', (check) => {
   expect(bodyOf(`check-${check}`)).toMatch(/What it tests\s+\w.+Likely causes\s+- \w.+What to do\s+\w/s);
+});
+
+test.each(Object.keys(KINDS))('the kind “%s” has an article that says what to do', (kind) => {
+  expect(bodyOf(`kind-${kind}`)).toMatch(/## What to (check|do)\s+- \w/);
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import { range, sum } from 'd3-array';
 
 import type { AnalysedFile } from '@/src/libs/analysis';
+import { roundRms } from '@/src/libs/inventory';
 import { type Chart, sampleChart } from '@/src/libs/plot';
 import { histogramClasses } from '@/src/libs/segy';
 import { countOf, formatMeasure, formatSignificant } from '@/src/utils/formatNumber';
@@ -38,7 +39,7 @@ export function describeSamples({
     rows: [
       { label: 'Minimum', value: formatExact(totals.min) },
       { label: 'Maximum', value: formatExact(totals.max) },
-      { label: 'RMS', value: formatSignificant(Math.sqrt(totals.sumOfSquares / totals.count)) },
+      { label: 'RMS', value: formatSignificant(roundRms(Math.sqrt(totals.sumOfSquares / totals.count))) },
       ...(zeroShare >= 0.001
         ? [{ label: 'Zeros', value: `about ${formatMeasure(100 * zeroShare, 1)}%` }]
         : []),

@@ -13,21 +13,30 @@ const QC_RESULTS: ArticleText = {
 - **Fail:** the file cannot be used in full as it is read now.
 - **Not checked:** the file lacks what the check needs. This is not a pass.
 
-A file’s status is its worst result. It is marked “partial” when the file has more traces than the app scans.
-Auxiliary traces, such as time breaks and sweeps, are left out of the geometry checks.
+A file’s status is its worst result. The checks follow the kind of data, such as a [volume](kind-volume), a
+[line](kind-line) or [shots](kind-shots). Those that do not apply are named in one line at the end.
+
+## How much was read
+
+A green Pass means that every trace header and every sample was read. Until then the badge is grey and says “No
+faults so far”, with how much that covers. A warning or a failure keeps its colour.
+
+Import reads up to 250,000 headers, and the samples of those traces follow by themselves. For a longer file, tap
+**Check the whole file**. Samples in a [format](sample-formats) that is not decoded on import wait until you ask.
 
 ## Where to start
 
 1. Look at the [line numbers](check-lineNumbers) first. With a wrong [byte mapping](byte-mapping), the other
    geometry findings mean little.
-2. Hold the survey card against the load sheet: line ranges, bin size, azimuth and corners.
-3. Open each finding to see where it lies. A pattern, such as one line or one edge, often gives the cause.
+2. Hold the survey card against the load sheet: ranges, spacing, azimuth, and corners or ends.
+3. Open each finding to see where it lies. A pattern, such as one line or one channel, often gives the cause. A
+   long finding lists 500 traces: the worst, and some of every group.
 
 ## What a pass does not show
 
-The checks read headers only, never samples. They cannot see noise, a wrong [polarity](polarity), or a survey
-that is consistent but in the wrong [reference system](coordinates). Look at the display, and confirm the
-rest against the delivery papers.
+The checks cannot judge noise, a reversed channel, a wrong [polarity](polarity), or a survey that is consistent
+but on the wrong [datum or projection](coordinates). Look at the display, and confirm the rest against the
+delivery papers.
 `,
 };
 

@@ -4,6 +4,7 @@ import { DISPLAY_ARTICLES } from './display';
 import { BYTE_ORDER, FILE_STRUCTURE, REVISIONS, SAMPLE_FORMAT_CODES } from './format';
 import { GEOMETRY_ARTICLES } from './geometry';
 import { BINARY_HEADER, TEXT_HEADER, TRACE_HEADER, TRACE_HEADER_EXTENSION } from './headers';
+import { KIND_ARTICLES } from './kinds';
 
 const GROUPS = {
   'The format': [
@@ -16,6 +17,7 @@ const GROUPS = {
     SAMPLE_FORMAT_CODES,
     BYTE_ORDER,
   ],
+  'Kinds of data': KIND_ARTICLES,
   Geometry: GEOMETRY_ARTICLES,
   Display: DISPLAY_ARTICLES,
   'QC checks': CHECK_ARTICLES,

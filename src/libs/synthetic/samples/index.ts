@@ -1,5 +1,6 @@
 import { writeGathers } from './writeGathers';
 import { writeReprocessed } from './writeReprocessed';
+import { writeShots } from './writeShots';
 import { writeStack } from './writeStack';
 
 /** The writer of each file in assets/samples. */
@@ -7,4 +8,5 @@ export const SAMPLE_WRITERS: Record<string, () => Uint8Array> = {
   'stack.sgy': writeStack,
   'reprocessed.sgy': writeReprocessed,
   'gathers.sgy': writeGathers,
+  'shots.sgy': writeShots,
 };

@@ -5,15 +5,19 @@ import { type HeaderValues, type TraceSpec, writeSegy } from '../writeSegy';
 import { type Processing, RECORD_MS, samplesPerTrace } from './renderTrace';
 import { GRID } from './sampleSurvey';
 
-interface Sample {
+interface Recording {
   title: string;
-  /** Up to 15 cards on what is particular to this file. */
-  description: string[];
-  bins: SurveyBin[];
   processing: Processing;
   formatCode: 3 | 5;
   binary: HeaderValues;
   traces: TraceSpec[];
+}
+
+/** A part of the marine survey. */
+interface Sample extends Recording {
+  /** Up to 15 cards on what is particular to this file. */
+  description: string[];
+  bins: SurveyBin[];
 }
 
 function gridCards(bins: SurveyBin[]): string[] {
@@ -34,11 +38,8 @@ function gridCards(bins: SurveyBin[]): string[] {
   ];
 }
 
-function textHeader({ title, description, bins, processing, formatCode }: Sample): string[] {
-  const cards = [
-    `SEISMIC DATA VIEWER SAMPLE: ${title}`,
-    'SYNTHETIC DATA, COMPUTED FROM A MODEL. NOT A RECORD OF ANY REAL PLACE.',
-    '',
+function surveyCards({ description, bins, processing, formatCode }: Sample): string[] {
+  return [
     `SAMPLES    ${samplesPerTrace(processing)} AT ${processing.sampleIntervalUs / 1000} MS, 0-${RECORD_MS} MS TWO-WAY TIME FROM SEA LEVEL`,
     `FORMAT     ${formatCode} (${formatCode === 5 ? 'IEEE FLOAT' : '16-BIT INTEGER'}), BIG-ENDIAN`,
     `WAVELET    ZERO-PHASE RICKER, ${processing.peakHz} HZ AT TIME ZERO, FALLING WITH TIME`,
@@ -53,23 +54,37 @@ function textHeader({ title, description, bins, processing, formatCode }: Sample
     '',
     ...description,
   ];
+}
+
+function textHeader(title: string, body: string[]): string[] {
+  const cards = [
+    `SEISMIC DATA VIEWER SAMPLE: ${title}`,
+    'SYNTHETIC DATA, COMPUTED FROM A MODEL. NOT A RECORD OF ANY REAL PLACE.',
+    '',
+    ...body,
+  ];
   return [...range(38).map((index) => cards[index] ?? ''), 'SEG Y REV1', 'END TEXTUAL HEADER'].map(
     (card, index) => `C${String(index + 1).padStart(2)} ${card}`,
   );
 }
 
 /** A revision 1 file with an EBCDIC header and numbered traces. */
-export function writeSample(sample: Sample): Uint8Array {
+export function writeCarded(sample: Recording & { cards: string[] }): Uint8Array {
   const { processing, formatCode } = sample;
   return writeSegy({
     formatCode,
     sampleIntervalUs: processing.sampleIntervalUs,
     samplesPerTrace: samplesPerTrace(processing),
-    text: textHeader(sample),
-    binary: { 3201: 1, 3205: sample.bins[0].inline, 3209: 1, 3231: 1, 3253: 2, 3503: 1, ...sample.binary },
+    text: textHeader(sample.title, sample.cards),
+    binary: { 3201: 1, 3209: 1, 3231: 1, 3253: 2, 3503: 1, ...sample.binary },
     traces: sample.traces.map(({ header, samples }, index) => ({
       header: { 1: index + 1, 5: index + 1, 35: 1, ...header },
       samples: samples && formatCode === 3 ? Array.from(samples, Math.round) : samples,
     })),
   });
+}
+
+export function writeSample(sample: Sample): Uint8Array {
+  const binary = { 3205: sample.bins[0].inline, ...sample.binary };
+  return writeCarded({ ...sample, binary, cards: surveyCards(sample) });
 }
