@@ -6,6 +6,8 @@ import { sectionFile } from '@/src/libs/display/testing/sectionFile';
 import { SectionViewer } from './SectionViewer';
 import { serveFont } from './testing/serveFont';
 
+// The offer needs the Library, which these files are not in. The browser tests take it up.
+jest.mock('@/src/components/reading', () => ({ DecodeOffer: () => null }));
 beforeAll(serveFont);
 
 const spec = { samplesPerTrace: 3, traces: [{ samples: [1, -2, 3] }, { samples: [0, 5, 0] }] };
