@@ -72,6 +72,10 @@ test('QC differs by count, even at the same result', async () => {
 
 test('a side that is not decoded still compares, survey included', async () => {
   const { qc, survey } = await compare({}, { formatCode: 1, traces: stackTraces({ inlines: 5 }) });
-  expect(linesOf(qc)).toEqual([['Sample format', 'Pass', 'Fail']]);
+  const unread = ['NaN and infinity', 'Zero traces', 'Amplitudes', 'Clipping'];
+  expect(linesOf(qc)).toEqual([
+    ['Sample format', 'Pass', 'Fail'],
+    ...unread.map((title) => [title, 'Pass', 'Not checked']),
+  ]);
   expect(linesOf(survey)).toContainEqual(['Inlines', '100 to 105', '100 to 104']);
 });
