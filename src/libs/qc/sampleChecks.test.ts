@@ -145,7 +145,7 @@ describe('amplitude', () => {
       (row, column) => (row === 3 && { 6: put(1e30), 7: put(NaN) }[column]) || 1,
     );
     expect(found.amplitude.message).toBe(
-      '1 trace (record 4, channel 7) is over a million times stronger than its neighbours.',
+      'The trace at record 4, channel 7 is over a million times stronger than its neighbours.',
     );
     expect(found.nonFinite).toMatchObject({ severity: 'fail', traceIndexes: [79], measures: [1] });
   });
