@@ -48,10 +48,12 @@ function privateCopy(
   arrival?: (options?: StoreOptions) => Promise<void>,
 ): PickedFile {
   let size = statedSize;
+  let hasArrived = !arrival;
 
   // Moving a File re-points it at its new place, so each use makes its own and `discard` never meets the stored one.
   async function copy(options?: StoreOptions): Promise<File> {
     await arrival?.(options);
+    hasArrived = true;
     const file = new File(uri);
     size = file.size;
     if (size < statedSize) throw new Error(`Only ${size} of the file's ${statedSize} bytes arrived.`);
@@ -63,7 +65,9 @@ function privateCopy(
     get size() {
       return size;
     },
-    spaceNeeded: arrival ? statedSize : 0,
+    get spaceNeeded() {
+      return hasArrived ? 0 : statedSize;
+    },
     open: async (options) => openRanges(await copy(options)),
     async storeAt(path, options) {
       const file = await copy(options);

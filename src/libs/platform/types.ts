@@ -18,7 +18,7 @@ export interface PickedFile {
   /** Where a provider states none, 0 until the file has been opened. */
   readonly size: number;
   /** The free space that storing it takes: none where the system has already made us a copy. */
-  spaceNeeded: number;
+  readonly spaceNeeded: number;
   /**
    * Ranged reads of the original, for looking at its headers before copying it. A file that has to be fetched
    * whole first, as from a cloud provider, reports that through `options`, and can be cancelled meanwhile.
