@@ -22,6 +22,19 @@ export function formatValue(value: number): string {
   return String(Number.isInteger(value) ? value : Number(value.toPrecision(12)));
 }
 
+const MOST_DECIMALS = 7;
+
+const decimalsOf = (value: number): number => formatValue(value).split('.')[1]?.length ?? 0;
+
+/** Like `formatValue`, but padded to the decimals that some values need, so that a column's digits line up. */
+export function alignedFormat(values: Float64Array): (value: number) => string {
+  const decimals = Math.min(
+    MOST_DECIMALS,
+    values.reduce((most, value) => Math.max(most, decimalsOf(value)), 0),
+  );
+  return (value) => (decimalsOf(value) < decimals ? value.toFixed(decimals) : formatValue(value));
+}
+
 /** "1 trace", "2,400 traces". */
 export function countOf(count: number, singular: string, plural: string = `${singular}s`): string {
   return `${formatCount(count)} ${count === 1 ? singular : plural}`;

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, type Column, DataTable, EmptyState, Screen, space, Text } from '@/components';
 import { type OpenedFile, TaskPending, useTask, WithFile } from '@/src/components/shared';
 import { hasRecords, listRecords, type Records } from '@/src/libs/inventory';
-import { countOf, formatValue } from '@/src/utils/formatNumber';
+import { alignedFormat, countOf, formatValue } from '@/src/utils/formatNumber';
 
 import { useLatest } from './useLatest';
 
@@ -17,12 +17,16 @@ const COLUMNS: Column[] = [
   { title: 'Offsets', chars: 1 },
 ];
 
-function textsOf(
-  { record, channels, sourceX, sourceY, leastOffset, mostOffset }: Records,
-  row: number,
-): string[] {
-  const offsets = [...new Set([leastOffset[row], mostOffset[row]])].map(formatValue).join(' to ');
-  return [...[record, channels, sourceX, sourceY].map((values) => formatValue(values[row])), offsets];
+const SAMPLED_ROWS = 200;
+
+/** Writes a cell only when it is asked for, since a file may have a million records. */
+function cellsOf({ record, channels, sourceX, sourceY, leastOffset, mostOffset }: Records) {
+  const columns = [record, channels, sourceX, sourceY].map((values) => {
+    const format = alignedFormat(values.subarray(0, SAMPLED_ROWS));
+    return (row: number) => format(values[row]);
+  });
+  columns.push((row) => [...new Set([leastOffset[row], mostOffset[row]])].map(formatValue).join(' to '));
+  return (row: number, column: number): string => columns[column](row);
 }
 
 function RecordTable({
@@ -36,12 +40,12 @@ function RecordTable({
 }) {
   const task = useTask(useCallback((job) => listRecords(inventory, survey, job), [inventory, survey]));
   const records = useLatest(task.result);
-  const cell = useCallback((row: number, column: number) => textsOf(records!, row)[column], [records]);
+  const cell = useMemo(() => records && cellsOf(records), [records]);
   const open = useCallback(
     (row: number) => router.navigate(`/file/${record.id}/display?line=record:${records!.record[row]}`),
     [record.id, records],
   );
-  if (!records || task.failure) return <TaskPending title="Reading the records" task={task} />;
+  if (!records || !cell || task.failure) return <TaskPending title="Reading the records" task={task} />;
   const summary = [
     `${countOf(records.count, 'record')}${survey.isPartial ? ` in the first ${countOf(survey.traces, 'trace')}; the last may go on` : ''}.`,
     survey.auxiliaryTraces > 0 && 'Auxiliary traces are not counted.',

@@ -2,11 +2,8 @@ import { max } from 'd3-array';
 
 import type { Column } from '@/components';
 import type { Survey } from '@/src/libs/geometry';
-import type { Field, RowColumn, Rows } from '@/src/libs/inventory';
+import { columnTexts, type Field, type RowColumn, type Rows } from '@/src/libs/inventory';
 import type { InventoryColumn } from '@/src/libs/segy';
-import { formatSignificant } from '@/src/utils/formatNumber';
-
-import { alignedTexts } from './alignedTexts';
 
 /** Revision 0 leaves the bytes of some fields free for a vendor's own use. */
 export function isDoubted(column: InventoryColumn, { possiblyUnassigned }: Survey): boolean {
@@ -21,18 +18,17 @@ export function inventoryColumns(
   traces: ArrayLike<number>,
   rows: Rows,
 ): (Column & { texts: string[] })[] {
-  const measured = (column: RowColumn): string[] =>
-    Array.from(rows[column], (value) => (Number.isNaN(value) ? '–' : formatSignificant(value)));
+  const textsOf = (column: RowColumn): string[] => columnTexts(column, rows[column]);
   const columns = [
     { title: 'Trace', muted: true, texts: Array.from(traces, (trace) => String(trace + 1)) },
     ...fields.map(({ column, ...titles }) => ({
       ...titles,
       muted: isDoubted(column, survey),
-      texts: alignedTexts(rows[column]),
+      texts: textsOf(column),
     })),
-    { title: 'Samples', texts: alignedTexts(rows.sampleCount) },
-    { title: 'RMS', texts: measured('rms') },
-    { title: 'Peak', texts: measured('peak') },
+    { title: 'Samples', texts: textsOf('sampleCount') },
+    { title: 'RMS', texts: textsOf('rms') },
+    { title: 'Peak', texts: textsOf('peak') },
   ];
   // The trace column is as wide as its last number throughout, so that the table holds still as it scrolls.
   const least = [String(survey.traces).length];

@@ -60,7 +60,7 @@ export function Verdict({ file }: { file: OpenedFile }) {
 
 const styles = StyleSheet.create({
   card: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md, borderRadius: radius },
-  figures: { marginTop: space.xs, paddingTop: space.sm, borderTopWidth: 1 },
+  figures: { marginVertical: space.xs, paddingTop: space.sm, borderTopWidth: 1 },
   figure: { flexGrow: 1 },
   label: { flex: 1 },
 });

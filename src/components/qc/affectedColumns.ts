@@ -10,6 +10,7 @@ import {
   listKeys,
   type Survey,
 } from '@/src/libs/geometry';
+import { columnTexts } from '@/src/libs/inventory';
 import { COLUMN_TITLES, findCheck, type Finding, measuredTraces, type TraceColumn } from '@/src/libs/qc';
 import { formatCount, formatValue } from '@/src/utils/formatNumber';
 
@@ -58,7 +59,7 @@ export async function affectedColumns(
   const traces =
     reads === 'samples' && samples ? measuredTraces(inventory, samples) : (inventory as Columns<TraceColumn>);
   const rows = await rowsAt(traces, [...numbers, ...judged], traceIndexes);
-  const textsOf = (name: TraceColumn): string[] => Array.from(rows[name], formatValue);
+  const textsOf = (name: TraceColumn): string[] => columnTexts(name, rows[name]);
   return [
     filled(
       { title: 'Trace' },

@@ -72,8 +72,11 @@ export function describeRanges({
   numbering,
   isPartial,
 }: Pick<Survey, 'numbering' | 'isPartial'>): SurveyRow[] {
+  // A lone "Records 90" would read as a count.
+  const valueOf = (axis: Axis): string =>
+    `${formatRange(axis, isPartial)}${axis.count === 1 && !isPartial ? ' only' : ''}`;
   return [numbering?.rows, numbering?.columns].flatMap((axis) =>
-    axis?.key ? { label: `${KEYS[axis.key].title}s`, value: formatRange(axis, isPartial) } : [],
+    axis?.key ? { label: `${KEYS[axis.key].title}s`, value: valueOf(axis) } : [],
   );
 }
 

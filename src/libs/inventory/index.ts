@@ -1,3 +1,4 @@
+export { columnTexts } from './columnTexts';
 export { hasRecords, listRecords, type Records } from './listRecords';
 export { everyTrace, filterTraces, type TraceList } from './TraceList';
 export { type Field, type KindFields, kindFields } from './kindFields';

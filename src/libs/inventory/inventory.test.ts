@@ -6,7 +6,7 @@ import { columnStore, memoryChunkFiles } from '@/src/libs/columns';
 import { surveyBins, writeSegy } from '@/src/libs/synthetic';
 import { createJob } from '@/src/utils/job';
 
-import { everyTrace, filterTraces, hasRecords, kindFields, listRecords, readRows } from '.';
+import { columnTexts, everyTrace, filterTraces, hasRecords, kindFields, listRecords, readRows } from '.';
 
 const smallChunks = () => columnStore(memoryChunkFiles(), 7);
 const fileOf = (headers) => writeSegy({ samplesPerTrace: 2, traces: headers.map((header) => ({ header })) });
@@ -118,4 +118,12 @@ test('records are summed up across chunks, without auxiliary traces or absent nu
     [15, 12, 15_000, 500, -200, 75],
   ]);
   expect(hasRecords((await imported(DELIVERIES.volume)).analysis.survey)).toBe(false);
+});
+
+test.each([
+  ['x', [1.5, 2, -3.25], ['1.50', '2.00', '-3.25']],
+  ['rms', [1234.5678, 6.6049e-10, NaN], ['1230', '6.6e-10', '–']],
+  ['peak', [32_767, 0.123456, 1e30], ['32767', '0.1235', '1e+30']],
+])('a column of %s is written to be read down', (column, values, texts) => {
+  expect(columnTexts(column, Float64Array.from(values))).toEqual(texts);
 });

@@ -40,7 +40,7 @@ export function describeSamples({
       { label: 'Minimum', value: formatExact(totals.min) },
       { label: 'Maximum', value: formatExact(totals.max) },
       { label: 'RMS', value: formatSignificant(roundRms(Math.sqrt(totals.sumOfSquares / totals.count))) },
-      ...(zeroShare >= 0.001
+      ...(zeroShare >= 0.001 && totals.min < totals.max
         ? [{ label: 'Zeros', value: `about ${formatMeasure(100 * zeroShare, 1)}%` }]
         : []),
     ],

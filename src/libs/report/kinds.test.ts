@@ -3,6 +3,7 @@ import { parse } from 'papaparse';
 
 import { analysed, imported } from '@/src/libs/analysis/testing';
 import { DELIVERIES } from '@/src/libs/analysis/testing/deliveries';
+import { describeRanges } from '@/src/libs/geometry';
 import { binHeader, surveyBins, writeSegy } from '@/src/libs/synthetic';
 import { createJob } from '@/src/utils/job';
 
@@ -60,6 +61,12 @@ test('the report of shots folds what does not apply, and gives the samples and i
   expect(html).not.toContain('>Grid fit</th>');
   expect(html).toMatch(/<h2>Sample values<\/h2>.*Minimum.*Histogram of the sample values/s);
   expect(html).toContain(CANNOT_JUDGE);
+});
+
+test('the number of a lone record cannot be taken for a count', async () => {
+  const traces = range(1, 25).map((channel) => ({ header: { 9: 90, 13: channel, 37: 10 * channel } }));
+  const { survey } = (await imported(writeSegy({ samplesPerTrace: 2, traces }))).analysis;
+  expect(describeRanges(survey)[0]).toEqual({ label: 'Records', value: '90 only' });
 });
 
 describe('a long finding', () => {
