@@ -10,7 +10,12 @@ export type Chunk<Name extends string> = Table<Name> & { first: number };
 export interface Columns<Name extends string> {
   count: number;
   chunkRows: number;
-  chunk<Wanted extends Name>(number: number, names: readonly Wanted[]): Promise<Chunk<Wanted>>;
+  /** `isPassing` says that it is one of a pass over them all, and will not be wanted again soon. */
+  chunk<Wanted extends Name>(
+    number: number,
+    names: readonly Wanted[],
+    isPassing?: boolean,
+  ): Promise<Chunk<Wanted>>;
 }
 
 export function createTable<Name extends string>(
@@ -52,7 +57,7 @@ export async function forEachChunk<Name extends string>(
 ): Promise<void> {
   const chunks = Math.ceil(columns.count / columns.chunkRows);
   for (let number = 0; number < chunks; number++) {
-    await visit(await columns.chunk(number, names));
+    await visit(await columns.chunk(number, names, true));
     await job.checkpoint((number + 1) / chunks);
   }
 }
@@ -90,9 +95,9 @@ export function joinColumns<Left extends string, Right extends string>(
   return {
     count: Math.min(left.count, right.count),
     chunkRows: left.chunkRows,
-    async chunk<Wanted extends Left | Right>(number: number, names: readonly Wanted[]) {
-      const a = await left.chunk(number, names.filter((name) => !isRight(name)) as Left[]);
-      const b = await right.chunk(number, names.filter(isRight) as Right[]);
+    async chunk<Wanted extends Left | Right>(number: number, names: readonly Wanted[], isPassing?: boolean) {
+      const a = await left.chunk(number, names.filter((name) => !isRight(name)) as Left[], isPassing);
+      const b = await right.chunk(number, names.filter(isRight) as Right[], isPassing);
       return { ...a, ...b, count: Math.min(a.count, b.count) } as unknown as Chunk<Wanted>;
     },
   };

@@ -1,9 +1,9 @@
-import { LRUCache } from 'lru-cache';
-
 import { type ByteSource, memorySource, readAtLeast } from '@/src/utils/byteSource';
 
 import { type Chunk, type Columns, createTable, type Table } from './Columns';
+import { CHUNK_ROWS } from './chunkRows';
 import { constantColumn, isUniform } from './constantColumns';
+import { KEPT_ROWS, loaded } from './loaded';
 
 /** Where chunks are kept: a file for each. */
 export interface ChunkFiles {
@@ -11,6 +11,8 @@ export interface ChunkFiles {
   newFolder(): string;
   write(path: string, parts: Uint8Array[]): Promise<void>;
   read<Result>(path: string, use: (source: ByteSource) => Promise<Result>): Promise<Result>;
+  /** False once a folder has been removed. A lost chunk is written back only to one that is there. */
+  hasFolder?(folder: string): Promise<boolean>;
 }
 
 /** Says where a stored table is, and how far it goes. */
@@ -18,6 +20,8 @@ export interface StoredTable {
   folder: string;
   count: number;
 }
+
+type Remake<Name extends string> = (first: number, count: number) => Promise<Table<Name>>;
 
 export interface ColumnStore {
   chunkRows: number;
@@ -28,19 +32,16 @@ export interface ColumnStore {
     names: readonly Name[],
     rows: Table<Name>,
   ): Promise<StoredTable>;
-  /** The first `table.count` rows, which may be fewer than were written. */
-  open<Name extends string>(table: StoredTable, names: readonly Name[]): Columns<Name>;
+  /** The first `most` rows. A chunk whose file is missing or damaged is made again by `remake`. */
+  open<Name extends string>(
+    table: StoredTable,
+    names: readonly Name[],
+    remake: Remake<Name>,
+    most?: number,
+  ): Columns<Name>;
 }
 
-/** It divides the inventory bound, so that a scan goes on from there with a new chunk. */
-const CHUNK_ROWS = 25_000;
 const VALUE_BYTES = Float64Array.BYTES_PER_ELEMENT;
-
-// One ceiling for all files. It holds every changing column of a file at the inventory bound.
-const loaded = new LRUCache<string, Float64Array>({
-  maxSize: 40_000_000,
-  sizeCalculation: (values) => values.byteLength + 100,
-});
 
 const bytesOf = (values: Float64Array): Uint8Array =>
   new Uint8Array(values.buffer, values.byteOffset, values.byteLength);
@@ -51,6 +52,23 @@ async function readValues(source: ByteSource, first: number, count: number): Pro
   bytesOf(values).set(bytes);
   source.release?.(bytes);
   return values;
+}
+
+/** What a chunk's file holds. */
+function partsOf<Name extends string>(
+  path: string,
+  names: readonly Name[],
+  rows: Table<Name>,
+  isKept: boolean,
+): Uint8Array[] {
+  const changing = names.filter((name) => !isUniform(rows[name]));
+  const head = Float64Array.of(
+    rows.count,
+    ...names.map((name) => (changing.includes(name) ? NaN : rows[name][0])),
+  );
+  loaded.set(path, head);
+  if (isKept) for (const name of changing) loaded.set(`${path} ${name}`, rows[name]);
+  return [head, ...changing.map((name) => rows[name])].map(bytesOf);
 }
 
 /**
@@ -64,6 +82,7 @@ export function columnStore(files: ChunkFiles, chunkRows: number = CHUNK_ROWS): 
     path: string,
     all: readonly Name[],
     wanted: readonly Name[],
+    isKept: boolean,
   ): Promise<Table<Name>> {
     let head = loaded.get(path);
     const columnOf = (name: Name): Float64Array | undefined => {
@@ -74,13 +93,16 @@ export function columnStore(files: ChunkFiles, chunkRows: number = CHUNK_ROWS): 
     if (!head || wanted.some((name) => !found.get(name))) {
       await files.read(path, async (source) => {
         const [count, ...values] = (head ??= await readValues(source, 0, 1 + all.length));
-        loaded.set(path, head);
         const changing = all.filter((_, at) => Number.isNaN(values[at]));
+        // A power cut can leave a file short, or of its full length but all zeros.
+        if (!(count > 0) || source.size !== (head.length + count * changing.length) * VALUE_BYTES)
+          throw new Error('A stored chunk is damaged.');
+        loaded.set(path, head);
         for (const name of wanted) {
           let column = found.get(name) ?? columnOf(name);
           if (!column) {
             column = await readValues(source, head.length + count * changing.indexOf(name), count);
-            loaded.set(`${path} ${name}`, column);
+            if (isKept) loaded.set(`${path} ${name}`, column);
           }
           found.set(name, column);
         }
@@ -89,34 +111,59 @@ export function columnStore(files: ChunkFiles, chunkRows: number = CHUNK_ROWS): 
     return createTable(wanted, head![0], (name) => found.get(name)!);
   }
 
+  const remaking = new Map<string, Promise<Table<string>>>();
+
+  /** Readers of one lost chunk share the work. It is written back if it can be. */
+  function mend<Name extends string>(
+    table: StoredTable,
+    number: number,
+    names: readonly Name[],
+    remake: Remake<Name>,
+  ): Promise<Table<Name>> {
+    const [path, first] = [pathOf(table, number), number * chunkRows];
+    async function make(): Promise<Table<Name>> {
+      const rows = await remake(first, Math.min(chunkRows, table.count - first));
+      const parts = partsOf(path, names, rows, true);
+      if (await files.hasFolder?.(table.folder).catch(() => false))
+        await files.write(path, parts).catch(() => {});
+      return rows;
+    }
+    if (!remaking.has(path))
+      remaking.set(
+        path,
+        make().finally(() => remaking.delete(path)),
+      );
+    return remaking.get(path) as Promise<Table<Name>>;
+  }
+
   return {
     chunkRows,
     newTable: () => ({ folder: files.newFolder(), count: 0 }),
 
     async append(table, names, rows) {
       const path = pathOf(table, table.count / chunkRows);
-      const changing = names.filter((name) => !isUniform(rows[name]));
-      const head = Float64Array.of(
-        rows.count,
-        ...names.map((name) => (changing.includes(name) ? NaN : rows[name][0])),
-      );
-      await files.write(path, [head, ...changing.map((name) => rows[name])].map(bytesOf));
-      loaded.set(path, head);
-      for (const name of changing) loaded.set(`${path} ${name}`, rows[name]);
+      await files.write(path, partsOf(path, names, rows, table.count < KEPT_ROWS));
       return { ...table, count: table.count + rows.count };
     },
 
-    open: (table, all) => ({
-      count: table.count,
-      chunkRows,
-      async chunk(number, names) {
-        const first = number * chunkRows;
-        const rows = await load(pathOf(table, number), all, names);
-        return { ...rows, first, count: Math.min(rows.count, table.count - first) } as Chunk<
-          (typeof names)[number]
-        >;
-      },
-    }),
+    open(table, all, remake, most = table.count) {
+      const count = Math.min(most, table.count);
+      return {
+        count,
+        chunkRows,
+        async chunk(number, names, isPassing) {
+          const first = number * chunkRows;
+          const isKept = !isPassing || count <= KEPT_ROWS;
+          const rows = await load(pathOf(table, number), all, names, isKept).catch(async () => {
+            const made = await mend(table, number, all, remake);
+            return createTable(names, made.count, (name) => made[name]);
+          });
+          return { ...rows, first, count: Math.min(rows.count, count - first) } as Chunk<
+            (typeof names)[number]
+          >;
+        },
+      };
+    },
   };
 }
 

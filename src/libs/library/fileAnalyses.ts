@@ -93,8 +93,8 @@ export function fileAnalyses({ platform, repository, copies, onChange }: Parts):
     const record = await recordOf(id);
     const start = unread(await copies.sourceOf(record), record.options, storedColumns(platform, id));
     const stored = upToDate({ ...start, records: await repository.loadStages(id) });
-    if (stored.records.survey && !record.isPending) return { stored, file: assemble(stored) };
     await sweep(id, stored);
+    if (stored.records.survey && !record.isPending) return { stored, file: assemble(stored) };
     try {
       return await save(id, { stored, file: null }, await prepare(stored, createJob()));
     } catch (error) {
@@ -145,11 +145,14 @@ export function fileAnalyses({ platform, repository, copies, onChange }: Parts):
 
     async finish(id, job, onStart) {
       let current = await hold(id);
-      await sweep(id, current.stored);
       const onStep = async (progress: Progress): Promise<void> =>
         void (current = await save(id, current, progress));
-      if (!current.stored.records.survey) await onStep(await prepare(current.stored, job.part(0, 0)));
-      await finish(current.stored, job, { onStart, onStep });
+      try {
+        if (!current.stored.records.survey) await onStep(await prepare(current.stored, job.part(0, 0)));
+        await finish(current.stored, job, { onStart, onStep });
+      } finally {
+        await sweep(id, current.stored);
+      }
     },
 
     async forget(id) {

@@ -17,6 +17,7 @@ export function storedColumns({ files, newId }: Platform, id: string): ColumnSto
           yield* parts;
         })(),
       ),
+    hasFolder: (folder) => files.exists(`${rootOf(id)}/${folder}`),
     async read(path, use) {
       const file = await files.open(`${rootOf(id)}/${path}`);
       return use(file).finally(() => file.close());

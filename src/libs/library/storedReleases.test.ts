@@ -68,3 +68,28 @@ test('what release 1.0 stored opens whole', async () => {
     textEncoding: 'ebcdic',
   });
 });
+
+test('on a full device it opens all the same, and is checked once there is room', async () => {
+  const platform = await deviceFrom('1.0');
+  platform.files.capacity = 0;
+  const library = await openLibrary(platform);
+  const work = {};
+  library.startWork({ onChange() {}, onWork: (id, report) => (work[id] = report) });
+  await library.whenIdle();
+  const [, { id }] = await library.listFiles();
+  expect(work[id].failure.reason).toContain('The device is full');
+  expect([...(await wholeInventory(await library.openFile(id))).inline]).toEqual([
+    100, 100, 100, 101, 101, 101,
+  ]);
+  expect(await library.notes.load(id)).toContain('Query the datum.');
+
+  platform.files.capacity = Infinity;
+  await library.setPaused(id, false);
+  await library.whenIdle();
+  expect(work[id]).toBeNull();
+  expect((await library.listFiles())[1]).toMatchObject({
+    isPending: false,
+    isFinished: true,
+    summary: { coverage: { headers: 6, samples: 6 } },
+  });
+});

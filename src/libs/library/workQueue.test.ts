@@ -1,4 +1,5 @@
 import { stackBytes } from '@/src/libs/segy/testing';
+import { createJob } from '@/src/utils/job';
 
 import { breakableDevice } from './testing';
 
@@ -27,7 +28,7 @@ test('a paused file stays paused through a restart, until it is resumed', async 
   const id = await device.add();
   await device.library.setPaused(id, true);
   await device.restart();
-  await work();
+  expect(await work()).toEqual([{ step: 'paused', fraction: null }]);
   expect(await samplesChecked()).toEqual([0]);
   await device.library.setPaused(id, false);
   await device.library.whenIdle();
@@ -67,4 +68,58 @@ test('opening a file loads no column', async () => {
   const opened = jest.spyOn(device.disk.files, 'open');
   await device.library.openFile(id);
   expect(opened.mock.calls).toEqual([[`files/${id}/data.sgy`]]);
+});
+
+test('work that is over in a moment is never reported', async () => {
+  await device.add();
+  const frozen = jest.spyOn(Date, 'now').mockReturnValue(0);
+  expect(await work().finally(() => frozen.mockRestore())).toEqual([]);
+  expect(await samplesChecked()).toEqual([48]);
+});
+
+test('slow work reports its progress and its time left, and that other files wait', async () => {
+  const [first, latest] = [await device.add(), await device.add()];
+  const reports = { [first]: [], [latest]: [] };
+  let now = 0;
+  const slow = jest.spyOn(Date, 'now').mockImplementation(() => (now += 400));
+  device.library.startWork({ onChange() {}, onWork: (id, report) => reports[id].push(report) });
+  await device.library.whenIdle().finally(() => slow.mockRestore());
+
+  expect(reports[first][0]).toEqual({ step: 'waiting', fraction: null });
+  expect(reports[latest].pop()).toBeNull();
+  const fractions = reports[latest].map(({ fraction }) => fraction);
+  expect(fractions).toEqual([...fractions].sort((a, b) => a - b));
+  expect(reports[latest]).toContainEqual(
+    expect.objectContaining({
+      step: 'running',
+      activity: 'Checking samples',
+      secondsLeft: expect.any(Number),
+    }),
+  );
+});
+
+test('the work waits while a job for the screen runs, and goes on after it', async () => {
+  await device.add();
+  jest.useFakeTimers();
+  try {
+    // Every read takes a whole slice, so the work must ask for its turn after each.
+    const { open } = device.disk.files;
+    const slowly = (file) => (offset, length) => (
+      jest.setSystemTime(Date.now() + 30),
+      file.read(offset, length)
+    );
+    device.disk.files.open = (path) => open(path).then((file) => ({ ...file, read: slowly(file) }));
+    await device.restart();
+    const working = work();
+    for (let frame = 0; frame < 50; frame++) {
+      await createJob().checkpoint();
+      await jest.advanceTimersByTimeAsync(16);
+    }
+    expect(await samplesChecked()).toEqual([0]);
+    await jest.advanceTimersByTimeAsync(1000);
+    await working;
+    expect(await samplesChecked()).toEqual([48]);
+  } finally {
+    jest.useRealTimers();
+  }
 });

@@ -19,6 +19,7 @@ export {
 } from './layout/describeFaults';
 export { knownHeaderBytes, type Layout, traceStride } from './layout/Layout';
 export { type LayoutOverrides, overridesProblem } from './layout/LayoutOverrides';
+export { walkAgain } from './layout/walkAgain';
 export { walkOn } from './layout/walkOn';
 export * from './locateTraces';
 export { NotSegyError } from './NotSegyError';
