@@ -1,5 +1,5 @@
 // Uses nothing of Node's, so that it runs on Hermes too.
-import type { AnalysedFile } from '@/src/libs/analysis';
+import { type AnalysedFile, TooManyTracesError } from '@/src/libs/analysis';
 import { rowsAt } from '@/src/libs/columns';
 import type { Survey } from '@/src/libs/geometry';
 import { qcStatusOf } from '@/src/libs/qc';
@@ -116,6 +116,7 @@ export async function describeAnalysed(file: AnalysedFile, withSamples: boolean)
 }
 
 export function describeRefusal(error: Error): object {
-  if (error instanceof NotSegyError) return { error: error.message, reason: error.reason };
+  if (error instanceof NotSegyError || error instanceof TooManyTracesError)
+    return { error: error.message, reason: error.reason };
   return { error: 'File could not be read', reason: error.message };
 }

@@ -5,7 +5,7 @@ import { KeyValue, Notice, Panel, Screen, Text } from '@/components';
 import { MappingSuggestion } from '@/src/components/inventory';
 import { ReadingPanel } from '@/src/components/reading';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
-import { FileWork } from '@/src/components/work';
+import { FileWork, ProbableRanges } from '@/src/components/work';
 import { boundNotice, describeFile, DISCLAIMER } from '@/src/libs/report';
 import { formatDate } from '@/src/utils/formatDate';
 
@@ -32,6 +32,7 @@ function Overview({ file }: { file: OpenedFile }) {
       </Panel>
       <DetailLinks file={file} />
       <FileWork file={file} />
+      <ProbableRanges file={file} />
       {survey.isPartial && <Notice tone="warn" message={boundNotice(survey.traces)} />}
       <MappingSuggestion file={file} />
       <Panel label="Summary">

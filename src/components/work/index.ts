@@ -1,2 +1,3 @@
 export { FileWork } from './FileWork';
+export { ProbableRanges } from './ProbableRanges';
 export { WorkLine } from './WorkLine';

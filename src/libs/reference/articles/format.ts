@@ -57,7 +57,7 @@ the file. File Overview says what was inferred, and the [sample count check](che
 is left over.
 
 The app scans the first ${formatCount(INVENTORY_BOUND)} trace headers. In a longer file the inventory and the
-checks cover only those.
+checks cover only those, until you tap Check the whole file.
 `,
 };
 
