@@ -34,6 +34,8 @@ export async function openSegy(
   lengthsVary?: boolean,
 ): Promise<Segy> {
   const found = await findTraces(source, await chooseArrangement(source, overrides, job), job, lengthsVary);
+  await job.checkpoint();
   const traces = found.traces && columnsOf(locationsOf(found.traces, found.arrangement.bytesPerSample));
+  await job.checkpoint();
   return { source, layout: await completeLayout(source, found), traces };
 }

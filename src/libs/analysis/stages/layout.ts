@@ -21,9 +21,9 @@ async function storeLocations(
 ): Promise<StoredTable> {
   let table = store.newTable();
   while (table.count < traces.count) {
+    await job.checkpoint();
     const indexes = indexesFrom(table.count, Math.min(store.chunkRows, traces.count - table.count));
     table = await store.append(table, LOCATION_COLUMNS, await rowsAt(traces, LOCATION_COLUMNS, indexes));
-    await job.checkpoint();
   }
   return table;
 }

@@ -16,6 +16,7 @@ export interface NumberCounter {
 /** Room beyond the sampled numbers, for the short lines at a survey's edge. */
 const MARGIN = 4096;
 const FINEST_WINDOW = 2 ** 18;
+const NUMBERS_PER_STEP = 8192;
 /** A few traces beyond a gap are misnumbered if they would bring this many empty cells each. */
 const MOST_HOLES_PER_TRACE = 20;
 
@@ -75,9 +76,14 @@ export function countNumbers(key: Key, sampled: number[], mostNumbers: number): 
   }
 
   /** Where the bulk begins, coming in from one end. */
-  function edgeOfBulk(end: number, inward: number, usualTraces: number): number {
+  async function edgeOfBulk(end: number, inward: number, usualTraces: number, job: Job): Promise<number> {
     let edge = end;
-    for (let at = end, beyond = 0; (beyond += counts[at]) <= fewOf(seen.traces);) {
+    for (
+      let at = end, beyond = 0, few = fewOf(seen.traces), passed = 1;
+      (beyond += counts[at]) <= few;
+      passed++
+    ) {
+      if (passed % NUMBERS_PER_STEP === 0) await job.checkpoint();
       let empty = 0;
       while (counts[(at += inward)] === 0) empty++;
       if (empty * usualTraces > MOST_HOLES_PER_TRACE * beyond) edge = at;
@@ -95,7 +101,8 @@ export function countNumbers(key: Key, sampled: number[], mostNumbers: number): 
     });
     if (traces === 0 || traces < (1 - 4 * FEW) * seen.traces) return null;
     const usualTraces = traces / held;
-    const [first, last] = [edgeOfBulk(low, step, usualTraces), edgeOfBulk(high, -step, usualTraces)];
+    const first = await edgeOfBulk(low, step, usualTraces, job);
+    const last = await edgeOfBulk(high, -step, usualTraces, job);
     const count = (last - first) / step + 1;
     const turns = Math.min(seen.rises, seen.falls);
     return {

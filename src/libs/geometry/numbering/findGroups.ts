@@ -18,28 +18,25 @@ export interface Group {
   name(): string;
 }
 
-/** For each number, a label that it shares with the numbers that adjoin it, and with those that adjoin them. */
-function patchesOf(numbers: number[], neighboursOf: (number: number) => number[]): Map<number, number> {
+/**
+ * For each number, a label that it shares with the numbers that adjoin it, and with those that adjoin them. They lie
+ * in rows of `width`, and adjoin at corners too; a width of 1 puts them along a line.
+ */
+function patchesOf(numbers: number[], width: number): Map<number, number> {
   const unseen = new Set(numbers);
   const labels = new Map<number, number>();
   for (const seed of numbers) {
     for (const stack = unseen.delete(seed) ? [seed] : []; stack.length > 0;) {
       const number = stack.pop()!;
       labels.set(number, seed);
-      for (const next of neighboursOf(number)) if (unseen.delete(next)) stack.push(next);
+      const column = number % width;
+      const last = column < width - 1 ? number + 1 : number;
+      for (let beside = column > 0 ? number - 1 : number; beside <= last; beside++)
+        for (let next = beside - width; next <= beside + width; next += width)
+          if (unseen.delete(next)) stack.push(next);
     }
   }
   return labels;
-}
-
-const beside = (number: number): number[] => [number - 1, number + 1];
-
-function around(cell: number, width: number): number[] {
-  const inColumn = (one: number): number[] => [one - width, one, one + width];
-  const column = cell % width;
-  return [cell, ...(column > 0 ? [cell - 1] : []), ...(column < width - 1 ? [cell + 1] : [])].flatMap(
-    inColumn,
-  );
 }
 
 function nameAlong(axis: Axis, indexes: number[]): string {
@@ -77,10 +74,7 @@ export function findGroups(
   };
   return [...group(range(traces.length), (item) => formOf(cells[item]))].flatMap(([form, items]) => {
     const { numberOf, name } = forms[form];
-    const labels = patchesOf(
-      items.map(numberOf),
-      form === 'patch' && isArea ? (cell) => around(cell, width) : beside,
-    );
+    const labels = patchesOf(items.map(numberOf), form === 'patch' && isArea ? width : 1);
     const groups = group(items, (item) => labels.get(numberOf(item))).values();
     return [...groups].map((members) => ({ members, name: () => name(members) }));
   });

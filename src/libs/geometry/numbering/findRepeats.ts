@@ -46,7 +46,8 @@ export async function findRepeats(
   const middle = await inventory.chunk(Math.floor(inventory.count / 2 / inventory.chunkRows), columns);
   const origins = columns.map((name) => middle[name][middle.count >> 1]);
   const size = Math.ceil(SLOTS_PER_TRACE * Math.min(bins.dataTraces, 2 * (bins.dataTraces - bins.count))) + 1;
-  const table = new Float64Array(size).fill(Infinity);
+  // 0 marks a free slot, since filling so large a table would hold the thread.
+  const table = new Float64Array(size);
   let isRepeated: Uint8Array | null = null;
 
   /** Of the traces that share a cell, visits those whose sum is in the table, and enters the others. */
@@ -66,11 +67,11 @@ export async function findRepeats(
     for (let row = 0, slots = table, slotCount = size, held = fold; row < count; row++) {
       const cell = cells[row];
       if (!(held[cell] > 1)) continue;
-      const sum = (sums[row] += cell * CELL_WEIGHT);
+      const sum = (sums[row] += cell * CELL_WEIGHT) || Number.MIN_VALUE;
       // The sum's bits scatter the slots, however large it is.
       // The cell moves the slot by itself too, so that sums which meet by chance in different cells never touch.
       let slot = ((words[2 * row] + words[2 * row + 1] + cell * 7919) % slotCount) | 0;
-      while (slots[slot] !== sum && slots[slot] !== Infinity) if (++slot === slotCount) slot = 0;
+      while (slots[slot] !== sum && slots[slot] !== 0) if (++slot === slotCount) slot = 0;
       if (slots[slot] === sum) visit(row, slot);
       else slots[slot] = sum;
     }

@@ -1,5 +1,5 @@
 import type { Inventory } from '@/src/libs/segy';
-import type { Job } from '@/src/utils/job';
+import { inSlices, type Job } from '@/src/utils/job';
 
 import { type Point, toPlane } from '../coordinateSystem';
 import { pickImpossible } from '../falsePositions';
@@ -43,7 +43,8 @@ export async function tracePath(
 ): Promise<Path> {
   const { kind, numbering, coordinates, isLocal } = survey;
   const count = !numbering ? survey.traces : kind === 'shots' ? numbering.rows.count : cellCount(numbering);
-  const path = { layer, x: new Float32Array(count).fill(NaN), y: new Float32Array(count), origin };
+  const path = { layer, x: new Float32Array(count), y: new Float32Array(count), origin };
+  await inSlices(job, count, (from, to) => path.x.fill(NaN, from, to));
   await forEachPlaced(inventory, survey, [...LAYER_COLUMNS[layer], 'scalar'], job, async (chunk, cells) => {
     const stored = positionsOf(chunk, layer);
     const stations = stationsOf(survey, chunk.first, cells);

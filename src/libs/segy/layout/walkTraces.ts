@@ -15,6 +15,7 @@ export interface TraceTable {
   sampleCounts: Float64Array;
 }
 
+const TRACES_PER_STEP = 4096;
 const SAMPLES = TRACE_FIELDS.samples.start - 1;
 const OWN_EXTRA_HEADERS = afterStandardHeader(EXTENSION_FIELDS.extraHeaders).start - 1;
 
@@ -40,7 +41,10 @@ export async function walkTraces(
     while (count < capacity && position + headerBytes <= end)
       yield {
         start: position,
-        end: Math.min(end, position + (length < WIDEST_GAP ? BLOCK_BYTES : headerBytes)),
+        end: Math.min(
+          end,
+          position + (length < WIDEST_GAP ? Math.min(BLOCK_BYTES, TRACES_PER_STEP * length) : headerBytes),
+        ),
       };
   }
 
