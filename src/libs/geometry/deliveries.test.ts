@@ -42,6 +42,16 @@ describe('lines', () => {
     expect(stray.survey.line.length).toBeCloseTo(at === 7 ? 175 : 162.5);
   });
 
+  test('CDP numbers that start again are duplicates', async () => {
+    const restarting = line(200).map((header, at) => ({ ...header, 21: 1 + (at % 100) }));
+    expect((await checkHeaders(restarting)).duplicateIlXl).toMatchObject({ severity: 'fail', count: 200 });
+  });
+
+  test('a gap too long to list is still named from end to end', async () => {
+    const gapped = line(9000).filter((_, at) => at < 1000 || at >= 8000);
+    expect((await checkHeaders(gapped)).ilXlGaps.groups).toEqual(['CDPs 2001 to 9000']);
+  });
+
   test('two faults at once are each found', async () => {
     const faulty = changed(line(200), { 20: { 185: 6e8 }, 90: { 21: 1090 } });
     const { raised, duplicateIlXl, ilXlGaps, navigation } = await checkHeaders(faulty);
@@ -70,6 +80,11 @@ describe('shots', () => {
   test('a short record is found while the spread rolls on', async () => {
     const rolling = (record) => range(1, 1 + Math.min(40, 20 + 2 * record) - (record === 15 ? 1 : 0));
     expect((await lost(shots(range(1, 21), rolling))).message).toBe('Record 15 has 39 of 40 channels.');
+  });
+
+  test('short records are found at both ends, and however often they come', async () => {
+    expect((await lost(shots(range(1, 11)).slice(8, -5))).count).toBe(13);
+    expect((await lost(shots(range(1, 30), (record) => range(1, record % 4 ? 25 : 21)))).count).toBe(7 * 4);
   });
 
   test('a cable that fails for a third of the line is found', async () => {

@@ -13,6 +13,7 @@ export type Evidence = ReturnType<typeof weighEvidence>;
 const { source: SOURCE, receiver: RECEIVER } = LAYER_COLUMNS;
 /** Low enough for receivers of four components, each at one place. */
 const LEAST_CHANGE_RATE = 0.15;
+const NEARLY_ALL = 0.9;
 const BIN = ['cdp', ...LINE_NUMBERS] as const;
 
 export function weighEvidence(sample: TraceSample, judged: JudgedPositions) {
@@ -44,6 +45,12 @@ export function weighEvidence(sample: TraceSample, judged: JudgedPositions) {
     /** The CDP number leads straight from one end of the positions to the other. */
     get isPlainLine(): boolean {
       return pathShape(traces, judged, 'cdp').isDirect && this.lineKeys?.columns === 'cdp';
+    },
+    /** The CDP number rises or falls by one from trace to trace, though it may start again. */
+    get doesCdpCount(): boolean {
+      const stepsByOne = ([earlier, later]: Pair): boolean =>
+        Math.abs(traces.cdp[later] - traces.cdp[earlier]) === 1;
+      return shareOf(neighbours, stepsByOne) > NEARLY_ALL;
     },
     /** Channel follows channel within each record, at other offsets from one source. */
     get areShotsInOrder(): boolean {

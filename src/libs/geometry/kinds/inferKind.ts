@@ -70,9 +70,13 @@ const CRITERIA: Record<string, Criterion> = {
   unnumberedShot: ({ spreadsFromSource }) =>
     spreadsFromSource && shots('The source stays while the receiver moves.', null),
 
-  unnumberedLine: ({ coversArea }, { hasMovingPosition }) =>
+  unnumberedLine: ({ coversArea, doesCdpCount }, { hasMovingPosition }) =>
     hasMovingPosition &&
-    !coversArea && { kind: 'line', keys: null, reason: 'The positions follow one line.' },
+    !coversArea && {
+      kind: 'line',
+      keys: doesCdpCount ? { rows: null, columns: 'cdp' } : null,
+      reason: 'The positions follow one line.',
+    },
 
   looseLineNumbers: ({ varies, isSet }, { doubtsLineNumbers }) =>
     (varies('inline', 'crossline') || (isSet('inline', 'crossline') && !doubtsLineNumbers)) &&

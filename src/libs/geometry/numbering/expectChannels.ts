@@ -14,10 +14,8 @@ const shareOf = (counts: Int32Array, holds: (count: number, at: number) => boole
 
 /** The most channels by which the spread grows or shrinks steadily from record to record, and how often it turns. */
 function changesOf(counts: Int32Array): { roll: number; turns: number } {
-  const end = counts.length - 1;
-  const [on, off] = [counts[1] - counts[0], counts[end - 1] - counts[end]];
-  let [roll, turns, last] = [on > 0 && off > 0 ? Math.max(on, off) : 0, 0, 0];
-  for (let at = 1; at <= end; at++) {
+  let [roll, turns, last] = [0, 0, 0];
+  for (let at = 1; at < counts.length; at++) {
     const change = counts[at] - counts[at - 1];
     if (change === 0) continue;
     if (change * last < 0) turns++;
@@ -48,7 +46,8 @@ export function expectChannels(
   // Of counts that are as common, the greatest.
   const sampled = spreadIndexes(filled.length, 4096).map((at) => filled[at]);
   const usual = sampled.length && mode(sampled.sort((a, b) => b - a));
-  const unusual = shareOf(filled, (count) => count !== usual);
+  const isAlone = (at: number): boolean => filled[at - 1] === usual && filled[at + 1] === usual;
+  const unusual = shareOf(filled, (count, at) => count !== usual && !isAlone(at));
   if (turns > MOST_TURNS && unusual > Math.max(MOST_UNUSUAL_SHARE, 3 / filled.length))
     return { expected: filled, isPatchChanging: true };
 

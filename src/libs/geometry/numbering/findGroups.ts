@@ -11,6 +11,8 @@ export type Form = 'loose' | 'rows' | 'columns' | 'patch';
 interface Items {
   traces: number[];
   cells: number[];
+  /** The last cell, or trace if it has none, of the run that an item stands for. */
+  ends: number[];
 }
 
 export interface Group {
@@ -47,18 +49,27 @@ function nameAlong(axis: Axis, indexes: number[]): string {
 /** Puts items of one form that adjoin each other in a group. `axes` may be null only if all are loose. */
 export function findGroups(
   axes: Axes | null,
-  { traces, cells }: Items,
+  { traces, cells, ends }: Items,
   formOf: (cell: number) => Form,
 ): Group[] {
   const width = axes?.columns.count ?? 1;
   const isArea = axes !== null && isGrid(axes);
   const rowOf = (item: number): number => Math.floor(cells[item] / width);
   const columnOf = (item: number): number => cells[item] % width;
-  const nameRows = (members: number[]): string => nameAlong(axes!.rows, members.map(rowOf));
-  const nameColumns = (members: number[]): string => nameAlong(axes!.columns, members.map(columnOf));
+  const cellsOf = (members: number[]): number[] => members.flatMap((item) => [cells[item], ends[item]]);
+  const nameRows = (members: number[]): string =>
+    nameAlong(
+      axes!.rows,
+      cellsOf(members).map((cell) => Math.floor(cell / width)),
+    );
+  const nameColumns = (members: number[]): string =>
+    nameAlong(
+      axes!.columns,
+      cellsOf(members).map((cell) => cell % width),
+    );
 
   function nameTraces(members: number[]): string {
-    const [first, last] = extent(members, (item) => traces[item] + 1) as number[];
+    const [first, last] = extent(members.flatMap((item) => [traces[item] + 1, ends[item] + 1])) as number[];
     return span('trace', first, last, formatCount);
   }
   function namePatch(members: number[]): string {

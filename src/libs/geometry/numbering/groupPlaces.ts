@@ -30,13 +30,13 @@ export function collectPlaces(axes: Axes | null, total: number): PlaceCollector 
   const [inRows, inColumns] = [grid?.rows.count, grid?.columns.count].map(
     (count) => new Int32Array(count ?? 0),
   );
-  const [traces, cells, measures]: number[][] = [[], [], []];
+  const [traces, cells, ends, measures]: number[][] = [[], [], [], []];
   // Past the room for all, each row or stretch keeps only its worst.
   const worstIn = new Map<number, number>();
   const stretch = grid
     ? width * Math.ceil(grid.rows.count / MOST_KEPT)
     : (axes ? cellCount(axes) : total) / STRETCHES;
-  let count = 0;
+  let [count, lastSlot] = [0, 0];
 
   function add(trace: number, cell: number, measure: number): void {
     if (!axes) cell = -1;
@@ -45,7 +45,14 @@ export function collectPlaces(axes: Axes | null, total: number): PlaceCollector 
       inColumns[cell % width]++;
     }
     let slot = traces.length;
+    const number = cell < 0 ? trace : cell;
     if (count++ >= MOST_KEPT) {
+      // A run along a line, or of traces with no cell, needs only its end to be named.
+      const isSameForm = cell < 0 ? cells[lastSlot] < 0 : !grid && cells[lastSlot] >= 0;
+      if (isSameForm && measure <= measures[lastSlot] && Math.abs(number - ends[lastSlot]) <= 1) {
+        ends[lastSlot] = number;
+        return;
+      }
       const part = cell >= 0 ? (cell / stretch) | 0 : -1 - (((trace * STRETCHES) / total) | 0);
       const held = worstIn.get(part);
       if (held === undefined) worstIn.set(part, slot);
@@ -55,6 +62,7 @@ export function collectPlaces(axes: Axes | null, total: number): PlaceCollector 
     traces[slot] = trace;
     cells[slot] = cell;
     measures[slot] = measure;
+    ends[(lastSlot = slot)] = number;
   }
 
   const isWhole = (inLines: Int32Array, line: number): boolean =>
@@ -67,7 +75,7 @@ export function collectPlaces(axes: Axes | null, total: number): PlaceCollector 
 
   function places(): Places {
     const isMeasured = measures.some(Boolean);
-    const groups = findGroups(axes, { traces, cells }, formOf);
+    const groups = findGroups(axes, { traces, cells, ends }, formOf);
     if (isMeasured)
       for (const { members } of groups) members.sort((a, b) => measures[b] - measures[a] || a - b);
     groups.sort(

@@ -45,6 +45,7 @@ const LEAST_FROZEN = 10;
 const MOST_SAMPLED = 512;
 const MOST_FAULTS = 50_000;
 const MOST_STEPS_ASTRAY = 8;
+const OTHER_SCALE = 20;
 const END_SHARE = 0.02;
 /** Noise, rounding and alternating sources make a path zigzag, so it is measured in chords this many jitters long. */
 const CHORD_JITTERS = 8;
@@ -106,6 +107,8 @@ function explainWildSteps(
     let [back, furthest] = [-1, 0];
     for (let next = at; back < 0 && next < Math.min(wild.length, at + MOST_STEPS_ASTRAY); next++) {
       if (wild[next].ended - reached >= (last - first) / 2) break;
+      // A far greater step, further on, begins a stray of its own.
+      if (wild[next].began > reached && lengthOf(wild[next]) > OTHER_SCALE * Math.max(furthest, limit)) break;
       away.east += wild[next].east;
       away.north += wild[next].north;
       furthest = Math.max(furthest, lengthOf(away));

@@ -113,7 +113,7 @@ function recorded(dice, count, spreadOf) {
 function landShots(dice) {
   const [count, width] = [dice.size('shots', 1, 50), dice.size('channels', 6, 96)];
   const spread = dice.pick('spread', 'end on', 'split', 'fixed', count < 6 ? 'split' : 'rolling on and off');
-  const move = dice.pick('move', 1, 2, 4);
+  const move = dice.pick('move', ...[1, 2, 4].filter((stations) => 6 * stations <= width));
   const components = dice.pick('components', 'one', 'one', 'one', 'own channels', 'one channel');
   const codes = components === 'one' ? [1] : [12, 13, 14];
   return recorded(dice, count, (shot) => {

@@ -86,7 +86,7 @@ function scanNumbers(survey: Survey, { rows, columns }: Axes): Scan {
       if (count === 0) return verdict('pass', `The traces have ${ranges}.`);
       const nouns = keys.map((key) => KEYS[key].noun).join(' and ');
       const fault = example
-        ? `${verb('has', 'have numbers such as')} ${example}${blanks > 0 ? ', or none' : ''}: probably mistyped`
+        ? `${verb('has', 'have numbers such as')} ${example}${blanks > 0 ? ', or none' : ''}: probably ${survey.kind === 'shots' && count > 1 ? 'a test record, or ' : ''}mistyped`
         : `${verb('has', 'have')} 0 for ${nouns}: probably padding or ${verb('a blank header', 'blank headers')}`;
       const message = `${who} ${fault}. The rest have ${ranges}, and are checked without ${verb('it', 'them')}.`;
       return verdict('warn', message, details);
