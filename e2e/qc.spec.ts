@@ -11,8 +11,7 @@ const MARKED = '#B5179E';
 
 const fileOf = (headers) => stackFile({ samplesPerTrace: 2, traces: headers.map((header) => ({ header })) });
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const plot = (page: Page, name: 'Map' | 'Inline/crossline grid') =>
-  page.getByRole('img', { name: new RegExp(`^${name}:`) });
+const plot = (page: Page, name: string) => page.getByRole('img', { name: new RegExp(`^${name}:`) });
 const marks = (picture: Locator, colour: string) => picture.locator(`path[stroke="${colour}"]`);
 const scaleOf = (picture: Locator) => picture.getByText(/^[\d,.]+ (k?m|units)$/);
 
@@ -187,5 +186,5 @@ test('shots without CDPs show sources and receivers, and get a grid from the sug
   await expect(plot(page, 'Map')).toHaveAccessibleName('Map: Source');
 
   await page.goBack();
-  await expect(plot(page, 'Inline/crossline grid').getByText('24')).toBeVisible();
+  await expect(plot(page, 'Record against channel').getByText('24', { exact: true })).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, configure, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
 
 import { copiedFile } from '@/src/libs/platform/copiedFile';
 import { binHeader, surveyBins, writeSegy } from '@/src/libs/synthetic';
@@ -38,6 +38,7 @@ const drawnText = (picture) =>
 test('QC draws both plots, and a finding leads to its traces', async () => {
   await renderRouter('./app', { initialUrl: `/file/${id}/qc` });
   const finding = await screen.findByText('Duplicate inline/crossline');
+  await waitFor(() => expect(screen.getAllByText('Duplicate')).toHaveLength(2));
   await layOut();
   expect(drawnText(await screen.findByLabelText('Map: Fold 1, 2, Duplicate'))).toContain('IL 105');
   expect(drawnText(await screen.findByLabelText(/^Inline\/crossline grid:/))).toContain('207');

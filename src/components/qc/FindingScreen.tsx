@@ -12,8 +12,8 @@ import { describeGroups, describeListed } from '@/src/libs/report';
 import { AffectedTable } from './AffectedTable';
 import { FindingStatus } from './FindingRows';
 import { PlotExplorer } from './plot/PlotExplorer';
+import { type PlotKind, plotKindsOf, plotTab } from './plot/plotKinds';
 import { PlotPreview } from './plot/PlotPreview';
-import { PLOT_TABS, type PlotKind, plotKindsOf } from './plot/usePlot';
 import { SidePanelLayout } from './SidePanelLayout';
 import { TextButton } from './TextButton';
 
@@ -50,10 +50,10 @@ function Affected({ file, finding }: Props) {
   // Marking the first 500 of a fault that every trace has would suggest that it is local.
   const isEverywhere = count > listed && cells.length === 0 && count >= survey.dataTraces;
   const marked = isEverywhere ? undefined : finding;
-  const kinds = plotKindsOf(survey);
+  const kinds = plotKindsOf(survey, finding);
   const options = [
     { value: 'list' as const, label: cells.length > 0 ? 'Missing' : 'Traces' },
-    ...kinds.map((kind) => PLOT_TABS[kind]),
+    ...kinds.map((kind) => plotTab(survey, kind)),
   ];
   const which = describeListed(finding);
   const where = describeGroups(finding);

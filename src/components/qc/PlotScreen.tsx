@@ -4,7 +4,7 @@ import { EmptyState, Screen, SegmentedControl } from '@/components';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
 
 import { PlotExplorer } from './plot/PlotExplorer';
-import { PLOT_TABS, plotKindsOf } from './plot/usePlot';
+import { plotKindsOf, plotTab } from './plot/plotKinds';
 
 function Plots({ file }: { file: OpenedFile }) {
   const params = useLocalSearchParams<{ kind?: string }>();
@@ -20,7 +20,7 @@ function Plots({ file }: { file: OpenedFile }) {
       </Screen>
     );
   }
-  const options = kinds.map((one) => PLOT_TABS[one]);
+  const options = kinds.map((one) => plotTab(file.analysis.survey, one));
   const choose = (chosen: string): void => router.setParams({ kind: chosen });
   return (
     <PlotExplorer
@@ -36,7 +36,7 @@ function Plots({ file }: { file: OpenedFile }) {
   );
 }
 
-/** The map or the grid plot, as large as the screen. */
+/** A file's plots, each as large as the screen. */
 export function PlotScreen() {
   return <WithFile>{(file) => <Plots file={file} />}</WithFile>;
 }

@@ -1,6 +1,6 @@
 export { analyseGeometry, type Geometry, type GeometryOptions } from './analyseGeometry';
 export { gcd } from './bulk';
-export { type CoordinateSystem, type Point, toPlane } from './coordinateSystem';
+export { type CoordinateSystem, fromPlane, type Point, toPlane } from './coordinateSystem';
 export { describeRanges, describeSurvey, formatDistance, formatRange, kindName } from './describeSurvey';
 export { pickImpossible } from './falsePositions';
 export { forEachOutsideBin, type LineNumbers } from './fitGrid';
@@ -23,7 +23,8 @@ export {
   placingColumns,
 } from './numbering/placeTraces';
 export type { PathFault } from './path/followPath';
-export { stationsOf } from './path/Path';
+export { type Path, stationsOf } from './path/Path';
+export { retrace } from './path/retrace';
 export * from './positions';
 export type { MappingSuggestion } from './suggest/Proposal';
 export type { Numbering, Survey } from './Survey';

@@ -7,6 +7,7 @@ import { inSlices, type Job } from '@/src/utils/job';
 import { CODED_PAINTS } from './palette';
 import type { Lattice } from './Plot';
 import type { PathShape, Rect } from './Shape';
+import { createTally } from './tally';
 import { cellOnScreen, cellSteps, cellUnder, type View } from './view';
 
 /** The lines of one axis that are in view, in blocks that are wide enough to be seen. */
@@ -81,19 +82,22 @@ export async function binCells(
 ): Promise<{ areas: PathShape[]; rules: string }> {
   const [rows, columns] = blocksInView(lattice, view, window, leastSize);
   const codeAt = new Uint8Array(rows.count * columns.count);
+  const tally = lattice.isGraded ? createTally(columns.count, rows.count) : null;
   await inSlices(job, lattice.codes.length, (from, to) => {
     const { inline, crossline, codes } = lattice;
     const { edge: rowEdge, span: rowSpan, end: rowEnd } = rows;
     const { edge: columnEdge, span: columnSpan, end: columnEnd, count: width } = columns;
-    for (let trace = from, blocks = codeAt; trace < to; trace++) {
+    for (let trace = from, blocks = codeAt, add = tally?.add; trace < to; trace++) {
       const row = (inline[trace] - rowEdge) / rowSpan;
       if (row < 0 || row >= rowEnd) continue;
       const column = (crossline[trace] - columnEdge) / columnSpan;
       if (column < 0 || column >= columnEnd) continue;
       const block = (row | 0) * width + (column | 0);
       if (codes[trace] > blocks[block]) blocks[block] = codes[trace];
+      if (add) add(block, codes[trace]);
     }
   });
+  await tally?.settle(codeAt, job);
 
   const runs = CODED_PAINTS.map((): string[] => []);
   let runCount = 0;

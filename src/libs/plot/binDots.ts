@@ -2,7 +2,9 @@ import type { Positions } from '@/src/libs/geometry';
 import { inSlices, type Job } from '@/src/utils/job';
 
 import { CODED_PAINTS } from './palette';
+import type { CodedPoints } from './Plot';
 import { type Rect, tenths } from './Shape';
+import { createTally } from './tally';
 import type { View } from './view';
 
 export interface Dots {
@@ -15,6 +17,8 @@ export interface Dots {
 
 // Points closer than this overlap as dots, so one of them stands for all.
 const FINEST_PITCH = 2;
+// Dots of different colours must not cover each other.
+const FINEST_GRADED_PITCH = 4;
 
 /**
  * Bins points to the screen, and joins neighbours along each row of bins into one stroke, so that a path grows
@@ -22,12 +26,12 @@ const FINEST_PITCH = 2;
  * Without codes, every point has code 1.
  */
 export async function binDots(
-  points: Positions & { codes?: Uint8Array },
+  points: Positions & Partial<CodedPoints>,
   view: View,
   window: Rect,
   mostStrokes: number,
   job: Job,
-  pitch: number = FINEST_PITCH,
+  pitch: number = points.isGraded ? FINEST_GRADED_PITCH : FINEST_PITCH,
 ): Promise<Dots> {
   const { x, y } = points;
   const columns = Math.ceil(window.width / pitch);
@@ -35,24 +39,27 @@ export async function binDots(
   const codeAt = new Uint8Array(columns * rows);
   const pointAt = new Int32Array(columns * rows);
   const rowHasDots = new Uint8Array(rows);
+  const tally = points.isGraded ? createTally(columns, rows) : null;
 
   await inSlices(job, x.length, (from, to) => {
     const { x: xs, y: ys, codes } = points;
     const [left, top] = [view.left + window.x / view.scaleX, view.top - window.y / view.scaleY];
     const [perX, perY] = [view.scaleX / pitch, view.scaleY / pitch];
-    for (let index = from, width = columns, height = rows; index < to; index++) {
+    for (let index = from, width = columns, height = rows, add = tally?.add; index < to; index++) {
       const column = (xs[index] - left) * perX;
       if (column < 0 || column >= width) continue;
       const row = (top - ys[index]) * perY;
       if (row < 0 || row >= height) continue;
       const bin = (row | 0) * width + (column | 0);
       const code = codes ? codes[index] : 1;
+      if (add) add(bin, code);
       if (code <= codeAt[bin]) continue;
       codeAt[bin] = code;
       pointAt[bin] = index;
       rowHasDots[row | 0] = 1;
     }
   });
+  await tally?.settle(codeAt, job);
 
   const strokes = CODED_PAINTS.map((): string[] => []);
   const place = (bin: number): string =>

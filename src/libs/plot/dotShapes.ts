@@ -21,11 +21,23 @@ const DISCS: Record<MarkKind, [Paint, number][]> = {
     ['ink', 1.05],
     ['stray', 0.8],
   ],
+  jump: [
+    ['paper', 1.5],
+    ['jump', 1.3],
+    ['paper', 0.4],
+  ],
+  freeze: [
+    ['paper', 1.5],
+    ['freeze', 1.3],
+    ['paper', 0.85],
+    ['freeze', 0.45],
+  ],
   duplicate: [
     ['paper', 1.3],
     ['duplicate', 1],
   ],
   markedGap: [
+    ['paper', 1.3],
     ['marked', 1.1],
     ['paper', 0.65],
   ],

@@ -5,8 +5,8 @@ import type { Job } from '@/src/utils/job';
 import { binCells } from './binCells';
 import { binDots } from './binDots';
 import { discCount, dotShapes, markShapes } from './dotShapes';
-import { CODED_PAINTS } from './palette';
-import type { Marks, Plot, PlotLayer } from './Plot';
+import { CODED_PAINTS, RAMP_CODE, RAMP_PAINTS } from './palette';
+import { isOfFinding, type Marks, type Plot, type PlotLayer } from './Plot';
 import { FEW_MARKS } from './plotSource';
 import { type PathShape, type Rect, tenths } from './Shape';
 import { cellSides, toScreen, type View } from './view';
@@ -23,6 +23,7 @@ const MOST_STROKES = 3000;
 const FILLS_PER_STROKE = 3;
 /** Kept back for the outline and the rules between cells, which cannot be thinned. */
 const RULE_STROKES = 400;
+const MIDDLE_CODE = RAMP_CODE + (RAMP_PAINTS.length - 1) / 2;
 
 const clamp = (value: number, least: number, most: number): number => Math.min(most, Math.max(least, value));
 
@@ -45,10 +46,14 @@ async function drawLayer(
     lattice && plot.kind === 'map' ? clamp(0.72 * cell, 5, 11) : clamp(60 / Math.sqrt(count), LEAST_DOT, 9);
   // Dots narrower than their bins would show gaps that the survey does not have.
   const diameter = Math.max(wanted, pitch);
-  if (layer.name === 'cdp') return paths.flatMap((d, code) => dotShapes(CODED_PAINTS[code], d, diameter));
+  if (!layer.paint) {
+    // The ends of a ramp lie over its middle.
+    const height = (code: number): number => (layer.isGraded ? Math.abs(code - MIDDLE_CODE) : code);
+    return sort(paths.keys(), height).flatMap((code) => dotShapes(CODED_PAINTS[code], paths[code], diameter));
+  }
   // A source often stands on a receiver's station, and must show around it.
   const isUnder = layer.name === 'source' && plot.layers.some(({ name }) => name === 'receiver');
-  return dotShapes(layer.name, paths[1], isUnder ? 1.5 * diameter : diameter);
+  return dotShapes(layer.paint, paths[1], isUnder ? 1.5 * diameter : diameter);
 }
 
 async function drawMarks(
@@ -61,19 +66,21 @@ async function drawMarks(
 ): Promise<PathShape[]> {
   const { paths, count } = await binDots(marks, view, window, strokes / discCount(marks.kind), job);
   const size = clamp(0.6 * cell, count <= FEW_MARKS / 10 ? 9 : count <= FEW_MARKS ? 6 : LEAST_DOT, 14);
-  // A finding's marks lie under the others, and must show around them.
-  const rim = marks.kind.startsWith('marked') && count <= FEW_MARKS / 10 ? 8 : 0;
-  return markShapes(marks.kind, paths[1], size + rim);
+  return markShapes(marks.kind, paths[1], isOfFinding(marks) && count <= FEW_MARKS / 10 ? size + 4 : size);
 }
 
 function strokesIn(shapes: PathShape[]): number {
   return sum(shapes, ({ d, stroke }) => (d.split('M').length - 1) / (stroke ? 1 : FILLS_PER_STROKE));
 }
 
-function drawOutline(plot: Plot, view: View): PathShape[] {
-  if (plot.kind !== 'map' || !plot.lattice) return [];
-  const corners = plot.landmarks.map(({ at }) => toScreen(view, at).map(tenths).join(' '));
-  return [{ d: `M${corners.join('L')}z`, stroke: 'inkMuted', strokeWidth: 0.6 }];
+function drawOutlines(plot: Plot, view: View): PathShape[] {
+  if (plot.kind !== 'map') return [];
+  return plot.outlines.flatMap(({ shape, points, paint, label }) => {
+    const places = points.map((point) => toScreen(view, point).map(tenths).join(' '));
+    const line = dotShapes(paint, `M${places.join('L')}${shape === 'area' ? 'z' : ''}`, label ? 2 : 0.6);
+    // A dot at its start keeps an outline in sight however small it gets.
+    return label ? [...line, ...dotShapes(paint, `M${places[0]}h0`, 7)] : line;
+  });
 }
 
 /** The layers and marks that fall in a window on the screen. */
@@ -91,5 +98,8 @@ export async function drawData(plot: Plot, view: View, window: Rect, job: Job): 
     drawn.set(part, shapes);
     left -= Math.min(share, strokesIn(shapes));
   }
-  return [...drawOutline(plot, view), ...parts.flatMap((part) => drawn.get(part)!)];
+  const [layers, marks] = [plot.layers, plot.marks].map((some) =>
+    some.flatMap((part) => drawn.get(part) ?? []),
+  );
+  return [...layers, ...drawOutlines(plot, view), ...marks];
 }

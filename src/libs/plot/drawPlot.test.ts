@@ -4,10 +4,7 @@ import { binHeader, surveyBins } from '@/src/libs/synthetic';
 import { createJob } from '@/src/utils/job';
 
 import { areaOf, drawPlot, fitView, markFinding, moveView, viewLimits } from '.';
-import { onPhone, plotted } from './testing';
-
-const near = (dot, [x, y]) => Math.hypot(dot.x - x, dot.y - y) < 0.3;
-const labelsOf = (plot) => plot.legend.map(({ label }) => label);
+import { isNear, labelsOf, onPhone, plotted } from './testing';
 
 describe('a survey of 60,000 traces with one hole, one duplicate and one dead trace', () => {
   const bins = surveyBins({ inlines: 200, crosslines: 300 });
@@ -37,7 +34,7 @@ describe('a survey of 60,000 traces with one hole, one duplicate and one dead tr
         const shown = await onPhone(plot, (view, area) =>
           moveView(view, viewLimits(plot, area), zoom, place, [150, 150]),
         );
-        const dot = shown.dots(paint).find((one) => near(one, shown.at(x, y)));
+        const dot = shown.dots(paint).find((one) => isNear(one, shown.at(x, y)));
         expect(dot?.diameter).toBeGreaterThan(5);
       }
     }
@@ -126,7 +123,7 @@ test('a stray coordinate is counted, pointed to and reachable, and does not shri
   expect(shown.furniture.filter(({ fill }) => fill === 'stray')).toHaveLength(1);
 
   const all = await onPhone(map, (_, area) => fitView(map!, area, 'all'));
-  expect(all.dots('stray').filter((dot) => near(dot, all.at(stray.x, stray.y)))).toHaveLength(1);
+  expect(all.dots('stray').filter((dot) => isNear(dot, all.at(stray.x, stray.y)))).toHaveLength(1);
   expect(all.furniture.filter(({ fill }) => fill === 'stray')).toEqual([]);
 });
 
@@ -190,8 +187,8 @@ test('a finding is marked past auxiliary traces, and in its cell where it has no
   const shown = await onPhone(
     await markFinding(map!, source, { traceIndexes: [0, 11, 31], cells: [] }, createJob()),
   );
-  expect(shown.dots('marked').map((dot) => bins.findIndex(({ x, y }) => near(dot, shown.at(x, y))))).toEqual([
-    10, 30,
-  ]);
+  expect(
+    shown.dots('marked').map((dot) => bins.findIndex(({ x, y }) => isNear(dot, shown.at(x, y)))),
+  ).toEqual([10, 30]);
   expect(map!.notes).toEqual(['Not on the map: 1 trace with CDP X and Y both zero.']);
 });

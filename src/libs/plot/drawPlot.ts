@@ -1,4 +1,3 @@
-import { countOf } from '@/src/utils/formatNumber';
 import type { Job } from '@/src/utils/job';
 
 import { drawGridAxes } from './drawGridAxes';
@@ -50,10 +49,4 @@ export async function drawPlot(
     data: await drawData(plot, view, window, job),
     furniture: [...furniture, ...drawPointers(plot, view, area)],
   };
-}
-
-export function describeFar({ frame }: Plot): string | null {
-  const { farCount } = frame;
-  if (farCount === 0) return null;
-  return `${countOf(farCount, 'point')} ${farCount === 1 ? 'lies' : 'lie'} far from the rest.`;
 }

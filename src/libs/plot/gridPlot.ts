@@ -1,11 +1,11 @@
 import { type GridTransform, KEYS } from '@/src/libs/geometry';
 import type { Job } from '@/src/utils/job';
 
-import { frameBulk } from './frameBulk';
-import { grainNotes, holeNotes, legendOf } from './legend';
+import { captionsOf } from './legend';
 import { cellsOf, markCells } from './marks';
-import type { GridPlot, PlotLayer } from './Plot';
+import type { GridPlot, PlotLayer, Shading } from './Plot';
 import type { PlotSource } from './plotSource';
+import { gridNames } from './words';
 
 const ORIGIN = { inline: 0, crossline: 0 };
 const CROSSLINES_ACROSS: GridTransform = {
@@ -22,8 +22,9 @@ const INLINES_ACROSS: GridTransform = {
 };
 
 /** One key against the other, from the numbers alone. Null when the file has none. */
-export async function gridPlot(source: PlotSource, job: Job): Promise<GridPlot | null> {
-  const { traces, codes, survey, grain } = source;
+export async function gridPlot(source: PlotSource, job: Job, shading?: Shading): Promise<GridPlot | null> {
+  const { traces, survey, blocks } = source;
+  const { codes, isGraded } = shading ?? { codes: source.codes };
   if (!survey.numbering) return null;
   const { rows, columns } = survey.numbering;
   const { inline, crossline } = traces;
@@ -35,20 +36,35 @@ export async function gridPlot(source: PlotSource, job: Job): Promise<GridPlot |
   const isOneColumn = columns.count === 1 && rows.count > 1;
   const [across, up] = isOneColumn ? axes.reverse() : axes;
   const transform = isOneColumn ? INLINES_ACROSS : CROSSLINES_ACROSS;
-  const layers: PlotLayer[] = [{ name: 'cdp', x: across.numbers, y: up.numbers, codes }];
+  const layers: PlotLayer[] = [{ name: 'cdp', x: across.numbers, y: up.numbers, codes, isGraded }];
   const marks = [
     await markCells('dead', transform, cellsOf(source.dead), job),
     await markCells('hole', transform, source.holes, job),
     await markCells('duplicate', transform, cellsOf(source.duplicates), job),
   ];
+  const box = {
+    left: across.lines.first,
+    right: across.lines.last,
+    bottom: up.lines.first,
+    top: up.lines.last,
+  };
   return {
     kind: 'grid',
+    title: gridNames(survey).title,
     layers,
-    lattice: { inline, crossline, codes, transform, inlines: rows, crosslines: columns, grain },
+    lattice: {
+      inline,
+      crossline,
+      codes,
+      isGraded,
+      transform,
+      inlines: rows,
+      crosslines: columns,
+      grain: blocks?.grain ?? 1,
+    },
     marks,
-    frame: await frameBulk(layers, job),
-    legend: legendOf(source, layers, marks),
-    notes: [...holeNotes(source), ...grainNotes(source)],
+    frame: { bulk: box, all: box, farCount: 0, far: [] },
+    ...captionsOf(source, { kind: 'grid', layers, marks }, shading),
     across,
     up,
   };

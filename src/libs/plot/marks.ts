@@ -11,6 +11,7 @@ import {
   toPlane,
 } from '@/src/libs/geometry';
 import { inSlices, type Job } from '@/src/utils/job';
+import { selectIndexes } from '@/src/utils/selectIndexes';
 
 import type { MarkKind, Marks } from './Plot';
 import type { Points } from './plotPoints';
@@ -26,15 +27,17 @@ export const isPlaced = ({ isLocal }: Survey, { x, y }: Positions, at: number): 
 /** Marks those of the traces that have a position in the layer. */
 export async function markOnMap(
   kind: MarkKind,
-  traces: Table<PositionColumn>,
+  traces: Table<PositionColumn> & { trace: ArrayLike<number> },
   layer: Layer,
   survey: Survey,
   job: Job,
 ): Promise<Marks> {
   const positions = await toPlane(survey.coordinates, positionsOf(traces, layer), job);
-  const placed = (values: Float64Array): Float64Array =>
-    values.filter((_, at) => isPlaced(survey, positions, at));
-  return { kind, x: placed(positions.x), y: placed(positions.y) };
+  const rows = await selectIndexes(job, traces.count, (from, to, selected) => {
+    for (let at = from; at < to; at++) if (isPlaced(survey, positions, at)) selected.push(at);
+  });
+  const placed = (values: ArrayLike<number>): Float64Array => new Float64Array(rows.map((at) => values[at]));
+  return { kind, x: placed(positions.x), y: placed(positions.y), traces: placed(traces.trace) };
 }
 
 export async function markCells(

@@ -1,4 +1,22 @@
+import { range } from 'd3-array';
+import { interpolateViridis } from 'd3-scale-chromatic';
+
+export const RAMP_PAINTS = range(15).map((step) => `ramp${step}` as const);
+
+/** Usual values take the ramp's middle, so both its ends stand out. */
+function rampFrom(start: number): Record<`ramp${number}`, string> {
+  const last = RAMP_PAINTS.length - 1;
+  return Object.fromEntries(
+    RAMP_PAINTS.map((paint, step) => [paint, interpolateViridis(start + ((1 - start) * step) / last)]),
+  );
+}
+
 const light = {
+  ...rampFrom(0),
+  unread: '#DDE2E5',
+  silent: '#F2545B',
+  jump: '#101A1F',
+  freeze: '#1668E3',
   paper: '#FFFFFF',
   rule: '#CBD3D7',
   ink: '#101A1F',
@@ -20,10 +38,15 @@ const light = {
   series3: '#B5179E',
 };
 
-export type Paint = keyof typeof light;
+export type Paint = keyof typeof light | `ramp${number}`;
 export type Palette = Record<Paint, string>;
 
 const dark: Palette = {
+  ...rampFrom(0.08),
+  unread: '#2C3A42',
+  silent: '#F2545B',
+  jump: '#FFFFFF',
+  freeze: '#7FB2FF',
   paper: '#141C21',
   rule: '#2C3A42',
   ink: '#E8EEF0',
@@ -45,12 +68,22 @@ const dark: Palette = {
   series3: '#FF7DE9',
 };
 
-export const PALETTES = { light, dark };
+export const PALETTES: Record<'light' | 'dark', Palette> = { light, dark };
 
 export const SERIES_PAINTS = ['series1', 'series2', 'series3'] as const;
 
 export const FOLD_PAINTS = ['fold1', 'fold2', 'fold3', 'fold4', 'fold5'] as const;
 
 /** A point's code is its place here, and 0 leaves it out. Where points share a pixel, the highest code shows. */
-export const CODED_PAINTS: readonly Paint[] = ['paper', ...FOLD_PAINTS, 'dead'];
+export const CODED_PAINTS: readonly Paint[] = [
+  'paper',
+  ...FOLD_PAINTS,
+  'dead',
+  'unread',
+  ...RAMP_PAINTS,
+  'silent',
+];
 export const DEAD_CODE = CODED_PAINTS.indexOf('dead');
+export const UNREAD_CODE = CODED_PAINTS.indexOf('unread');
+export const RAMP_CODE = CODED_PAINTS.indexOf(RAMP_PAINTS[0]);
+export const SILENT_CODE = CODED_PAINTS.indexOf('silent');

@@ -1,5 +1,5 @@
 import { createTable, type Table } from '@/src/libs/columns';
-import { cellCount, forEachPlaced, LAYER_COLUMNS, type Survey } from '@/src/libs/geometry';
+import { forEachPlaced, LAYER_COLUMNS, type Survey } from '@/src/libs/geometry';
 import type { Inventory, InventoryColumn } from '@/src/libs/segy';
 import type { Job } from '@/src/utils/job';
 
@@ -10,15 +10,46 @@ export const POINT_COLUMNS = [...POSITION_COLUMNS, 'trace', 'cell', 'inline', 'c
 export type Points = Table<(typeof POINT_COLUMNS)[number]>;
 
 /** A file with no more traces than this is plotted whole. */
-const MOST_POINTS = 260_000;
+export const MOST_POINTS = 260_000;
 
-/** How many cells each way make a block, of which one trace is plotted. */
-export function grainOf({ numbering, dataTraces }: Survey): number {
+/** A large file is plotted as blocks of cells, or of traces if it has no cells. */
+export interface Blocks {
+  /** How many cells each way make one, and about how many traces. */
+  grain: number;
+  traces: number;
+  across: number;
+  down: number;
+  /** The limit that they were made to fit. */
+  most: number;
+  blockOf(cell: number, trace: number): number;
+}
+
+/** Null for a file that is plotted whole. */
+export function blocksOf({ numbering, dataTraces, traces }: Survey, most: number): Blocks | null {
+  if (dataTraces <= most) return null;
+  if (!numbering) {
+    const run = Math.ceil(traces / most);
+    return {
+      grain: 1,
+      traces: run,
+      across: Math.ceil(traces / run),
+      down: 1,
+      most,
+      blockOf: (_, trace) => (trace / run) | 0,
+    };
+  }
+  const [height, width] = [numbering.rows.count, numbering.columns.count];
   let grain = 1;
-  if (!numbering || dataTraces <= MOST_POINTS) return grain;
-  while (Math.ceil(numbering.rows.count / grain) * Math.ceil(numbering.columns.count / grain) > MOST_POINTS)
-    grain++;
-  return grain;
+  while (Math.ceil(height / grain) * Math.ceil(width / grain) > most) grain++;
+  const across = Math.ceil(width / grain);
+  return {
+    grain,
+    traces: Math.min(grain, height) * Math.min(grain, width) * numbering.fold.median,
+    across,
+    most,
+    down: Math.ceil(height / grain),
+    blockOf: (cell) => ((cell / width / grain) | 0) * across + (((cell % width) / grain) | 0),
+  };
 }
 
 /** Gathers picked rows of chunks, up to a number. */
@@ -41,6 +72,7 @@ export function collectPoints({ numbering }: Survey, most: number) {
       picked: ArrayLike<number>,
     ): void {
       const taken = Math.min(picked.length, most - count);
+      if (taken === 0) return;
       makeRoom(count + taken);
       for (const name of POSITION_COLUMNS) {
         const [from, into] = [chunk[name], points[name].subarray(count)];
@@ -70,35 +102,31 @@ export function collectPoints({ numbering }: Survey, most: number) {
 export async function plotPoints(
   inventory: Inventory,
   survey: Survey,
+  blocks: Blocks | null,
   columns: readonly InventoryColumn[],
   job: Job,
   visit: Parameters<typeof forEachPlaced<InventoryColumn>>[4],
 ): Promise<Points> {
-  const { numbering, dataTraces } = survey;
-  const grain = grainOf(survey);
-  const width = numbering?.columns.count ?? 1;
-  const across = Math.ceil(width / grain);
-  const isThinned = dataTraces > MOST_POINTS;
-  const isSeen = new Uint8Array(
-    isThinned && numbering ? Math.ceil(cellCount(numbering) / width / grain) * across : 1,
-  );
+  const { dataTraces } = survey;
+  const isSeen = new Uint8Array(blocks ? blocks.across * blocks.down : 0);
   // Odd, so that it does not keep falling on the same channel of a record.
-  const stride = isThinned ? Math.ceil((4 * dataTraces) / MOST_POINTS) | 1 : 1;
+  const stride = blocks ? Math.ceil((4 * dataTraces) / blocks.most) | 1 : 1;
   const kept = collectPoints(survey, Math.min(dataTraces, isSeen.length + Math.ceil(survey.traces / stride)));
 
   await forEachPlaced(inventory, survey, [...POSITION_COLUMNS, ...columns], job, async (chunk, cells) => {
     const picked = new Int32Array(cells.length);
     let count = 0;
-    for (let row = 0, end = cells.length, seen = isSeen, isAll = !isThinned; row < end; row++) {
+    for (let row = 0, end = cells.length, seen = isSeen, blockOf = blocks?.blockOf; row < end; row++) {
       const cell = cells[row];
       if (cell < 0) continue;
-      if (!isAll) {
-        const block = ((cell / width / grain) | 0) * across + (((cell % width) / grain) | 0);
+      if (blockOf) {
+        const block = blockOf(cell, chunk.first + row);
         if (seen[block] && (chunk.first + row) % stride !== 0) continue;
         seen[block] = 1;
       }
       picked[count++] = row;
     }
+    await job.checkpoint();
     kept.add(chunk, cells, picked.subarray(0, count));
     await job.checkpoint();
     await visit(chunk, cells);

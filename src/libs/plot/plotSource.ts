@@ -1,4 +1,4 @@
-import { pickByValue, pickRows } from '@/src/libs/columns';
+import { type Columns, pickByValue, pickRows } from '@/src/libs/columns';
 import {
   type Bins,
   binTraces,
@@ -9,18 +9,30 @@ import {
   forEachOutsideBin,
   isDead,
   numbersOf,
+  stationsOf,
   type Survey,
   toPlane,
 } from '@/src/libs/geometry';
-import type { Inventory } from '@/src/libs/segy';
+import type { Inventory, SampleColumn } from '@/src/libs/segy';
 import { inSlices, type Job } from '@/src/utils/job';
 
 import { type FoldClass, foldClasses, PLAIN_PAINT } from './foldClasses';
+import { faultAtStations, type LineCourse, lineCourse } from './lineCourse';
 import { CODED_PAINTS, DEAD_CODE } from './palette';
-import { collectPoints, grainOf, plotPoints, POINT_COLUMNS, type Points } from './plotPoints';
+import {
+  type Blocks,
+  blocksOf,
+  collectPoints,
+  MOST_POINTS,
+  plotPoints,
+  POINT_COLUMNS,
+  type Points,
+} from './plotPoints';
+import { hasFold } from './words';
 
 export interface PlottedFile {
   inventory: Inventory;
+  samples: Columns<SampleColumn> | null;
   analysis: { survey: Survey };
 }
 
@@ -29,8 +41,7 @@ export interface PlotSource {
   survey: Survey;
   inventory: Inventory;
   traces: Points;
-  /** The cells each way that one plotted trace stands for. */
-  grain: number;
+  blocks: Blocks | null;
   folds: FoldClass[];
   /** For each plotted trace, the paint of its bin. */
   codes: Uint8Array;
@@ -38,8 +49,12 @@ export interface PlotSource {
   dead: Points;
   hasDead: boolean;
   duplicates: Points;
+  /** Outside their bins, or off their line. */
   strays: Points;
+  jumps: Points;
+  freezes: Points;
   holes: Cell[];
+  course: LineCourse | null;
 }
 
 /** Up to this many marks of a kind are drawn large. More would hide the survey. */
@@ -58,38 +73,59 @@ async function listHoles(survey: Survey, bins: Bins, job: Job): Promise<Cell[]> 
   return holes;
 }
 
-/** A bin takes the colour of its fold, unless none of its traces is live. */
+/** A bin takes the colour of its fold, unless none of its traces is live. A block takes the highest of its bins'. */
 async function paintCodes(
-  { cell: cells, count }: Points,
+  { cell: cells, trace, count }: Points,
+  blocks: Blocks | null,
   fold: Bins['fold'],
   live: Bins['fold'] | null,
   folds: FoldClass[],
   job: Job,
 ) {
-  const codes = new Uint8Array(count).fill(CODED_PAINTS.indexOf(PLAIN_PAINT));
+  const plain = CODED_PAINTS.indexOf(PLAIN_PAINT);
+  const codes = new Uint8Array(count).fill(plain);
   if (folds.length <= 1 && !live) return codes;
   const codeOfFold = new Uint8Array((folds[folds.length - 1]?.most ?? 0) + 1);
   for (const { least, most, paint } of folds) codeOfFold.fill(CODED_PAINTS.indexOf(paint), least, most + 1);
+  const codeOf = (cell: number): number =>
+    fold[cell] === 0 ? 0 : live?.[cell] === 0 ? DEAD_CODE : folds.length > 0 ? codeOfFold[fold[cell]] : plain;
+  const ofBlocks = blocks && blocks.grain > 1 ? new Uint8Array(blocks.across * blocks.down) : null;
+  await inSlices(job, ofBlocks ? fold.length : 0, (from, to) => {
+    for (let cell = from, { blockOf } = blocks!, highest = ofBlocks!; cell < to; cell++) {
+      const code = codeOf(cell);
+      const block = blockOf(cell, 0);
+      if (code > highest[block]) highest[block] = code;
+    }
+  });
   await inSlices(job, count, (from, to) => {
     for (let at = from; at < to; at++)
-      codes[at] = live?.[cells[at]] === 0 ? DEAD_CODE : codeOfFold[fold[cells[at]]];
+      codes[at] = ofBlocks ? ofBlocks[blocks!.blockOf(cells[at], trace[at])] : codeOf(cells[at]);
   });
   return codes;
 }
 
 export async function plotSource(
-  { inventory, analysis: { survey } }: PlottedFile,
+  { inventory, analysis: { survey } }: Omit<PlottedFile, 'samples'>,
   job: Job,
+  mostPoints: number = MOST_POINTS,
 ): Promise<PlotSource> {
   const { numbering, grid, coordinates } = survey;
   const bins = await binTraces(inventory, survey, job.part(0, 0.2));
-  const repeats = await findRepeats(inventory, survey, bins, job.part(0.2, 0.4));
-  const [dead, duplicates, strays] = [0, 1, 2].map(() => collectPoints(survey, MOST_MARKS));
+  const holes = await listHoles(survey, bins, job);
+  // Before the repeats are sought, so that a long path and their table are never held together.
+  const course = await lineCourse(inventory, survey, holes, job.part(0.2, 0.3));
+  const faultAt = course?.faults.length ? faultAtStations(course) : null;
+  const repeats = await findRepeats(inventory, survey, bins, job.part(0.3, 0.4));
+  const blocks = blocksOf(survey, mostPoints);
+  const [dead, duplicates, strays, jumps, freezes] = [0, 1, 2, 3, 4].map(() =>
+    collectPoints(survey, MOST_MARKS),
+  );
   let live: Bins['fold'] | null = null;
 
   const traces = await plotPoints(
     inventory,
     survey,
+    blocks,
     repeats?.columns ?? [],
     job.part(0.4, 1),
     async (chunk, cells) => {
@@ -101,7 +137,18 @@ export async function plotSource(
       }
       const deadRows = gather(dead, (pick) => pickByValue(chunk.traceId, chunk.count, isDead, pick));
       if (numbering) for (const row of deadRows) (live ??= bins.fold.slice())[cells[row]]--;
+      await job.checkpoint();
       if (repeats) gather(duplicates, (pick) => repeats.pickFrom(chunk, cells, pick));
+      if (faultAt) {
+        const stations = stationsOf(survey, chunk.first, cells);
+        for (const [type, into] of [strays, jumps, freezes].entries()) {
+          await job.checkpoint();
+          gather(into, (pick) => {
+            for (let row = 0; row < stations.length; row++)
+              if (faultAt[stations[row]] === type + 1) pick(row);
+          });
+        }
+      }
       if (!grid || !numbering) return;
       await job.checkpoint();
       const { x, y } = await toPlane(coordinates, chunk, job);
@@ -121,18 +168,21 @@ export async function plotSource(
   const overlooked = [...allDead.cell.keys()].filter(
     (at) => allDead.count <= FEW_MARKS || live?.[allDead.cell[at]] !== 0,
   );
-  const folds = numbering ? foldClasses(numbering.fold) : [];
+  const folds = numbering && (hasFold(survey) || numbering.fold.max > 1) ? foldClasses(numbering.fold) : [];
   return {
     survey,
     inventory,
     traces,
-    grain: grainOf(survey),
+    blocks,
     folds,
-    codes: await paintCodes(traces, bins.fold, live, folds, job),
+    codes: await paintCodes(traces, blocks, bins.fold, live, folds, job),
     dead: pickRows(allDead, POINT_COLUMNS, overlooked),
     hasDead: allDead.count > 0,
     duplicates: duplicates.points(),
     strays: strays.points(),
-    holes: await listHoles(survey, bins, job),
+    jumps: jumps.points(),
+    freezes: freezes.points(),
+    holes,
+    course,
   };
 }

@@ -1,7 +1,7 @@
 import prettyBytes from 'pretty-bytes';
 
 import { type AnalysedFile, describeReadOptions, summarise, verdictOf } from '@/src/libs/analysis';
-import { describeSurvey, KEYS, listKeys, type Survey } from '@/src/libs/geometry';
+import { describeSurvey, type Survey } from '@/src/libs/geometry';
 import { chartSvg, geometrySvg } from '@/src/libs/plot';
 import {
   describeBinaryHeader,
@@ -62,13 +62,6 @@ function sampleValues(file: AnalysedFile): Markup | null {
   );
 }
 
-/** "Inline/crossline grid", or "Record/channel grid". */
-function gridTitle({ keys }: Survey): string {
-  return `${listKeys(keys)
-    .map((key, at) => KEYS[key][at === 0 ? 'title' : 'noun'])
-    .join('/')} grid`;
-}
-
 async function textHeader({ file: { segy }, textEncoding }: ReportContent): Promise<Markup> {
   const record = await readTextRecord(segy.source, segy.layout, 0);
   const lines = textLines(record, textEncoding).map((line) => line.trimEnd());
@@ -107,7 +100,7 @@ export async function reportHtml(content: ReportContent, job: Job): Promise<stri
   ${longSection(scoped('QC findings'), findingsTable(findings))}
   ${sampleValues(file)}
   ${longSection('Notes', note.trim() ? markup`<p class="note">${note.trim()}</p>` : remark('No note.'))}
-  ${section(scoped(map?.kind === 'grid' ? gridTitle(survey) : 'Map'), map ? { trusted: map.svg } : remark('The traces have no positions or numbers to draw.'))}
+  ${section(scoped(map?.title ?? 'Map'), map ? { trusted: map.svg } : remark('The traces have no positions or numbers to draw.'))}
   ${section('Display', picture(content))}
   ${section('Binary header', binaryTable(await describeBinaryHeader(file.segy)))}
   ${await textHeader(content)}`,

@@ -1,10 +1,7 @@
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
-import { Shapes } from '@/src/components/plot';
+import { type DrawnScene, PlotPicture, Shapes } from '@/src/components/plot';
 import type { Plot, PlotView, Rect, Size } from '@/src/libs/plot';
-
-import { PlotPicture } from './PlotPicture';
-import type { DrawnScene } from './useScene';
 
 interface Props {
   plot: Plot;

@@ -1,29 +1,34 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Row, space, Toggle } from '@/components';
-import { useMeasuredSize } from '@/src/components/plot';
+import { ProgressBar, Row, space, Toggle } from '@/components';
+import { PlotLegend, useMeasuredSize } from '@/src/components/plot';
 import { type OpenedFile, TaskPending } from '@/src/components/shared';
 import type { Layer } from '@/src/libs/geometry';
-import { defaultLayers } from '@/src/libs/plot';
+import { defaultColouring, defaultLayers, type Plot } from '@/src/libs/plot';
 
 import { type SidePanel, SidePanelLayout } from '../SidePanelLayout';
-import { PlotLegend } from './PlotLegend';
-import { type PlotChoice, usePlot } from './usePlot';
+import { ColourChoice, colouringOf } from './ColourChoice';
+import type { PlotKind } from './plotKinds';
+import { StepPlot } from './StepPlot';
+import { type Overlays, usePlot } from './usePlot';
 import { ZoomablePlot } from './ZoomablePlot';
 
 const LAYER_NAMES: Record<Layer, string> = { cdp: 'CDPs', source: 'Sources', receiver: 'Receivers' };
 
-interface Props extends Omit<PlotChoice, 'layers'>, SidePanel {
+/** Room under the chart for its legend and a note. */
+const STEPS_FOOT = 72;
+
+interface Props extends Overlays, SidePanel {
   file: OpenedFile;
 }
 
-/** A plot that fills the screen, to pan and zoom, with its legend and the map's layers. */
-export function PlotExplorer({ file, kind, marked, ...panel }: Props) {
+function Explorer({ file, kind, marked, outlines, ...panel }: Props & { kind: Plot['kind'] }) {
   const { survey } = file.analysis;
   const [layers, setLayers] = useState(() => defaultLayers(survey));
   const [room, measure] = useMeasuredSize();
-  const task = usePlot(file, { kind, layers, marked });
+  const [colouring, setColouring] = useState(() => colouringOf(marked) ?? defaultColouring(survey, kind));
+  const { task, shown } = usePlot(file, { kind, layers, colouring, marked, outlines });
 
   // The map is never empty: turning off its only layer turns on the others.
   const setShown = (layer: Layer, isShown: boolean): void => {
@@ -33,10 +38,11 @@ export function PlotExplorer({ file, kind, marked, ...panel }: Props) {
 
   const legend = (
     <>
-      {task.result && <PlotLegend plot={task.result.plot} />}
-      {kind === 'map' && survey.layers.length > 1 && (
-        <Row wrap style={styles.layers}>
-          {survey.layers.map((layer) => (
+      {shown && <PlotLegend plot={shown.plot} />}
+      <Row wrap style={styles.choices}>
+        {kind === 'map' &&
+          survey.layers.length > 1 &&
+          survey.layers.map((layer) => (
             <Toggle
               key={layer}
               label={LAYER_NAMES[layer]}
@@ -44,24 +50,46 @@ export function PlotExplorer({ file, kind, marked, ...panel }: Props) {
               onChange={(isShown) => setShown(layer, isShown)}
             />
           ))}
-        </Row>
-      )}
+        <ColourChoice file={file} value={colouring} onChange={setColouring} />
+      </Row>
     </>
   );
   return (
     <SidePanelLayout {...panel} legend={legend}>
       <View style={styles.stage} onLayout={measure}>
-        {task.result && room ? (
-          <ZoomablePlot key={`${room.width} ${room.height}`} file={file} prepared={task.result} room={room} />
+        {shown && room ? (
+          <ZoomablePlot file={file} prepared={shown} room={room} />
         ) : (
           <TaskPending title="Drawing" task={task} />
+        )}
+        {shown && !task.result && task.progress > 0 && (
+          <View style={styles.progress}>
+            <ProgressBar label="Drawing" fraction={task.progress} />
+          </View>
         )}
       </View>
     </SidePanelLayout>
   );
 }
 
+function Steps({ file, ...panel }: Props) {
+  const [room, measure] = useMeasuredSize();
+  return (
+    <SidePanelLayout {...panel}>
+      <View style={styles.stage} onLayout={measure}>
+        {room && <StepPlot file={file} height={Math.min(0.8 * room.width, room.height - STEPS_FOOT)} />}
+      </View>
+    </SidePanelLayout>
+  );
+}
+
+/** A plot that fills the screen. The map and the grid plot pan and zoom, over their legend, layers and colours. */
+export function PlotExplorer({ kind, ...props }: Props & { kind: PlotKind }) {
+  return kind === 'steps' ? <Steps {...props} /> : <Explorer kind={kind} {...props} />;
+}
+
 const styles = StyleSheet.create({
   stage: { flex: 1, overflow: 'hidden' },
-  layers: { paddingHorizontal: space.md, paddingBottom: space.sm },
+  progress: { position: 'absolute', left: space.md, right: space.md, top: space.sm },
+  choices: { paddingHorizontal: space.md, paddingBottom: space.sm },
 });

@@ -1,23 +1,24 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
-import { type ComponentRef, useMemo, useRef, useState } from 'react';
+import { type ComponentRef, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { useDebouncedCallback } from 'use-debounce';
 
 import { IconButton, space, touchTarget, useWheel } from '@/components';
+import { useScene } from '@/src/components/plot';
 import type { OpenedFile } from '@/src/components/shared';
 import type { Point } from '@/src/libs/geometry';
-import { areaOf, fitView, moveView, type PlotView, type Size, viewLimits } from '@/src/libs/plot';
+import { areaOf, fitView, moveView, type PlotView, type Size, viewLimits, zoomTarget } from '@/src/libs/plot';
+import { createJob } from '@/src/utils/job';
 
 import { TextButton } from '../TextButton';
 import { MovingScene } from './MovingScene';
 import { usePick } from './usePick';
 import type { PreparedPlot } from './usePlot';
 import { usePlotGestures } from './usePlotGestures';
-import { useScene } from './useScene';
 
 interface Props {
   file: OpenedFile;
@@ -30,7 +31,7 @@ const TOOLS_WIDTH = 72;
 const OVERSCAN = 120;
 const WHEEL_PAUSE_MS = 120;
 
-/** Starts fitted to its room, so give it a new key when that changes. */
+/** Fitted to its room until it is moved. After that it keeps its view, whatever becomes of its layers or its room. */
 export function ZoomablePlot({ file, prepared, room: { width, height } }: Props) {
   const { plot } = prepared;
   const isWide = width > 1.5 * height;
@@ -40,24 +41,36 @@ export function ZoomablePlot({ file, prepared, room: { width, height } }: Props)
   );
   const area = useMemo(() => areaOf(plot, size), [plot, size]);
   const limits = useMemo(() => viewLimits(plot, area), [plot, area]);
-  const [settled, setSettled] = useState(() => fitView(plot, area, 'bulk'));
+  const fitted = useMemo(() => fitView(plot, area, 'bulk'), [plot, area]);
+  const [moved, setMoved] = useState<PlotView | null>(null);
+  const settled = moved ?? fitted;
   const live = useSharedValue(settled);
+  useEffect(() => {
+    if (!moved) live.set(fitted);
+  }, [live, moved, fitted]);
   const scene = useScene(plot, settled, area, OVERSCAN);
-  const { pick, sheet } = usePick(file, prepared);
+  const { pick, sheet } = usePick(file);
 
-  const settle = (): void => setSettled(live.get());
+  const settle = (): void => setMoved(live.get());
   const show = (view: PlotView): void => {
     live.set(view);
-    setSettled(view);
+    setMoved(view);
   };
-  const fit = (): void => show(fitView(plot, area, 'bulk'));
-  const zoomed = (zoom: number, about: Point = [area.width / 2, area.height / 2]): PlotView =>
-    moveView(live.get(), limits, zoom, about, about);
+  const fit = (): void => {
+    live.set(fitted);
+    setMoved(null);
+  };
+  const middle: Point = [area.width / 2, area.height / 2];
+  const zoomed = (zoom: number, about = middle): PlotView => moveView(live.get(), limits, zoom, about, about);
+  const zoomIn = async (): Promise<void> => {
+    const view = live.get();
+    show(moveView(view, limits, 2, await zoomTarget(plot, view, area, createJob()), middle));
+  };
 
   const gesture = usePlotGestures(live, limits, area, {
     onSettle: settle,
     onDoubleTap: fit,
-    onTap: (at) => void pick(live.get(), at),
+    onTap: (at) => void pick(prepared, live.get(), at),
   });
   const surface = useRef<ComponentRef<typeof View>>(null);
   const settleSoon = useDebouncedCallback(settle, WHEEL_PAUSE_MS);
@@ -84,7 +97,7 @@ export function ZoomablePlot({ file, prepared, room: { width, height } }: Props)
       </View>
       <View style={isWide ? styles.toolColumn : styles.toolRow}>
         <IconButton icon={Minus} label="Zoom out" onPress={() => show(zoomed(0.5))} />
-        <IconButton icon={Plus} label="Zoom in" onPress={() => show(zoomed(2))} />
+        <IconButton icon={Plus} label="Zoom in" onPress={zoomIn} />
         <IconButton icon={Scan} label="Fit" onPress={fit} />
         {plot.frame.farCount > 0 && (
           <TextButton label="Show all" onPress={() => show(fitView(plot, area, 'all'))} />

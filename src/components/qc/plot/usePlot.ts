@@ -1,26 +1,26 @@
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 
 import { type OpenedFile, useTask } from '@/src/components/shared';
-import type { Layer, Survey } from '@/src/libs/geometry';
+import type { Survey } from '@/src/libs/geometry';
 import {
-  defaultLayers,
-  gridPlot,
-  mapPlot,
+  type LabelledOutline,
   markFinding,
   type Plot,
+  plotOf,
+  type PlotRequest,
   type PlotSource,
   plotSource,
+  withOutlines,
 } from '@/src/libs/plot';
 import type { Finding } from '@/src/libs/qc';
+import type { Inventory } from '@/src/libs/segy';
 import { createJob } from '@/src/utils/job';
 
-export type PlotKind = Plot['kind'];
-
-export interface PlotChoice {
-  kind: PlotKind;
-  /** The map's default layers when left out. */
-  layers?: Layer[];
+/** What is drawn over a file's own plot. A new object or array draws it again. */
+export interface Overlays {
   marked?: Finding;
+  /** On the map. */
+  outlines?: LabelledOutline[];
 }
 
 export interface PreparedPlot {
@@ -28,37 +28,36 @@ export interface PreparedPlot {
   source: PlotSource;
 }
 
-export const PLOT_TITLES: Record<PlotKind, string> = { map: 'Map', grid: 'Inline/crossline grid' };
-
-export const PLOT_TABS = {
-  map: { value: 'map', label: 'Map' },
-  grid: { value: 'grid', label: 'Grid' },
-} as const;
-
-export function plotKindsOf({ layers, numbering }: Survey): PlotKind[] {
-  return [...(layers.length > 0 ? (['map'] as const) : []), ...(numbering ? (['grid'] as const) : [])];
-}
-
 // Every plot of a file shares one source, so no single screen may cancel it. It goes when the file's survey does.
 const sources = new WeakMap<Survey, Promise<PlotSource>>();
 
-/** Prepares one of the kinds of plot that `plotKindsOf` gives. */
+export function sharedSource(inventory: Inventory, survey: Survey): Promise<PlotSource> {
+  if (!sources.has(survey)) {
+    const source = plotSource({ inventory, analysis: { survey } }, createJob());
+    source.catch(() => sources.delete(survey));
+    sources.set(survey, source);
+  }
+  return sources.get(survey)!;
+}
+
+/** Prepares a file's map or grid plot. The last stays `shown` until the next is ready, so that it keeps its zoom. */
 export function usePlot(
-  { inventory, analysis: { survey } }: OpenedFile,
-  { kind, layers, marked }: PlotChoice,
+  { inventory, samples, analysis: { survey } }: OpenedFile,
+  { kind, layers, colouring, marked, outlines }: PlotRequest & Overlays,
 ) {
-  return useTask<PreparedPlot>(
+  const task = useTask<PreparedPlot>(
     useCallback(
       async (job) => {
-        if (!sources.has(survey))
-          sources.set(survey, plotSource({ inventory, analysis: { survey } }, createJob()));
-        const source = await sources.get(survey)!;
-        const shown = layers ?? defaultLayers(source.survey);
-        const plot = await (kind === 'map' ? mapPlot(source, shown, job) : gridPlot(source, job));
+        const source = await sharedSource(inventory, survey);
+        let plot = await plotOf(source, samples, { kind, layers, colouring }, job);
         if (!plot) throw new Error('The headers hold nothing to plot.');
+        if (outlines && plot.kind === 'map') plot = await withOutlines(plot, outlines, job);
         return { source, plot: marked ? await markFinding(plot, source, marked, job) : plot };
       },
-      [inventory, survey, kind, layers, marked],
+      [inventory, samples, survey, kind, layers, colouring, marked, outlines],
     ),
   );
+  const [last, setLast] = useState<PreparedPlot>();
+  if (task.result && task.result !== last) setLast(task.result);
+  return { task, shown: task.failure ? undefined : last };
 }

@@ -10,7 +10,7 @@ import { type Layer, LAYER_COLUMNS, positionsOf, samplePositioned } from '../pos
 import type { LineEnd, MeasuredLine } from '../Survey';
 import { type Course, followPath } from './followPath';
 import { misplacedShots } from './misplacedShots';
-import { type PathSurvey, stationsOf, tracePath } from './Path';
+import { type Path, type PathSurvey, stationsOf, tracePath } from './Path';
 
 export interface Navigation {
   layer: Layer;
@@ -37,6 +37,26 @@ async function tracesAt(
   return traces;
 }
 
+/** The path of one layer's positions, and what is wrong with it. */
+export async function followLayer(
+  inventory: Inventory,
+  survey: PathSurvey,
+  layer: Layer,
+  sample: HeaderTable,
+  job: Job,
+): Promise<{ path: Path; course: Course | null }> {
+  const { coordinates } = survey;
+  const sampled = await toPlane(coordinates, positionsOf(sample, layer), job);
+  const rows = samplePositioned(sampled, 64);
+  const origin = [sampled.x, sampled.y].map(
+    (values) => bulkOf(rows.map((row) => values[row])).middle,
+  ) as Point;
+  const path = await tracePath(inventory, survey, layer, origin, job);
+  const course = await followPath(path, job);
+  if (course && survey.kind === 'shots') course.faults = await misplacedShots(path, course, job);
+  return { path, course };
+}
+
 /** Follows a line, or the sources of a run of shots. */
 export async function navigate(
   inventory: Inventory,
@@ -46,14 +66,7 @@ export async function navigate(
   job: Job,
 ): Promise<Navigation> {
   const { coordinates } = survey;
-  const sampled = await toPlane(coordinates, positionsOf(sample, layer), job);
-  const rows = samplePositioned(sampled, 64);
-  const origin = [sampled.x, sampled.y].map(
-    (values) => bulkOf(rows.map((row) => values[row])).middle,
-  ) as Point;
-  const path = await tracePath(inventory, survey, layer, origin, job.part(0, 0.6));
-  const course = await followPath(path, job);
-  if (course && survey.kind === 'shots') course.faults = await misplacedShots(path, course, job);
+  const { path, course } = await followLayer(inventory, survey, layer, sample, job.part(0, 0.6));
   if (!course || course.isScattered) return { layer, course, line: null };
 
   const { first, last, length, spacing } = course;

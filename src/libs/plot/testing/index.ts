@@ -1,17 +1,28 @@
-import { imported } from '@/src/libs/analysis/testing';
+import { analysed, imported } from '@/src/libs/analysis/testing';
 import { writeSegy } from '@/src/libs/synthetic';
 import { createJob } from '@/src/utils/job';
 
-import { areaOf, defaultLayers, drawPlot, fitView, gridPlot, mapPlot, plotSource } from '..';
+import { areaOf, drawPlot, fitView, plotOf, plotSource } from '..';
 import { toScreen } from '../view';
+
+export { lineHeaders, shotHeaders } from './headers';
 
 /** A file with these trace headers, and both its plots. */
 export async function plotted(headers, spec = {}) {
   const bytes = writeSegy({ samplesPerTrace: 1, traces: headers.map((header) => ({ header })), ...spec });
-  const file = await imported(bytes);
-  const source = await plotSource(file, createJob());
-  const map = await mapPlot(source, defaultLayers(source.survey), createJob());
-  return { file, source, map, grid: await gridPlot(source, createJob()) };
+  return plotsOf(await imported(bytes));
+}
+
+/** A file whose traces are `{ header, samples }`, with its samples read. */
+export function measured(traces, options = {}) {
+  return analysed(writeSegy({ samplesPerTrace: traces[0].samples.length, traces }), options);
+}
+
+/** `mostPoints` thins a small file as a large one is. */
+export async function plotsOf(file, { mostPoints = undefined, ...request }: any = {}) {
+  const source = await plotSource(file, createJob(), mostPoints);
+  const plot = (kind): Promise<any> => plotOf(source, file.samples, { kind, ...request }, createJob());
+  return { file, source, map: await plot('map'), grid: await plot('grid') };
 }
 
 /** A plot as a phone shows it, fitted unless `change` moves the view. */
@@ -50,3 +61,6 @@ export async function onPhone(plot, change = (view, _area) => view) {
       })?.fill,
   };
 }
+
+export const labelsOf = (plot) => plot.legend.map(({ label }) => label);
+export const isNear = (dot, [x, y]) => Math.hypot(dot.x - x, dot.y - y) < 0.3;

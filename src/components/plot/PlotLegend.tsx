@@ -1,28 +1,29 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Row, space, Text } from '@/components';
-import { Shapes } from '@/src/components/plot';
-import { describeFar, type Plot, SWATCH } from '@/src/libs/plot';
+import { type Plot, SWATCH } from '@/src/libs/plot';
+
+import { Shapes } from './Shapes';
 
 /** The key to a plot, and what it leaves out. */
-export function PlotLegend({ plot }: { plot: Plot }) {
-  const far = describeFar(plot);
+export function PlotLegend({ plot: { ramp, legend, caveats, notes } }: { plot: Plot }) {
   return (
     <View style={styles.legend}>
+      {ramp && <Shapes shapes={ramp.shapes} width={ramp.width} height={ramp.height} />}
       <View style={styles.entries}>
-        {plot.legend.map(({ label, swatch }) => (
-          <Row key={label} gap="xs">
+        {legend.map(({ label, swatch }, index) => (
+          <Row key={index} gap="xs">
             <Shapes shapes={swatch} width={SWATCH} height={SWATCH} />
             <Text variant="caption">{label}</Text>
           </Row>
         ))}
       </View>
-      {far && (
-        <Text variant="captionStrong" color="warn">
-          {far}
+      {caveats.map((caveat, index) => (
+        <Text key={index} variant="captionStrong" color="warn">
+          {caveat}
         </Text>
-      )}
-      {plot.notes.map((note) => (
+      ))}
+      {notes.map((note) => (
         <Text key={note} variant="caption" color="inkMuted">
           {note}
         </Text>

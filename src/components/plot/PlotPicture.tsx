@@ -3,8 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Plot, Rect } from '@/src/libs/plot';
 
-import { PLOT_TITLES } from './usePlot';
-
 interface Props {
   plot: Plot;
   area: Rect;
@@ -15,7 +13,8 @@ interface Props {
 
 export function PlotPicture({ plot, area, children, furniture }: Props) {
   const { x, y, width, height } = area;
-  const label = `${PLOT_TITLES[plot.kind]}: ${plot.legend.map((entry) => entry.label).join(', ')}`;
+  const { title, ramp, legend } = plot;
+  const label = `${title}: ${[...(ramp ? [ramp.description] : []), ...legend.map((entry) => entry.label)].join(', ')}`;
   return (
     <View accessible role="img" aria-label={label} style={styles.picture}>
       <View style={[styles.area, { left: x, top: y, width, height }]}>{children}</View>
