@@ -49,10 +49,10 @@ test('a line shows its steps on QC and on the navigation finding, and no empty s
 
 test('a line with a missing CDP shows its strip, and a tap on the map names the CDP', async ({ page }) => {
   await openFile(page, fileOf(lineHeaders(200).filter((_, at) => at !== 70)), 'QC');
-  await expect(picture(page, /^CDPs along the line:.*Missing CDP/)).toBeVisible();
+  await expect(picture(page, /^CDPs along the line: RMS.*Missing CDP/)).toBeVisible();
   const hole = picture(page, /^Map:/).locator('path[stroke="#A86400"]');
   await picture(page, /^Map:/).scrollIntoViewIfNeeded();
-  const { x, y } = await hole.evaluate((path) => path.getBoundingClientRect().toJSON());
-  await page.touchscreen.tap(x, y);
+  const { x, y, width, height } = await hole.evaluate((path) => path.getBoundingClientRect().toJSON());
+  await page.touchscreen.tap(x + width / 2, y + height / 2);
   await expect(shown(page, 'No trace at CDP 1071')).toBeVisible();
 });

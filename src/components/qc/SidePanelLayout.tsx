@@ -44,7 +44,7 @@ const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
   wide: { flexDirection: 'row' },
   above: { borderBottomWidth: 1, borderColor: colors.rule },
-  beside: { width: '36%', borderRightWidth: 1, borderColor: colors.rule },
+  beside: { width: '36%', maxWidth: 340, borderRightWidth: 1, borderColor: colors.rule },
   about: { paddingHorizontal: space.lg, paddingTop: space.xs },
   control: { paddingHorizontal: space.lg, paddingVertical: space.sm },
   legendBeside: { paddingHorizontal: space.xs, paddingTop: space.md },

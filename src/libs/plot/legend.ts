@@ -77,7 +77,7 @@ export function captionsOf(
         : []),
       ...(blocks
         ? [
-            `Traces are drawn in blocks of about ${formatCount(blocks.traces)}. Each shows its most unusual one, and marks are exact.`,
+            `Traces are drawn in blocks of about ${formatCount(blocks.traces)}. Each shows its most unusual one.`,
           ]
         : []),
     ],

@@ -1,7 +1,8 @@
-import { quantile, range } from 'd3-array';
+import { range } from 'd3-array';
 import { format } from 'd3-format';
 
 import { formatCount } from '@/src/utils/formatNumber';
+import { quantile } from '@/src/utils/quantile';
 
 import { RAMP_CODE, RAMP_PAINTS, SILENT_CODE } from './palette';
 
@@ -20,7 +21,7 @@ const LEAST_AMPLITUDE_STEP = Math.log(1.15);
 
 /** The ramp about the median of some sampled levels. Its two end colours take all that lies beyond. */
 function rampAbout(levels: number[], stepOf: (spread: number) => number, write: (level: number) => string) {
-  const [low, middle, high] = [0.1, 0.5, 0.9].map((share) => quantile(levels, share) ?? 0);
+  const [low, middle, high] = [0.1, 0.5, 0.9].map((share) => quantile(levels, share, (level) => level) ?? 0);
   const step = stepOf((high - low) / USUAL_STEPS);
   const [reach, centre] = [MIDDLE, RAMP_CODE + MIDDLE];
   return {
