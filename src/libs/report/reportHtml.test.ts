@@ -48,7 +48,7 @@ test('says what it could not draw', async () => {
 
 test('draws the grid where there are no positions, and nothing where there are no numbers either', async () => {
   const traces = [1, 2, 3, 4].map((crossline) => ({ header: { 189: 1, 193: crossline } }));
-  expect(await reportOf(await analysedFile({ traces }))).toContain('<h2>Inline/crossline grid</h2><svg');
+  expect(await reportOf(await analysedFile({ traces }))).toContain('<h2>Crosslines along the line</h2><svg');
   expect(await reportOf(await analysedFile({ traces: [{}, {}] }))).not.toContain('<svg');
 });
 
