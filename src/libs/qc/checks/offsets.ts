@@ -76,7 +76,7 @@ and velocities are worked out from these offsets.`,
           if (cells[row] < 0 || !isComparable(sourceX[row], sourceY[row], receiverX[row], receiverY[row]))
             continue;
           const distance = Math.hypot(east, north);
-          example ||= `states ${formatMeasure(offset[row])}, but they are ${formatDistance(distance, coordinates)} apart`;
+          example ||= `states ${formatMeasure(offset[row])} for a distance of ${formatDistance(distance, coordinates)}`;
           pick(row, Math.abs(distance - stated));
         }
       },
