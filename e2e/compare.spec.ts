@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { binHeader, surveyBins, writeSegy } from '../src/libs/synthetic';
+import { share } from './support/downloads';
 import { importFile, libraryRow, shown, stackFile } from './support/files';
 import { eventIn, expectNear, expectPlot, range, SCALE, wheel } from './support/plot';
 import { expect, test } from './support/test';
@@ -26,6 +27,28 @@ test('acceptance 9: the sample interval row is highlighted as different', async 
   await expect(row).toContainText('3217–3218');
   await expect(row).toHaveCSS('background-color', 'rgb(251, 238, 211)');
   await expect(page.getByRole('group', { name: 'Samples per trace differs' })).toHaveCount(0);
+});
+
+test('a moved, reversed and weaker line is told in words, drawn and shared', async ({ page }) => {
+  const line = (east: number, gain: number, shift: number) => {
+    const traces = surveyBins({ inlines: 1, crosslines: 60 }).map((bin) => ({
+      header: { ...binHeader({ ...bin, x: bin.x + east }), 21: bin.crossline, 189: 0, 193: 0 },
+      samples: range(80).map((row) => gain * (row - 30 - shift) * Math.exp(-((row - 30 - shift) ** 2) / 8)),
+    }));
+    return writeSegy({ samplesPerTrace: 80, sampleIntervalUs: 4000, traces });
+  };
+  await compare(page, line(0, 1, 0), line(233, -0.002, 2));
+  const findings = [
+    'All 60 traces moved 233 m in B: 233 m east.',
+    'B is reversed, 8 ms later and 500 times weaker.',
+  ];
+  for (const finding of findings) await expect(shown(page, finding)).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Amplitude spectrum' })).toBeVisible();
+  await expect(page.getByText('No differences')).toHaveCount(0);
+
+  const { name, bytes } = await share(page);
+  expect(name).toBe('final comparison.html');
+  for (const finding of findings) expect(String(bytes)).toContain(finding);
 });
 
 test('a side that is not decoded still compares, and is drawn after one tap', async ({ page }) => {

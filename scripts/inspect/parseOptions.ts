@@ -37,6 +37,7 @@ const OPTIONS = {
   whole: { type: 'boolean', default: false },
   map: { type: 'string', default: '' },
   kind: { type: 'string' },
+  compare: { type: 'string' },
   format: { type: 'string' },
   'samples-per-trace': { type: 'string' },
   'interval-us': { type: 'string' },
@@ -47,6 +48,8 @@ export interface Request {
   files: string[];
   options: ReadOptions;
   withSamples: boolean;
+  /** File A of a comparison, in which each of `files` is B. */
+  compareWith?: string;
 }
 
 /** Throws with what is wrong, in words for the user. */
@@ -72,5 +75,5 @@ export function parseOptions(args: string[]): Request {
     kind,
     wholeFile: values.whole,
   };
-  return { files, options, withSamples: values.samples };
+  return { files, options, withSamples: values.samples, compareWith: values.compare };
 }

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { makeStyles, Screen, SegmentedControl, space } from '@/components';
 import { LinkedDisplays } from '@/src/components/display';
@@ -18,6 +18,8 @@ export function ComparisonViews({ left, right }: { left: FileRecord; right: File
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
   const [showsDisplays, setShowsDisplays] = useState(false);
+  const [hasShownDisplays, setHasShownDisplays] = useState(false);
+  if (showsDisplays && !hasShownDisplays) setHasShownDisplays(true);
   const [isCramped, setIsCramped] = useState(false);
   // On its side a phone has no height to spare, but its header has room.
   const isWide = width > height;
@@ -35,22 +37,28 @@ export function ComparisonViews({ left, right }: { left: FileRecord; right: File
   return (
     <>
       <Stack.Screen options={{ headerRight: isWide ? () => switcher : undefined }} />
-      {!isWide && !isCramped && switcher}
-      {showsDisplays ? (
-        <WithFile id={left.id}>
-          {(upper) => (
-            <WithFile id={right.id}>
-              {(lower) => (
-                <Screen layout="fill">
-                  <LinkedDisplays files={[upper, lower]} onCramped={setIsCramped} />
-                </Screen>
-              )}
-            </WithFile>
-          )}
-        </WithFile>
-      ) : (
-        <DifferencesView left={left} right={right} />
-      )}
+      {!isWide && !(isCramped && showsDisplays) && switcher}
+      <WithFile id={left.id}>
+        {(a) => (
+          <WithFile id={right.id}>
+            {(b) => (
+              // Both stay as they were left. The displays also keep their size, so Differences covers them.
+              <View style={styles.fill}>
+                {hasShownDisplays && (
+                  <View style={styles.fill} aria-hidden={!showsDisplays}>
+                    <Screen layout="fill">
+                      <LinkedDisplays files={[a, b]} onCramped={setIsCramped} />
+                    </Screen>
+                  </View>
+                )}
+                <View style={[StyleSheet.absoluteFill, showsDisplays && styles.hidden]}>
+                  <DifferencesView a={a} b={b} />
+                </View>
+              </View>
+            )}
+          </WithFile>
+        )}
+      </WithFile>
     </>
   );
 }
@@ -63,5 +71,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
+  fill: { flex: 1 },
+  hidden: { display: 'none' },
   inHeader: { width: 260, marginHorizontal: space.sm },
 }));

@@ -6,13 +6,13 @@ import type { Difference, Reading } from '@/src/libs/compare';
 
 const spoken = ({ value, meaning }: Reading): string => (meaning ? `${value} (${meaning})` : value);
 
-export function DifferenceRow({ label, bytes, left, right }: Difference) {
+export function DifferenceRow({ label, bytes, detail, isText, left, right }: Difference) {
   const styles = useStyles();
   return (
     <View
       accessible
       role="group"
-      aria-label={`${label} differs: A ${spoken(left)}, B ${spoken(right)}`}
+      aria-label={`${label} differs: A ${spoken(left)}, B ${spoken(right)}${detail ? `. ${detail}` : ''}`}
       style={styles.row}
     >
       <Row>
@@ -26,14 +26,15 @@ export function DifferenceRow({ label, bytes, left, right }: Difference) {
           </Text>
         ) : null}
       </Row>
-      <View style={styles.sides}>
+      {detail ? <Text variant="caption">{detail}</Text> : null}
+      <View style={!isText && styles.sides}>
         {Object.entries({ A: left, B: right }).map(([side, { value, meaning }]) => (
-          <View key={side} style={[styles.fill, styles.side]}>
+          <View key={side} style={[!isText && styles.fill, styles.side]}>
             <Text variant="captionStrong" color="warn" style={styles.letter}>
               {side}
             </Text>
             <View style={styles.fill}>
-              <Text variant="mono">{value}</Text>
+              <Text variant={isText ? 'monoSmall' : 'mono'}>{value}</Text>
               {meaning ? (
                 <Text variant="caption" color="inkMuted">
                   {meaning}

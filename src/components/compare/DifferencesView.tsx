@@ -1,86 +1,77 @@
-import { useCallback } from 'react';
+import { type ReactNode, useCallback } from 'react';
 
-import { Button, KeyValue, Notice, Panel, Screen, Text, useToast } from '@/components';
-import { FailureNotice, TaskPending, useServices, useTask } from '@/src/components/shared';
+import { KeyValue, Notice, Panel, ProgressBar, Screen } from '@/components';
+import { ChartView, StillPlot } from '@/src/components/plot';
+import { type OpenedFile, TaskPending, useTask } from '@/src/components/shared';
 import { isPartial } from '@/src/libs/analysis';
-import { compareFiles, SECTION_TITLES, type SectionId, summaryOf } from '@/src/libs/compare';
-import type { FileRecord } from '@/src/libs/db';
+import { compareFiles, compareTables, isQuiet, type Pair, sectionsOf } from '@/src/libs/compare';
 import { boundNotice } from '@/src/libs/report';
+import { formatCount } from '@/src/utils/formatNumber';
 
-import { useSaveComparisonMutation } from './comparisonsApi';
-import { DifferenceRow } from './DifferenceRow';
+import { ComparisonActions } from './ComparisonActions';
+import { SectionPanel } from './SectionPanel';
 
-export function DifferencesView({ left, right }: { left: FileRecord; right: FileRecord }) {
-  const { library } = useServices();
-  const task = useTask(
-    useCallback(
-      async () => compareFiles(await library.openFile(left.id), await library.openFile(right.id)),
-      [library, left, right],
-    ),
+export function DifferencesView({ a, b }: { a: OpenedFile; b: OpenedFile }) {
+  const files: Pair<OpenedFile> = [a, b];
+  // The tables are there at once, and can be read while the traces are compared.
+  const quick = useTask(useCallback((job) => compareTables([a, b], job), [a, b]));
+  const tables = quick.result;
+  const full = useTask(
+    useCallback(async (job) => tables && compareFiles([a, b], tables, job), [a, b, tables]),
   );
-  const [saveComparison, { error, isLoading }] = useSaveComparisonMutation();
-  const toast = useToast();
-  const comparison = task.result;
-  if (!comparison) {
+  if (!tables) {
     return (
       <Screen>
-        <TaskPending title="Comparing" task={task} />
+        <TaskPending title="Comparing" task={quick} />
       </Screen>
     );
   }
 
-  const save = async (): Promise<void> => {
-    const pair = { leftFileId: left.id, rightFileId: right.id };
-    if (!(await saveComparison({ ...pair, diffSummary: summaryOf(comparison) })).error)
-      toast('Comparison saved');
+  const comparison = full.result;
+  const sections = comparison?.sections ?? sectionsOf(tables);
+  const same = sections.filter(isQuiet);
+  const pictures: Record<string, ReactNode> = {
+    traces: comparison?.map && <StillPlot plot={comparison.map} mostHeight={220} />,
+    samples: comparison?.spectra && <ChartView chart={comparison.spectra} height={180} />,
   };
-  const sides = Object.entries({ A: left, B: right });
-
   return (
-    <Screen
-      footer={
-        <>
-          <FailureNotice error={error} />
-          <Button label="Save comparison" busy={isLoading} onPress={save} />
-        </>
-      }
-    >
+    <Screen footer={comparison && <ComparisonActions files={files} comparison={comparison} />}>
       <Panel>
-        {sides.map(([side, record]) => (
-          <KeyValue key={side} label={`File ${side}`} value={record.name} />
+        {files.map(({ record }, side) => (
+          <KeyValue key={side} label={`File ${'AB'[side]}`} value={record.name} />
         ))}
       </Panel>
-      {sides.map(
-        ([side, { summary }]) =>
+      {comparison ? (
+        <Notice tone={comparison.tone} title={comparison.headline} message={comparison.scope} />
+      ) : full.failure ? (
+        <TaskPending title="Comparing" task={full} />
+      ) : (
+        <ProgressBar label="Comparing the traces" fraction={full.progress} />
+      )}
+      {files.map(
+        ({ record: { summary } }, side) =>
           isPartial(summary) && (
             <Notice
               key={side}
               tone="warn"
-              title={`File ${side} is partial`}
+              title={`File ${'AB'[side]} is partial`}
               message={boundNotice(summary.coverage.headers)}
             />
           ),
       )}
-      {(Object.keys(SECTION_TITLES) as SectionId[]).map((section) => {
-        const { rows, sameCount } = comparison[section];
-        return (
-          <Panel
-            key={section}
-            label={SECTION_TITLES[section]}
-            aside={
-              <Text
-                variant="caption"
-                color="inkMuted"
-              >{`${rows.length} different, ${sameCount} the same`}</Text>
-            }
-          >
-            {rows.length === 0 && <KeyValue tone="pass" label="No differences" value="" />}
-            {rows.map((row) => (
-              <DifferenceRow key={row.label} {...row} />
-            ))}
-          </Panel>
-        );
-      })}
+      {sections.map(
+        (section) =>
+          !isQuiet(section) && (
+            <SectionPanel key={section.id} section={section} picture={pictures[section.id]} />
+          ),
+      )}
+      {same.length > 0 && (
+        <Panel label="The same in both">
+          {same.map(({ id, title, sameCount }) => (
+            <KeyValue key={id} label={title} value={formatCount(sameCount)} unit="compared" />
+          ))}
+        </Panel>
+      )}
     </Screen>
   );
 }

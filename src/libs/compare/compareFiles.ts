@@ -1,73 +1,43 @@
-import { type AnalysedFile } from '@/src/libs/analysis';
-import { describeSurvey } from '@/src/libs/geometry';
-import { countAffected, findCheck, SEVERITY_NAMES } from '@/src/libs/qc';
-import { describeFile } from '@/src/libs/report';
-import { binaryHeaderRows, revisionLabel } from '@/src/libs/segy';
+import { sum } from 'd3-array';
 
-import { type Differences, differencesOf, type Side } from './differencesOf';
+import type { AnalysedFile } from '@/src/libs/analysis';
+import { verticalUnitOf } from '@/src/libs/segy';
+import { countOf } from '@/src/utils/formatNumber';
+import type { Job } from '@/src/utils/job';
 
-export const SECTION_TITLES = { binary: 'Binary header', qc: 'QC', survey: 'Survey', summary: 'Summary' };
+import type { Tables } from './compareTables';
+import { compareTraces, type TraceComparison } from './compareTraces';
+import { comparisonPictures, type Pictures } from './comparisonPictures';
+import { describeSamples } from './describeSamples';
+import { describeScope } from './describeScope';
+import { describeTraces } from './describeTraces';
+import type { Pair } from './matchTraces';
+import { type Section, sectionsOf } from './Section';
 
-export type SectionId = keyof typeof SECTION_TITLES;
-export type Comparison = Record<SectionId, Differences>;
-/** How many lines differ in each section. */
-export type DiffSummary = Record<SectionId, number>;
-
-export type ComparedFile = Pick<AnalysedFile, 'segy' | 'analysis'>;
-
-const NONE = { value: '–' };
-
-async function binarySide({ segy }: ComparedFile): Promise<Side> {
-  const revision = revisionLabel(segy.layout);
-  return {
-    entries: (await binaryHeaderRows(segy)).map(({ key, name, bytes, raw, meaning }) => ({
-      label: name,
-      bytes,
-      value: raw,
-      meaning,
-      // Writers spell the same revision in several ways.
-      identity: key === 'revision' ? revision : raw,
-    })),
-    // A field that one revision lacks is the same as that field left unset in the other.
-    absent: { ...NONE, meaning: `Not in revision ${revision}`, identity: '0' },
-  };
+/** All that the screen and the PDF show. */
+export interface Comparison extends Pictures {
+  headline: string;
+  /** Green only when nothing differs and no trace was left out. */
+  tone: 'pass' | 'warn' | 'info';
+  scope: string;
+  sections: Section[];
+  traces: TraceComparison;
 }
 
-function qcSide({ analysis }: ComparedFile): Side {
-  const entries = analysis.findings.map((finding) => ({
-    // The title that the check has for every kind of data, so that files of two kinds line up.
-    label: findCheck(finding.check)!.title,
-    value: SEVERITY_NAMES[finding.severity],
-    meaning: finding.count > 0 ? countAffected(finding) : '',
-    identity: `${finding.severity} ${finding.count}`,
-  }));
-  return { entries, absent: NONE };
-}
-
-/** Compares values, never bytes, so files of any revision and byte order can be held against each other. */
-export async function compareFiles(left: ComparedFile, right: ComparedFile): Promise<Comparison> {
-  const compare = (sideOf: (file: ComparedFile) => Side): Differences =>
-    differencesOf(sideOf(left), sideOf(right));
-  const binary = differencesOf(await binarySide(left), await binarySide(right));
-  binary.rows.sort((a, b) => parseInt(a.bytes!, 10) - parseInt(b.bytes!, 10));
-  // The summary restates some of the binary header, and a difference is listed once.
-  const listed = new Set(binary.rows.map(({ label }) => label));
-  return {
-    binary,
-    qc: compare(qcSide),
-    survey: compare(({ analysis }) => ({ entries: describeSurvey(analysis.survey), absent: NONE })),
-    summary: compare(({ segy, analysis }) => ({
-      entries: describeFile(segy.layout, analysis.survey).filter(({ label }) => !listed.has(label)),
-      absent: NONE,
-    })),
-  };
-}
-
-export function summaryOf({ binary, qc, survey, summary }: Comparison): DiffSummary {
-  return {
-    binary: binary.rows.length,
-    qc: qc.rows.length,
-    survey: survey.rows.length,
-    summary: summary.rows.length,
-  };
+/** Completes the tables, which are quick to compare, with what takes a pass over both files. */
+export async function compareFiles(files: Pair<AnalysedFile>, tables: Tables, job: Job): Promise<Comparison> {
+  const traces = await compareTraces(files, job.part(0, 0.95));
+  const sections = sectionsOf({
+    ...tables,
+    traces: describeTraces(files, traces),
+    samples: describeSamples(traces, verticalUnitOf(files[0].options)),
+    fields: traces.fields,
+  });
+  const { text: scope, isWhole } = describeScope(files, traces);
+  const count = sum(sections, (section) => section.count);
+  const found = { scope, sections, traces, ...(await comparisonPictures(files, traces, job.part(0.95, 1))) };
+  if (count > 0) return { ...found, headline: countOf(count, 'difference'), tone: 'warn' };
+  return isWhole
+    ? { ...found, headline: 'No differences', tone: 'pass' }
+    : { ...found, headline: 'No differences in the part compared', tone: 'info' };
 }

@@ -20,6 +20,10 @@ export interface Side {
 export interface Difference {
   label: string;
   bytes?: string;
+  /** How widely it differs. */
+  detail?: string;
+  /** The values are lines of text, to be read one above the other. */
+  isText?: boolean;
   left: Reading;
   right: Reading;
 }
@@ -27,6 +31,8 @@ export interface Difference {
 export interface Differences {
   rows: Difference[];
   sameCount: number;
+  /** Differences past the most that are listed. */
+  unlisted?: number;
 }
 
 /** The lines that differ between two tables, matched by label. */

@@ -1,9 +1,6 @@
-export {
-  compareFiles,
-  type ComparedFile,
-  type DiffSummary,
-  SECTION_TITLES,
-  type SectionId,
-  summaryOf,
-} from './compareFiles';
+export { compareFiles, type Comparison } from './compareFiles';
+export { compareTables } from './compareTables';
+export { comparisonHtml } from './comparisonHtml';
 export type { Difference, Reading } from './differencesOf';
+export type { Pair } from './matchTraces';
+export { type DiffSummary, isQuiet, type Remark, type Section, sectionsOf, summaryOf } from './Section';

@@ -1,4 +1,5 @@
 export { CHECKS, findCheck } from './checks';
+export { listSome } from './describePlaces';
 export {
   countAffected,
   type Finding,

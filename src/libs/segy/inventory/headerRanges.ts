@@ -1,11 +1,10 @@
 import { extentOf } from '@/src/utils/extentOf';
 import type { Job } from '@/src/utils/job';
 
-import { afterStandardHeader, EXTENSION_FIELDS } from '../fields/extensionFields';
 import type { Segy } from '../Segy';
 import type { ByteMapping } from './byteMapping';
 import { forEachHeaderBlock } from './headerBlocks';
-import { type TraceField, traceFieldsUnder } from './mappedFields';
+import { type TraceField, traceFieldsOf } from './mappedFields';
 import { readColumn } from './readColumn';
 
 /** The raw values that a field takes over the scanned traces. Its `start` is counted from the trace's start. */
@@ -21,15 +20,6 @@ export interface HeaderRange {
 
 const MOST_STRETCHES = 500;
 
-function fieldsOf({ layout }: Segy, mapping: ByteMapping): TraceField[] {
-  const extension = Object.values(EXTENSION_FIELDS).map((field) => ({
-    ...field,
-    ...afterStandardHeader(field),
-    name: `${field.name} (extension 1)`,
-  }));
-  return [...traceFieldsUnder(mapping), ...(layout.hasExtension ? extension : [])];
-}
-
 /** Over the first `count` traces, the range of each field that is mapped, or is not zero throughout. */
 export async function headerRanges(
   segy: Segy,
@@ -38,7 +28,7 @@ export async function headerRanges(
   job: Job,
 ): Promise<HeaderRange[]> {
   const stretches = Math.min(count, MOST_STRETCHES);
-  const ranges = fieldsOf(segy, mapping).map((field) => ({
+  const ranges = traceFieldsOf(segy.layout, mapping).map((field) => ({
     field,
     first: 0,
     last: 0,

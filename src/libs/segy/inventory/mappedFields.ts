@@ -1,3 +1,4 @@
+import { afterStandardHeader, EXTENSION_FIELDS } from '../fields/extensionFields';
 import { byteRange, type FieldPosition, type HeaderField, sizeOf } from '../fields/HeaderField';
 import { TRACE_FIELDS } from '../fields/traceFields';
 import {
@@ -31,4 +32,14 @@ export function traceFieldsUnder(mapping: ByteMapping): TraceField[] {
   );
   const kept = standard.filter((field) => !mapped.some((position) => covers(position, field)));
   return [...kept, ...mapped].sort((a, b) => a.start - b.start);
+}
+
+/** The same, followed by those of extension 1 where the file has it. */
+export function traceFieldsOf(layout: { hasExtension: boolean }, mapping: ByteMapping): TraceField[] {
+  const extension = Object.values(EXTENSION_FIELDS).map((field) => ({
+    ...field,
+    ...afterStandardHeader(field),
+    name: `${field.name} (extension 1)`,
+  }));
+  return [...traceFieldsUnder(mapping), ...(layout.hasExtension ? extension : [])];
 }
