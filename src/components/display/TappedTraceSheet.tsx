@@ -7,6 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { IconButton, KeyValue, makeStyles, radius, Row, space, Text, useBackButton } from '@/components';
 import { TraceHeaderSheet } from '@/src/components/headers';
 import type { OpenedFile } from '@/src/components/shared';
+import { describeLine } from '@/src/libs/display';
 import { VERTICAL_UNITS } from '@/src/libs/segy';
 import { formatCount, formatMeasure } from '@/src/utils/formatNumber';
 import type { TappedTrace } from './useTraceMark';
@@ -64,7 +65,10 @@ export function TappedTraceSheet({ file, tapped, onClose }: Props) {
         <View style={styles.grip} />
         <Row gap="xs">
           <View style={styles.fill}>
+            <Row wrap style={styles.readings}>
             <Text role="heading" variant="strong">{`Trace ${formatCount(tapped.trace + 1)}`}</Text>
+            {tapped.line && <Text variant="caption" color="inkMuted">{describeLine(tapped.line)}</Text>}
+            </Row>
             <Row wrap style={styles.readings}>
               {readings.map(({ label, value }) => (
                 <Text key={label} variant="caption" color="inkMuted">
@@ -88,6 +92,7 @@ const useStyles = makeStyles(({ colors }) => ({
     left: 0,
     right: 0,
     bottom: 0,
+    minHeight: '100%',
     paddingLeft: space.lg,
     paddingRight: space.xs,
     paddingVertical: space.xs,

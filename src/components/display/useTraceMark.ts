@@ -14,6 +14,7 @@ import type { Pane } from './openPane';
 export interface TappedTrace {
   pane: number;
   trace: number;
+  line: Section['line'];
   /** Null beyond the trace's ends. */
   sample: ProbedSample | null;
   timeUnit: Section['timeUnit'];
@@ -43,7 +44,7 @@ export function useTraceMark(panes: Pane[] | undefined, markedTrace: number | un
     if (trace === GAP) return;
     const sample = await probeSample(section, column, touch.time);
     setOpening(undefined);
-    setTapped({ pane, trace, sample, timeUnit: section.timeUnit });
+    setTapped({ pane, trace, line: section.line, sample, timeUnit: section.timeUnit });
   }
 
   return { marks, tapped, tap, closeTapped: () => setTapped(null) };

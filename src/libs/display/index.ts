@@ -15,7 +15,7 @@ export { SECTION_SHADER, uniformsOf } from './sectionShader';
 export { isThinned } from './selectTraces';
 export { type Shading, shadingOf } from './shadingOf';
 export { shorten } from './shorten';
-export { describeSpectrum, spectrumChart, spectrumInView } from './spectrumInView';
+export { describeSpectrum, spectrumChart, spectrumInView, suggestedBand } from './spectrumInView';
 export { type LineSteps, stepsFrom } from './stepLine';
 export { columnTicks, timeTicks } from './ticks';
 export * from './viewport';

@@ -145,6 +145,15 @@ test('the spectrum is of the traces and times in view', async () => {
   expect([await peakIn(-0.5, 0), await peakIn(0.5, 1000)]).toEqual([20, 80]);
 });
 
+test('one trace far stronger than the rest does not decide the spectrum', async () => {
+  const traces = listOf(9, (trace) => ({
+    samples: listOf(256, (at) => (trace ? Math.sin((Math.PI * at) / 8) : 1e5 * Math.sin((Math.PI * at) / 2))),
+  }));
+  const gained = { section: await sectionOf({ samplesPerTrace: 256, traces }), agcWindowMs: null };
+  const view = { left: -0.5, right: 8.5, top: -2, bottom: 1022 };
+  expect((await spectrumInView(gained, view, createJob())).peakFrequency).toBe(15.625);
+});
+
 test.each([
   [[0, 0], 'zero'],
   [[NaN, NaN], 'not a number (NaN)'],

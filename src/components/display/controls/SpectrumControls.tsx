@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Row, Text, Toggle } from '@/components';
 import { ChartView } from '@/src/components/plot';
 import { FailureNotice, useTask } from '@/src/components/shared';
-import { describeSpectrum, frequencyUnitOf, spectrumChart, spectrumInView } from '@/src/libs/display';
-import { type Band, nyquistOf, type Spectrum } from '@/src/libs/signal';
+import { describeSpectrum, frequencyUnitOf, spectrumChart, spectrumInView, suggestedBand } from '@/src/libs/display';
+import { nyquistOf, type Spectrum } from '@/src/libs/signal';
 import type { Pane } from '../openPane';
 import type { ViewerStore } from '../viewerStore';
 import type { ControlsProps } from './ControlsProps';
@@ -41,11 +41,6 @@ export function SpectrumControls({ settings: { bandPass }, onChange, panes, stor
   if (sections.length === 0) return null;
 
   const nyquist = rounded(Math.max(...sections.map(({ interval }) => nyquistOf(interval))));
-  const peak = result?.[0]?.spectrum.peakFrequency || nyquist / 4;
-  const firstBand: Band = [
-    Number((peak / 3).toPrecision(1)),
-    Math.min(nyquist, Number((3 * peak).toPrecision(1))),
-  ];
   return (
     <>
       <View style={styles.chart}>
@@ -67,7 +62,7 @@ export function SpectrumControls({ settings: { bandPass }, onChange, panes, stor
           <Toggle
             label="Band-pass"
             value={!!bandPass}
-            onChange={(on) => onChange({ bandPass: on ? firstBand : null })}
+            onChange={(on) => onChange({ bandPass: on ? suggestedBand(result?.[0]?.spectrum, nyquist) : null })}
           />
         </View>
         {bandPass && (

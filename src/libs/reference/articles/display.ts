@@ -114,7 +114,7 @@ Compare uses one clip level for both files, the greater of the two, so that a ch
     tags: ['frequency', 'filter', 'Hz', 'dB', 'bandwidth', 'Nyquist', 'Butterworth', 'notch', 'ground roll'],
     body: `
 The amplitude spectrum shows how strong each frequency is in the traces and times in view. Zoom in to
-measure one part of a section. [AGC](gain-and-clip) is left out of it.
+measure one part of a section. Every trace counts alike, however strong, and [AGC](gain-and-clip) is left out.
 
 ## Reading it
 
