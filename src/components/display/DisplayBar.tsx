@@ -58,13 +58,14 @@ export function DisplayBar({
         <LineSlider line={line} stops={steps.stops} onChange={(chosen) => onChange({ line: chosen })} />
       </View>
     );
+  const note = notes.length > 0 && (
+    <Text variant="caption" color="inkMuted" style={styles.notes}>
+      {notes.join(' · ')}
+    </Text>
+  );
   return (
     <View style={styles.bar}>
-      {notes.length > 0 && (
-        <Text variant="caption" color="inkMuted" style={styles.notes}>
-          {notes.join(' · ')}
-        </Text>
-      )}
+      {!isWide && note}
       {!isWide && slider}
       <Row gap="xs">
         <View style={styles.parts}>
@@ -76,6 +77,7 @@ export function DisplayBar({
             />
           ))}
           {isWide && slider}
+          {isWide && note}
         </View>
         {onFit && <IconButton icon={Maximize} label="Fit to screen" onPress={onFit} />}
         {onOpenControls && <IconButton icon={SlidersHorizontal} label="Controls" onPress={onOpenControls} />}
@@ -86,8 +88,8 @@ export function DisplayBar({
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: { paddingHorizontal: space.xs, paddingVertical: 2, borderTopWidth: 1, borderColor: colors.rule },
-  parts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  parts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   slider: { paddingHorizontal: space.md },
   beside: { flexGrow: 8, flexBasis: 140 },
-  notes: { paddingHorizontal: space.md, paddingTop: space.xs },
+  notes: { paddingHorizontal: space.md, paddingTop: space.xs, flexShrink: 1 },
 }));

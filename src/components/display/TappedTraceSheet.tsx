@@ -66,8 +66,12 @@ export function TappedTraceSheet({ file, tapped, onClose }: Props) {
         <Row gap="xs">
           <View style={styles.fill}>
             <Row wrap style={styles.readings}>
-            <Text role="heading" variant="strong">{`Trace ${formatCount(tapped.trace + 1)}`}</Text>
-            {tapped.line && <Text variant="caption" color="inkMuted">{describeLine(tapped.line)}</Text>}
+              <Text role="heading" variant="strong">{`Trace ${formatCount(tapped.trace + 1)}`}</Text>
+              {tapped.line && (
+                <Text variant="caption" color="inkMuted">
+                  {describeLine(tapped.line)}
+                </Text>
+              )}
             </Row>
             <Row wrap style={styles.readings}>
               {readings.map(({ label, value }) => (

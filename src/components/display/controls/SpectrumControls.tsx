@@ -3,7 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Row, Text, Toggle } from '@/components';
 import { ChartView } from '@/src/components/plot';
 import { FailureNotice, useTask } from '@/src/components/shared';
-import { describeSpectrum, frequencyUnitOf, spectrumChart, spectrumInView, suggestedBand } from '@/src/libs/display';
+import {
+  describeSpectrum,
+  frequencyUnitOf,
+  spectrumChart,
+  spectrumInView,
+  suggestedBand,
+} from '@/src/libs/display';
 import { nyquistOf, type Spectrum } from '@/src/libs/signal';
 import type { Pane } from '../openPane';
 import type { ViewerStore } from '../viewerStore';
@@ -62,7 +68,9 @@ export function SpectrumControls({ settings: { bandPass }, onChange, panes, stor
           <Toggle
             label="Band-pass"
             value={!!bandPass}
-            onChange={(on) => onChange({ bandPass: on ? suggestedBand(result?.[0]?.spectrum, nyquist) : null })}
+            onChange={(on) =>
+              onChange({ bandPass: on ? suggestedBand(result?.[0]?.spectrum, nyquist) : null })
+            }
           />
         </View>
         {bandPass && (
