@@ -16,6 +16,8 @@ interface Props {
   panes: Pane[];
   settings: DisplaySettings;
   store: ViewerStore;
+  /** A sheet lies over it. It keeps its room, so that the section does not move. */
+  isCovered: boolean;
   onChange(change: Partial<DisplaySettings>): void;
   onError(error: Error): void;
   /** Left out while there is no picture. */
@@ -30,6 +32,7 @@ export function DisplayBar({
   panes,
   settings,
   store,
+  isCovered,
   onChange,
   onError,
   onFit,
@@ -64,7 +67,7 @@ export function DisplayBar({
     </Text>
   );
   return (
-    <View style={styles.bar}>
+    <View aria-hidden={isCovered} style={[styles.bar, isCovered && styles.covered]}>
       {!isWide && note}
       {!isWide && slider}
       <Row gap="xs">
@@ -88,6 +91,7 @@ export function DisplayBar({
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: { paddingHorizontal: space.xs, paddingVertical: 2, borderTopWidth: 1, borderColor: colors.rule },
+  covered: { opacity: 0, pointerEvents: 'none' },
   parts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   slider: { paddingHorizontal: space.md },
   beside: { flexGrow: 8, flexBasis: 140 },

@@ -160,6 +160,7 @@ export function SectionViewer(props: Props) {
           <DisplayBar
             {...{ files, settings, store }}
             panes={loaded.panes}
+            isCovered={!!tapped}
             onError={fail}
             onChange={change}
             onFit={limits ? () => glideTo(viewport, fit(limits)) : undefined}

@@ -96,7 +96,6 @@ const useStyles = makeStyles(({ colors }) => ({
     left: 0,
     right: 0,
     bottom: 0,
-    minHeight: '100%',
     paddingLeft: space.lg,
     paddingRight: space.xs,
     paddingVertical: space.xs,
