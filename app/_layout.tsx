@@ -26,6 +26,7 @@ export default function RootLayout() {
           <Stack.Screen name="file/[id]/records" options={fileScreenOptions('Records')} />
           <Stack.Screen name="file/[id]/plot" options={fileScreenOptions('Geometry')} />
           <Stack.Screen name="file/[id]/display" options={fileScreenOptions('Display')} />
+          <Stack.Screen name="file/[id]/slice" options={fileScreenOptions('Time slice')} />
           <Stack.Screen name="file/[id]/notes" options={{ title: 'Notes' }} />
           <Stack.Screen name="file/[id]/report" options={{ title: 'Report' }} />
           <Stack.Screen name="comparison" options={{ title: 'Comparison' }} />

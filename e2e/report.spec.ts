@@ -100,7 +100,7 @@ test('the display is exported as PNG', async ({ page }) => {
   await page.getByRole('button', { name: 'Export display as PNG' }).click();
   const { name, bytes } = await share(page);
   expect([name, bytes.toString('latin1', 1, 4), bytes.readUInt32BE(16)]).toEqual([
-    'survey display.png',
+    expect.stringMatching(/^survey display [\d-]{10} [\d.]{8}\.png$/),
     'PNG',
     1440,
   ]);

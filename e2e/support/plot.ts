@@ -20,7 +20,9 @@ async function plotOf(page: Page, pane = 0) {
   const image = PNG.sync.read(await section.screenshot());
   const channel = (x: number, y: number, index: number) => image.data[4 * (y * image.width + x) + index];
   const isFrame = (x: number, y: number) =>
-    Math.abs(channel(x, y, 0) - FRAME_GREY) < 12 && channel(x, y, 2) > channel(x, y, 0) + 10;
+    Math.abs(channel(x, y, 0) - FRAME_GREY) < 12 &&
+    channel(x, y, 1) > channel(x, y, 0) &&
+    channel(x, y, 2) > channel(x, y, 0) + 10;
   const ruled = (count: number, across: number, isOn: (line: number, at: number) => boolean) =>
     range(count).filter((line) => range(across).filter((at) => isOn(line, at)).length > 0.5 * across);
   const columns = ruled(image.width, image.height, isFrame);

@@ -3,7 +3,5 @@ import { DisplayExport } from '@/src/components/report';
 
 // Joined here, because the report already depends on the display.
 export default function Display() {
-  return (
-    <DisplayScreen headerAction={(file, snapshot) => <DisplayExport file={file} snapshot={snapshot} />} />
-  );
+  return <DisplayScreen headerAction={(file, capture) => <DisplayExport file={file} capture={capture} />} />;
 }

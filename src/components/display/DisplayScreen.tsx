@@ -1,8 +1,13 @@
-import { Stack, useLocalSearchParams } from 'expo-router';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
+import Expand from 'lucide-react-native/icons/expand';
+import Layers from 'lucide-react-native/icons/layers';
 import { type ReactNode, useCallback, useRef, useState } from 'react';
-import { Screen } from '@/components';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton, Row, Screen } from '@/components';
 import { type OpenedFile, TaskPending, useTask, WithFile } from '@/src/components/shared';
 import {
+  describeLine,
   type DisplaySettings,
   type Line,
   MAX_TRACES,
@@ -10,16 +15,18 @@ import {
   type Viewport,
 } from '@/src/libs/display';
 import { listKeys } from '@/src/libs/geometry';
-import type { Job } from '@/src/utils/job';
+import { canSlice, sliceName } from '@/src/libs/slice';
+import { verticalUnitOf } from '@/src/libs/segy';
+import type { Capture } from './drawing/takeSnapshot';
 import { SectionViewer } from './SectionViewer';
-import { type Snapshot, snapshotSection } from './snapshotSection';
+import { type ScreenLook, snapshotSection } from './snapshotSection';
 import { useDrawnFile } from './useDrawnFile';
 import { useLoadSettings } from './useLoadSettings';
 import { useSaveSettings } from './useSaveSettings';
 
 interface Props {
-  /** A button for the header while there is a picture. It is given the file, and a function that takes a snapshot. */
-  headerAction?(file: OpenedFile, snapshot: (job: Job) => Promise<Snapshot | null>): ReactNode;
+  /** A button for the header while there is a picture. It is given the file, and a function that captures the view. */
+  headerAction?(file: OpenedFile, capture: () => Capture): ReactNode;
 }
 
 /** Reads "record:114", if the file's traces are known by that key. */
@@ -42,6 +49,9 @@ function FileDisplay({
   const loadSettings = useLoadSettings();
   const changed = useRef<DisplaySettings | null>(null);
   const view = useRef<Viewport | undefined>(undefined);
+  const look = useRef<ScreenLook | undefined>(undefined);
+  const [wantsFullScreen, setFullScreen] = useState(false);
+  const { top } = useSafeAreaInsets();
   const task = useTask(
     useCallback(
       async (job) => {
@@ -62,18 +72,40 @@ function FileDisplay({
 
   if (!task.result) return <TaskPending title="Reading traces" task={task} />;
   const { files, initial } = task.result;
-  const snapshot = (job: Job) =>
-    snapshotSection(file, changed.current ?? initial, { view: view.current, job });
+  function capture(): Capture {
+    const settings = changed.current ?? initial;
+    const shown = { view: view.current, look: look.current };
+    return {
+      subject: settings.line ? describeLine(settings.line) : 'display',
+      snapshot: (options) => snapshotSection(file, settings, { ...shown, ...options }),
+    };
+  }
+  function openSlice(): void {
+    const time = look.current?.mark?.time ?? (view.current && (view.current.top + view.current.bottom) / 2);
+    router.navigate(`/file/${file.record.id}/slice?time=${time ?? ''}`);
+  }
+  // A failure must not leave the user without a way back.
+  const isFullScreen = wantsFullScreen && hasPicture;
+  const actions = () => (
+    <Row gap="xs">
+      {canSlice(file) && (
+        <IconButton icon={Layers} label={sliceName(verticalUnitOf(file.options))} onPress={openSlice} />
+      )}
+      <IconButton icon={Expand} label="Full screen" onPress={() => setFullScreen(true)} />
+      {headerAction?.(file, capture)}
+    </Row>
+  );
   return (
     <>
-      {headerAction && (
-        <Stack.Screen options={{ headerRight: () => hasPicture && headerAction(file, snapshot) }} />
-      )}
+      <Stack.Screen options={{ headerShown: !isFullScreen, headerRight: () => hasPicture && actions() }} />
+      {isFullScreen && <View style={{ height: top }} />}
       <SectionViewer
         files={files}
         initial={initial}
         markedTrace={trace}
         onViewport={(shown) => void (view.current = shown)}
+        onLook={(shown) => void (look.current = shown)}
+        onLeaveFullScreen={isFullScreen ? () => setFullScreen(false) : undefined}
         onHasPicture={setHasPicture}
         onSettings={(settings, change) => {
           changed.current = settings;

@@ -6,8 +6,10 @@ import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 import { useTheme, useWheel } from '@/components';
 import {
   describeSection,
+  type SectionFile,
   type SectionPicture,
   type Shading,
+  type StripChoice,
   type Touch,
   visibleAreaOf,
   type ViewLimits,
@@ -16,17 +18,22 @@ import {
 } from '@/src/libs/display';
 import {
   type DrawingTools,
+  hasRoomForStrip,
   type Mark,
   plotIn,
   type SectionScene,
   sceneOf,
   type Size,
+  stripScene,
 } from './drawing/SectionScene';
 import { SceneCanvas } from './SceneCanvas';
 import { useSectionGestures } from './useSectionGestures';
+import { useStrip } from './useStrip';
 import { useViewportPause } from './useViewportPause';
 
 interface Props {
+  file: SectionFile;
+  stripChoice: StripChoice;
   picture: SectionPicture<SkImage>;
   tools: DrawingTools;
   shading: Shading;
@@ -49,13 +56,18 @@ export function SectionPlot(props: Props) {
     props;
   const { colors } = useTheme();
   const pixelRatio = PixelRatio.get();
-  const plot = useMemo(() => plotIn(size, labelRows), [size, labelRows]);
+  const hasStrip = props.stripChoice !== null && hasRoomForStrip(size);
+  const bars = useStrip(props.file, picture.section, hasStrip ? props.stripChoice : null);
+  const strip = useMemo(() => stripScene(hasStrip ? bars : null), [hasStrip, bars]);
+  const plot = useMemo(() => plotIn(size, labelRows, hasStrip), [size, labelRows, hasStrip]);
   const scene = useSharedValue<SectionScene | null>(null);
 
   const show = useCallback(() => {
-    scene.set(sceneOf(picture, { ...tools, plot, bounds: limits.bounds, pixelRatio, colors, shading, mark }));
+    scene.set(
+      sceneOf(picture, { ...tools, plot, bounds: limits.bounds, pixelRatio, colors, shading, mark, strip }),
+    );
     onRefined();
-  }, [picture, tools, plot, limits, pixelRatio, colors, shading, mark, scene, onRefined]);
+  }, [picture, tools, plot, limits, pixelRatio, colors, shading, mark, strip, scene, onRefined]);
   const refine = useCallback(
     (view: Viewport) =>
       void picture
@@ -84,6 +96,7 @@ export function SectionPlot(props: Props) {
         accessible
         role="img"
         aria-label={`Seismic section. ${describeSection(picture.section)}`}
+        accessibilityHint={bars && `${bars.name} ${bars.span}`}
         style={StyleSheet.absoluteFill}
       >
         <SceneCanvas scene={scene} viewport={viewport} />

@@ -5,6 +5,7 @@ import { DecodeOffer } from '@/src/components/reading';
 import { type OpenedFile, TaskPending } from '@/src/components/shared';
 import { FileWork } from '@/src/components/work';
 import {
+  describeLine,
   type DisplaySettings,
   fit,
   GAP,
@@ -13,29 +14,35 @@ import {
   lineThrough,
   type LineUnit,
   lineUnitsOf,
-  shadingOf,
   spacingFor,
   spacingSetting,
   type Viewport,
 } from '@/src/libs/display';
+import { ClipControls } from './controls/ClipControls';
 import { ControlsSheet } from './controls/ControlsSheet';
 import { GainControls } from './controls/GainControls';
 import { PictureControls } from './controls/PictureControls';
 import { SpectrumControls } from './controls/SpectrumControls';
+import { StripControls } from './controls/StripControls';
 import { TraceControls } from './controls/TraceControls';
 import { DisplayBar } from './DisplayBar';
 import { plotWidthIn, type Size } from './drawing/SectionScene';
+import { FullScreen } from './FullScreen';
 import { glideTo } from './glideTo';
 import { displayProblem } from './openPane';
 import { PaneFrame } from './PaneFrame';
 import { PaneTitle } from './PaneTitle';
+import { RescaleChip } from './RescaleChip';
 import { SectionPlot } from './SectionPlot';
+import type { ScreenLook } from './snapshotSection';
 import { TappedTraceSheet } from './TappedTraceSheet';
+import { useHeldClip } from './useHeldClip';
 import { usePanes } from './usePanes';
 import { useTraceMark } from './useTraceMark';
 import { useViewerState } from './useViewerState';
 import { useViewport } from './useViewport';
 import { useViewportPause } from './useViewportPause';
+import { VerticalUnitControl } from './VerticalUnit';
 
 interface Props {
   /** Kept in step. A new array loads them afresh. */
@@ -51,6 +58,10 @@ interface Props {
   onCramped?(isCramped: boolean): void;
   /** Told the viewport whenever it comes to rest. */
   onViewport?(view: Viewport): void;
+  /** Told what else a snapshot needs to look like the screen. */
+  onLook?(look: ScreenLook): void;
+  /** Given while the section has the whole screen. */
+  onLeaveFullScreen?(): void;
 }
 
 /** Under this height, two sections and the controls leave no room for anything else. */
@@ -74,10 +85,12 @@ export function SectionViewer(props: Props) {
     () => (width && sections.length > 0 ? limitsOf(sections, mode, plotWidthIn(width)) : null),
     [sections, mode, width],
   );
-  const shading = useMemo(
-    () => shadingOf(settings, amplitudes?.flatMap((found) => found ?? []) ?? []),
-    [settings, amplitudes],
-  );
+  const clip = useHeldClip(settings, panes, amplitudes);
+  const { shading, heldFrom } = clip;
+  const { onLook, onLeaveFullScreen } = props;
+  useEffect(() => {
+    if (width) onLook?.({ shading, heldFrom, mark: marks[0], width });
+  }, [onLook, shading, heldFrom, marks, width]);
 
   const spacing = limits ? spacingFor(settings.traceSpacingPx, limits) : 1;
   const viewport = useViewport(store, {
@@ -145,6 +158,8 @@ export function SectionViewer(props: Props) {
               {picture && limits && size && (
                 <SectionPlot
                   {...{ picture, shading, viewport, limits, size }}
+                  file={files[index]}
+                  stripChoice={settings.strip}
                   tools={loaded.tools}
                   labelRows={Math.max(...sections.map(({ labels }) => labels.length))}
                   mark={marks[index]}
@@ -155,8 +170,15 @@ export function SectionViewer(props: Props) {
               )}
             </PaneFrame>
           ))}
+          <RescaleChip clip={clip} />
+          {onLeaveFullScreen && (
+            <FullScreen
+              label={sections[0]?.line ? describeLine(sections[0].line) : undefined}
+              onLeave={onLeaveFullScreen}
+            />
+          )}
         </View>
-        {!isCramped && !files.every(displayProblem) && (
+        {!isCramped && !onLeaveFullScreen && !files.every(displayProblem) && (
           <DisplayBar
             {...{ files, settings, store }}
             panes={loaded.panes}
@@ -174,16 +196,26 @@ export function SectionViewer(props: Props) {
           place={beside ? 'beside' : isCramped ? 'low' : 'under'}
           onClose={() => store.dispatch({ type: 'controlsClosed' })}
           pages={{
-            Picture: <PictureControls {...controls} spacing={spacing} />,
+            Picture: <PictureControls {...controls} {...{ spacing, shading }} />,
             Gain: (
-              <GainControls
-                {...controls}
-                clipPct={shading.clipPct}
-                timeUnit={sections[0]?.timeUnit ?? 'ms'}
-              />
+              <GainControls {...controls} clipPct={shading.clipPct} timeUnit={sections[0]?.timeUnit ?? 'ms'}>
+                <ClipControls {...controls} clip={clip} />
+              </GainControls>
             ),
             Spectrum: <SpectrumControls {...controls} panes={loaded.panes} store={store} />,
             Traces: <TraceControls {...controls} {...{ files, totalColumns, lineInView }} />,
+            Axes: (
+              <>
+                {sections[0] && (
+                  <StripControls
+                    {...controls}
+                    file={files.find(({ segy }) => segy === sections[0].segy)!}
+                    section={sections[0]}
+                  />
+                )}
+                {files.length === 1 && <VerticalUnitControl file={files[0]} />}
+              </>
+            ),
           }}
         />
       )}

@@ -6,7 +6,7 @@ import { serveFont } from './testing/serveFont';
 
 beforeAll(serveFont);
 
-const SMALL = { width: 186, height: 200 };
+const SMALL = { width: 186, height: 210 };
 const levels = [-4, -2, 0, 1, 4];
 const spec = {
   samplesPerTrace: 20,
@@ -25,7 +25,7 @@ test.each(['big', 'little'] as const)(
   async (byteOrder) => {
     const file = await sectionFile({ ...spec, byteOrder, revision: 2 });
     const snapshot = (await snapshotSection(file, DEFAULT_DISPLAY_SETTINGS, SMALL))!;
-    expect(snapshot).toMatchObject({ width: 372, height: 400 });
+    expect(snapshot).toMatchObject({ width: 372, height: 420 });
     expect(Buffer.from(snapshot.base64, 'base64').equals(snapshot.png)).toBe(true);
 
     const greys = greysOf(snapshot.png);

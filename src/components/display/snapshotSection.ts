@@ -1,83 +1,70 @@
-import { Skia, type SkCanvas, type SkImage } from '@shopify/react-native-skia';
-import { themes } from '@/components';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 import {
   agcWindowOf,
   automaticSpacing,
   constrain,
+  describeScale,
   describeSection,
   describeSettings,
   type DisplaySettings,
   fit,
   limitsOf,
   openingView,
+  readStrip,
   type SectionFile,
+  type Shading,
   shadingOf,
   visibleAreaOf,
   type Viewport,
 } from '@/src/libs/display';
-import { createJob, type Job } from '@/src/utils/job';
-import { shortenMiddle } from '@/src/utils/shortenMiddle';
-import { CHARACTER_WIDTH, createPen } from './drawing/createPen';
+import { createJob } from '@/src/utils/job';
+import { createPen } from './drawing/createPen';
 import { drawSection } from './drawing/drawSection';
 import { drawTraces } from './drawing/drawTraces';
 import { loadDrawingTools } from './drawing/loadDrawingTools';
-import { rasterise } from './drawing/rasterise';
-import { record } from './drawing/record';
-import { LABEL_ROW_HEIGHT, plotIn, type SectionScene, sceneOf } from './drawing/SectionScene';
+import {
+  hasRoomForStrip,
+  type Mark,
+  plotIn,
+  plotWidthIn,
+  sceneOf,
+  type SectionScene,
+  type Size,
+  stripScene,
+  TIGHTEST_WIGGLES,
+} from './drawing/SectionScene';
+import {
+  figureIn,
+  PAGE,
+  PAGE_SIZE,
+  type Snapshot,
+  type SnapshotOptions,
+  takeSnapshot,
+} from './drawing/takeSnapshot';
 import { uploadTile } from './drawing/uploadTile';
 import { openPane } from './openPane';
 
-export interface Snapshot {
-  png: Uint8Array;
-  base64: string;
-  /** In pixels. */
+/** What a viewer shows that its settings do not say. */
+export interface ScreenLook {
+  shading: Shading;
+  heldFrom?: string;
+  mark?: Mark;
+  /** Of the pane, in points. */
   width: number;
-  height: number;
-  /** The lines printed under the picture: the file, its traces, and how they are drawn. */
-  caption: string[];
 }
 
-interface Options {
-  /** In points; the picture has two pixels to each. */
-  width?: number;
-  height?: number;
+interface Options extends Partial<Size & SnapshotOptions> {
   /** Without it, as much of the settings' window as stays readable. */
   view?: Viewport;
+  look?: ScreenLook;
   /** Only the traces, all of the window, with no axes or caption. */
   isBare?: boolean;
-  job?: Job;
 }
 
-const PIXEL_RATIO = 2;
-const CAPTION_HEIGHT = 3 * LABEL_ROW_HEIGHT + 8;
-
-function drawPage(
-  canvas: SkCanvas,
-  scene: SectionScene,
-  view: Viewport,
-  caption: string[],
-  captionTop: number,
-): void {
-  const { colors, plot } = scene;
-  canvas.drawColor(Skia.Color(colors.surface));
-  canvas.scale(PIXEL_RATIO, PIXEL_RATIO);
-  drawSection(canvas, scene, view);
-  const pen = createPen(canvas, scene, view);
-  caption.forEach((line, row) => {
-    const text = shortenMiddle(line, Math.floor(plot.width / CHARACTER_WIDTH));
-    pen.write(
-      row === 0 ? colors.ink : colors.inkMuted,
-      text,
-      plot.x,
-      captionTop + (row + 0.5) * LABEL_ROW_HEIGHT,
-      0,
-    );
-  });
-  pen.paint.dispose();
-}
+/** For a tablet's view, whose traces would crowd the usual page. */
+const WIDE_PAGE_SIZE: Size = { width: 1080, height: 720 };
 
 function drawBare(canvas: SkCanvas, scene: SectionScene, view: Viewport): void {
-  canvas.scale(PIXEL_RATIO, PIXEL_RATIO);
   const pen = createPen(canvas, scene, view);
   drawTraces(canvas, pen, scene, view);
   pen.paint.dispose();
@@ -90,7 +77,7 @@ function drawBare(canvas: SkCanvas, scene: SectionScene, view: Viewport): void {
 export async function snapshotSection(
   file: SectionFile & { record: { name: string } },
   settings: DisplaySettings,
-  { width = 720, height = 540, view: asked, isBare, job = createJob() }: Options = {},
+  { view: asked, look, isBare, isUncaptioned = isBare, job = createJob(), ...given }: Options = {},
 ): Promise<Snapshot | null> {
   const textures = { upload: uploadTile, release: (image: SkImage) => image.dispose() };
   const { picture } = await openPane(
@@ -103,34 +90,39 @@ export async function snapshotSection(
 
   try {
     const { section } = picture;
+    const size = { ...(look && look.width > PAGE_SIZE.width + 200 ? WIDE_PAGE_SIZE : PAGE_SIZE), ...given };
+    const figure = figureIn(size, isUncaptioned);
+    const stripChoice = !isBare && hasRoomForStrip(figure) ? settings.strip : null;
     const plot = isBare
-      ? { x: 0, y: 0, width, height }
-      : plotIn({ width, height: height - CAPTION_HEIGHT }, section.labels.length);
+      ? { x: 0, y: 0, ...size }
+      : plotIn(figure, section.labels.length, stripChoice !== null);
     const limits = limitsOf([section], settings.mode, plot.width);
     const opening = isBare ? fit(limits) : openingView(limits, automaticSpacing(limits));
     const view = asked ? constrain(asked, limits) : opening;
-    await picture.refine(visibleAreaOf(section, view, plot.height * PIXEL_RATIO), () => {});
+    await picture.refine(visibleAreaOf(section, view, plot.height * PAGE.pixelRatio), () => {});
 
     const amplitudes = picture.amplitudes()!;
-    const shading = shadingOf(settings, [amplitudes]);
-    const stage = { plot, bounds: view, pixelRatio: PIXEL_RATIO, colors: themes.light.colors, shading };
+    const shading = look?.shading ?? shadingOf(settings, [amplitudes]);
     const caption = [
       file.record.name,
       describeSection(section, view),
-      amplitudes.blank ?? describeSettings(settings, shading.clipPct, section.timeUnit),
+      amplitudes.blank ??
+        describeSettings(settings, describeScale(shading, look?.heldFrom), section.timeUnit),
     ];
-    const scene = sceneOf(picture, { ...(await loadDrawingTools()), ...stage });
-    const page = record((canvas) =>
-      isBare
-        ? drawBare(canvas, scene, view)
-        : drawPage(canvas, scene, view, caption, height - CAPTION_HEIGHT),
+    const scene = sceneOf(picture, {
+      ...(await loadDrawingTools()),
+      ...PAGE,
+      plot,
+      bounds: view,
+      shading,
+      mark: look?.mark,
+      strip: stripScene(stripChoice === null ? null : await readStrip(file, section, stripChoice, job)),
+      // Wiggles merge where they do on the screen, whatever the page's width.
+      tightestWiggles: TIGHTEST_WIGGLES * (look ? plot.width / plotWidthIn(look.width) : 1),
+    });
+    return await takeSnapshot(size, caption, { isUncaptioned, job }, (canvas) =>
+      (isBare ? drawBare : drawSection)(canvas, scene, view),
     );
-
-    const pixels = { width: width * PIXEL_RATIO, height: height * PIXEL_RATIO };
-    const image = await rasterise(page, pixels, job).finally(() => page.dispose());
-    const snapshot = { png: image.encodeToBytes(), base64: image.encodeToBase64(), ...pixels, caption };
-    image.dispose();
-    return snapshot;
   } finally {
     picture.dispose();
   }

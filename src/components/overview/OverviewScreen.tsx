@@ -2,6 +2,7 @@ import prettyBytes from 'pretty-bytes';
 import { View } from 'react-native';
 
 import { KeyValue, Notice, Panel, Screen, Text } from '@/components';
+import { VerticalUnitOffer } from '@/src/components/display';
 import { MappingSuggestion } from '@/src/components/inventory';
 import { ReadingPanel } from '@/src/components/reading';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
@@ -35,6 +36,7 @@ function Overview({ file }: { file: OpenedFile }) {
       <ProbableRanges file={file} />
       {survey.isPartial && <Notice tone="warn" message={boundNotice(survey.traces)} />}
       <MappingSuggestion file={file} />
+      <VerticalUnitOffer file={file} />
       <Panel label="Summary">
         {describeFile(segy.layout, survey).map((row) => (
           <KeyValue key={row.label} {...row} />

@@ -1,5 +1,5 @@
 import Share from 'lucide-react-native/icons/share';
-import { useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 
 import { Button, IconButton, Notice, ProgressBar, Sheet, Text } from '@/components';
 import { FailureNotice, useServices, useTask } from '@/src/components/shared';
@@ -15,10 +15,20 @@ interface Export {
   /** What the file holds. */
   description: string;
   content(job: Job): Promise<FileContent>;
+  /** Another thing to do with what is exported. */
+  children?: ReactNode;
 }
 
 /** Writes the export while it is open, so closing it cancels. */
-function ExportSheet({ title, fileId, name, description, content, onClose }: Export & { onClose(): void }) {
+export function ExportSheet({
+  title,
+  fileId,
+  name,
+  description,
+  content,
+  children,
+  onClose,
+}: Export & { onClose(): void }) {
   const { library } = useServices();
   const { running, outcome, share } = useOutputAction();
   const {
@@ -50,6 +60,7 @@ function ExportSheet({ title, fileId, name, description, content, onClose }: Exp
         <ProgressBar label={path ? 'Ready to share' : 'Writing'} fraction={progress} />
       )}
       {outcome && <Notice {...outcome} />}
+      {children}
     </Sheet>
   );
 }

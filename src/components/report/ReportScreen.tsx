@@ -8,6 +8,7 @@ import type { FileRecord } from '@/src/libs/db';
 import { exportName } from '@/src/libs/report';
 
 import { ReportPreview } from './ReportPreview';
+import { ReportViews } from './ReportViews';
 import { nameIn, useOutputAction } from './useOutputAction';
 import { useReportHtml } from './useReportHtml';
 
@@ -67,11 +68,17 @@ function ReadyReport({ record, html }: { record: FileRecord; html: string }) {
 
 function Report({ file }: { file: OpenedFile }) {
   const task = useReportHtml(file);
-  if (task.result) return <ReadyReport record={file.record} html={task.result} />;
   return (
-    <Screen>
-      <TaskPending title="Preparing the report" task={task} />
-    </Screen>
+    <>
+      <ReportViews fileId={file.record.id} onRemoved={task.retry} />
+      {task.result ? (
+        <ReadyReport record={file.record} html={task.result} />
+      ) : (
+        <Screen>
+          <TaskPending title="Preparing the report" task={task} />
+        </Screen>
+      )}
+    </>
   );
 }
 

@@ -1,9 +1,6 @@
-import type { Snapshot } from '@/src/components/display';
 import type { OpenedFile } from '@/src/components/shared';
-import { LibraryError } from '@/src/libs/library';
 import { boundNotice, exportName, findingsCsv, inventoryCsv } from '@/src/libs/report';
 import { countOf } from '@/src/utils/formatNumber';
-import type { Job } from '@/src/utils/job';
 
 import { ExportButton } from './ExportButton';
 
@@ -31,30 +28,6 @@ export function FindingsExport({ file }: { file: OpenedFile }) {
     <ExportButton
       {...csvOf(file, 'findings', holds)}
       content={async () => findingsCsv(file.record.name, file)}
-    />
-  );
-}
-
-export function DisplayExport({
-  file: { record },
-  snapshot,
-}: {
-  file: OpenedFile;
-  snapshot(job: Job): Promise<Snapshot | null>;
-}) {
-  async function content(job: Job): Promise<Uint8Array> {
-    const taken = await snapshot(job);
-    if (!taken)
-      throw new LibraryError({ title: 'Nothing was exported', reason: 'There are no traces on screen.' });
-    return taken.png;
-  }
-  return (
-    <ExportButton
-      title="Export display as PNG"
-      fileId={record.id}
-      name={exportName(record.name, 'display.png')}
-      description="The traces on screen, with their axes and settings."
-      content={content}
     />
   );
 }

@@ -1,3 +1,4 @@
-export { DisplayExport, FindingsExport, InventoryExport } from './fileExports';
+export { FindingsExport, InventoryExport } from './fileExports';
 export { ReportScreen } from './ReportScreen';
+export { DisplayExport } from './DisplayExport';
 export { useOutputAction } from './useOutputAction';

@@ -7,7 +7,7 @@ import { reportHtml } from '@/src/libs/report';
 
 /** The file's report as it stands now. */
 export function useReportHtml(file: OpenedFile): ReturnType<typeof useTask<string>> {
-  const { notes } = useServices().library;
+  const { notes, views } = useServices().library;
   const loadDisplaySettings = useLoadSettings();
   const defaults = useSettings();
   const encoding = file.record.textEncoding ?? defaults.textEncoding;
@@ -21,14 +21,16 @@ export function useReportHtml(file: OpenedFile): ReturnType<typeof useTask<strin
             name: file.record.name,
             textEncoding: encoding === 'automatic' ? file.segy.layout.textEncoding : encoding,
             snapshot: await snapshotSection(file, await loadDisplaySettings(file, job), {
+              isUncaptioned: true,
               job: job.part(0, 0.8),
             }),
             note: await notes.load(file.record.id),
+            views: await views.load(file.record.id),
             createdAt: new Date().toISOString(),
           },
           job.part(0.8, 1),
         ),
-      [file, encoding, notes, loadDisplaySettings],
+      [file, encoding, notes, views, loadDisplaySettings],
     ),
   );
 

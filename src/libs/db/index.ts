@@ -16,3 +16,4 @@ export {
   settingsRepository,
 } from './settingsRepository';
 export type { StoredAnalysis } from './storedStages';
+export { type ReportView, type ViewRepository, viewRepository } from './viewRepository';

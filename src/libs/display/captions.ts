@@ -86,7 +86,7 @@ export function frequencyUnitOf(timeUnit: Section['timeUnit']): string {
 
 export function describeSettings(
   settings: DisplaySettings,
-  clipPct: number,
+  scale: string,
   timeUnit: Section['timeUnit'],
 ): string {
   const gains = {
@@ -98,7 +98,7 @@ export function describeSettings(
     MODE_NAMES[settings.mode],
     ...describeFilters(settings, timeUnit),
     gains[settings.gainType],
-    `Clip ${formatValue(clipPct)}%`,
+    scale,
     `${settings.reversed ? 'Reversed' : 'Normal'} polarity`,
   ].join(' · ');
 }

@@ -3,7 +3,9 @@ import type { Band } from '@/src/libs/signal';
 
 export type DisplayMode = 'wiggle' | 'wiggleFill' | 'density';
 type GainType = 'none' | 'constant' | 'agc';
-export type ColorMap = 'grey' | 'rwb';
+export type ColorMap = 'grey' | 'rwb' | 'viridis';
+/** Trace RMS, the header field that starts at a byte, or no strip. */
+export type StripChoice = 'rms' | number | null;
 
 /** The traces that share a number: an inline, a crossline, a record, a channel or a CDP gather. */
 export interface Line {
@@ -37,6 +39,11 @@ export interface DisplaySettings {
   /** Where the window starts in traces too long to draw at once. Null is their top. */
   firstTime: number | null;
   colorMap: ColorMap;
+  /** The values at the ends of the sequential map. Null takes them from the clip. */
+  limits: [low: number, high: number] | null;
+  /** Keeps one clip level from line to line. */
+  holdsClip: boolean;
+  strip: StripChoice;
 }
 
 /** The most that is drawn at once. */
@@ -67,6 +74,9 @@ export const DEFAULT_DISPLAY_SETTINGS: DisplaySettings = {
   everyNth: null,
   firstTime: null,
   colorMap: 'grey',
+  limits: null,
+  holdsClip: true,
+  strip: 'rms',
 };
 
 export const MODE_NAMES: Record<DisplayMode, string> = {
@@ -75,7 +85,11 @@ export const MODE_NAMES: Record<DisplayMode, string> = {
   density: 'Variable density',
 };
 
-export const COLOR_MAP_NAMES: Record<ColorMap, string> = { grey: 'Greyscale', rwb: 'Red-white-blue' };
+export const COLOR_MAP_NAMES: Record<ColorMap, string> = {
+  grey: 'Greyscale',
+  rwb: 'Red-white-blue',
+  viridis: 'Sequential',
+};
 
 export function constantGainOf({ gainType, gainValue }: DisplaySettings): number {
   return gainType === 'constant' ? gainValue : 1;

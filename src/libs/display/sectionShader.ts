@@ -1,4 +1,5 @@
 import { type TileGeometry, TRACE_PREFIX } from './buildTile';
+import { STOP_COUNT } from './colorMaps';
 import type { Shading } from './shadingOf';
 
 /**
@@ -11,13 +12,14 @@ uniform shader tile;
 uniform float2 origin;      // line and texel at the canvas's origin
 uniform float2 perPoint;    // lines and texels in one point
 uniform float pixelRatio;
+uniform float tightest;     // points between wiggles, under which they merge
 uniform float lineCount;
 uniform float bigEndian;
 uniform float mode;         // 0 wiggle, 1 wiggle with fill, 2 variable density
 uniform float logGain;      // log2 of constant gain over clip level
 uniform float polarity;
 uniform float2 ramp;        // the amplitude at the colour ramp's middle, and from there to its ends
-uniform float3 stops[5];
+uniform float3 stops[${STOP_COUNT}];
 
 const float PREFIX = ${TRACE_PREFIX}.0;
 
@@ -88,10 +90,10 @@ float2 extremesAt(float3 place, float texelsPerPixel) {
 }
 
 float3 colourOf(float t) {
-  float size = 2.0 * abs(t);
-  float3 halfway = t < 0.0 ? stops[1] : stops[3];
-  float3 end = t < 0.0 ? stops[0] : stops[4];
-  return size < 1.0 ? mix(stops[2], halfway, size) : mix(halfway, end, size - 1.0);
+  float place = 0.5 * (t + 1.0) * ${STOP_COUNT - 1}.0;
+  float3 colour = stops[0];
+  for (int i = 1; i < ${STOP_COUNT}; i++) colour = mix(colour, stops[i], clamp(place - float(i - 1), 0.0, 1.0));
+  return colour;
 }
 
 // Variable density, and wiggles too close to tell apart, which merge into the tone that their ink would give.
@@ -166,7 +168,7 @@ float inkOf(float line, float2 at, float2 perPixel) {
 half4 main(float2 point) {
   float2 at = origin + point * perPoint;
   float2 perPixel = perPoint / pixelRatio;
-  if (mode > 1.5 || perPixel.x > 0.5) return half4(shade(at, perPixel));
+  if (mode > 1.5 || perPixel.x > 0.5 || perPoint.x * tightest > 1.0) return half4(shade(at, perPixel));
   // A trace swings at most one spacing, so only the two on either side of a pixel can reach it.
   float clear = 1.0;
   for (int side = 0; side < 2; side++) clear *= 1.0 - inkOf(floor(at.x) + float(side), at, perPixel);
@@ -181,6 +183,7 @@ interface Placement {
   columnsPerPoint: number;
   rowsPerPoint: number;
   pixelRatio: number;
+  tightestWiggles: number;
 }
 
 /** The shader's uniforms, in the order in which it declares them. */
@@ -192,6 +195,7 @@ export function uniformsOf(tile: TileGeometry, placement: Placement, shading: Sh
     placement.columnsPerPoint / tile.columnsPerLine,
     placement.rowsPerPoint / tile.rowsPerTexel,
     placement.pixelRatio,
+    placement.tightestWiggles,
     tile.height,
     tile.bigEndian ? 1 : 0,
     ['wiggle', 'wiggleFill', 'density'].indexOf(shading.mode),

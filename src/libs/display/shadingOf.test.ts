@@ -41,3 +41,21 @@ test('a section of zeros sits at the middle of the ramp', () => {
     ramp: [0, 1],
   });
 });
+
+test('typed limits put their values at the ramp’s ends, but only in the sequential map and without AGC', () => {
+  const settings = {
+    ...DEFAULT_DISPLAY_SETTINGS,
+    colorMap: 'viridis',
+    limits: [1000, 3000],
+    gainType: 'constant',
+    gainValue: 7,
+  };
+  for (const reversed of [false, true]) {
+    const { logGain, polarity, ramp, ends } = shadingOf({ ...settings, reversed }, [amplitudes([1, 8])]);
+    const places = ends.map((end) => (polarity * end * 2 ** logGain - ramp[0]) / ramp[1]);
+    expect(places).toEqual([expect.closeTo(-1), expect.closeTo(1)]);
+    expect(ends).toEqual(reversed ? [3000, 1000] : [1000, 3000]);
+  }
+  for (const change of [{ colorMap: 'grey' }, { gainType: 'agc' }])
+    expect(shadingOf({ ...settings, ...change }, [amplitudes([1, 8])]).isTyped).toBe(false);
+});

@@ -1,5 +1,8 @@
+import { formatValue } from '@/src/utils/formatNumber';
+
 import { type Amplitudes, clipLevel, suitableClipPct } from './Amplitudes';
-import { type ColorMap, constantGainOf, type DisplayMode, type DisplaySettings } from './displaySettings';
+import { COLOR_STOPS } from './colorMaps';
+import { constantGainOf, type DisplayMode, type DisplaySettings } from './displaySettings';
 
 /** Everything about a picture that changes without touching a sample. */
 export interface Shading {
@@ -10,22 +13,31 @@ export interface Shading {
   polarity: 1 | -1;
   /** In clip levels: the amplitude at the colour ramp's middle, and from there to either end. */
   ramp: [middle: number, reach: number];
-  /** Five evenly spaced colours, as red, green and blue from 0 to 1. */
+  /** Evenly spaced colours, as red, green and blue from 0 to 1. */
   stops: number[][];
   /** The amplitudes, before constant gain and polarity, at the ramp's two ends or at a full swing left and right. */
   ends: [number, number];
+  /** The ends are limits that the user typed. */
+  isTyped: boolean;
 }
 
-const COLOR_STOPS: Record<ColorMap, number[][]> = {
-  grey: [1, 0.75, 0.5, 0.25, 0].map((grey) => [grey, grey, grey]),
-  rwb: [
-    [0.68, 0.04, 0.08],
-    [0.93, 0.45, 0.36],
-    [1, 1, 1],
-    [0.36, 0.56, 0.86],
-    [0.04, 0.16, 0.58],
-  ],
-};
+/** AGC or trace balance leaves no value that a limit could name. */
+export function takesLimits({ mode, colorMap, gainType, balanced }: DisplaySettings): boolean {
+  return mode === 'density' && colorMap === 'viridis' && gainType !== 'agc' && !balanced;
+}
+
+/** The ramp between two typed values, which stand in for both the clip and constant gain. */
+function between(
+  [low, high]: [number, number],
+  polarity: 1 | -1,
+): Pick<Shading, 'logGain' | 'ramp' | 'ends'> {
+  const size = Math.max(Math.abs(low), Math.abs(high)) || 1;
+  return {
+    logGain: -Math.log2(size),
+    ramp: [(polarity * (low + high)) / 2 / size, (high - low) / 2 / size || Number.EPSILON],
+    ends: polarity > 0 ? [low, high] : [high, low],
+  };
+}
 
 /** One shading for sections that are seen together, at the greatest of their clip levels. */
 export function shadingOf(settings: DisplaySettings, sections: Amplitudes[]): Shading {
@@ -44,6 +56,7 @@ export function shadingOf(settings: DisplaySettings, sections: Amplitudes[]): Sh
   const middle = (polarity * (1 + floor)) / 2;
   const reach = (1 - floor) / 2;
   const stored = (shown: number): number => (polarity * shown * clip) / gain;
+  const limits = takesLimits(settings) ? settings.limits : null;
   return {
     mode: settings.mode,
     clipPct,
@@ -52,5 +65,13 @@ export function shadingOf(settings: DisplaySettings, sections: Amplitudes[]): Sh
     ramp: [middle, reach],
     stops: COLOR_STOPS[settings.colorMap],
     ends: [stored(middle - reach), stored(middle + reach)],
+    isTyped: limits !== null,
+    ...(limits && between(limits, polarity)),
   };
+}
+
+/** What sets the scale: "Clip 99%", "Clip 99% of Inline 103" while it is held, or "Limits 1500 to 4000". */
+export function describeScale({ isTyped, ends, clipPct }: Shading, heldFrom?: string): string {
+  if (isTyped) return `Limits ${ends.map(formatValue).join(' to ')}`;
+  return `Clip ${formatValue(clipPct)}%${heldFrom ? ` of ${heldFrom}` : ''}`;
 }

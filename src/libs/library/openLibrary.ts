@@ -9,6 +9,7 @@ import {
   fileRepository,
   noteRepository,
   reportRepository,
+  viewRepository,
 } from '@/src/libs/db';
 import type { PickedFile, Platform } from '@/src/libs/platform';
 import { createJob, type JobOptions } from '@/src/utils/job';
@@ -19,6 +20,7 @@ import { type Notes, openNotes } from './openNotes';
 import { removeRows } from './removeRows';
 import { storedCopies } from './storedCopies';
 import { JOINT, storedOutputs, type StoredOutputs } from './storedOutputs';
+import { type StoredViews, storedViews } from './storedViews';
 import { type Work, type WorkQueue, workQueue } from './workQueue';
 
 type Preferences = Pick<
@@ -48,6 +50,7 @@ export interface Library extends Preferences {
   deleteFiles(ids: string[]): Promise<void>;
   notes: Omit<Notes, 'forget'>;
   comparisons: ComparisonRepository;
+  views: Omit<StoredViews, 'tidy'>;
   saveReport: StoredOutputs['saveReport'];
   saveExport: StoredOutputs['saveExport'];
   saveJointReport: StoredOutputs['saveJointReport'];
@@ -61,11 +64,12 @@ export async function openLibrary(platform: Platform): Promise<Library> {
   const analyses = fileAnalyses({ platform, repository, copies, onChange: (id) => watcher?.onChange(id) });
   const queue = workQueue(platform, analyses, (id, work) => watcher?.onWork(id, work));
   const outputs = storedOutputs(platform, repository, reportRepository(connection));
+  const views = storedViews(platform, viewRepository(connection));
   const notes = await openNotes(noteRepository(connection), platform.keyValues);
   const stored = await repository.list();
   // Leftovers only take space, so failing to remove one neither stops the start nor fails a delete.
   await copies.removeAllBut(stored.map(({ id }) => id)).catch(() => {});
-  await Promise.allSettled(stored.map(({ id }) => outputs.tidy(id)));
+  await Promise.allSettled(stored.flatMap(({ id }) => [outputs.tidy(id), views.tidy(id)]));
   // Also at each start: release 1.0, a kill or a full disk may have left deleted text behind.
   await connection.scrub().catch(() => {});
 
@@ -122,6 +126,7 @@ export async function openLibrary(platform: Platform): Promise<Library> {
     loadDisplaySettings,
     saveDisplaySettings,
     notes,
+    views,
     comparisons: comparisonRepository(connection, platform.newId),
     saveReport: awake(outputs.saveReport),
     saveExport: awake(outputs.saveExport),

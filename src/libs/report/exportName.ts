@@ -12,3 +12,12 @@ export function exportName(fileName: string, ending: string): string {
   const short = shortenMiddle(stem, MOST_CHARACTERS);
   return filenamify(`${short} ${ending}`.trim(), { replacement: '_', maxLength: Infinity });
 }
+
+/** "line 7 Inline 103 2027-01-06 14.20.05.png", in the device's time, so that no two pictures are named alike. */
+export function pictureName(fileName: string, subject: string, now: Date): string {
+  const local = new Date(now.getTime() - 60_000 * now.getTimezoneOffset()).toISOString();
+  return exportName(
+    fileName,
+    `${subject} ${local.slice(0, 10)} ${local.slice(11, 19).replace(/:/g, '.')}.png`,
+  );
+}

@@ -2,7 +2,7 @@ export { boundNotice, describeFile } from './describeFile';
 export { CANNOT_JUDGE, describeGroups, describeInapplicable, describeListed } from './describeFindings';
 export { describeSamples } from './describeSamples';
 export { DISCLAIMER } from './disclaimer';
-export { exportName } from './exportName';
+export { exportName, pictureName } from './exportName';
 export { findingsCsv } from './findingsCsv';
 export { inventoryCsv } from './inventoryCsv';
 export { type Markup, markup } from './markup';

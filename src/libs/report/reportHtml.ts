@@ -30,6 +30,8 @@ export interface ReportContent {
   note: string;
   textEncoding: TextEncoding;
   snapshot: { base64: string; caption: string[] } | null;
+  /** Those that the user added. One whose picture is lost has only its caption. */
+  views?: { number: number; base64: string | null; caption: string[] }[];
   createdAt: string;
 }
 
@@ -40,10 +42,22 @@ function howItWasRead(file: AnalysedFile): Markup | false {
   return chosen.length + inferred.length > 0 && section('How this file was read', body);
 }
 
+function figure(base64: string, caption: string[]): Markup {
+  return markup`<img src="data:image/png;base64,${base64}" alt="${caption.join('. ')}">${remark(caption.slice(1).join(' · '))}`;
+}
+
+function addedViews({ views = [] }: ReportContent): Markup[] {
+  return views.map(({ number, base64, caption }) =>
+    section(
+      `View ${number}`,
+      base64 ? figure(base64, caption) : remark(`The picture is missing: ${caption.slice(1).join(' · ')}`),
+    ),
+  );
+}
+
 function picture({ file, snapshot }: ReportContent): Markup {
   const { layout } = file.segy;
-  if (snapshot)
-    return markup`<img src="data:image/png;base64,${snapshot.base64}" alt="${snapshot.caption.join('. ')}">`;
+  if (snapshot) return figure(snapshot.base64, snapshot.caption);
   return remark(
     isDecoded(layout)
       ? 'There are no traces to draw.'
@@ -100,6 +114,7 @@ export async function reportHtml(content: ReportContent, job: Job): Promise<stri
   ${longSection(scoped('QC findings'), findingsTable(findings))}
   ${sampleValues(file)}
   ${longSection('Notes', note.trim() ? markup`<p class="note">${note.trim()}</p>` : remark('No note.'))}
+  ${addedViews(content)}
   ${section(scoped(map?.title ?? 'Map'), map ? { trusted: map.svg } : remark('The traces have no positions or numbers to draw.'))}
   ${section('Display', picture(content))}
   ${section('Binary header', binaryTable(await describeBinaryHeader(file.segy)))}

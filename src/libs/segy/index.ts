@@ -8,7 +8,7 @@ export * from './inventory/byteMapping';
 export { forEachHeaderBlock, type HeaderBlock, readHeaders, readTraceHeader } from './inventory/headerBlocks';
 export { type HeaderRange, headerRanges } from './inventory/headerRanges';
 export * from './inventory/Inventory';
-export { traceFieldsOf } from './inventory/mappedFields';
+export { type TraceField, traceFieldsOf, traceFieldsUnder } from './inventory/mappedFields';
 export { readColumn } from './inventory/readColumn';
 export { readInventory, scanInventory } from './inventory/scanInventory';
 export {

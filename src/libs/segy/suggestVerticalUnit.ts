@@ -16,7 +16,8 @@ export interface UnitSuggestion {
 const DEPTH_DOMAIN_CODE = 25;
 const TRACES_ASKED = 16;
 
-const RADAR = /(pico|nano) ?seconds?|\bGPR\b|georadar|ground.penetrating/i;
+const RADAR_TIME = /(pico|nano) ?seconds?/i;
+const RADAR = /\bGPR\b|georadar|ground.penetrating/i;
 // The word alone says nothing: most headers give a water, source or cable depth.
 const DEPTH =
   /\bdepth\W{1,3}(interval|domain|migrat\w*|section|stack|conver\w*|volume|cube)|\b(domain|final|axis)\W{1,12}depth\b|\bPr?e?SDM\b/i;
@@ -37,6 +38,7 @@ export async function suggestVerticalUnit(
   const quoting = (unit: VerticalUnit, found: RegExpExecArray | null): UnitSuggestion | null =>
     found && { unit, reason: `The text header says “${found[0].replace(/\W+/g, ' ')}”.` };
   return (
-    quoting('ns', RADAR.exec(text)) ?? (BACK_IN_TIME.test(text) ? null : quoting(depthUnit, DEPTH.exec(text)))
+    quoting('ns', RADAR_TIME.exec(text) ?? RADAR.exec(text)) ??
+    (BACK_IN_TIME.test(text) ? null : quoting(depthUnit, DEPTH.exec(text)))
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Row, SegmentedControl, Slider, Toggle } from '@/components';
 import { type Section, SETTING_RANGES } from '@/src/libs/display';
 import { formatMeasure } from '@/src/utils/formatNumber';
@@ -6,13 +7,18 @@ import type { ControlsProps } from './ControlsProps';
 
 const GAIN_TYPES = optionsOf({ none: 'None', constant: 'Constant', agc: 'AGC' });
 
+/** A radar record may be no longer than the shortest window in milliseconds. */
+const SHORTEST_RADAR_WINDOW = 1;
+
 interface Props extends ControlsProps {
   /** The one in use, also while none is set. */
   clipPct: number;
   timeUnit: Section['timeUnit'];
+  /** Shares the last row. */
+  children?: ReactNode;
 }
 
-export function GainControls({ settings, onChange, clipPct, timeUnit }: Props) {
+export function GainControls({ settings, onChange, clipPct, timeUnit, children }: Props) {
   return (
     <>
       <SegmentedControl
@@ -38,6 +44,7 @@ export function GainControls({ settings, onChange, clipPct, timeUnit }: Props) {
           unit={timeUnit === 'sample' ? 'samples' : timeUnit}
           scale="log"
           {...SETTING_RANGES.agcWindowMs}
+          {...(timeUnit === 'ns' && { min: SHORTEST_RADAR_WINDOW })}
           value={settings.agcWindowMs}
           format={formatMeasure}
           onChange={(agcWindowMs) => onChange({ agcWindowMs })}
@@ -51,12 +58,13 @@ export function GainControls({ settings, onChange, clipPct, timeUnit }: Props) {
         value={clipPct}
         onChange={(percent) => onChange({ clipPct: percent })}
       />
-      <Row>
+      <Row wrap>
         <Toggle
           label="Trace balance"
           value={settings.balanced}
           onChange={(balanced) => onChange({ balanced })}
         />
+        {children}
       </Row>
     </>
   );

@@ -1,7 +1,8 @@
 import { SegmentedControl, Slider } from '@/components';
-import { COLOR_MAP_NAMES, MODE_NAMES, SETTING_RANGES } from '@/src/libs/display';
+import { MODE_NAMES, SETTING_RANGES, type Shading } from '@/src/libs/display';
 import { formatMeasure } from '@/src/utils/formatNumber';
 import { optionsOf } from '@/src/utils/optionsOf';
+import { ColorControls } from './ColorControls';
 import type { ControlsProps } from './ControlsProps';
 
 const POLARITIES = [
@@ -9,7 +10,12 @@ const POLARITIES = [
   { value: true, label: 'Reversed polarity' },
 ];
 
-export function PictureControls({ settings, onChange, spacing }: ControlsProps & { spacing: number }) {
+interface Props extends ControlsProps {
+  spacing: number;
+  shading: Shading;
+}
+
+export function PictureControls({ settings, onChange, spacing, shading }: Props) {
   return (
     <>
       <SegmentedControl
@@ -19,15 +25,7 @@ export function PictureControls({ settings, onChange, spacing }: ControlsProps &
         value={settings.mode}
         onChange={(mode) => onChange({ mode })}
       />
-      {settings.mode === 'density' && (
-        <SegmentedControl
-          label="Colour map"
-          hideLabel
-          options={optionsOf(COLOR_MAP_NAMES)}
-          value={settings.colorMap}
-          onChange={(colorMap) => onChange({ colorMap })}
-        />
-      )}
+      {settings.mode === 'density' && <ColorControls {...{ settings, onChange, shading }} />}
       <SegmentedControl
         label="Polarity"
         hideLabel

@@ -8,7 +8,11 @@ export const CHARACTER_WIDTH = FONT_SIZE * monoAdvance;
 export type Pen = ReturnType<typeof createPen>;
 
 /** Rectangles and words on a canvas, and where a column or a time falls on it. Dispose of its paint. */
-export function createPen(canvas: SkCanvas, { plot, pixelRatio, font }: SectionScene, view: Viewport) {
+export function createPen(
+  canvas: SkCanvas,
+  { plot, pixelRatio, font }: Pick<SectionScene, 'plot' | 'pixelRatio' | 'font'>,
+  view: Viewport = { left: 0, right: 1, top: 0, bottom: 1 },
+) {
   'worklet';
   const paint = Skia.Paint();
   const snap = (points: number): number => Math.round(points * pixelRatio) / pixelRatio;

@@ -1,5 +1,5 @@
 import { CHARACTER_WIDTH, type Pen } from './createPen';
-import type { SectionScene } from './SectionScene';
+import type { Legend, SectionScene } from './SectionScene';
 
 const BAR = { width: 110, height: 9 };
 const GAP = 6;
@@ -7,7 +7,14 @@ const GAP = 6;
 /** Under the plot: the colour bar, or what a wiggle's full swing stands for. */
 export function drawLegend(
   pen: Pen,
-  { plot, colors, shading, endLabels, barColors, isSharp }: SectionScene,
+  {
+    plot,
+    colors,
+    shading,
+    endLabels,
+    barColors,
+    isSharp,
+  }: Legend & Pick<SectionScene, 'plot' | 'colors' | 'shading' | 'isSharp'>,
 ): void {
   'worklet';
   const [low, high] = endLabels;

@@ -3,6 +3,7 @@ import type { Viewport } from '@/src/libs/display';
 import { createPen, type Pen } from './createPen';
 import { drawSectionAxes } from './drawSectionAxes';
 import { drawLegend } from './drawLegend';
+import { drawStrip } from './drawStrip';
 import { drawTraces } from './drawTraces';
 import type { SectionScene } from './SectionScene';
 
@@ -29,6 +30,7 @@ export function drawSection(canvas: SkCanvas, scene: SectionScene, view: Viewpor
   const pen = createPen(canvas, scene, view);
   drawTraces(canvas, pen, scene, view);
   drawSectionAxes(pen, scene, view);
+  drawStrip(canvas, pen, scene);
   drawThumbs(pen, scene, view);
   drawLegend(pen, scene);
   pen.paint.dispose();

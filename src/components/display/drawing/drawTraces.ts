@@ -4,10 +4,10 @@ import type { Pen } from './createPen';
 import type { SectionScene } from './SectionScene';
 
 const PAPER = '#FFFFFF';
-/** In neither colour map, so a missing trace cannot pass for an amplitude. */
-const NO_DATA = '#DAE4EA';
+/** In no colour map, so a missing trace cannot pass for an amplitude. */
+export const NO_DATA = '#DAE4EA';
 const BREAK = '#0B7FAB';
-const MARK = '#F08A00';
+export const MARK = '#F08A00';
 const MARK_TINT = '#F08A0040';
 const CLOSEST_BREAKS = 6;
 /** Breaks closer than this would hide the data, so they only notch its top. */
@@ -25,6 +25,7 @@ function drawPatches(canvas: SkCanvas, pen: Pen, scene: SectionScene, view: View
     columnsPerPoint,
     rowsPerPoint,
     pixelRatio: scene.pixelRatio,
+    tightestWiggles: scene.tightestWiggles,
   };
   const margin = marginOf(shading.mode);
   const columns = patches[patches.length - 1].toColumn;
