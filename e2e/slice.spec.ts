@@ -34,7 +34,7 @@ test('a time slice lies as on a map, steps in time, and leads to a line', async 
   await expect(async () => expectNear((await peakAt('12 ms')).y - first.y, 73, 4)).toPass({
     timeout: 20_000,
   });
-  await page.getByRole('slider').tap({ position: { x: 4, y: 22 } });
+  await page.getByRole('slider').click({ position: { x: 1, y: 22 } });
   await expect(async () => expectNear((await peakAt('0 ms')).y - first.y, -146, 4)).toPass({
     timeout: 20_000,
   });

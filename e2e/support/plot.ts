@@ -22,7 +22,8 @@ async function plotOf(page: Page, pane = 0) {
   const isFrame = (x: number, y: number) =>
     Math.abs(channel(x, y, 0) - FRAME_GREY) < 12 &&
     channel(x, y, 1) > channel(x, y, 0) &&
-    channel(x, y, 2) > channel(x, y, 0) + 10;
+    channel(x, y, 2) > channel(x, y, 0) + 10 &&
+    channel(x, y, 2) < channel(x, y, 0) + 40;
   const ruled = (count: number, across: number, isOn: (line: number, at: number) => boolean) =>
     range(count).filter((line) => range(across).filter((at) => isOn(line, at)).length > 0.5 * across);
   const columns = ruled(image.width, image.height, isFrame);

@@ -1,4 +1,4 @@
-import type { SkFont, SkImage, SkRect, SkRuntimeEffect } from '@shopify/react-native-skia';
+import type { SkFont, SkImage, SkRect, SkRuntimeEffect, SkTypeface } from '@shopify/react-native-skia';
 import type { Colors } from '@/components';
 import {
   colorsAlong,
@@ -31,6 +31,7 @@ export interface Size {
 export interface DrawingTools {
   effect: SkRuntimeEffect;
   font: SkFont;
+  typeface: SkTypeface;
 }
 
 /** A trace that is pointed out, and perhaps one of its samples. */

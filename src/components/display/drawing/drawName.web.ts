@@ -3,7 +3,7 @@ import { fonts } from '@/components';
 import type { drawName as drawNameOnPhone } from './drawName';
 
 /** In a browser Skia cannot reach the system's fonts, so the browser writes the line. */
-export const drawName: typeof drawNameOnPhone = (canvas, text, box, font, color) => {
+export const drawName: typeof drawNameOnPhone = (canvas, text, box, { font }, color) => {
   const [scale] = canvas.getTotalMatrix().get();
   const [width, height] = [box.width, box.height].map((points) => Math.round(points * scale));
   const context = new OffscreenCanvas(width, height).getContext('2d')!;

@@ -17,5 +17,5 @@ export async function loadDrawingTools(): Promise<DrawingTools> {
   // Labels are placed by counting characters, so hinting must not widen them.
   font.setLinearMetrics(true);
   font.setSubpixel(true);
-  return (tools ??= { effect, font });
+  return (tools ??= { effect, font, typeface });
 }

@@ -64,7 +64,7 @@ export async function takeSnapshot(
   { isUncaptioned, job }: SnapshotOptions,
   draw: (canvas: SkCanvas) => void,
 ): Promise<Snapshot> {
-  const { font } = await loadDrawingTools();
+  const tools = await loadDrawingTools();
   const { pixelRatio, colors } = PAGE;
   const page = record((canvas) => {
     canvas.drawColor(Skia.Color(colors.surface));
@@ -75,8 +75,8 @@ export async function takeSnapshot(
     const [name, ...lines] = caption;
     const box = { ...plotIn(size, 0), y: figureIn(size).height, height: LABEL_ROW_HEIGHT };
     const most = Math.floor(box.width / CHARACTER_WIDTH);
-    drawName(canvas, shortenMiddle(name, most), box, font, colors.ink);
-    const pen = createPen(canvas, { plot: box, pixelRatio, font });
+    drawName(canvas, shortenMiddle(name, most), box, tools, colors.ink);
+    const pen = createPen(canvas, { plot: box, pixelRatio, font: tools.font });
     lines
       .flatMap((line) => wrap(line, most))
       .forEach((text, row) => pen.write(colors.inkMuted, text, box.x, box.y + (row + 1.5) * box.height, 0));

@@ -75,7 +75,7 @@ function drawRaster(
   if (!image) throw new Error('There is not enough memory to draw the slice.');
   canvas.save();
   canvas.concat([across[0], down[0], origin[0], across[1], down[1], origin[1], 0, 0, 1]);
-  canvas.drawImageOptions(image, 0, 0, FilterMode.Nearest, MipmapMode.None, null);
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Nearest, MipmapMode.None);
   canvas.restore();
   image.dispose();
 }

@@ -35,8 +35,10 @@ Each sample is a patch of colour. It suits many traces, and shows structure and 
 | --- | --- | --- |
 | Greyscale | White | Black |
 | Red-white-blue | Red | Blue |
+| Sequential | Purple | Yellow |
 
-Data with no negative values, such as velocities, uses the whole range of colours. Where there is no
+Data with no negative values, such as velocities, uses the whole range of colours. The sequential map suits
+it best, and takes typed limits, so that two files can be given the same scale. Where there is no
 trace, the section is a pale blue-grey.
 
 ## Reading the picture
@@ -48,8 +50,8 @@ trace, the section is a pale blue-grey.
   stacked line is shown whole by leaving traces out: “1 in 3” means every third.
 - The arrows and the slider under the section step by line, record or gather.
 - Tap a trace for its time and stored amplitude, and pull that sheet up for its header.
-- Revision 2 marks a trace in depth with code 25 at bytes 29–30, but few files use it. The
-  [text header](text-header) should say whether the samples are in time or in depth.
+- The samples may be in [depth, or in nanoseconds](vertical-unit).
+- A volume can also be seen from above, as a [time slice](time-slice).
 `,
   },
   {
@@ -77,6 +79,10 @@ it were that level.
 
 It is set as a percentile, ${rangeOf('clipPct')}%, of the sizes of the section’s samples, leaving out zeros. At
 98%, the largest 2% are clipped. At 100% none is, and one spike can make the rest look blank.
+
+The level is held from line to line, so that a line which is too strong or too weak looks it. **Rescale** takes
+the level from the traces on screen. The strip above the section gives each trace’s RMS as stored, whatever
+the gain: a gap in it is a dead trace, and a lone tall bar a noisy one.
 
 ## Constant gain
 
@@ -164,6 +170,52 @@ is one strong lobe between two smaller ones of the other sign. If it is lopsided
 zero-phase.
 
 In the sample stack the seabed is a peak, and the top of the bright spot, a drop in impedance, is a trough.
+`,
+  },
+  {
+    id: 'vertical-unit',
+    title: 'Time, depth and radar',
+    summary: 'What the vertical axis measures, and how to set its unit.',
+    tags: ['depth', 'metres', 'feet', 'nanoseconds', 'picoseconds', 'radar', 'GPR', 'unit', 'axis'],
+    body: `
+SEG-Y states the sample interval in microseconds and the delay in milliseconds. Depth sections and ground
+radar have no fields of their own, so they use these with another meaning.
+
+| Data | Interval in | Axis in |
+| --- | --- | --- |
+| Seismic time | Microseconds | ms |
+| Ground radar | Picoseconds | ns |
+| Depth | Millimetres | m |
+| Depth | Thousandths of a foot | ft |
+
+## Which is it?
+
+Revision 2 marks a trace in depth with code 25 at bytes 29–30, but few files use it. The
+[text header](text-header) should say. When either does, the File Overview offers the unit.
+
+You can also choose it in the Display’s controls, under Axes. It renames the values on every screen and in the
+report, and converts nothing. Check the record length afterwards: a file that stores its interval in whole
+metres needs that interval set as well, in millimetres.
+`,
+  },
+  {
+    id: 'time-slice',
+    title: 'Time slices',
+    summary: 'A volume from above, and the faults that it shows.',
+    tags: ['slice', 'depth slice', 'map view', 'footprint', 'stripes', '3D'],
+    body: `
+A time slice takes one sample from every trace of a volume and lays them out as a map. Open it with the layers
+button at the top of the Display.
+
+Geology curves across a slice. A fault in the data runs straight, along an inline or a crossline:
+
+- A stripe of another strength is a line that was scaled or merged differently.
+- A fine, regular pattern in the shallow slices is the footprint of the acquisition.
+- A step along a straight edge is a time shift between two parts of the survey.
+- A pale blue-grey bin has no live trace.
+
+Tap a bin to open its inline or crossline. Each slice has its own [clip level](gain-and-clip), so read the colour
+bar before you compare one with another.
 `,
   },
 ];
