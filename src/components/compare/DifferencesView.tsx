@@ -1,6 +1,7 @@
 import { type ReactNode, useCallback } from 'react';
+import { View } from 'react-native';
 
-import { KeyValue, Notice, Panel, ProgressBar, Screen } from '@/components';
+import { KeyValue, Notice, Panel, ProgressBar, Screen, space } from '@/components';
 import { ChartView, StillPlot } from '@/src/components/plot';
 import { type OpenedFile, TaskPending, useTask } from '@/src/components/shared';
 import { isPartial } from '@/src/libs/analysis';
@@ -32,7 +33,11 @@ export function DifferencesView({ a, b }: { a: OpenedFile; b: OpenedFile }) {
   const same = sections.filter(isQuiet);
   const pictures: Record<string, ReactNode> = {
     traces: comparison?.map && <StillPlot plot={comparison.map} mostHeight={220} />,
-    samples: comparison?.spectra && <ChartView chart={comparison.spectra} height={180} />,
+    samples: comparison?.spectra && (
+      <View style={{ padding: space.sm }}>
+        <ChartView chart={comparison.spectra} height={180} />
+      </View>
+    ),
   };
   return (
     <Screen footer={comparison && <ComparisonActions files={files} comparison={comparison} />}>

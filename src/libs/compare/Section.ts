@@ -33,9 +33,9 @@ export interface Section extends Differences {
 /** How many things differ in each section. */
 export type DiffSummary = Partial<Record<SectionId, number>>;
 
-/** The sections that hold anything, in order. */
+/** The sections that hold anything, with those that differ first. */
 export function sectionsOf(parts: Partial<Record<SectionId, Differences | Remark[]>>): Section[] {
-  return (Object.keys(SECTION_TITLES) as SectionId[]).flatMap((id) => {
+  const sections = (Object.keys(SECTION_TITLES) as SectionId[]).flatMap((id) => {
     const part = parts[id] ?? [];
     const [remarks, table] = Array.isArray(part)
       ? [part, { rows: [], sameCount: 0 } as Differences]
@@ -46,6 +46,7 @@ export function sectionsOf(parts: Partial<Record<SectionId, Differences | Remark
       ? { ...table, id, title: SECTION_TITLES[id], remarks, count }
       : [];
   });
+  return [...sections.filter(({ count }) => count > 0), ...sections.filter(({ count }) => count === 0)];
 }
 
 export function summaryOf(sections: Section[]): DiffSummary {

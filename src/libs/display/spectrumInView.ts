@@ -44,18 +44,17 @@ export function suggestedBand(spectrum: Spectrum | undefined, nyquist: number): 
   return [Number(low.toPrecision(1)), Number(high.toPrecision(1))];
 }
 
-/** Spectra on one scale, with 0 dB at the highest of their peaks. */
+/** Each with 0 dB at its own peak, so that their shapes can be compared whatever their strengths. */
 export function spectrumChart(spectra: { spectrum: Spectrum; label?: string }[], unit: string): Chart {
-  const top = Math.max(...spectra.map(({ spectrum }) => spectrum.peakLevel));
   const nyquist = Math.max(...spectra.map(({ spectrum }) => spectrum.frequencies.at(-1)!));
   return {
     description: `Amplitude spectrum. ${spectra.map(({ spectrum }) => describeSpectrum(spectrum, unit)).join('. ')}`,
     x: { title: unit, domain: [0, nyquist] },
     y: { title: 'dB', domain: [-SHOWN_DB, 0] },
-    series: spectra.map(({ spectrum: { frequencies, decibels, peakLevel }, label }) => ({
+    series: spectra.map(({ spectrum: { frequencies, decibels }, label }) => ({
       kind: 'line',
       x: frequencies,
-      y: decibels.map((level) => level + peakLevel - top),
+      y: decibels,
       label,
     })),
   };

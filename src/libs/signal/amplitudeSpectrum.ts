@@ -9,8 +9,6 @@ export interface Spectrum {
   /** 0 at the peak. */
   decibels: Float64Array;
   peakFrequency: number;
-  /** The peak's own size in dB, by which two spectra are put on one scale. */
-  peakLevel: number;
 }
 
 const TAPERED_SHARE = 0.1;
@@ -59,7 +57,6 @@ export async function amplitudeSpectrum(
     frequencies,
     decibels: sums.map((sum) => Math.max(FLOOR_DB, 20 * Math.log10(sum / sums[peak]))),
     peakFrequency: frequencies[peak],
-    peakLevel: 20 * Math.log10(sums[peak] / traces.length),
   };
 }
 
