@@ -36,7 +36,7 @@ function describeFault(survey: Survey, fault: PathFault): string {
   return {
     stray: `The ${what} of ${where} is ${fault.from < fault.to ? 'up to ' : ''}${distance} out of line.`,
     jump: `The ${what} jumps ${distance} at ${where}, and goes on from there.`,
-    freeze: `The ${what} is frozen over ${where}, or about ${distance} of line.`,
+    freeze: `The ${what} is frozen over ${where}, in which the line should have gone on about ${distance}.`,
   }[fault.type];
 }
 
