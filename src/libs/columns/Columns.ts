@@ -62,11 +62,15 @@ export async function forEachChunk<Name extends string>(
   }
 }
 
-/** The rows at some indexes, in the order given. Each chunk is loaded once. An index out of range gives zeros. */
+/**
+ * The rows at some indexes, in the order given. Each chunk is loaded once. An index out of range gives zeros.
+ * Rows from all through a table are a pass over it, which needs a `job`.
+ */
 export async function rowsAt<Name extends string>(
   columns: Columns<NoInfer<Name>>,
   names: readonly Name[],
   indexes: ArrayLike<number>,
+  job?: Job,
 ): Promise<Table<Name>> {
   const placesByChunk: number[][] = [];
   for (let place = 0, { count, chunkRows } = columns; place < indexes.length; place++) {
@@ -76,7 +80,8 @@ export async function rowsAt<Name extends string>(
   const rows = createTable(names, indexes.length);
   for (const [number, places] of placesByChunk.entries()) {
     if (!places) continue;
-    const chunk = await columns.chunk(number, names);
+    await job?.checkpoint();
+    const chunk = await columns.chunk(number, names, job !== undefined);
     for (const name of names) {
       const [from, into, { first }] = [chunk[name], rows[name] as Float64Array, chunk];
       for (let at = 0; at < places.length; at++) into[places[at]] = from[indexes[places[at]] - first];

@@ -91,11 +91,12 @@ export async function analyseGeometry(
   const doubtsCdp = isFree('x') || isFree('y');
   const isPartial = layout.traceCountIsLowerBound || inventory.count < layout.traceCount;
 
-  const sample = await sampleTraces(inventory);
+  const sample = await sampleTraces(inventory, job);
   await job.checkpoint();
   const judged = await judgePositions(inventory, sample.live, { layout, mapping, doubtsCdp }, job);
   await job.checkpoint();
   const evidence = weighEvidence(sample, judged);
+  await job.checkpoint();
   const context = {
     doubtsLineNumbers: isFree('inline') && isFree('crossline'),
     isMappedToShots: isShotKey(mapping),

@@ -2,6 +2,7 @@ import { range } from 'd3-array';
 
 import { pickRows, rowsAt } from '@/src/libs/columns';
 import { type HeaderTable, type Inventory, INVENTORY_COLUMNS } from '@/src/libs/segy';
+import type { Job } from '@/src/utils/job';
 import { spreadIndexes } from '@/src/utils/spreadIndexes';
 
 import { isAuxiliary, isDead } from './traceIds';
@@ -32,9 +33,9 @@ function sampledIndexes(count: number): number[] {
   return runs.flatMap((run) => range(run * RUN_LENGTH, (run + 1) * RUN_LENGTH));
 }
 
-export async function sampleTraces(inventory: Inventory): Promise<TraceSample> {
+export async function sampleTraces(inventory: Inventory, job: Job): Promise<TraceSample> {
   const indexes = sampledIndexes(inventory.count);
-  const all = await rowsAt(inventory, INVENTORY_COLUMNS, indexes);
+  const all = await rowsAt(inventory, INVENTORY_COLUMNS, indexes, job);
   const without = (rows: number[], isLeftOut: (traceId: number) => boolean): number[] => {
     const kept = rows.filter((row) => !isLeftOut(all.traceId[row]));
     return kept.length > 0 ? kept : rows;

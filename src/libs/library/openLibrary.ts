@@ -105,9 +105,9 @@ export async function openLibrary(platform: Platform): Promise<Library> {
       queue.start();
     },
     async setPaused(id, isPaused) {
-      // Both work on a device too full to remember them.
-      queue[isPaused ? 'pause' : 'add'](id);
+      // Stored before it is shown, but it also works on a device too full to remember it.
       await repository.setPaused(id, isPaused).catch(() => {});
+      queue[isPaused ? 'pause' : 'add'](id);
     },
     whenIdle: queue.whenIdle,
     async deleteFiles(ids) {

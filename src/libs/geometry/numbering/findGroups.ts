@@ -1,4 +1,4 @@
-import { extent, group, range } from 'd3-array';
+import { extent, range } from 'd3-array';
 
 import { formatCount } from '@/src/utils/formatNumber';
 
@@ -39,6 +39,16 @@ function patchesOf(numbers: number[], width: number): Map<number, number> {
     }
   }
   return labels;
+}
+
+/** d3's `group` is several times slower on Hermes. */
+function group<Key>(items: number[], keyOf: (item: number) => Key): Map<Key, number[]> {
+  const groups = new Map<Key, number[]>();
+  items.forEach((item) => {
+    const key = keyOf(item);
+    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
+  });
+  return groups;
 }
 
 function nameAlong(axis: Axis, indexes: number[]): string {

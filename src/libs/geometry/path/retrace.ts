@@ -14,7 +14,7 @@ export async function retrace(
   job: Job,
 ): Promise<{ path: Path; faults: PathFault[] } | null> {
   if (!survey.line) return null;
-  const { live } = await sampleTraces(inventory);
+  const { live } = await sampleTraces(inventory, job);
   await job.checkpoint();
   const { path, course } = await followLayer(inventory, survey, survey.line.layer, live, job);
   return { path, faults: course?.faults ?? [] };
