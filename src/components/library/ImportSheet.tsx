@@ -1,55 +1,70 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { Button, CancelButton, ProgressBar, Row, Sheet, Text } from '@/components';
 import { PickedReadAsSheet } from '@/src/components/reading';
 import { FailureNotice } from '@/src/components/shared';
+import type { PickedFile } from '@/src/libs/platform';
 
-import { selectImport } from './importSlice';
-import type { Importer } from './useImport';
+import { dismissImport, importAs, type ImportDispatch } from './importFiles';
+import { ImportOutcomes } from './ImportOutcomes';
+import { countDone, selectImport } from './importSlice';
 
 const STAGE_NAMES = { copying: 'Copying the file', scanning: 'Scanning the headers' };
 
-export function ImportSheet({ importer }: { importer: Importer }) {
-  const { cancel, refused, retry, dismiss } = importer;
-  const [isReadingAs, setIsReadingAs] = useState(false);
-  if (isReadingAs && !refused) setIsReadingAs(false);
+export function ImportSheet() {
+  const dispatch = useDispatch<ImportDispatch>();
   const state = useSelector(selectImport);
-  if (state.step !== 'importing' && state.step !== 'failed') return null;
-  if (isReadingAs && refused)
-    return <PickedReadAsSheet picked={refused} onImport={retry} onClose={dismiss} />;
-  const failed = state.step === 'failed';
+  const [readingAs, setReadingAs] = useState<PickedFile>();
+  const { queue, progress, stop, refusals } = state;
+  const done = countDone(state);
+  const dismiss = (): unknown => dispatch(dismissImport());
+  if (readingAs && !refusals.some(({ held }) => held === readingAs)) setReadingAs(undefined);
 
+  if (queue.length > 0) {
+    const count = done + queue.length;
+    return (
+      <Sheet
+        open
+        title={count > 1 ? `Importing ${done + 1} of ${count}` : 'Importing'}
+        footer={<CancelButton onPress={() => stop?.abort()} />}
+      >
+        <Text variant="strong">{queue[0].picked.name}</Text>
+        <ProgressBar label={STAGE_NAMES[progress.stage]} fraction={progress.fraction} />
+      </Sheet>
+    );
+  }
+  if (readingAs) {
+    return (
+      <PickedReadAsSheet
+        picked={readingAs}
+        onImport={(overrides) => dispatch(importAs(readingAs, overrides))}
+        onClose={done > 1 ? () => setReadingAs(undefined) : dismiss}
+      />
+    );
+  }
+  if (done > 1) return <ImportOutcomes state={state} onReadAs={setReadingAs} onClose={dismiss} />;
+  if (refusals.length === 0) return null;
+
+  const [{ name, failure, held }] = refusals;
   return (
     <Sheet
       open
-      title={failed ? 'Not imported' : 'Importing'}
-      onClose={failed ? dismiss : undefined}
+      title="Not imported"
+      onClose={dismiss}
       footer={
-        failed ? (
-          <Row>
-            {refused && (
-              <Button grow variant="secondary" label="Read as…" onPress={() => setIsReadingAs(true)} />
-            )}
-            <Button grow variant="secondary" label="OK" onPress={dismiss} />
-          </Row>
-        ) : (
-          <CancelButton onPress={cancel} />
-        )
+        <Row>
+          {held && <Button grow variant="secondary" label="Read as…" onPress={() => setReadingAs(held)} />}
+          <Button grow variant="secondary" label="OK" onPress={dismiss} />
+        </Row>
       }
     >
-      <Text variant="strong">{state.name}</Text>
-      {failed ? (
-        <>
-          <FailureNotice error={state.failure} />
-          <Text variant="caption" color="inkMuted">
-            Nothing was saved, and your file is unchanged.
-            {refused && ' If you know its layout, Read as… may open it.'}
-          </Text>
-        </>
-      ) : (
-        <ProgressBar label={STAGE_NAMES[state.progress.stage]} fraction={state.progress.fraction} />
-      )}
+      <Text variant="strong">{name}</Text>
+      <FailureNotice error={failure} />
+      <Text variant="caption" color="inkMuted">
+        Nothing was saved, and your file is unchanged.
+        {held && ' If you know its layout, Read as… may open it.'}
+      </Text>
     </Sheet>
   );
 }

@@ -1,19 +1,20 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 
 import { Button, EmptyState, Row, Screen } from '@/components';
 import { failureIn, TaskPending, useFilesQuery } from '@/src/components/shared';
 
 import { FileList } from './FileList';
+import { type ImportDispatch, pickAndImport } from './importFiles';
 import { ImportSheet } from './ImportSheet';
-import { SAMPLES } from './samples';
+import { type Sample, SAMPLES } from './samples';
 import { SamplesSheet } from './SamplesSheet';
-import { useImport } from './useImport';
 
 export function LibraryScreen() {
   const { data: files, error, refetch } = useFilesQuery();
-  const importer = useImport();
-  const { start } = importer;
+  const dispatch = useDispatch<ImportDispatch>();
+  const start = (sample?: Sample): unknown => dispatch(pickAndImport(sample));
   const [showsSamples, setShowsSamples] = useState(false);
   const openFile = { label: 'Open a SEG-Y file', icon: FolderOpen, onPress: () => start() };
   const showSamples = (): void => setShowsSamples(true);
@@ -54,7 +55,7 @@ export function LibraryScreen() {
       {showsSamples && (
         <SamplesSheet files={files ?? []} onImport={start} onClose={() => setShowsSamples(false)} />
       )}
-      <ImportSheet importer={importer} />
+      <ImportSheet />
     </>
   );
 }

@@ -1,68 +1,70 @@
-import { createAsyncThunk, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { filesChanged, type Services, settingsSlice } from '@/src/components/shared';
-import type { Settings } from '@/src/libs/db';
-import { type Failure, failureOf, type ImportProgress } from '@/src/libs/library';
+import type { Failure, ImportProgress } from '@/src/libs/library';
 import type { PickedFile } from '@/src/libs/platform';
 import type { LayoutOverrides } from '@/src/libs/segy';
 
-import type { Sample } from './samples';
+export interface Queued {
+  picked: PickedFile;
+  isSample?: boolean;
+  overrides?: LayoutOverrides;
+}
 
-type ImportState =
-  | { step: 'idle' | 'picking' }
-  | { step: 'importing'; name: string; progress: ImportProgress }
-  | { step: 'failed'; name: string; failure: Failure };
+export interface Refusal {
+  name: string;
+  failure: Failure;
+  /** A file that overrides might open. It is held until it is tried again or the outcome is dismissed. */
+  held?: PickedFile;
+}
+
+interface Outcome {
+  id?: string;
+  refusal?: Refusal;
+}
+
+export interface ImportState {
+  isPicking: boolean;
+  /** The first is being imported. */
+  queue: Queued[];
+  progress: ImportProgress;
+  /** Set while the queue is being worked through. */
+  stop: AbortController | null;
+  /** What has come of the files so far. It is kept until the user has seen it. */
+  importedIds: string[];
+  refusals: Refusal[];
+  cancelledCount: number;
+}
+
+const initialState: ImportState = {
+  isPicking: false,
+  queue: [],
+  progress: { stage: 'copying', fraction: 0 },
+  stop: null,
+  importedIds: [],
+  refusals: [],
+  cancelledCount: 0,
+};
 
 export const importSlice = createSlice({
   name: 'import',
-  initialState: { step: 'idle' } as ImportState,
-  reducers: { moved: (_, { payload }: PayloadAction<ImportState>) => payload },
+  initialState,
+  reducers: {
+    changed: (state, { payload }: PayloadAction<Partial<ImportState>>) => ({ ...state, ...payload }),
+    /** The first in the queue has been imported or refused, or with neither, cancelled. */
+    finished(state, { payload: { id, refusal } }: PayloadAction<Outcome>) {
+      state.queue.shift();
+      state.progress = initialState.progress;
+      if (id) state.importedIds.push(id);
+      else if (refusal) state.refusals.push(refusal);
+      else state.cancelledCount++;
+    },
+    refused: (state, { payload }: PayloadAction<Refusal>) => void state.refusals.push(payload),
+    dismissed: () => initialState,
+  },
 });
 
-const { moved } = importSlice.actions;
 export const selectImport = importSlice.selectSlice;
-export const importDismissed = () => moved({ step: 'idle' });
 
-export interface ImportRequest {
-  sample?: Sample;
-  /** A file that was refused, to be tried again with `overrides`. */
-  refused?: PickedFile;
-  overrides?: LayoutOverrides;
-  onMightBeSegy(picked: PickedFile): void;
+export function countDone({ importedIds, refusals, cancelledCount }: ImportState): number {
+  return importedIds.length + refusals.length + cancelledCount;
 }
-
-type ThunkParts = { extra: Services; state: { settings: Settings } };
-
-/** Imports a sample, a refused file, or else the file that the user picks. Abort the returned promise to cancel. */
-export const runImport = createAsyncThunk<void, ImportRequest, ThunkParts>(
-  'import/run',
-  async (request, { extra: { platform, library }, dispatch, getState, signal }) => {
-    const { sample, refused, overrides = {}, onMightBeSegy } = request;
-    let name = sample?.name ?? '';
-    try {
-      dispatch(moved({ step: 'picking' }));
-      const picked =
-        refused ?? (await (sample ? platform.pickAsset(sample.asset, sample.name) : platform.pickFile()));
-      if (picked) {
-        name = picked.name;
-        const onProgress = (progress: ImportProgress): unknown =>
-          dispatch(moved({ step: 'importing', name, progress }));
-        onProgress({ stage: 'copying', fraction: 0 });
-        const readOptions = { overrides, decode: settingsSlice.selectSlice(getState()).alwaysDecode };
-        await library.importFile(picked, {
-          signal,
-          onProgress,
-          isSample: sample !== undefined,
-          readOptions,
-          onMightBeSegy,
-        });
-        dispatch(filesChanged());
-      }
-      dispatch(importDismissed());
-    } catch (error) {
-      dispatch(
-        signal.aborted ? importDismissed() : moved({ step: 'failed', name, failure: failureOf(error) }),
-      );
-    }
-  },
-);

@@ -41,7 +41,7 @@ function refuseToSeek() {
 function pick(name, bytes, size = bytes.length, uri = pickedUri) {
   put(uri, bytes);
   getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri, name, size }] });
-  return platform.pickFile();
+  return platform.pickFiles().then(([picked]) => picked);
 }
 
 function fillDisk() {
@@ -61,10 +61,11 @@ beforeEach(() => {
 
 platformContract(() => ({ platform, pick, fillDisk }));
 
-test('the picker takes any file and makes no further copy', async () => {
-  await platform.pickFile();
+test('the picker takes any files and makes no further copy', async () => {
+  await platform.pickFiles();
   expect(getDocumentAsync).toHaveBeenLastCalledWith({
     type: '*/*',
+    multiple: true,
     copyToCacheDirectory: false,
     base64: false,
   });

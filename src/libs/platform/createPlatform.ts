@@ -16,10 +16,15 @@ export function createPlatform(): Platform {
     ...createOutput(),
     files,
     keyValues: AsyncStorage,
-    async pickFile() {
+    async pickFiles() {
       // SEG-Y has no MIME type. Either default would duplicate the whole file: in the cache, or as a string.
-      const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: false, base64: false });
-      return assets?.[0] ? pickedDocument(assets[0]) : null;
+      const { assets } = await getDocumentAsync({
+        type: '*/*',
+        multiple: true,
+        copyToCacheDirectory: false,
+        base64: false,
+      });
+      return Promise.all((assets ?? []).map((asset) => pickedDocument(asset)));
     },
     async pickAsset(assetModule, name) {
       // In a release build this only unpacks the asset from the app itself.

@@ -81,8 +81,8 @@ export interface Output {
 export interface Platform extends Output {
   files: FileStore;
   keyValues: KeyValueStorage;
-  /** Resolves to null when the user closes the picker. */
-  pickFile(): Promise<PickedFile | null>;
+  /** Resolves to none when the user closes the picker. */
+  pickFiles(): Promise<PickedFile[]>;
   /** A bundled asset, given as `require('….sgy')`, as if the user had picked it. */
   pickAsset(assetModule: number, name: string): Promise<PickedFile>;
   openDatabase(): Promise<SqlDatabase>;

@@ -7,7 +7,7 @@ platformContract(() => {
     platform,
     pick(name, bytes) {
       platform.picks.push(platform.pickedFrom(name, bytes));
-      return platform.pickFile();
+      return platform.pickFiles().then(([picked]) => picked);
     },
     fillDisk: () => (platform.files.capacity = 0),
   };

@@ -10,7 +10,7 @@ export interface MemoryPlatform extends Platform {
   openDatabase(): Promise<MemoryDatabase>;
   /** A picked file that stores into this platform's files. */
   pickedFrom(name: string, bytes: Uint8Array): PickedFile;
-  /** What `pickFile` gives, in order. With none left, the user has closed the picker. */
+  /** What `pickFiles` gives next. With none, the user has closed the picker. */
   picks: PickedFile[];
   clipboard: string;
   /** The paths handed to the share sheet. */
@@ -47,7 +47,7 @@ export function memoryPlatform({ database, asset }: Options = {}): MemoryPlatfor
     clipboard: '',
     pickedFrom: (name, bytes) =>
       copiedFile(files, { name, size: bytes.length, open: async () => files.openBytes(bytes) }),
-    pickFile: async () => platform.picks.shift() ?? null,
+    pickFiles: async () => platform.picks.splice(0),
     async pickAsset(assetModule, name) {
       if (!asset) throw new Error('This platform was given no assets.');
       return platform.pickedFrom(name, asset(name, assetModule));

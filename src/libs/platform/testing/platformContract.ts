@@ -136,7 +136,7 @@ export function platformContract(start) {
     expect(await files.list('files')).toEqual([]);
   });
 
-  test('closing the picker gives null', async () => {
-    expect(await platform.pickFile()).toBeNull();
+  test('closing the picker gives no files', async () => {
+    expect(await platform.pickFiles()).toEqual([]);
   });
 }
