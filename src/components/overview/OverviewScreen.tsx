@@ -1,6 +1,3 @@
-import prettyBytes from 'pretty-bytes';
-import { View } from 'react-native';
-
 import { KeyValue, Notice, Panel, Screen, Text } from '@/components';
 import { VerticalUnitOffer } from '@/src/components/display';
 import { MappingSuggestion } from '@/src/components/inventory';
@@ -8,9 +5,9 @@ import { ReadingPanel } from '@/src/components/reading';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
 import { FileWork, ProbableRanges } from '@/src/components/work';
 import { boundNotice, describeFile, DISCLAIMER } from '@/src/libs/report';
-import { formatDate } from '@/src/utils/formatDate';
 
 import { DetailLinks, DisplayLink, QcLink } from './FileLinks';
+import { Heading } from './Heading';
 import { Identity } from './Identity';
 
 function Overview({ file }: { file: OpenedFile }) {
@@ -18,14 +15,7 @@ function Overview({ file }: { file: OpenedFile }) {
   const { survey } = analysis;
   return (
     <Screen>
-      <View>
-        <Text selectable role="heading" variant="heading">
-          {record.name}
-        </Text>
-        <Text variant="caption" color="inkMuted">
-          {`${prettyBytes(record.sizeBytes)} · imported ${formatDate(record.importedAt)}`}
-        </Text>
-      </View>
+      <Heading record={record} />
       <Panel>
         <Identity file={file} />
         <QcLink file={file} />

@@ -7,6 +7,7 @@ import { type OpenedFile, TaskPending, useServices, WithFile } from '@/src/compo
 import type { FileRecord } from '@/src/libs/db';
 import { exportName } from '@/src/libs/report';
 
+import { ReportDecision } from './ReportDecision';
 import { ReportPreview } from './ReportPreview';
 import { ReportViews } from './ReportViews';
 import { nameIn, useOutputAction } from './useOutputAction';
@@ -71,6 +72,7 @@ function Report({ file }: { file: OpenedFile }) {
   return (
     <>
       <ReportViews fileId={file.record.id} onRemoved={task.retry} />
+      <ReportDecision record={file.record} />
       {task.result ? (
         <ReadyReport record={file.record} html={task.result} />
       ) : (

@@ -3,6 +3,8 @@ import { useCallback, useRef } from 'react';
 
 import { snapshotSection, useLoadSettings } from '@/src/components/display';
 import { type OpenedFile, useServices, useSettings, useTask } from '@/src/components/shared';
+import { summarise } from '@/src/libs/analysis';
+import { describeDecision } from '@/src/libs/decision';
 import { reportHtml } from '@/src/libs/report';
 
 /** The file's report as it stands now. */
@@ -24,6 +26,8 @@ export function useReportHtml(file: OpenedFile): ReturnType<typeof useTask<strin
               isUncaptioned: true,
               job: job.part(0, 0.8),
             }),
+            // Against the findings on this page, which the record may be ahead of.
+            decision: describeDecision({ ...file.record, summary: summarise(file) }),
             note: await notes.load(file.record.id),
             views: await views.load(file.record.id),
             createdAt: new Date().toISOString(),

@@ -58,7 +58,7 @@ export function SettingsScreen() {
       <ConfirmDialog
         open={isAsking}
         title="Delete all files?"
-        message="Every file in the Library goes, with its notes, reports, exports and saved comparisons. This cannot be undone. Your original files are not touched."
+        message="Every file in the Library goes, with its decision, notes, reports, exports and saved comparisons. This cannot be undone. Your original files are not touched."
         confirmLabel="Delete all"
         busy={isLoading}
         onConfirm={deleteAll}

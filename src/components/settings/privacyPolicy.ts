@@ -6,7 +6,7 @@ export const PRIVACY_POLICY = [
   },
   {
     title: 'What is stored',
-    text: 'A copy of each file that you open, with its name, mapping, findings, notes, comparisons, reports and exports, and your settings. All of it stays on this device and is left out of phone backups. The app reads only the files that you pick, and never changes them.',
+    text: 'A copy of each file that you open, with its name, mapping, findings, notes, decision, comparisons, reports and exports, and your settings, among them the name that you last signed with. All of it stays on this device and is left out of phone backups. The app reads only the files that you pick, and never changes them.',
   },
   {
     title: 'What leaves the device',

@@ -4,6 +4,7 @@ import { canDecode, revisionLabel } from '@/src/libs/segy';
 import { formatCount } from '@/src/utils/formatNumber';
 
 import type { AnalysedFile, Coverage } from './Analysis';
+import { findingsKey } from './findingsKey';
 
 /** What the Library lists of a file without opening it. Plain data, so it can be stored. */
 export interface FileSummary {
@@ -16,6 +17,7 @@ export interface FileSummary {
   /** Where one tap would decode the samples, the worst of the other findings. */
   statusIfDecoded: QcStatus | null;
   coverage: Coverage;
+  findingsKey: string;
 }
 
 export function summarise({
@@ -33,6 +35,7 @@ export function summarise({
       ? qcStatusOf(findings.filter(({ check }) => check !== 'formatSupport'))
       : null,
     coverage,
+    findingsKey: findingsKey(analysis),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { FileSummary, ReadOptions } from '@/src/libs/analysis';
+import type { Decision } from '@/src/libs/decision';
 import type { TextEncoding } from '@/src/libs/segy';
 
 export type EncodingChoice = TextEncoding | 'automatic';
@@ -24,4 +25,6 @@ export interface FileRecord extends NewFile {
   /** No stage has work left. */
   isFinished: boolean;
   isPaused: boolean;
+  /** The reviewer's. `describeDecision` holds it against the present findings. */
+  decision: Decision | null;
 }

@@ -25,13 +25,14 @@ export interface FileRepository {
 }
 
 type Flag = 'isSample' | 'isPending' | 'isFinished' | 'isPaused';
-type Json = 'options' | 'summary';
+type Json = 'options' | 'summary' | 'decision';
 type FileRow = Omit<FileRecord, Flag | Json> & Record<Flag, number> & Record<Json, string>;
 
 const SELECT_FILES = `
   SELECT id, name, local_path AS localPath, size_bytes AS sizeBytes, imported_at AS importedAt,
     is_sample AS isSample, read_options AS options, text_encoding AS textEncoding, is_paused AS isPaused,
-    summary, version <> '${ANALYSIS_VERSION}' AS isPending, is_finished AS isFinished
+    summary, version <> '${ANALYSIS_VERSION}' AS isPending, is_finished AS isFinished,
+    ifnull((SELECT decision FROM decisions WHERE file_id = files.id), 'null') AS decision
   FROM files JOIN summaries ON file_id = id`;
 
 function recordOf(row: FileRow): FileRecord {
@@ -43,6 +44,7 @@ function recordOf(row: FileRow): FileRecord {
     isPending: row.isPending === 1,
     isFinished: row.isFinished === 1 && row.isPending === 0,
     isPaused: row.isPaused === 1,
+    decision: JSON.parse(row.decision),
   };
 }
 

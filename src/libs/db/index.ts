@@ -5,6 +5,7 @@ export {
   type SavedComparison,
 } from './comparisonRepository';
 export { connect, type Connection } from './connect';
+export { type DecisionRepository, decisionRepository } from './decisionRepository';
 export type { EncodingChoice, FileRecord } from './FileRecord';
 export { type FileRepository, fileRepository } from './fileRepository';
 export { NOTE_MAX_LENGTH, type NoteRepository, noteRepository } from './noteRepository';

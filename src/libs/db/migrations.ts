@@ -1,7 +1,7 @@
 import type { SqlDatabase } from '@/src/libs/platform';
 
 /** The tables that hold what a user named or wrote. They are small, and are rewritten after each delete. */
-export const USER_TABLES = ['files', 'notes', 'comparisons', 'reports', 'report_views'];
+export const USER_TABLES = ['files', 'notes', 'comparisons', 'reports', 'report_views', 'decisions'];
 
 /** Step N takes a database from `user_version` N to N + 1. A released step is never edited: add another. */
 const MIGRATIONS = [
@@ -63,6 +63,11 @@ const MIGRATIONS = [
   ALTER TABLE files RENAME COLUMN mapping TO read_options;
   UPDATE files SET read_options = json_object('mapping', json(read_options));
   ALTER TABLE files ADD COLUMN is_paused INTEGER NOT NULL DEFAULT 0;
+
+  CREATE TABLE decisions (
+    file_id TEXT PRIMARY KEY REFERENCES files ON DELETE CASCADE,
+    decision TEXT NOT NULL
+  );
 
   -- A view's picture lies beside the stored copy.
   CREATE TABLE report_views (

@@ -12,6 +12,8 @@ export interface Settings {
   textEncoding: EncodingChoice;
   /** Import decodes every format that it can. */
   alwaysDecode: boolean;
+  /** Who signed the last decision. */
+  reviewer: string;
 }
 
 export interface SettingsRepository {
@@ -26,6 +28,7 @@ export const DEFAULT_SETTINGS: Settings = {
   colorMap: DEFAULT_DISPLAY_SETTINGS.colorMap,
   textEncoding: 'automatic',
   alwaysDecode: false,
+  reviewer: '',
 };
 
 export function settingsRepository(storage: KeyValueStorage): SettingsRepository {

@@ -11,12 +11,12 @@ async function stateOf(device) {
   const files = await library.listFiles();
   const ids = files.map(({ id }) => id).sort();
   expect(await device.owners()).toEqual({ rows: ids, folders: ids });
-  const states = files.map(async ({ id, name, options: { mapping } }) => {
+  const states = files.map(async ({ id, name, decision, options: { mapping } }) => {
     const file = await library.openFile(id);
     const [{ segy, analysis }, inventory] = [file, await wholeInventory(file)];
     const stored = Buffer.from(await readTraceHeader(segy, 47)).readInt32BE(mapping.inline.startByte - 1);
     expect([inventory.inline[47], analysis.survey.numbering.rows.last]).toEqual([stored, stored]);
-    return `${name}, inline at ${mapping.inline.startByte}, note "${await library.notes.load(id)}"`;
+    return `${decision ? `${decision.choice}: ` : ''}${name}, inline at ${mapping.inline.startByte}, note "${await library.notes.load(id)}"`;
   });
   return Promise.all(states);
 }
@@ -31,6 +31,10 @@ const ACTIONS = {
   ],
   rename: [({ library }, [a]) => library.rename(a, 'z.sgy'), [B, 'z.sgy, inline at 189, note "first"']],
   note: [({ library }, [a]) => library.notes.save(a, 'second'), [B, 'a.sgy, inline at 189, note "second"']],
+  decide: [
+    ({ library }, ids) => library.decide(ids.map((id) => [id, { choice: 'query' }])),
+    [`query: ${B}`, `query: ${A}`],
+  ],
   delete: [({ library }, [a]) => library.deleteFiles([a]), [B]],
   'delete all': [({ library }, ids) => library.deleteFiles(ids), []],
 };

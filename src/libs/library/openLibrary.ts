@@ -5,6 +5,8 @@ import {
   type ComparisonRepository,
   comparisonRepository,
   connect,
+  type DecisionRepository,
+  decisionRepository,
   type FileRepository,
   fileRepository,
   noteRepository,
@@ -50,6 +52,7 @@ export interface Library extends Preferences {
   deleteFiles(ids: string[]): Promise<void>;
   notes: Omit<Notes, 'forget'>;
   comparisons: ComparisonRepository;
+  decide: DecisionRepository['save'];
   views: Omit<StoredViews, 'tidy'>;
   saveReport: StoredOutputs['saveReport'];
   saveExport: StoredOutputs['saveExport'];
@@ -128,6 +131,7 @@ export async function openLibrary(platform: Platform): Promise<Library> {
     notes,
     views,
     comparisons: comparisonRepository(connection, platform.newId),
+    decide: decisionRepository(connection).save,
     saveReport: awake(outputs.saveReport),
     saveExport: awake(outputs.saveExport),
     saveJointReport: awake(outputs.saveJointReport),

@@ -80,3 +80,24 @@ test('a text header in the wrong encoding is remarked on', async () => {
   );
   expect(await reportOf(file)).not.toContain('This text');
 });
+
+test('opens with the decision, the note and what warns or fails, ahead of the summary', async () => {
+  const decision = { tone: 'pass', signature: 'Accepted by <u>Me', caution: 'Accepted although it fails.' };
+  const html = await reportOf(await analysedFile({ formatCode: 1 }), { decision, note: 'Resend it' });
+  const [start] = wordsOf(html).split(' Summary ');
+  expect(start).toMatch(
+    /Decision Accepted by &lt;u&gt;Me Accepted although it fails\. Notes Resend it QC status ✕ Fail .* Fail Sample format/,
+  );
+  expect(start).not.toContain('Pass');
+  expect(html).not.toContain('The whole note');
+});
+
+test.each([
+  ['many words', 'word '.repeat(3000), /(word ){139}word …/],
+  ['many lines', 'line\n'.repeat(300), /Notes (line ){8}…/],
+  ['no spaces', `x${'😀'.repeat(900)}`, /Notes x(😀){349} …/],
+])('a note of %s starts on the first page, and follows whole', async (_, note, start) => {
+  const [first, rest] = wordsOf(await reportOf(await analysedFile(), { note })).split(' Summary ');
+  expect(first).toMatch(start);
+  expect(rest).toContain(`The whole note ${wordsOf(note.trim())}`);
+});

@@ -1,7 +1,8 @@
 import prettyBytes from 'pretty-bytes';
 
-import { type AnalysedFile, describeReadOptions, summarise, verdictOf } from '@/src/libs/analysis';
-import { describeSurvey, type Survey } from '@/src/libs/geometry';
+import { type AnalysedFile, describeReadOptions } from '@/src/libs/analysis';
+import type { DecisionWords } from '@/src/libs/decision';
+import { describeSurvey } from '@/src/libs/geometry';
 import { chartSvg, geometrySvg } from '@/src/libs/plot';
 import {
   describeBinaryHeader,
@@ -17,17 +18,18 @@ import { formatDate } from '@/src/utils/formatDate';
 import type { Job } from '@/src/utils/job';
 
 import { describeFile } from './describeFile';
-import { CANNOT_JUDGE } from './describeFindings';
 import { describeSamples } from './describeSamples';
 import { DISCLAIMER } from './disclaimer';
 import { type Markup, markup } from './markup';
+import { opening, wholeNote } from './opening';
 import { longSection, page, remark, section } from './page';
-import { binaryTable, findingsTable, mappingTable, statusBadge, valueTable } from './reportTables';
+import { binaryTable, findingsTable, mappingTable, valueTable } from './reportTables';
 
 export interface ReportContent {
   file: AnalysedFile;
   name: string;
   note: string;
+  decision?: DecisionWords | null;
   textEncoding: TextEncoding;
   snapshot: { base64: string; caption: string[] } | null;
   /** Those that the user added. One whose picture is lost has only its caption. */
@@ -88,11 +90,11 @@ async function textHeader({ file: { segy }, textEncoding }: ReportContent): Prom
 
 /** The one page behind both the preview and the PDF. */
 export async function reportHtml(content: ReportContent, job: Job): Promise<string> {
-  const { file, name, note, createdAt } = content;
+  const { file, name, decision = null, createdAt } = content;
+  const note = content.note.trim();
   const { layout } = file.segy;
   const { survey, findings } = file.analysis;
   const { isPartial } = survey;
-  const verdict = verdictOf(summarise(file));
   const scoped = (title: string): string => (isPartial ? `${title} (partial)` : title);
   const map = await geometrySvg(file, job);
 
@@ -101,11 +103,10 @@ export async function reportHtml(content: ReportContent, job: Job): Promise<stri
     markup`<header>
     <p class="kicker">Seismic Data Viewer · QC report</p>
     <h1>${name}</h1>
-    <p class="muted">${statusBadge(verdict.tone === 'neutral' ? 'skipped' : verdict.tone, verdict.label)} &nbsp; ${prettyBytes(layout.fileSize)} · ${formatDate(createdAt)}</p>
-    ${verdict.caveat && markup`<p class="box warn">${isPartial && markup`<b>This report is partial.</b> `}${verdict.caveat}</p>`}
-    <p>${CANNOT_JUDGE}</p>
-    <p class="box skipped">${DISCLAIMER}</p>
+    <p class="muted">${prettyBytes(layout.fileSize)} · report of ${formatDate(createdAt)}</p>
   </header>
+  ${opening(file, decision, note)}
+  ${remark(DISCLAIMER)}
   <div class="pair">
     <div>${section('Summary', valueTable(describeFile(layout, survey)))}${section('Byte mapping', mappingTable(file.options.mapping, survey))}</div>
     <div>${section(scoped('Survey'), markup`${valueTable(describeSurvey(survey))}${remark(survey.kindReason)}`)}</div>
@@ -113,7 +114,7 @@ export async function reportHtml(content: ReportContent, job: Job): Promise<stri
   ${howItWasRead(file)}
   ${longSection(scoped('QC findings'), findingsTable(findings))}
   ${sampleValues(file)}
-  ${longSection('Notes', note.trim() ? markup`<p class="note">${note.trim()}</p>` : remark('No note.'))}
+  ${wholeNote(note)}
   ${addedViews(content)}
   ${section(scoped(map?.title ?? 'Map'), map ? { trusted: map.svg } : remark('The traces have no positions or numbers to draw.'))}
   ${section('Display', picture(content))}

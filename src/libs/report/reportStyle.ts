@@ -25,6 +25,11 @@ pre, .figure, .bytes, .value { font-family: Menlo, 'Roboto Mono', 'DejaVu Sans M
 .fail { color: #b0211c; background: #fbe4e2; }
 .skipped { color: #4c5b63; background: #e2e7e9; }
 .box { margin-top: 0.8em; padding: 0.5em 0.7em; border-radius: 3px; }
+.decision { margin-top: 0.6em; padding: 0.2em 0.8em; border: 2px solid #4c5b63; border-radius: 3px; }
+.on-pass { border-color: #176b35; }
+.on-warn { border-color: #855200; }
+.on-fail { border-color: #b0211c; }
+.signature { font-size: 1.3em; font-weight: 700; }
 .note, .value { white-space: pre-wrap; }
 .sides { table-layout: fixed; }
 .sides th:first-child { width: 24%; }

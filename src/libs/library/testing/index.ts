@@ -64,7 +64,7 @@ export async function breakableDevice(options = {}) {
     async owners() {
       const tables = [
         'id FROM files',
-        ...['summaries', 'stages', 'notes', 'reports'].map((table) => `file_id FROM ${table}`),
+        ...['summaries', 'stages', 'notes', 'decisions', 'reports'].map((table) => `file_id FROM ${table}`),
       ];
       const rows = await device.database.getAllAsync(`SELECT ${tables.join(' UNION SELECT ')}`, []);
       return { rows: rows.map(({ id }) => id).sort(), folders: (await disk.files.list('files')).sort() };

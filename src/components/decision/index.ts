@@ -1,0 +1,3 @@
+export { DecisionBadge } from './DecisionBadge';
+export { DecisionRow } from './DecisionRow';
+export { DecisionSheet } from './DecisionSheet';
