@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 
 import { EmptyState, fonts, makeStyles, monoAdvance, space, Text } from '@/components';
+import { StatedValues, useStated } from '@/src/components/loadSheet';
 import { type OpenedFile, TaskPending } from '@/src/components/shared';
 
 import { useTextPage } from './useTextPage';
@@ -19,6 +20,9 @@ const LARGE_SIZE = 14;
 export function TextCards({ file, page, width, isLarge }: Props) {
   const styles = useStyles();
   const { task, text } = useTextPage(file, page);
+  const stated = useStated(file).filter(() => page === 0);
+  const isDisputed = (row: number): boolean =>
+    stated.some(({ card, outcome }) => card === row + 1 && outcome === 'differs');
   if (!text) return <TaskPending title="Reading the text" task={task} />;
   const columns = Math.max(...text.lines.map((line) => line.trimEnd().length));
   if (columns === 0)
@@ -37,7 +41,7 @@ export function TextCards({ file, page, width, isLarge }: Props) {
           key={row}
           selectable
           allowFontScaling={isLarge}
-          style={[styles.line, size, row % 2 === 1 && styles.striped]}
+          style={[styles.line, size, row % 2 === 1 && styles.striped, isDisputed(row) && styles.disputed]}
         >
           {line.slice(0, columns)}
         </Text>
@@ -47,6 +51,7 @@ export function TextCards({ file, page, width, isLarge }: Props) {
   // In a browser, even a disabled scroll view keeps a finger's swipe from reaching the pages.
   return (
     <ScrollView>
+      <StatedValues rows={stated} />
       {isLarge ? (
         <ScrollView horizontal contentContainerStyle={styles.grow}>
           {cards}
@@ -63,4 +68,5 @@ const useStyles = makeStyles(({ colors }) => ({
   cards: { paddingVertical: space.sm, backgroundColor: colors.surface },
   line: { fontFamily: fonts.mono, paddingHorizontal: space.sm },
   striped: { backgroundColor: colors.ground },
+  disputed: { backgroundColor: colors.warnTint },
 }));

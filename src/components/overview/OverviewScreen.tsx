@@ -1,6 +1,7 @@
 import { KeyValue, Notice, Panel, Screen, Text } from '@/components';
 import { VerticalUnitOffer } from '@/src/components/display';
 import { MappingSuggestion } from '@/src/components/inventory';
+import { ExpectedLinks } from '@/src/components/loadSheet';
 import { ReadingPanel } from '@/src/components/reading';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
 import { FileWork, ProbableRanges } from '@/src/components/work';
@@ -27,6 +28,7 @@ function Overview({ file }: { file: OpenedFile }) {
       {survey.isPartial && <Notice tone="warn" message={boundNotice(survey.traces)} />}
       <MappingSuggestion file={file} />
       <VerticalUnitOffer file={file} />
+      <ExpectedLinks file={file} />
       <Panel label="Summary">
         {describeFile(segy.layout, survey).map((row) => (
           <KeyValue key={row.label} {...row} />

@@ -11,6 +11,7 @@ import { describeGroups, describeListed } from '@/src/libs/report';
 
 import { AffectedTable } from './AffectedTable';
 import { FindingStatus } from './FindingRows';
+import { LoadSheetFinding } from './LoadSheetFinding';
 import { PlotExplorer } from './plot/PlotExplorer';
 import { type PlotKind, plotKindsOf, plotTab } from './plot/plotKinds';
 import { PlotPreview } from './plot/PlotPreview';
@@ -100,6 +101,7 @@ function Affected({ file, finding }: Props) {
 }
 
 function FindingOf({ file, check }: { file: OpenedFile; check?: string }) {
+  if (check === 'loadSheet') return <LoadSheetFinding file={file} />;
   const finding = file.analysis.findings.find((one) => one.check === check);
   if (!finding) {
     return (

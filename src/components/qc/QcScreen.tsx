@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Panel, readingWidth, Screen, space, Text } from '@/components';
 import { MappingSuggestion } from '@/src/components/inventory';
+import { LoadSheetPanel } from '@/src/components/loadSheet';
 import { FormatActions } from '@/src/components/reading';
 import { FindingsExport } from '@/src/components/report';
 import { type OpenedFile, WithFile } from '@/src/components/shared';
@@ -71,6 +72,7 @@ function Qc({ file }: { file: OpenedFile }) {
           <FileWork file={file} />
           <Findings file={file} label="Findings" severities={['fail', 'warn']} row={RaisedRow} />
           <MappingSuggestion file={file} />
+          <LoadSheetPanel file={file} label="Load sheet" />
           <SurveyCard file={file} />
           {isWide && <Checks file={file} />}
         </View>

@@ -46,8 +46,8 @@ export function WithRecord({ id, children }: Props<FileRecord>) {
 function WithContents({ record, children }: { record: FileRecord; children(file: OpenedFile): ReactNode }) {
   const { library } = useServices();
   const { id } = record;
-  // New options and newly checked traces replace the contents, so they are part of what is opened.
-  const version = JSON.stringify([record.options, record.summary]);
+  // New options, a new load sheet and newly checked traces replace the contents, so they are part of what is opened.
+  const version = JSON.stringify([record.options, record.summary, record.loadSheet]);
   const task = useTask(
     useCallback(async () => ({ contents: await library.openFile(id), version }), [library, id, version]),
   );

@@ -1,5 +1,6 @@
 import { type Columns, columnStore, memoryChunkFiles } from '@/src/libs/columns';
 import type { MappingSuggestion, Survey } from '@/src/libs/geometry';
+import type { LoadSheet } from '@/src/libs/loadSheet';
 import { checkFile, type Finding, notChecked, sortFindings } from '@/src/libs/qc';
 import { type Inventory, isDecoded, type SampleColumn, type SampleTotals, type Segy } from '@/src/libs/segy';
 import type { ByteSource } from '@/src/utils/byteSource';
@@ -36,25 +37,28 @@ export interface AnalysedFile {
   /** The measures of each trace whose samples were checked. */
   samples: Columns<SampleColumn> | null;
   analysis: Analysis;
+  loadSheet?: LoadSheet | null;
 }
 
 /** For a prepared file. */
 export function assemble(progress: Progress): AnalysedFile {
-  const { options, records } = progress;
+  const { options, records, loadSheet } = progress;
   const segy = segyOf(progress);
+  const layout = { ...segy.layout, verticalUnit: options.verticalUnit };
   const { survey, suggestion, findings } = records.survey!.result;
   const checked = records.sampleChecks?.result;
   const why = isDecoded(segy.layout) ? 'The samples have not been read yet.' : 'The samples are not decoded.';
   return inVerticalUnit({
     segy,
     options,
+    loadSheet,
     inventory: inventoryOf(progress, survey.traces),
     samples: checked ? samplesOf(progress, checked.traces) : null,
     analysis: {
       survey,
       suggestion,
       findings: sortFindings([
-        ...checkFile({ layout: segy.layout, mapping: options.mapping, survey, suggestion }),
+        ...checkFile({ layout, mapping: options.mapping, survey, suggestion, loadSheet }),
         ...findings,
         ...(checked?.findings ?? notChecked('samples', survey, why)),
       ]),

@@ -1,5 +1,6 @@
 import type { ColumnStore, StoredTable } from '@/src/libs/columns';
 import type { MappingSuggestion, Survey } from '@/src/libs/geometry';
+import type { LoadSheet } from '@/src/libs/loadSheet';
 import type { Finding } from '@/src/libs/qc';
 import type { Decoding, Layout, SampleTotals } from '@/src/libs/segy';
 import type { ByteSource } from '@/src/utils/byteSource';
@@ -44,6 +45,8 @@ export interface Progress {
   store: ColumnStore;
   options: ReadOptions;
   records: StageRecords;
+  /** No stage depends on it. */
+  loadSheet?: LoadSheet | null;
 }
 
 export interface Stage<Name extends StageName> {

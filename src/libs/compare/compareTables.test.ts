@@ -12,7 +12,7 @@ const linesOf = ({ rows }) => rows.map(({ label, left, right }) => [label, left.
 test('equal files do not differ', async () => {
   const comparison = await compare({}, {});
   expect(summaryOf(sectionsOf(comparison))).toEqual({ binary: 0, qc: 0, survey: 0, summary: 0, text: 0 });
-  expect(comparison.qc.sameCount).toBe(CHECKS.length);
+  expect(comparison.qc.sameCount).toBe(CHECKS.filter((check) => !check.isAskedFor).length);
 });
 
 test('a different sample interval is one binary field, with both meanings', async () => {

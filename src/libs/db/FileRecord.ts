@@ -1,5 +1,6 @@
 import type { FileSummary, ReadOptions } from '@/src/libs/analysis';
 import type { Decision } from '@/src/libs/decision';
+import type { LoadSheet } from '@/src/libs/loadSheet';
 import type { TextEncoding } from '@/src/libs/segy';
 
 export type EncodingChoice = TextEncoding | 'automatic';
@@ -19,6 +20,7 @@ export interface FileRecord extends NewFile {
   options: ReadOptions;
   /** Null until the user chooses one for this file. */
   textEncoding: EncodingChoice | null;
+  loadSheet: LoadSheet | null;
   summary: FileSummary;
   /** An earlier release made the summary, so only its revision and trace count hold until the file is checked again. */
   isPending: boolean;

@@ -3,6 +3,7 @@ import type { DisplaySettings } from '@/src/libs/display';
 
 import type { Connection } from './connect';
 import type { EncodingChoice, FileRecord, NewFile } from './FileRecord';
+import { SHEET_JSON } from './loadSheetRepository';
 import { readStages, type StoredAnalysis, writeAnalysis } from './storedStages';
 
 export interface FileRepository {
@@ -25,20 +26,22 @@ export interface FileRepository {
 }
 
 type Flag = 'isSample' | 'isPending' | 'isFinished' | 'isPaused';
-type Json = 'options' | 'summary' | 'decision';
+type Json = 'options' | 'summary' | 'decision' | 'loadSheet';
 type FileRow = Omit<FileRecord, Flag | Json> & Record<Flag, number> & Record<Json, string>;
 
 const SELECT_FILES = `
   SELECT id, name, local_path AS localPath, size_bytes AS sizeBytes, imported_at AS importedAt,
     is_sample AS isSample, read_options AS options, text_encoding AS textEncoding, is_paused AS isPaused,
     summary, version <> '${ANALYSIS_VERSION}' AS isPending, is_finished AS isFinished,
-    ifnull((SELECT decision FROM decisions WHERE file_id = files.id), 'null') AS decision
+    ifnull((SELECT decision FROM decisions WHERE file_id = files.id), 'null') AS decision,
+    (SELECT ${SHEET_JSON} FROM load_sheets WHERE load_sheets.id = load_sheet_id) AS loadSheet
   FROM files JOIN summaries ON file_id = id`;
 
 function recordOf(row: FileRow): FileRecord {
   return {
     ...row,
     options: { ...DEFAULT_READ_OPTIONS, ...JSON.parse(row.options) },
+    loadSheet: JSON.parse(row.loadSheet ?? 'null'),
     summary: JSON.parse(row.summary),
     isSample: row.isSample === 1,
     isPending: row.isPending === 1,

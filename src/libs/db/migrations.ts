@@ -1,7 +1,15 @@
 import type { SqlDatabase } from '@/src/libs/platform';
 
 /** The tables that hold what a user named or wrote. They are small, and are rewritten after each delete. */
-export const USER_TABLES = ['files', 'notes', 'comparisons', 'reports', 'report_views', 'decisions'];
+export const USER_TABLES = [
+  'files',
+  'notes',
+  'comparisons',
+  'reports',
+  'report_views',
+  'decisions',
+  'load_sheets',
+];
 
 /** Step N takes a database from `user_version` N to N + 1. A released step is never edited: add another. */
 const MIGRATIONS = [
@@ -76,6 +84,13 @@ const MIGRATIONS = [
     number INTEGER NOT NULL,
     caption TEXT NOT NULL
   );
+
+  CREATE TABLE load_sheets (
+    id TEXT PRIMARY KEY,
+    name TEXT NOT NULL,
+    expected TEXT NOT NULL
+  );
+  ALTER TABLE files ADD COLUMN load_sheet_id TEXT REFERENCES load_sheets ON DELETE SET NULL;
 
   -- Derived from the stored copy. A stage's columns lie in chunk files beside it.
   CREATE TABLE summaries (

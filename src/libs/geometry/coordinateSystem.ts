@@ -117,6 +117,11 @@ export async function toPlane(system: CoordinateSystem, positions: Positions, jo
   return plane;
 }
 
+/** X and Y, or longitude and latitude in degrees, as a point of that plane. */
+export function onPlane(system: CoordinateSystem, [x, y]: Point): Point {
+  return system.kind === 'length' ? [x, y] : tangentPlane(system.centre).project(x, y);
+}
+
 /** A point of that plane as the user knows it: X and Y, or longitude and latitude in degrees. */
 export function fromPlane(system: CoordinateSystem, [x, y]: Point): Point {
   return system.kind === 'length' ? [x, y] : tangentPlane(system.centre).unproject(x, y);

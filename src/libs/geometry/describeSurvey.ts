@@ -46,7 +46,7 @@ function formatArea(area: number, { lengthUnit }: CoordinateSystem): string {
 }
 
 /** Takes X and Y, or longitude and latitude in degrees. */
-function formatPosition([x, y]: Point, { kind }: CoordinateSystem): string {
+export function formatPosition([x, y]: Point, { kind }: Pick<CoordinateSystem, 'kind'>): string {
   if (kind === 'length')
     return [x, y].map((value) => (Math.round(value * 10) / 10 + 0).toFixed(1)).join(', ');
   return `${Math.abs(y).toFixed(6)}° ${y < 0 ? 'S' : 'N'}, ${Math.abs(x).toFixed(6)}° ${x < 0 ? 'W' : 'E'}`;

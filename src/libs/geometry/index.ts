@@ -1,7 +1,21 @@
 export { analyseGeometry, type Geometry, type GeometryOptions } from './analyseGeometry';
 export { gcd } from './bulk';
-export { type CoordinateSystem, fromPlane, type Point, toPlane } from './coordinateSystem';
-export { describeRanges, describeSurvey, formatDistance, formatRange, kindName } from './describeSurvey';
+export {
+  type CoordinateSystem,
+  fromPlane,
+  isOnEarth,
+  onPlane,
+  type Point,
+  toPlane,
+} from './coordinateSystem';
+export {
+  describeRanges,
+  describeSurvey,
+  formatDistance,
+  formatPosition,
+  formatRange,
+  kindName,
+} from './describeSurvey';
 export { pickImpossible } from './falsePositions';
 export { forEachOutsideBin, type LineNumbers } from './fitGrid';
 export { cellPosition, type GridTransform } from './gridTransform';

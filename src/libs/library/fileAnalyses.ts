@@ -4,6 +4,7 @@ import prettyBytes from 'pretty-bytes';
 import {
   type AnalysedFile,
   assemble,
+  type FileSummary,
   finish,
   isFinished,
   prepare,
@@ -15,20 +16,28 @@ import {
   unread,
   upToDate,
 } from '@/src/libs/analysis';
-import type { FileRecord, FileRepository, StoredAnalysis } from '@/src/libs/db';
+import type { FileRecord, FileRepository, StoredAnalysis, Summaries } from '@/src/libs/db';
+import type { LoadSheet } from '@/src/libs/loadSheet';
 import { OutOfSpaceError, type Platform } from '@/src/libs/platform';
+import type { ByteSource } from '@/src/utils/byteSource';
 import { createJob, type Job } from '@/src/utils/job';
 
 import { FILE_GONE, LibraryError } from './failures';
 import { storedColumns, sweepColumns } from './storedChunks';
 import type { StoredCopies } from './storedCopies';
 
-/** The stages of the stored files. Of `setOptions` and `finish`, one at a time may run on a file. */
+/** The stages of the stored files. Of `setOptions`, `setLoadSheet` and `finish`, one at a time may run on a file. */
 export interface FileAnalyses {
   /** Loads no column. A file that an earlier release checked is checked again first. */
   open(id: string): Promise<AnalysedFile>;
   /** Reruns the quick stages that the change touches. If it fails or is cancelled, all stays as it was. */
   setOptions(id: string, change: Partial<ReadOptions>, job: Job): Promise<void>;
+  /** Gives `store` the summaries that the files have under this sheet. They follow it once that has succeeded. */
+  setLoadSheet(
+    ids: string[],
+    sheet: LoadSheet | null,
+    store: (files: Summaries) => Promise<void>,
+  ): Promise<void>;
   /** Does the long work, storing each step. */
   finish(id: string, job: Job, onStart: (activity: string) => void): Promise<void>;
   /** Resolves once nothing of the file is being loaded. */
@@ -58,6 +67,8 @@ export function toStore(progress: Progress): StoredAnalysis {
 export function fileAnalyses({ platform, repository, copies, onChange }: Parts): FileAnalyses {
   const held = new LRUCache<string, Held>({ max: MOST_HELD });
   const loading = new Map<string, Promise<Held>>();
+  // A file that was loaded during a change of load sheets would keep the old one.
+  let sheetsSettled: Promise<unknown> = Promise.resolve();
 
   async function recordOf(id: string): Promise<FileRecord> {
     const record = await repository.find(id);
@@ -89,10 +100,25 @@ export function fileAnalyses({ platform, repository, copies, onChange }: Parts):
   const sweep = (id: string, { records }: Progress): Promise<void> =>
     sweepColumns(platform, id, records).catch(() => {});
 
+  async function progressOf({ id, options, loadSheet }: FileRecord, source: ByteSource): Promise<Progress> {
+    const start = unread(source, options, storedColumns(platform, id));
+    return upToDate({ ...start, loadSheet, records: await repository.loadStages(id) });
+  }
+
+  /** From the stored stages alone. Null for a file that has to be checked again anyway. */
+  async function summaryUnder(record: FileRecord, loadSheet: LoadSheet | null): Promise<FileSummary | null> {
+    const unopened = {
+      size: record.sizeBytes,
+      read: () => Promise.reject(new Error('The file is not open.')),
+    };
+    const progress = await progressOf({ ...record, loadSheet }, unopened);
+    return progress.records.survey && !record.isPending ? summarise(assemble(progress)) : null;
+  }
+
   async function load(id: string): Promise<Held> {
+    await sheetsSettled;
     const record = await recordOf(id);
-    const start = unread(await copies.sourceOf(record), record.options, storedColumns(platform, id));
-    const stored = upToDate({ ...start, records: await repository.loadStages(id) });
+    const stored = await progressOf(record, await copies.sourceOf(record));
     await sweep(id, stored);
     if (stored.records.survey && !record.isPending) return { stored, file: assemble(stored) };
     try {
@@ -101,7 +127,8 @@ export function fileAnalyses({ platform, repository, copies, onChange }: Parts):
       if (!(error instanceof OutOfSpaceError)) throw error;
       // A full disk must not lock the user out of a file.
       await sweep(id, stored);
-      return { stored, file: assemble(await prepare(unread(stored.source, stored.options), createJob())) };
+      const inMemory = { ...unread(stored.source, stored.options), loadSheet: record.loadSheet };
+      return { stored, file: assemble(await prepare(inMemory, createJob())) };
     }
   }
 
@@ -141,6 +168,18 @@ export function fileAnalyses({ platform, repository, copies, onChange }: Parts):
       } finally {
         await sweep(id, current.stored);
       }
+    },
+
+    setLoadSheet(ids, sheet, store) {
+      const change = Promise.allSettled(ids.map((id) => loading.get(id))).then(async () => {
+        const summaries: Summaries = new Map();
+        for (const record of await repository.list())
+          if (ids.includes(record.id)) summaries.set(record.id, await summaryUnder(record, sheet));
+        await store(summaries);
+        ids.forEach((id) => held.delete(id));
+      });
+      sheetsSettled = change.catch(() => {});
+      return change;
     },
 
     async finish(id, job, onStart) {

@@ -21,6 +21,7 @@ import { importFile, type ImportOptions } from './importFile';
 import { type Notes, openNotes } from './openNotes';
 import { removeRows } from './removeRows';
 import { storedCopies } from './storedCopies';
+import { type LoadSheets, storedLoadSheets } from './storedLoadSheets';
 import { JOINT, storedOutputs, type StoredOutputs } from './storedOutputs';
 import { type StoredViews, storedViews } from './storedViews';
 import { type Work, type WorkQueue, workQueue } from './workQueue';
@@ -51,6 +52,7 @@ export interface Library extends Preferences {
   /** Removes the rows in one transaction, then the copies, their reports and what is left of their text. */
   deleteFiles(ids: string[]): Promise<void>;
   notes: Omit<Notes, 'forget'>;
+  loadSheets: LoadSheets;
   comparisons: ComparisonRepository;
   decide: DecisionRepository['save'];
   views: Omit<StoredViews, 'tidy'>;
@@ -83,6 +85,10 @@ export async function openLibrary(platform: Platform): Promise<Library> {
     <Given extends unknown[], Result>(work: (...given: Given) => Promise<Result>) =>
     (...given: Given): Promise<Result> =>
       platform.stayAwake(() => work(...given));
+
+  // Always in one order, or two changes could each wait for a file that the other holds.
+  const interruptAll = (ids: string[], change: () => Promise<void>): Promise<void> =>
+    [...new Set(ids)].sort().reduce((inner, id) => () => queue.interrupt(id, inner), change)();
 
   // One import at a time, so that each sees the space and the names that the last one took.
   const inTurn = pLimit(1);
@@ -120,7 +126,7 @@ export async function openLibrary(platform: Platform): Promise<Library> {
         ids.forEach(queue.remove);
         await Promise.all(ids.map(analyses.forget));
       };
-      await ids.reduce((change, id) => () => queue.interrupt(id, change), remove)();
+      await interruptAll(ids, remove);
       await Promise.allSettled([notes.forget(ids), ...[...ids, JOINT].map(copies.remove)]);
       await connection.scrub().catch(() => {});
     },
@@ -130,6 +136,11 @@ export async function openLibrary(platform: Platform): Promise<Library> {
     saveDisplaySettings,
     notes,
     views,
+    loadSheets: storedLoadSheets({
+      connection,
+      repository,
+      setLoadSheet: (ids, ...change) => interruptAll(ids, () => analyses.setLoadSheet(ids, ...change)),
+    }),
     comparisons: comparisonRepository(connection, platform.newId),
     decide: decisionRepository(connection).save,
     saveReport: awake(outputs.saveReport),

@@ -1,7 +1,9 @@
+import { expectedOutlines, type LoadSheet } from '@/src/libs/loadSheet';
 import type { Job } from '@/src/utils/job';
 
 import { drawLegend, LEGEND_LINE } from './drawLegend';
 import { drawPlot } from './drawPlot';
+import { withOutlines } from './outlinesMap';
 import type { Plot } from './Plot';
 import { plotOf } from './plotOf';
 import { plotSource, type PlottedFile } from './plotSource';
@@ -51,8 +53,13 @@ export async function plotSvg(plot: Plot, job: Job): Promise<string> {
 }
 
 /** A file's default map, or its grid plot where it has no positions. Null when it has no numbers either. */
-export async function geometrySvg(file: PlottedFile, job: Job): Promise<GeometryPicture | null> {
+export async function geometrySvg(
+  file: PlottedFile & { loadSheet?: LoadSheet | null },
+  job: Job,
+): Promise<GeometryPicture | null> {
   const kind = file.analysis.survey.layers.length > 0 ? 'map' : 'grid';
-  const plot = await plotOf(await plotSource(file, job), file.samples, { kind }, job);
+  let plot = await plotOf(await plotSource(file, job), file.samples, { kind }, job);
+  if (plot?.kind === 'map')
+    plot = await withOutlines(plot, expectedOutlines(file.loadSheet?.expected, file.analysis.survey), job);
   return plot && { kind, title: plot.title, svg: await plotSvg(plot, job) };
 }

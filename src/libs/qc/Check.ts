@@ -1,5 +1,6 @@
 import type { Chunk, Columns } from '@/src/libs/columns';
 import { type Geometry, type MappingSuggestion, MOST_LISTED, type Survey } from '@/src/libs/geometry';
+import type { LoadSheet } from '@/src/libs/loadSheet';
 import type { ByteMapping, Layout, SampleTotals } from '@/src/libs/segy';
 import type { Job } from '@/src/utils/job';
 
@@ -16,7 +17,7 @@ interface FileInput {
 /** What a check is given, by what it reads. */
 export interface CheckInputs {
   /** Only what is already known of the file. Such a check is made afresh whenever the file is opened. */
-  file: FileInput;
+  file: FileInput & { loadSheet?: LoadSheet | null };
   headers: FileInput & Geometry;
   /** The traces are those of the survey, with their headers and their measured samples. */
   samples: FileInput & { traces: Columns<TraceColumn>; totals: SampleTotals };
@@ -73,12 +74,14 @@ export interface Check<Reads extends keyof CheckInputs> {
   wordsFor?(survey: Survey): { title?: string; unit?: string };
   /** Left out for a check of every kind of data. */
   appliesTo?(survey: Survey): boolean;
+  /** For a check that the user brings in. Until then it has no finding at all. */
+  isAskedFor?(input: CheckInputs['file']): boolean;
   /** The columns that show, beside each trace's numbers, why it was picked. */
   evidence?(survey: Survey): readonly TraceColumn[];
   /** What the measure given with each picked trace is, and how it is written. */
   measure?: { title: string; format(value: number, survey: Survey): string };
   explanation: Explanation;
-  rule: Reads extends 'file' ? (input: FileInput) => Verdict : Rule<Reads>;
+  rule: Reads extends 'file' ? (input: CheckInputs['file']) => Verdict : Rule<Reads>;
 }
 
 export function verdict(

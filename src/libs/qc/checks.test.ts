@@ -33,7 +33,7 @@ test('a sound stack passes, and a check that cannot be made is no pass', async (
     suggestion: null,
     offsets: { severity: 'skipped' },
   });
-  expect(result.findings).toHaveLength(CHECKS.length);
+  expect(result.findings).toHaveLength(CHECKS.filter((check) => !check.isAskedFor).length);
 });
 
 test('findings come worst first', async () => {

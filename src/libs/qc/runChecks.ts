@@ -25,9 +25,9 @@ function findingOf(check: Omit<AnyCheck, 'rule'>, survey: Survey, made: Verdict 
 /** The checks of what is already known, which take no time. */
 export function checkFile(input: CheckInputs['file']): Finding[] {
   const { survey } = input;
-  return checksOf('file').map((check) =>
-    findingOf(check, survey, applies(check, survey) ? check.rule(input) : null),
-  );
+  return checksOf('file')
+    .filter((check) => check.isAskedFor?.(input) ?? true)
+    .map((check) => findingOf(check, survey, applies(check, survey) ? check.rule(input) : null));
 }
 
 /** Stands in for checks that have not been made. */

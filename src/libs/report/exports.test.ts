@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { parse } from 'papaparse';
 
-import { CHECKS } from '@/src/libs/qc';
 import { stackTraces } from '@/src/libs/segy/testing';
 import { CancelledError, createJob } from '@/src/utils/job';
 
@@ -45,7 +44,7 @@ describe('the findings', () => {
     traces[10] = traces[9];
     const file = await analysedFile({ traces });
     const rows = rowsOf(findingsCsv('a.sgy', file));
-    expect(rows).toHaveLength(CHECKS.length);
+    expect(rows).toHaveLength(file.analysis.findings.length);
     expect(rows[0]).toMatchObject({
       File: 'a.sgy',
       Check: 'Duplicate inline/crossline',

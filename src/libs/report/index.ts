@@ -3,6 +3,7 @@ export { CANNOT_JUDGE, describeGroups, describeInapplicable, describeListed } fr
 export { describeSamples } from './describeSamples';
 export { DISCLAIMER } from './disclaimer';
 export { exportName, pictureName } from './exportName';
+export { STATED_CHANGES_NOTHING } from './expectedSections';
 export { findingsCsv } from './findingsCsv';
 export { inventoryCsv } from './inventoryCsv';
 export { type Markup, markup } from './markup';

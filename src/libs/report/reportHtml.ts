@@ -20,6 +20,7 @@ import type { Job } from '@/src/utils/job';
 import { describeFile } from './describeFile';
 import { describeSamples } from './describeSamples';
 import { DISCLAIMER } from './disclaimer';
+import { expectedSections } from './expectedSections';
 import { type Markup, markup } from './markup';
 import { opening, wholeNote } from './opening';
 import { longSection, page, remark, section } from './page';
@@ -113,6 +114,7 @@ export async function reportHtml(content: ReportContent, job: Job): Promise<stri
   </div>
   ${howItWasRead(file)}
   ${longSection(scoped('QC findings'), findingsTable(findings))}
+  ${await expectedSections(file, content.textEncoding)}
   ${sampleValues(file)}
   ${wholeNote(note)}
   ${addedViews(content)}

@@ -23,12 +23,12 @@ interface Props extends Overlays, SidePanel {
   file: OpenedFile;
 }
 
-function Explorer({ file, kind, marked, outlines, ...panel }: Props & { kind: Plot['kind'] }) {
+function Explorer({ file, kind, marked, ...panel }: Props & { kind: Plot['kind'] }) {
   const { survey } = file.analysis;
   const [layers, setLayers] = useState(() => defaultLayers(survey));
   const [room, measure] = useMeasuredSize();
   const [colouring, setColouring] = useState(() => colouringOf(marked) ?? defaultColouring(survey, kind));
-  const { task, shown } = usePlot(file, { kind, layers, colouring, marked, outlines });
+  const { task, shown } = usePlot(file, { kind, layers, colouring, marked });
 
   // The map is never empty: turning off its only layer turns on the others.
   const setShown = (layer: Layer, isShown: boolean): void => {

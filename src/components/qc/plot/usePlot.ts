@@ -2,8 +2,8 @@ import { useCallback, useState } from 'react';
 
 import { type OpenedFile, useTask } from '@/src/components/shared';
 import type { Survey } from '@/src/libs/geometry';
+import { expectedOutlines } from '@/src/libs/loadSheet';
 import {
-  type LabelledOutline,
   markFinding,
   type Plot,
   plotOf,
@@ -16,11 +16,9 @@ import type { Finding } from '@/src/libs/qc';
 import type { Inventory } from '@/src/libs/segy';
 import { createJob } from '@/src/utils/job';
 
-/** What is drawn over a file's own plot. A new object or array draws it again. */
+/** What is drawn over a file's own plot. A new object draws it again. */
 export interface Overlays {
   marked?: Finding;
-  /** On the map. */
-  outlines?: LabelledOutline[];
 }
 
 export interface PreparedPlot {
@@ -42,8 +40,8 @@ export function sharedSource(inventory: Inventory, survey: Survey): Promise<Plot
 
 /** Prepares a file's map or grid plot. The last stays `shown` until the next is ready, so that it keeps its zoom. */
 export function usePlot(
-  { inventory, samples, analysis: { survey } }: OpenedFile,
-  { kind, layers, colouring, marked, outlines }: PlotRequest & Overlays,
+  { inventory, samples, loadSheet, analysis: { survey } }: OpenedFile,
+  { kind, layers, colouring, marked }: PlotRequest & Overlays,
 ) {
   const task = useTask<PreparedPlot>(
     useCallback(
@@ -51,10 +49,12 @@ export function usePlot(
         const source = await sharedSource(inventory, survey);
         let plot = await plotOf(source, samples, { kind, layers, colouring }, job);
         if (!plot) throw new Error('The headers hold nothing to plot.');
-        if (outlines && plot.kind === 'map') plot = await withOutlines(plot, outlines, job);
+        // An outline far away would shrink the places that a finding marks to a dot.
+        if (plot.kind === 'map' && !marked)
+          plot = await withOutlines(plot, expectedOutlines(loadSheet?.expected, survey), job);
         return { source, plot: marked ? await markFinding(plot, source, marked, job) : plot };
       },
-      [inventory, samples, survey, kind, layers, colouring, marked, outlines],
+      [inventory, samples, survey, kind, layers, colouring, marked, loadSheet],
     ),
   );
   const [last, setLast] = useState<PreparedPlot>();

@@ -10,6 +10,7 @@ import { formatSupport } from './formatSupport';
 import { gridFit } from './gridFit';
 import { ilXlGaps } from './ilXlGaps';
 import { lineNumbers } from './lineNumbers';
+import { loadSheet } from './loadSheet';
 import { navigation } from './navigation';
 import { nonFinite } from './nonFinite';
 import { offsets } from './offsets';
@@ -21,6 +22,7 @@ export type AnyCheck = Check<'file'> | Check<'headers'> | Check<'samples'>;
 
 /** Every check, in the order in which findings of one severity are shown. */
 export const CHECKS: AnyCheck[] = [
+  loadSheet,
   formatSupport,
   sampleInterval,
   sampleCount,

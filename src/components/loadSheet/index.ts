@@ -1,0 +1,5 @@
+export { ExpectedLinks } from './ExpectedLinks';
+export { LoadSheetChooser } from './LoadSheetChooser';
+export { LoadSheetPanel } from './LoadSheetPanel';
+export { StatedValues } from './StatedValues';
+export { useStated } from './useStated';
