@@ -115,6 +115,17 @@ test('the sequential map runs between typed limits', async ({ page }) => {
   );
 });
 
+test('the sequential map adds no layer beside a step', async ({ page }) => {
+  const samples = [1000, 2000, 2000, 2000, 2000, 2000, 2000, 4000];
+  await openFile(page, volumeOf(() => samples), 'Display');
+  await choose(page, 'Picture', 'Sequential');
+  await expectPlot(page, (plot) => {
+    const [beside, within] = [6.2, 4].map((row) => plot.colour(100, (row * plot.height) / samples.length));
+    expect(within[2]).toBeGreaterThan(within[0] + 50);
+    expect(beside).toEqual(within);
+  });
+});
+
 test('full screen gives the section all of a phone on its side', async ({ page }) => {
   await page.setViewportSize({ width: 844, height: 390 });
   await openFile(page, stackFile(), 'Display');

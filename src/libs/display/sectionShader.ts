@@ -18,6 +18,7 @@ uniform float bigEndian;
 uniform float mode;         // 0 wiggle, 1 wiggle with fill, 2 variable density
 uniform float logGain;      // log2 of constant gain over clip level
 uniform float polarity;
+uniform float straight;     // 1 for straight lines between samples
 uniform float2 ramp;        // the amplitude at the colour ramp's middle, and from there to its ends
 uniform float3 stops[${STOP_COUNT}];
 
@@ -60,6 +61,7 @@ float4 cubicAt(float3 place) {
   float index = floor(place.y);
   float a = amplitude(place, index);
   float b = amplitude(place, index + 1.0);
+  if (straight > 0.5) return float4(a, b - a, 0.0, 0.0);
   float slopeA = slope(amplitude(place, index - 1.0), a, b);
   float slopeB = slope(a, b, amplitude(place, index + 2.0));
   return float4(a, slopeA, 3.0 * (b - a) - 2.0 * slopeA - slopeB, 2.0 * (a - b) + slopeA + slopeB);
@@ -201,6 +203,7 @@ export function uniformsOf(tile: TileGeometry, placement: Placement, shading: Sh
     ['wiggle', 'wiggleFill', 'density'].indexOf(shading.mode),
     shading.logGain,
     shading.polarity,
+    shading.isLinear ? 1 : 0,
     ...shading.ramp,
     ...shading.stops.flat(),
   ];

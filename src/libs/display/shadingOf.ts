@@ -19,6 +19,8 @@ export interface Shading {
   ends: [number, number];
   /** The ends are limits that the user typed. */
   isTyped: boolean;
+  /** Straight lines between samples. A cubic overshoots at a step, which would add a layer to a velocity model. */
+  isLinear: boolean;
 }
 
 /** AGC or trace balance leaves no value that a limit could name. */
@@ -66,6 +68,7 @@ export function shadingOf(settings: DisplaySettings, sections: Amplitudes[]): Sh
     stops: COLOR_STOPS[settings.colorMap],
     ends: [stored(middle - reach), stored(middle + reach)],
     isTyped: limits !== null,
+    isLinear: settings.mode === 'density' && settings.colorMap === 'viridis',
     ...(limits && between(limits, polarity)),
   };
 }

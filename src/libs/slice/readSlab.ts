@@ -54,27 +54,29 @@ export async function readSlab(volume: Volume, first: number, depth: number, job
       const { bytes: into, from, to, depth: wanted } = slab;
       const [pixels, size, blockStart] = [volume.pixels.subarray(done), layout.bytesPerSample, planned.start];
       const [Bytes, buffer, origin] = [Uint8Array, block.buffer, block.byteOffset - blockStart];
-      const [delayAt, scalarAt] = [DELAY, TIME_SCALAR];
-      for (let row = planned.from, end = planned.to, timing = NaN, sample = 0; row < end; row++) {
-        const at = start[row] - blockStart;
-        const delay = (block[at + delayAt] << 8) | block[at + delayAt + 1];
-        const own = delay && (delay << 16) | (block[at + scalarAt] << 8) | block[at + scalarAt + 1];
-        if (own !== timing) [timing, sample] = [own, firstSampleOf(block, at)];
-
-        const low = sample < 0 ? -sample : 0;
-        let high = sampleCount[row] - sample;
-        if (high > wanted) high = wanted;
-        if (high - low < wanted) slab.isFull = false;
-        if (high <= low) continue;
+      const [toDelay, toScalar] = [DELAY - blockStart, TIME_SCALAR - DELAY];
+      const stride = wanted * size;
+      let [timing, samples, low, high, skipped, length, lead] = [NaN, 0, 0, 0, 0, 0, 0];
+      for (let row = planned.from, end = planned.to; row < end; row++) {
+        const at = start[row] + toDelay;
+        let own = (block[at] << 8) | block[at + 1];
+        if (own !== 0) own = (own << 16) | (block[at + toScalar] << 8) | block[at + toScalar + 1];
+        if (own !== timing || sampleCount[row] !== samples) {
+          timing = own;
+          samples = sampleCount[row];
+          const sample = firstSampleOf(block, at - DELAY);
+          low = Math.max(0, -sample);
+          high = Math.min(wanted, samples - sample);
+          skipped = origin + (sample + low) * size;
+          length = (high - low) * size;
+          lead = low * size;
+          if (length < stride) slab.isFull = false;
+        }
+        if (length <= 0) continue;
         const pixel = pixels[row];
         if (low > 0) from[pixel] = low;
         to[pixel] = high;
-        const run = new Bytes(
-          buffer,
-          origin + samplesStart[row] + (sample + low) * size,
-          (high - low) * size,
-        );
-        into.set(run, (pixel * wanted + low) * size);
+        into.set(new Bytes(buffer, samplesStart[row] + skipped, length), pixel * stride + lead);
       }
       return job.checkpoint((done + planned.to) / traces.length);
     });
