@@ -117,7 +117,11 @@ test('the sequential map runs between typed limits', async ({ page }) => {
 
 test('the sequential map adds no layer beside a step', async ({ page }) => {
   const samples = [1000, 2000, 2000, 2000, 2000, 2000, 2000, 4000];
-  await openFile(page, volumeOf(() => samples), 'Display');
+  await openFile(
+    page,
+    volumeOf(() => samples),
+    'Display',
+  );
   await choose(page, 'Picture', 'Sequential');
   await expectPlot(page, (plot) => {
     const [beside, within] = [6.2, 4].map((row) => plot.colour(100, (row * plot.height) / samples.length));

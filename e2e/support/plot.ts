@@ -5,7 +5,7 @@ import { expect } from './test';
 
 /** The display tests run at two pixels to a point. */
 export const SCALE = 2;
-const FRAME_GREY = 0x4c;
+const FRAME = [0x4c, 0x5b, 0x63];
 
 export function sections(page: Page) {
   return page.getByRole('img', { name: /^Seismic section/ });
@@ -20,10 +20,7 @@ async function plotOf(page: Page, pane = 0) {
   const image = PNG.sync.read(await section.screenshot());
   const channel = (x: number, y: number, index: number) => image.data[4 * (y * image.width + x) + index];
   const isFrame = (x: number, y: number) =>
-    Math.abs(channel(x, y, 0) - FRAME_GREY) < 12 &&
-    channel(x, y, 1) > channel(x, y, 0) &&
-    channel(x, y, 2) > channel(x, y, 0) + 10 &&
-    channel(x, y, 2) < channel(x, y, 0) + 40;
+    FRAME.every((value, index) => Math.abs(channel(x, y, index) - value) < 10);
   const ruled = (count: number, across: number, isOn: (line: number, at: number) => boolean) =>
     range(count).filter((line) => range(across).filter((at) => isOn(line, at)).length > 0.5 * across);
   const columns = ruled(image.width, image.height, isFrame);

@@ -59,3 +59,8 @@ test('typed limits put their values at the ramp’s ends, but only in the sequen
   for (const change of [{ colorMap: 'grey' }, { gainType: 'agc' }])
     expect(shadingOf({ ...settings, ...change }, [amplitudes([1, 8])]).isTyped).toBe(false);
 });
+
+test('the narrow range of a slice through velocities still spans the ramp', () => {
+  const { ends } = shadingOf(DEFAULT_DISPLAY_SETTINGS, [amplitudes([2400, 2560], false)]);
+  expect(ends).toEqual([2400, 2560]);
+});

@@ -54,7 +54,8 @@ export function shadingOf(settings: DisplaySettings, sections: Amplitudes[]): Sh
     sections.some(({ peak }) => peak > 0) &&
     !sections.some(({ hasNegative }) => hasNegative);
   const least = Math.min(...sections.map(({ levels }) => levels[0] ?? 0)) / clip;
-  const floor = isAllPositive ? (least < 0.9 ? least : 0) : -1;
+  // Levels are known to 1%, so a range of under 3% cannot be spread over the ramp.
+  const floor = isAllPositive ? (least < 0.97 ? least : 0) : -1;
   const middle = (polarity * (1 + floor)) / 2;
   const reach = (1 - floor) / 2;
   const stored = (shown: number): number => (polarity * shown * clip) / gain;
