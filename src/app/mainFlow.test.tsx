@@ -82,7 +82,7 @@ test('a file is picked, read, remapped, checked, drawn and deleted through the r
   expect(Paths.document.size).toBe(0);
   // Android names the user's own file. iOS hands over a copy, which is moved.
   expect(new File(original.uri).exists).toBe(Platform.OS === 'android');
-}, 300_000);
+});
 
 test('a refused file is held for Read as…, and no copy outlives the choice', async () => {
   const uncounted = stackBytes({ binary: { 3221: 0 }, traces: withHeader(stackTraces(), { 115: 0 }) });
@@ -103,4 +103,4 @@ test('a refused file is held for Read as…, and no copy outlives the choice', a
   await press('Import');
   await screen.findByRole('button', { name: /^uncounted\.sgy/ }, patient);
   expect(isHeld(kept)).toBe(false);
-}, 300_000);
+});

@@ -14,7 +14,7 @@ import { SamplesSheet } from './SamplesSheet';
 export function LibraryScreen() {
   const { data: files, error, refetch } = useFilesQuery();
   const dispatch = useDispatch<ImportDispatch>();
-  const start = (sample?: Sample): unknown => dispatch(pickAndImport(sample));
+  const start = (sample?: Sample): void => void dispatch(pickAndImport(sample));
   const [showsSamples, setShowsSamples] = useState(false);
   const openFile = { label: 'Open a SEG-Y file', icon: FolderOpen, onPress: () => start() };
   const showSamples = (): void => setShowsSamples(true);
