@@ -12,7 +12,7 @@ import { type FillSource, useReadExpectedMutation } from './loadSheetsApi';
 interface Props {
   files: FileRecord[];
   /** The file whose text header is offered. */
-  fileId: string;
+  fileId?: string;
   draft: Draft;
   onFill(draft: Draft): void;
 }
@@ -50,7 +50,7 @@ export function FillControls({ files, fileId, draft, onFill }: Props) {
             disabled={reading.isLoading}
             onPress={() =>
               fill(
-                { fileId, encoding: own.textEncoding ?? settings.textEncoding },
+                { fileId: own.id, encoding: own.textEncoding ?? settings.textEncoding },
                 `the text header of ${own.name}`,
               )
             }
@@ -60,7 +60,7 @@ export function FillControls({ files, fileId, draft, onFill }: Props) {
           grow
           variant="secondary"
           label={isPicking ? 'Hide the files' : 'From a file'}
-          disabled={reading.isLoading}
+          disabled={reading.isLoading || files.length === 0}
           onPress={() => setIsPicking(!isPicking)}
         />
       </Row>

@@ -77,7 +77,7 @@ const useStyles = makeStyles(({ colors }) => ({
   ruled: { borderTopWidth: 1, borderColor: colors.rule },
   head: { backgroundColor: colors.sunken },
   cells: { alignItems: 'flex-start' },
-  label: { flex: 9 },
+  label: { flex: 10.5 },
   value: { flex: 10 },
   remark: { marginLeft: 16 + space.sm },
 }));

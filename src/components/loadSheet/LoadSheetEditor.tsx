@@ -32,7 +32,7 @@ export function LoadSheetEditor({ sheet, fileIds, onClose, onSaved = onClose }: 
   const [id] = useState(() => sheet?.id ?? platform.newId());
   const taken = sheets.filter((other) => other.id !== id).map((other) => other.name);
   const [start] = useState(() => ({
-    name: sheet?.name ?? uniqueName('Load sheet', taken),
+    name: sheet?.name ?? uniqueName('Untitled sheet', taken),
     draft: draftOf(sheet?.expected ?? {}),
   }));
   const [name, setName] = useState(start.name);

@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
 import { ConfirmDialog, ListRow, Panel, Screen, Text, useToast } from '@/components';
+import { StoredLoadSheets } from '@/src/components/loadSheet';
 import { AlwaysDecode } from '@/src/components/reading';
 import { FailureNotice, useDeleteFilesMutation, useFilesQuery } from '@/src/components/shared';
 import { countOf } from '@/src/utils/formatNumber';
@@ -35,6 +36,7 @@ export function SettingsScreen() {
           <Text style={{ flex: 1 }}>Decode samples</Text>
         </AlwaysDecode>
       </Panel>
+      <StoredLoadSheets />
       <Panel label="Storage">
         <ListRow
           danger

@@ -6,7 +6,7 @@ export const PRIVACY_POLICY = [
   },
   {
     title: 'What is stored',
-    text: 'A copy of each file that you open, with its name, mapping, findings, notes, decision, comparisons, reports and exports, and your settings, among them the name that you last signed with. All of it stays on this device and is left out of phone backups. The app reads only the files that you pick, and never changes them.',
+    text: 'A copy of each file that you open, with its name, mapping, findings, notes, decision, comparisons, reports and exports, your load sheets, and your settings, among them the name that you last signed with. All of it stays on this device and is left out of phone backups. The app reads only the files that you pick, and never changes them.',
   },
   {
     title: 'What leaves the device',
@@ -14,7 +14,7 @@ export const PRIVACY_POLICY = [
   },
   {
     title: 'How to delete it',
-    text: 'Your work is kept until you delete it. Deleting a file in the Library removes all that the app holds about it, and Settings can delete every file. Removing the app, or clearing this site’s data in a browser, removes everything. What you have shared is not recalled.',
+    text: 'Your work is kept until you delete it. Deleting a file in the Library removes all that the app holds about it, and Settings can delete every file and each load sheet. Removing the app, or clearing this site’s data in a browser, removes everything. What you have shared is not recalled.',
   },
   {
     title: 'Purchase and questions',

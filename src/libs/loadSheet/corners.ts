@@ -20,7 +20,7 @@ import { type Held, type Judged, judged, ONLY_PART, unchecked } from './Held';
 import type { Corner, Expected } from './LoadSheet';
 import { NO_GRID_OR_LINE } from './subjects/grid';
 
-const writeCell = (cell: Cell): string => cell.map(formatValue).join(' / ');
+const writeCell = (cell: Cell): string => cell.map(formatValue).join('/');
 const within = ({ first, last }: Axis, number: number): number => Math.min(last, Math.max(first, number));
 
 /** A projection's X and Y cannot be laid over a file in degrees. */

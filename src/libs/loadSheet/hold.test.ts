@@ -156,8 +156,8 @@ test('corners in degrees are measured in metres, and projected ones are not held
     { position: [2, 60 - 1 / 3600] },
     { position: [452_000, 6_734_000] },
   ];
-  expect(outcomes({ corners, cornerTolerance: 29 }, facts)).toEqual(['agrees', 'differs', 'unchecked']);
-  expect(outcomes({ corners, cornerTolerance: 33 }, facts)[1]).toBe('agrees');
+  expect(outcomes({ corners, cornerTolerance: 29 }, facts)).toEqual(['differs', 'agrees', 'unchecked']);
+  expect(outcomes({ corners, cornerTolerance: 33 }, facts)).toEqual(['agrees', 'agrees', 'unchecked']);
 });
 
 test('the outline comes from the ranges, or from corners in any order, three of which are enough', () => {
@@ -201,8 +201,11 @@ describe('a text header', () => {
     ]);
 
   test('has each value shown with its card', () => {
-    expect(held(['C 1 CLIENT', 'C 2 INLINES 100-111', 'C 3 RECORD LENGTH 120 MS'], whole)).toEqual([
+    expect(
+      held(['C 1 CLIENT', 'C 2 INLINES 100-111 XLINES 207-200', 'C 3 RECORD LENGTH 120 MS'], whole),
+    ).toEqual([
       [2, '100 to 111', '100 to 105', 'differs'],
+      [2, '207 to 200', '200 to 207', 'agrees'],
       [3, '120 ms', '116 ms', 'agrees'],
     ]);
   });

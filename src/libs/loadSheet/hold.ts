@@ -1,3 +1,5 @@
+import { sort } from 'd3-array';
+
 import { type VerticalUnit, verticalUnitOf } from '@/src/libs/segy';
 import type { Statement } from '@/src/libs/stated';
 
@@ -16,13 +18,13 @@ function holdValue<Name extends Subject>(
   return { label, expected: write(value, unit), ...judge(value, file, unit) };
 }
 
-/** Each value of a load sheet beside the value found. */
+/** Each value of a load sheet beside the value found, those that differ first. */
 export function holdSheet(expected: Expected, file: Facts): Held[] {
   const values = SUBJECTS.flatMap((subject) => {
     const value = expected[subject];
     return value === undefined ? [] : holdValue(subject, value, file, verticalUnitOf(expected));
   });
-  return [...values, ...holdCorners(expected, file.survey)];
+  return sort([...values, ...holdCorners(expected, file.survey)], ({ outcome }) => outcome !== 'differs');
 }
 
 export interface HeldStatement extends Held {
@@ -31,7 +33,12 @@ export interface HeldStatement extends Held {
 
 /** Each value that a text header states beside the value found. */
 export function holdStatements(statements: Statement[], file: Facts): HeldStatement[] {
-  const rows = statements.map(({ subject, value, card }) => ({
+  const inOrder = sort(
+    statements,
+    ({ card }) => card,
+    ({ subject }) => SUBJECTS.indexOf(subject),
+  );
+  const rows = inOrder.map(({ subject, value, card }) => ({
     ...holdValue(subject, value, file, 'ms'),
     card,
   }));

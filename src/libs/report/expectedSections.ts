@@ -21,13 +21,13 @@ export const STATED_CHANGES_NOTHING = 'Text headers are often out of date, so th
 function heldTable(rows: (Held & { card?: number })[], expectedTitle: string, differs: Severity): Markup {
   const severities: Record<Outcome, Severity> = { agrees: 'pass', differs, unchecked: 'skipped' };
   const lines = rows.map(
-    ({ label, card, expected, found, outcome, note }) => markup`<tr>
+    ({ label, card, expected, found, outcome, note }) => markup`<tr class="${!!note && 'noted'}">
       <th scope="row">${label}${card !== undefined && `, card ${card}`}</th>
       <td class="figure">${expected}</td><td class="figure">${found ?? '–'}</td>
-      <td>${statusBadge(severities[outcome], OUTCOME_NAMES[outcome])}${!!note && markup` <span class="muted">${note}</span>`}</td>
-    </tr>`,
+      <td>${statusBadge(severities[outcome], OUTCOME_NAMES[outcome])}</td>
+    </tr>${!!note && markup`<tr><td colspan="4" class="muted">${note}</td></tr>`}`,
   );
-  return markup`<table>
+  return markup`<table class="held">
     <thead><tr><th>Value</th><th class="right">${expectedTitle}</th><th class="right">Found</th><th>Result</th></tr></thead>
     <tbody>${lines}</tbody>
   </table>`;

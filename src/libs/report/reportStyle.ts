@@ -30,6 +30,7 @@ pre, .figure, .bytes, .value { font-family: Menlo, 'Roboto Mono', 'DejaVu Sans M
 .on-warn { border-color: #855200; }
 .on-fail { border-color: #b0211c; }
 .signature { font-size: 1.3em; font-weight: 700; }
+.noted > * { border-bottom: 0; }
 .note, .value { white-space: pre-wrap; }
 .sides { table-layout: fixed; }
 .sides th:first-child { width: 24%; }
@@ -53,6 +54,6 @@ pre { margin: 0.5em 0 0; line-height: 1.2; overflow-x: auto; }
   .findings td, .findings th { padding: 0.15em 0.3em; border: 0; }
   .findings th[scope] { flex: 1; white-space: normal; }
   .findings td:last-child { width: 100%; }
-  .binary { font-size: 12px; }
+  .binary, .held { font-size: 12px; }
 }
 `;

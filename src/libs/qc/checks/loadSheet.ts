@@ -1,7 +1,6 @@
 import { countOutcome, type Held, holdSheet, tallyHeld } from '@/src/libs/loadSheet';
 
 import { type Check, verdict } from '../Check';
-import { listSome } from '../describePlaces';
 
 const describe = ({ label, expected, found, outcome }: Held): string =>
   outcome === 'differs' ? `${label}: expected ${expected}, found ${found}` : label;
@@ -33,7 +32,7 @@ Confirm the byte mapping and what was typed on the sheet. If the difference stan
     const rows = holdSheet(expected, input);
     const count = countOutcome(rows, 'differs');
     const open = rows.filter(({ outcome }) => outcome === (count > 0 ? 'differs' : 'unchecked'));
-    const named = `${count > 0 ? '' : 'Not checked: '}${listSome(open.map(describe), 'others')}`;
+    const named = `${count > 0 ? '' : 'Not checked: '}${open.map(describe).join('; ')}`;
     const message = `Against “${name}”: ${tallyHeld(rows).toLowerCase()}.${open.length > 0 ? ` ${named}.` : ''}`;
     const isWhole = rows.length > 0 && open.length === 0;
     return verdict(count > 0 ? 'fail' : isWhole ? 'pass' : 'skipped', message, { count });
