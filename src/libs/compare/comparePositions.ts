@@ -3,6 +3,7 @@ import {
   type CoordinateSystem,
   type Layer,
   LAYER_COLUMNS,
+  lengthScale,
   type Places,
   type Positions,
   type Survey,
@@ -31,7 +32,6 @@ export interface Movement {
 /** Less than the finest scalar can store. */
 const LEAST_MOVE = 5e-5;
 const MOST_SAMPLED = 2001;
-const METRES_IN = { m: 1, ft: 0.3048 };
 
 /** The kinds of position that both have, the main ones first. Failing that, the main one of each. */
 function layersToCompare(surveys: Survey[]): Pair<Layer>[] {
@@ -62,8 +62,7 @@ async function measureMovement(
   const [plane, other] = files.map(({ analysis }) => analysis.survey.coordinates);
   const a = await positionsOn(plane, files[0], layers[0], job.part(0, 0.3));
   const b = await positionsOn(plane, files[1], layers[1], job.part(0.3, 0.6));
-  const scale =
-    plane.lengthUnit && other.lengthUnit ? METRES_IN[other.lengthUnit] / METRES_IN[plane.lengthUnit] : 1;
+  const scale = lengthScale(other.lengthUnit, plane.lengthUnit);
 
   const marks = new Int8Array(partners[0].length);
   const movedPairs = new Int32Array(inA.length);

@@ -1,22 +1,13 @@
 import { range, sum } from 'd3-array';
 
 import type { AnalysedFile } from '@/src/libs/analysis';
-import {
-  decodeSamples,
-  isDecoded,
-  locateTraces,
-  readHeaders,
-  recordingDelayMs,
-  type Segy,
-  verticalUnitOf,
-} from '@/src/libs/segy';
+import { isDecoded, verticalUnitOf } from '@/src/libs/segy';
 import { alignTraces, amplitudeSpectrum, type Spectrum } from '@/src/libs/signal';
-import { viewOf } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
-import { forEachListedRange } from '@/src/utils/readBlocks';
 import { spreadIndexes } from '@/src/utils/spreadIndexes';
 
 import type { Matching, Pair } from './matchTraces';
+import { areSame, LONGEST_TRACE, type Overlap, overlapOf, readTraces, type Trace } from './tracePairs';
 
 /** Of a spread of matched traces, over the times that both have. */
 export interface SampleComparison {
@@ -36,28 +27,8 @@ export interface SampleComparison {
   spectra: Pair<Spectrum | null>;
 }
 
-interface Trace {
-  delay: number;
-  interval: number;
-  /** With zero in place of what is not finite. */
-  samples: Float64Array;
-  nonFinite: number;
-}
-
-/** The times that two traces both have: as each holds them, and at one interval. */
-interface Overlap {
-  held: Float64Array[];
-  stepped: Float64Array[];
-}
-
-export const LONGEST_TRACE = 32_768;
 const MOST_SAMPLES = 150_000;
 const [FEWEST_TRACES, MOST_TRACES] = [4, 200];
-/** An IBM float may keep only 21 bits. */
-const ROUNDING = 2e-6;
-/** An IEEE float loses what is smaller. */
-const UNDERFLOW = 1e-37;
-
 /** At less than this the best lag is chance, so neither it nor its sign means anything. */
 export const isAlike = (correlation: number): boolean => Math.abs(correlation) >= 0.3;
 
@@ -65,64 +36,6 @@ export const isAlike = (correlation: number): boolean => Math.abs(correlation) >
 function intervalsOf(files: Pair<AnalysedFile>): number[] {
   const stated = files.map(({ segy }) => segy.layout.sampleIntervalUs / 1000);
   return stated.map((interval) => interval || Math.max(...stated) || 1);
-}
-
-async function readTraces(segy: Segy, indexes: number[], interval: number, job: Job): Promise<Trace[]> {
-  const { layout } = segy;
-  const headers = await readHeaders(segy, indexes, job);
-  const { samplesStart, sampleCount } = await locateTraces(segy, indexes);
-  const traces = indexes.map((_, row) => ({
-    delay: recordingDelayMs(viewOf(headers.bytes), row * headers.stride, layout),
-    interval,
-    samples: new Float64Array(Math.min(sampleCount[row], LONGEST_TRACE)),
-    nonFinite: 0,
-  }));
-  const ranges = traces.map(({ samples }, row) => ({
-    start: samplesStart[row],
-    end: samplesStart[row] + samples.length * layout.bytesPerSample,
-  }));
-  await forEachListedRange(segy.source, ranges, job, (row, block, at) => {
-    const { samples } = traces[row];
-    decodeSamples(viewOf(block), at, samples.length, layout, samples);
-    for (let index = 0; index < samples.length; index++) {
-      if (samples[index] * 0 === 0) continue;
-      samples[index] = 0;
-      traces[row].nonFinite++;
-    }
-  });
-  return traces;
-}
-
-function areSame([a, b]: Trace[]): boolean {
-  const shapeOf = ({ delay, interval, samples, nonFinite }: Trace): string =>
-    [delay, interval, samples.length, nonFinite].join();
-  if (shapeOf(a) !== shapeOf(b)) return false;
-  for (let at = 0, { samples: one } = a, { samples: other } = b, { abs } = Math; at < one.length; at++)
-    if (one[at] !== other[at] && abs(one[at] - other[at]) > ROUNDING * abs(one[at]) + UNDERFLOW) return false;
-  return true;
-}
-
-function overlapOf(pair: Trace[], step: number): Overlap {
-  const start = Math.max(...pair.map(({ delay }) => delay));
-  const end = Math.min(
-    ...pair.map(({ delay, interval, samples }) => delay + interval * (samples.length - 1)),
-  );
-  const stepsIn = (time: number, size: number): number => Math.max(0, Math.floor(time / size + 1 + 1e-9));
-  return {
-    held: pair.map(({ delay, interval, samples }) =>
-      samples.subarray(Math.ceil((start - delay) / interval - 1e-9), stepsIn(end - delay, interval)),
-    ),
-    stepped: pair.map(({ delay, interval, samples }) => {
-      const out = new Float64Array(stepsIn(end - start, step));
-      for (let at = 0, last = samples.length - 1; at < out.length; at++) {
-        const place = (start + at * step - delay) / interval;
-        const before = place | 0;
-        out[at] =
-          samples[before] + (before < last ? (place - before) * (samples[before + 1] - samples[before]) : 0);
-      }
-      return out;
-    }),
-  };
 }
 
 function rmsOf(traces: Float64Array[]): number {

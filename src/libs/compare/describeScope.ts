@@ -2,9 +2,9 @@ import type { AnalysedFile } from '@/src/libs/analysis';
 import { countOf, formatCount } from '@/src/utils/formatNumber';
 import { listWords } from '@/src/utils/words';
 
-import { LONGEST_TRACE } from './compareSamples';
 import type { TraceComparison } from './compareTraces';
 import type { Pair } from './matchTraces';
+import { LONGEST_TRACE } from './tracePairs';
 
 export interface Scope {
   /** What was compared and what was not. */

@@ -126,3 +126,10 @@ export function onPlane(system: CoordinateSystem, [x, y]: Point): Point {
 export function fromPlane(system: CoordinateSystem, [x, y]: Point): Point {
   return system.kind === 'length' ? [x, y] : tangentPlane(system.centre).unproject(x, y);
 }
+
+const METRES_IN = { m: 1, ft: 0.3048 };
+
+/** What a length is multiplied by to change its unit. An unstated unit is taken to be the other. */
+export function lengthScale(from: Layout['lengthUnit'], to: Layout['lengthUnit']): number {
+  return from && to ? METRES_IN[from] / METRES_IN[to] : 1;
+}

@@ -4,6 +4,7 @@ export {
   type CoordinateSystem,
   fromPlane,
   isOnEarth,
+  lengthScale,
   onPlane,
   type Point,
   toPlane,

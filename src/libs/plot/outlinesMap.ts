@@ -1,4 +1,4 @@
-import { type CoordinateSystem, type Point, toPlane } from '@/src/libs/geometry';
+import { type CoordinateSystem, lengthScale, type Point, toPlane } from '@/src/libs/geometry';
 import type { Job } from '@/src/utils/job';
 
 import { boxAround, boxAt, NO_BOX } from './frameBulk';
@@ -11,8 +11,6 @@ export interface LabelledOutline extends Outline {
   label: string;
 }
 
-const METRES_IN = { m: 1, ft: 0.3048 };
-
 /** Null where it cannot be told: degrees and a projection's X and Y have nothing in common. */
 async function onPlane(
   { points, unit }: Outline,
@@ -21,7 +19,7 @@ async function onPlane(
 ): Promise<Point[] | null> {
   if ((unit === 'degrees') !== (system.kind !== 'length')) return null;
   if (unit !== 'degrees') {
-    const scale = unit && system.lengthUnit ? METRES_IN[unit] / METRES_IN[system.lengthUnit] : 1;
+    const scale = lengthScale(unit, system.lengthUnit);
     return points.map(([x, y]) => [x * scale, y * scale]);
   }
   const [longitudes, latitudes] = [0, 1].map((axis) => Float64Array.from(points, (point) => point[axis]));

@@ -2,6 +2,7 @@ import { max } from 'd3-array';
 
 import type { Places, Survey } from '@/src/libs/geometry';
 import { countOf } from '@/src/utils/formatNumber';
+import { capitalise } from '@/src/utils/words';
 
 import type { Picked } from './Check';
 
@@ -13,17 +14,9 @@ export function listSome(names: string[], rest: string = 'other places'): string
   return (isCut ? [...names.slice(0, MOST_NAMED), `and ${rest}`] : names).join('; ');
 }
 
-export const capitalised = (text: string): string => text[0].toUpperCase() + text.slice(1);
-
-/** "a, b and c". */
-export function listAll(names: string[]): string {
-  return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names[names.length - 1]}` : names[0];
-}
-
 /** "Trace 71", "Traces 2 to 3", "The trace at CDP 1091" or "12 traces (inline 5; inline 9)". */
 function nameSome({ count, groups, listed }: Places): string {
-  if (groups.length === 1 && listed[0].cell === null && count === listed.length)
-    return capitalised(groups[0]);
+  if (groups.length === 1 && listed[0].cell === null && count === listed.length) return capitalise(groups[0]);
   return count === 1 ? `The trace at ${groups[0]}` : `${countOf(count, 'trace')} (${listSome(groups)})`;
 }
 

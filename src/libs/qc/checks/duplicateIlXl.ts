@@ -1,7 +1,7 @@
 import { KEYS, listKeys, type Survey } from '@/src/libs/geometry';
+import { listWords } from '@/src/utils/words';
 
 import { type Check, unnumbered, verdict } from '../Check';
-import { listAll } from '../describePlaces';
 
 /** What two traces must share, besides their numbers, to be duplicates. */
 function alsoShared({ toldApartBy }: Survey): string[] {
@@ -45,7 +45,7 @@ compare them in the display and query the delivery: a program that loads it may 
   rule({ survey, repeats }) {
     if (!survey.keys) return unnumbered(survey);
     const also = alsoShared(survey);
-    const shared = listAll([...listKeys(survey.keys).map((key) => KEYS[key].noun), ...also]);
+    const shared = listWords([...listKeys(survey.keys).map((key) => KEYS[key].noun), ...also]);
     const sound = verdict('pass', `No two traces have the same ${shared}.`);
     if (!repeats) return sound;
     return {
@@ -55,7 +55,7 @@ compare them in the display and query the delivery: a program that loads it may 
         if (count === 0) return sound;
         const [place] = (count === 2 && survey.numbering && details.groups) || [];
         const fault = place
-          ? `2 traces share ${place}${also.length > 0 ? `, with the same ${listAll(also)}` : ''}. One was`
+          ? `2 traces share ${place}${also.length > 0 ? `, with the same ${listWords(also)}` : ''}. One was`
           : `${who} share their ${shared} with another. They were`;
         const cause =
           count > Math.max(2, survey.dataTraces / 2)

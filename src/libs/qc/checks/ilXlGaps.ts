@@ -11,9 +11,10 @@ import {
   type Survey,
 } from '@/src/libs/geometry';
 import { countOf, formatCount } from '@/src/utils/formatNumber';
+import { capitalise } from '@/src/utils/words';
 
 import { type Check, unnumbered, verdict } from '../Check';
-import { capitalised, listSome } from '../describePlaces';
+import { listSome } from '../describePlaces';
 
 const MOST_SENTENCES = 4;
 
@@ -30,7 +31,7 @@ function describeLost({ records, recordCount, channels }: LostChannels, step: nu
   const absent = channels.map((channel) => `channel ${channel}`);
   return [
     ...shown.map(({ record, last, channels: held, expected }) => {
-      const which = capitalised(span('record', record, last));
+      const which = capitalise(span('record', record, last));
       if (held === 0) return `${which} ${record === last ? 'is' : 'are'} missing.`;
       return `${which} ${record === last ? 'has' : 'have'} ${formatCount(held)} of ${countOf(expected, 'channel')}.`;
     }),
@@ -47,7 +48,7 @@ function describeHoles({ count, groups }: Places, noun: string | null): string {
   if (noun)
     fault =
       count === 1
-        ? `${capitalised(where)} is missing`
+        ? `${capitalise(where)} is missing`
         : `${countOf(count, noun)} are missing (${where.replaceAll(`${noun}s `, '').replaceAll(`${noun} `, '')})`;
   return `${fault}: dropped, or never recorded.`;
 }
