@@ -93,3 +93,56 @@ test('on a full device it opens all the same, and is checked once there is room'
     summary: { coverage: { headers: 6, samples: 6 } },
   });
 });
+
+test('what release 1.1 stored opens whole', async () => {
+  const platform = await deviceFrom('1.1');
+  const library = await openLibrary(platform);
+  const [final, raw] = await library.listFiles();
+
+  expect(final).toMatchObject({ name: 'final.sgy', isPaused: true, loadSheet: null, decision: null });
+  expect(raw).toMatchObject({
+    name: 'Line 7 — raw',
+    textEncoding: 'windows-1251',
+    options: {
+      mapping: { inline: { startByte: 189, type: 'unsigned' } },
+      overrides: { sampleIntervalUs: 2500 },
+      decode: true,
+      kind: 'volume',
+      wholeFile: true,
+      verticalUnit: 'm',
+    },
+    loadSheet: {
+      name: 'Åsgard “north”',
+      expected: {
+        inlines: [100, 109],
+        corners: [{ position: [452_000, 6_734_000], cell: [100, 200] }],
+        cornerTolerance: 2,
+      },
+    },
+    decision: { choice: 'query', reviewer: 'Night shift', decidedAt: '2027-01-06T12:00:00.000Z' },
+  });
+  const file = await library.openFile(raw.id);
+  expect([...(await wholeInventory(file)).inline]).toEqual([100, 100, 100, 101, 101, 101]);
+  expect(file.analysis.findings[0]).toMatchObject({ check: 'loadSheet', severity: 'fail' });
+
+  expect(await library.notes.load(raw.id)).toBe('Eight inlines short.');
+  expect(await library.loadDisplaySettings(raw.id)).toMatchObject({
+    bandPass: [8, 60],
+    balanced: true,
+    traceSpacingPx: 'fit',
+    everyNth: true,
+    colorMap: 'viridis',
+    limits: [1500, 4500],
+    holdsClip: false,
+    strip: 37,
+  });
+  expect(await library.views.load(raw.id)).toMatchObject([
+    { number: 1, caption: ['Line 7', 'Inline 100'], base64: 'AQID' },
+  ]);
+  expect(await library.comparisons.list()).toMatchObject([{ diffSummary: { traces: 1, text: 2 } }]);
+  expect([...platform.files.contents.keys()]).toContainEqual(expect.stringMatching(/Line 7 report\.pdf$/));
+  expect(await settingsRepository(platform.keyValues).load()).toMatchObject({
+    alwaysDecode: true,
+    reviewer: 'Night shift',
+  });
+});
