@@ -29,6 +29,25 @@ async function measured(form, traces, resumeAt = 0) {
   return { rows, totals: addTotals(meters[0].totals(), meters[1].totals()) };
 }
 
+const valueOfIbm = ([isNegative, exponent, fraction]) =>
+  (isNegative ? -1 : 1) * (fraction / 2 ** 24) * 2 ** (4 * (exponent - 64));
+
+/** Traces of IBM words, each given as its sign, exponent and fraction. */
+function measuredIbm(traces) {
+  const into = Object.fromEntries(SAMPLE_COLUMNS.map((name) => [name, new Float64Array(1)]));
+  const encoding = { decodedAs: 1, byteOrder: 'big', bytesPerSample: 4 };
+  const meter = createTraceMeter({ ...encoding, traceCount: traces.length, samplesPerTrace: 13 });
+  const rows = traces.map((words) => {
+    const bytes = words.flatMap(([isNegative, exponent, fraction]) => [
+      exponent + (isNegative ? 128 : 0),
+      ...[16, 8, 0].map((shift) => (fraction >> shift) & 0xff),
+    ]);
+    meter.measure(Uint8Array.from(bytes), 0, words.length, into, 0);
+    return Object.fromEntries(SAMPLE_COLUMNS.map((name) => [name, into[name][0]]));
+  });
+  return { rows, totals: meter.totals() };
+}
+
 function expectMeasures({ rows, totals }, traces) {
   traces.forEach((samples, row) => {
     const finite = samples.filter(Number.isFinite);
@@ -87,14 +106,32 @@ test.each(['big', 'little'])('measures any IEEE floats, %s-endian, and resumes t
   );
 });
 
+test('measures any IBM words, normalised or not', () => {
+  const exponent = fc.oneof(fc.integer({ min: 0, max: 127 }), fc.integer({ min: 63, max: 66 }));
+  const fraction = fc.oneof(
+    { arbitrary: fc.integer({ min: 0x100000, max: 0xffffff }), weight: 20 },
+    fc.integer({ min: 0, max: 0xfffff }),
+  );
+  const trace = fc.array(fc.tuple(fc.boolean(), exponent, fraction), { minLength: 1, maxLength: 13 });
+  return fc.assert(
+    fc.property(fc.array(trace, { minLength: 1 }), (traces) => {
+      expectMeasures(
+        measuredIbm(traces),
+        traces.map((words) => words.map(valueOfIbm)),
+      );
+    }),
+    { seed: 5, numRuns: 300 },
+  );
+});
+
 test.each([1, 5])(
   'format %i: extremes that differ only in their last bit are told apart',
   async (formatCode) => {
     const traces = [
-      [0xfffff0, -0xfffff0, 5],
-      [0xfffff1, 0xfffff2, 0xfffff1],
-      [7, -0xfffff1, 0],
-      [1, 2, 3],
+      [0xfffff0, -0xfffff0, 5, 1, 1],
+      [0xfffff1, 0xfffff2, 0xfffff1, 1, 1],
+      [7, -0xfffff1, 1, 1, 0],
+      [1, 2, 3, 4, 5],
     ];
     expectMeasures(await measured({ formatCode }, traces), traces);
   },

@@ -62,7 +62,10 @@ function rmsOf(
   count: number,
 ): number {
   if (peak === 0) return 0;
-  if (peak > 1e-140 && peak < 1e140) return Math.min(peak, Math.sqrt(sumOfSquares / finite));
+  if (peak > 1e-140 && peak < 1e140) {
+    const rms = Math.sqrt(sumOfSquares / finite);
+    return rms < peak ? rms : peak;
+  }
   const scaled = samples.map((value) => value / peak);
   return peak * Math.sqrt(fullLook(scaled, count).sumOfSquares / finite);
 }
@@ -88,17 +91,19 @@ export function createTraceMeter(
   }
 
   function addToHistogram(bytes: Uint8Array, at: number, count: number, row: number): void {
-    const first = Math.floor(((row * GOLDEN_FRACTION) % 1) * histogramStep);
+    const turns = row * GOLDEN_FRACTION;
+    const first = ((turns - (turns | 0)) * histogramStep) | 0;
     if (first >= count) return;
     const picked = Math.ceil((count - first) / histogramStep);
     const samples = decoded(bytes, at + first * layout.bytesPerSample, picked, histogramStep);
     for (let index = 0; index < picked; index++) countInHistogram(totals.histogram, samples[index]);
   }
 
+  // It avoids `Math`, whose every call costs an interpreter as much as several samples.
   const measure: TraceMeter['measure'] = (bytes, at, count, into, row) => {
-    const quick = quickLook(bytes, at, count, Math.min(max, -min));
+    const quick = quickLook(bytes, at, count, max < -min ? max : -min);
     const look = quick ?? fullLook(decoded(bytes, at, count, 1), count);
-    const peak = Math.max(0, look.max, -look.min);
+    const peak = look.max > 0 && look.max > -look.min ? look.max : look.min < 0 ? -look.min : 0;
     const finite = count - look.nonFinite;
     // Doubles get no quick look, so the scratch holds their samples.
     into.rms[row] = rmsOf(look.sumOfSquares, peak, finite, scratch, count);

@@ -25,10 +25,11 @@ export const ibmFloats: Decoder = (view, at, by, count, little, out) => {
 
 /** For the types that a DataView reads itself. */
 export function nativeValues(type: `Float${32 | 64}` | `${'Int' | 'Uint'}${8 | 16 | 32}`): Decoder {
+  const read = DataView.prototype[`get${type}`];
   return (view, at, by, count, little, out) => {
     // As a method of the view it is a third quicker than through `call`.
     const reader = view as DataView & { read: (at: number, little: boolean) => number };
-    reader.read = view[`get${type}`];
+    reader.read = read;
     for (let i = 0; i < count; i++, at += by) out[i] = reader.read(at, little);
   };
 }

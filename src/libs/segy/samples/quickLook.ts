@@ -8,13 +8,13 @@ import { type Look, withLiveSpan } from './Look';
 // Decoding a sample costs an interpreter twice as much as all that is done with it here. So the common formats
 // are summed straight from their bits.
 
-/** Making a view costs as much as summing a hundred samples, so one set serves all the traces in a buffer. */
-function viewsOf(buffer: ArrayBufferLike) {
-  const wordCount = Math.floor(buffer.byteLength / 4);
-  const words = new Int32Array(buffer, 0, wordCount);
+/** Making a view costs as much as summing a hundred samples, so one set serves all the traces in a block. */
+function viewsOf(bytes: Uint8Array) {
+  const { buffer, byteOffset: offset } = bytes;
   return {
-    buffer,
-    words,
+    bytes,
+    offset,
+    words: new Int32Array(buffer, 0, buffer.byteLength >>> 2),
     halves: new Uint16Array(buffer, 0, buffer.byteLength >>> 1),
     view: new DataView(buffer),
   };
@@ -47,13 +47,13 @@ const LEAST_IEEE_SIZE = 2 ** -110;
 
 function sumIeee(
   { halves, view }: Views,
+  squares: Float64Array,
   first: number,
   last: number,
   little: boolean,
   highestGate: number,
   extent: Extent,
 ): number {
-  const squares = squaresOfIeee(little);
   let sum = 0;
   let gate = 0;
   for (let at = 2 * first + (little ? 1 : 0), end = 2 * last + 2; at < end; at += 2) {
@@ -103,11 +103,11 @@ function createInt16Look(): QuickLook {
     swappedInt16 = new Int16Array(0x10000);
     for (let half = 0; half < 0x10000; half++) swappedInt16[half] = (half << 8) | (half >> 8);
   }
-  let views = viewsOf(new ArrayBuffer(0));
+  let views = viewsOf(new Uint8Array(0));
   return (bytes, at, count) => {
-    const start = (bytes.byteOffset + at) / 2;
-    if (start % 1 !== 0) return null;
-    if (bytes.buffer !== views.buffer) views = viewsOf(bytes.buffer);
+    if (bytes !== views.bytes) views = viewsOf(bytes);
+    if (((views.offset + at) & 1) !== 0) return null;
+    const start = (views.offset + at) / 2;
     const { halves } = views;
     const values = swappedInt16!;
     let sumOfSquares = 0;
@@ -136,13 +136,19 @@ export function createQuickLook({ decodedAs, byteOrder }: SampleEncoding): Quick
   if (!isIeee && (decodedAs !== IBM_FLOAT || little)) return () => null;
   // The bits that make a sample other than zero.
   const liveBits = isIeee ? (little ? 0x7fffffff : ~0x80) : ~0xff;
-  let views = viewsOf(new ArrayBuffer(0));
+  const squares = isIeee ? squaresOfIeee(little) : null;
+  let block = viewsOf(new Uint8Array(0));
+  let spare = block;
 
   return (bytes, at, count, covered) => {
-    const isAligned = (bytes.byteOffset + at) % 4 === 0;
-    const { buffer } = isAligned ? bytes : new Uint8Array(bytes.subarray(at, at + 4 * count));
-    if (buffer !== views.buffer) views = viewsOf(buffer);
-    const start = isAligned ? (bytes.byteOffset + at) / 4 : 0;
+    if (bytes !== block.bytes) block = viewsOf(bytes);
+    const isAligned = ((block.offset + at) & 3) === 0;
+    if (!isAligned) {
+      if (spare.bytes.length < 4 * count) spare = viewsOf(new Uint8Array(4 * count));
+      spare.bytes.set(bytes.subarray(at, at + 4 * count));
+    }
+    const views = isAligned ? block : spare;
+    const start = isAligned ? (block.offset + at) / 4 : 0;
 
     const { words } = views;
     const mask = liveBits;
@@ -155,7 +161,7 @@ export function createQuickLook({ decodedAs, byteOrder }: SampleEncoding): Quick
     // One of the zeros at either end is included, since zero may be the minimum or maximum.
     const from = first > start ? first - 1 : first;
     const to = last < start + count - 1 ? last + 1 : last;
-    const highestGate = covered < LEAST_IEEE_SIZE ? 0 : (0.99 * covered) ** 2;
+    const highestGate = covered < LEAST_IEEE_SIZE ? 0 : 0.98 * covered * covered;
     const look = {
       sumOfSquares: 0,
       min: Infinity,
@@ -164,9 +170,10 @@ export function createQuickLook({ decodedAs, byteOrder }: SampleEncoding): Quick
       lastLive: last - start,
       nonFinite: 0,
     };
-    look.sumOfSquares = isIeee
-      ? sumIeee(views, from, to, little, highestGate, look)
+    look.sumOfSquares = squares
+      ? sumIeee(views, squares, from, to, little, highestGate, look)
       : sumIbm(views, from, to, highestGate, look);
-    return look.sumOfSquares >= 0 && Math.max(look.max, -look.min) >= LEAST_IEEE_SIZE ? look : null;
+    const isSizeable = look.max >= LEAST_IEEE_SIZE || look.min <= -LEAST_IEEE_SIZE;
+    return look.sumOfSquares >= 0 && isSizeable ? look : null;
   };
 }
