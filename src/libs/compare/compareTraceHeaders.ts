@@ -1,13 +1,46 @@
+import { range } from 'd3-array';
+
 import type { AnalysedFile } from '@/src/libs/analysis';
-import { byteRange, DEFAULT_MAPPING, readColumn, readHeaders, traceFieldsOf } from '@/src/libs/segy';
+import {
+  byteRange,
+  DEFAULT_MAPPING,
+  type HeaderBlock,
+  partOfBlock,
+  readColumn,
+  readHeaders,
+  sizeOf,
+  traceFieldsOf,
+} from '@/src/libs/segy';
 import { countOf, formatCount, formatValue } from '@/src/utils/formatNumber';
-import type { Job } from '@/src/utils/job';
+import { inSlices, type Job } from '@/src/utils/job';
 
 import type { Difference, Differences } from './differencesOf';
 import type { Matching, Pair } from './matchTraces';
 
 /** Enough that a file in another sort order is still read in long runs. */
 const PAIRS_AT_ONCE = 16_384;
+/** Few enough to stay in the processor's cache, and to be one short step even if every field differs. */
+const PAIRS_PER_STEP = 1024;
+
+/** For each four bytes of a header, whether they are certain to mean the same in every pair. Most do, undecoded. */
+function sameWordsIn(blockA: HeaderBlock, blockB: HeaderBlock): boolean[] {
+  const [wordsA, wordsB] = [blockA, blockB].map(
+    ({ bytes }) => new Int32Array(bytes.buffer, bytes.byteOffset, bytes.length / 4),
+  );
+  const [stepA, stepB] = [blockA.stride / 4, blockB.stride / 4];
+  const isSameOrder = blockA.little === blockB.little;
+  return range(Math.min(stepA, stepB)).map((word) => {
+    for (
+      let a = wordsA, b = wordsB, end = a.length, atA = word, atB = word;
+      atA < end;
+      atA += stepA, atB += stepB
+    ) {
+      const value = a[atA];
+      if (value !== b[atB] || (value !== 0 && !isSameOrder)) return false;
+    }
+    return true;
+  });
+}
 
 /** The fields whose stored values differ between matched traces, each with the first pair in which it does. */
 export async function compareTraceHeaders(
@@ -18,26 +51,36 @@ export async function compareTraceHeaders(
   const hasExtension = a.segy.layout.hasExtension && b.segy.layout.hasExtension;
   const tallies = traceFieldsOf({ hasExtension }, DEFAULT_MAPPING).map((field) => ({
     field,
+    words: range((field.start - 1) >> 2, (field.start + sizeOf(field.type) + 2) >> 2),
     count: 0,
     first: { pair: 0, values: [0, 0] },
   }));
-  const [valuesA, valuesB] = [a, b].map(() => new Float64Array(Math.min(inA.length, PAIRS_AT_ONCE)));
+  const [valuesA, valuesB] = [a, b].map(() => new Float64Array(PAIRS_PER_STEP));
 
-  for (let from = 0; from < inA.length; from += PAIRS_AT_ONCE) {
-    const blockA = await readHeaders(a.segy, inA.subarray(from, from + PAIRS_AT_ONCE), job);
-    const blockB = await readHeaders(b.segy, inB.subarray(from, from + PAIRS_AT_ONCE), job);
+  function tallyDifferences(blockA: HeaderBlock, blockB: HeaderBlock, firstPair: number): void {
+    const isSameWord = sameWordsIn(blockA, blockB);
     for (const tally of tallies) {
-      const areConstant = [
-        readColumn(blockA, tally.field, valuesA),
-        readColumn(blockB, tally.field, valuesB),
-      ];
-      const isSettled = areConstant.every(Boolean) && valuesA[0] === valuesB[0];
-      for (let row = 0, count = isSettled ? 0 : blockA.count; row < count; row++) {
+      if (tally.words.every((word) => isSameWord[word])) continue;
+      readColumn(blockA, tally.field, valuesA);
+      readColumn(blockB, tally.field, valuesB);
+      for (let row = 0, { count } = blockA; row < count; row++) {
         if (valuesA[row] !== valuesB[row] && tally.count++ === 0)
-          tally.first = { pair: from + row, values: [valuesA[row], valuesB[row]] };
+          tally.first = { pair: firstPair + row, values: [valuesA[row], valuesB[row]] };
       }
-      await job.checkpoint(from / inA.length);
     }
+  }
+
+  for (let first = 0; first < inA.length; first += PAIRS_AT_ONCE) {
+    const blockA = await readHeaders(a.segy, inA.subarray(first, first + PAIRS_AT_ONCE), job);
+    const blockB = await readHeaders(b.segy, inB.subarray(first, first + PAIRS_AT_ONCE), job);
+    await inSlices(
+      job,
+      blockA.count,
+      (from, to) =>
+        tallyDifferences(partOfBlock(blockA, from, to), partOfBlock(blockB, from, to), first + from),
+      PAIRS_PER_STEP,
+    );
+    await job.checkpoint((first + blockA.count) / inA.length);
   }
 
   const rows = tallies

@@ -29,18 +29,15 @@ const NONE_MATCHED = 'no trace is in both files';
 
 export async function compareTraces(files: Pair<AnalysedFile>, job: Job): Promise<TraceComparison> {
   const matching = await matchTraces(files, job.part(0, 0.1));
-  const { keys, isByOffset, partners } = matching;
-  const [, inB] = matching.matched;
-  const matched = inB.length;
-  let rising = 1;
-  while (inB[rising] > inB[rising - 1]) rising++;
+  const { keys, isByOffset, partners, isSameOrder } = matching;
+  const matched = matching.matched[0].length;
   const samples = matched ? await compareSamples(files, matching, job.part(0.1, 0.2)) : NONE_MATCHED;
   return {
     keys,
     isByOffset,
     compared: [partners[0].length, partners[1].length],
     matched,
-    isSameOrder: rising >= matched,
+    isSameOrder,
     onlyIn: [
       await placesOf(files[0], partners[0], job.part(0.2, 0.2)),
       await placesOf(files[1], partners[1], job.part(0.2, 0.2)),

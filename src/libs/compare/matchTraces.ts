@@ -18,6 +18,8 @@ export interface Matching {
   partners: Pair<Int32Array>;
   /** The traces that have a partner, in A's order. */
   matched: Pair<Int32Array>;
+  /** That is B's order too. */
+  isSameOrder: boolean;
 }
 
 /** Two traces are the same trace when both of these agree. */
@@ -50,11 +52,16 @@ async function hashColumns(inventory: Inventory, names: InventoryColumn[], job: 
 /** Pairs the traces that are still single. Among several of one identity, first goes with first. */
 async function pairUp([a, b]: Identities[], [ofA, ofB]: Pair<Int32Array>, job: Job): Promise<void> {
   // Files in one order need no table.
-  for (let at = 0; ofA[at] < 0 && ofB[at] < 0; at++) {
-    if (a.hashes[at] !== b.hashes[at] || a.details[at] !== b.details[at]) break;
-    ofA[at] = ofB[at] = at;
-  }
-  const [singleA, singleB] = [ofA, ofB].map((partners) => indexesWhere(partners, false));
+  let isInStep = true;
+  await inSlices(job, Math.min(ofA.length, ofB.length), (from, to) => {
+    for (let at = from; isInStep && at < to; at++) {
+      isInStep =
+        ofA[at] < 0 && ofB[at] < 0 && a.hashes[at] === b.hashes[at] && a.details[at] === b.details[at];
+      if (isInStep) ofA[at] = ofB[at] = at;
+    }
+  });
+  const singleA = await indexesWhere(ofA, false, job);
+  const singleB = await indexesWhere(ofB, false, job);
   if (singleA.length === 0 || singleB.length === 0) return;
 
   const hashOf = ({ hashes, details }: Identities, trace: number): number => {
@@ -71,10 +78,16 @@ async function pairUp([a, b]: Identities[], [ofA, ofB]: Pair<Int32Array>, job: J
 
   const waiting = new Int32Array(groups.count).fill(-1);
   const next = new Int32Array(singleB.length);
-  for (let item = singleB.length - 1, { groupOf } = groups; item >= 0; item--) {
-    next[item] = waiting[groupOf[item]];
-    waiting[groupOf[item]] = item;
-  }
+  await inSlices(job, next.length, (from, to) => {
+    for (
+      let item = next.length - 1 - from, end = next.length - to, { groupOf } = groups;
+      item >= end;
+      item--
+    ) {
+      next[item] = waiting[groupOf[item]];
+      waiting[groupOf[item]] = item;
+    }
+  });
   let trace = 0;
   const isTrace = (item: number): boolean => isSame(a, trace, item);
   await inSlices(job, singleA.length, (from, to) => {
@@ -87,11 +100,12 @@ async function pairUp([a, b]: Identities[], [ofA, ofB]: Pair<Int32Array>, job: J
   });
 }
 
-function indexesWhere(partners: Int32Array, isPaired: boolean): Int32Array {
+async function indexesWhere(partners: Int32Array, isPaired: boolean, job: Job): Promise<Int32Array> {
   const indexes = new Int32Array(partners.length);
   let count = 0;
-  for (let at = 0, { length } = partners; at < length; at++)
-    if (partners[at] >= 0 === isPaired) indexes[count++] = at;
+  await inSlices(job, partners.length, (from, to) => {
+    for (let at = from; at < to; at++) if (partners[at] >= 0 === isPaired) indexes[count++] = at;
+  });
   return indexes.subarray(0, count);
 }
 
@@ -118,10 +132,14 @@ async function matchBy(files: Pair<AnalysedFile>, keys: Pair<Key[]>, job: Job): 
     await pairUp(identities, partners, job);
   }
 
-  const inA = indexesWhere(partners[0], true);
+  const inA = await indexesWhere(partners[0], true, job);
   const inB = new Int32Array(inA.length);
-  for (let at = 0, [ofA] = partners; at < inB.length; at++) inB[at] = ofA[inA[at]];
-  return { keys, isByOffset, partners, matched: [inA, inB] };
+  let isSameOrder = true;
+  await inSlices(job, inB.length, (from, to) => {
+    for (let at = from, [ofA] = partners; at < to; at++)
+      if ((inB[at] = ofA[inA[at]]) < inB[at - 1]) isSameOrder = false;
+  });
+  return { keys, isByOffset, partners, matched: [inA, inB], isSameOrder };
 }
 
 /** Either file's keys for both, then each its own, and last none. Files with the same keys are matched by no others. */

@@ -5,7 +5,13 @@ export { EXTENSION_FIELDS } from './fields/extensionFields';
 export { byteRange, type HeaderField, sizeOf } from './fields/HeaderField';
 export { TRACE_FIELDS } from './fields/traceFields';
 export * from './inventory/byteMapping';
-export { forEachHeaderBlock, type HeaderBlock, readHeaders, readTraceHeader } from './inventory/headerBlocks';
+export {
+  forEachHeaderBlock,
+  type HeaderBlock,
+  partOfBlock,
+  readHeaders,
+  readTraceHeader,
+} from './inventory/headerBlocks';
 export { type HeaderRange, headerRanges } from './inventory/headerRanges';
 export * from './inventory/Inventory';
 export { type TraceField, traceFieldsOf, traceFieldsUnder } from './inventory/mappedFields';
