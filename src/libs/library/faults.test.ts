@@ -1,7 +1,7 @@
 import { wholeInventory } from '@/src/libs/analysis/testing';
 import { DEFAULT_MAPPING, readTraceHeader, signedAt } from '@/src/libs/segy';
 
-import { breakableDevice } from './testing';
+import { breakableDevice, unwatched } from './testing';
 
 const SWAPPED = { ...DEFAULT_MAPPING, inline: signedAt(193), crossline: signedAt(189) };
 
@@ -25,6 +25,10 @@ const A = 'a.sgy, inline at 189, note "first"';
 const B = 'b.sgy, inline at 189, note ""';
 const ACTIONS = {
   import: [(device) => device.add('c.sgy'), ['c.sgy, inline at 189, note ""', B, A]],
+  'import of a snapshot': [
+    ({ library, picked }) => library.importFile({ ...picked('c.sgy'), isSnapshot: true }, unwatched),
+    ['c.sgy, inline at 189, note ""', B, A],
+  ],
   remap: [
     ({ library }, [a]) => library.setReadOptions(a, { mapping: SWAPPED }),
     [B, 'a.sgy, inline at 193, note "first"'],
@@ -57,7 +61,7 @@ describe.each([
         (thrown) => thrown,
       );
       if (!device.fault.step) break;
-      if (name === 'import' && error) {
+      if (name.startsWith('import') && error) {
         const isWrite = ['runAsync', 'execAsync'].includes(device.fault.step);
         expect(error.failure.title).toBe(isWrite ? 'Not enough space to import' : 'File could not be read');
       }

@@ -3,8 +3,10 @@ import prettyBytes from 'pretty-bytes';
 import { prepare, type ReadOptions, unread } from '@/src/libs/analysis';
 import type { FileRepository } from '@/src/libs/db';
 import { OutOfSpaceError, type PickedFile, type Platform, type StoreOptions } from '@/src/libs/platform';
-import { type LayoutOverrides, NotSegyError, refuseUnlessSegy } from '@/src/libs/segy';
+import { NotSegyError, refuseUnlessSegy } from '@/src/libs/segy';
+import type { ByteSource } from '@/src/utils/byteSource';
 import { CancelledError, createJob } from '@/src/utils/job';
+import { together } from '@/src/utils/together';
 import { uniqueName } from '@/src/utils/uniqueName';
 
 import { failureOf, LibraryError, NO_SPACE } from './failures';
@@ -37,17 +39,13 @@ interface Parts {
 const COPY_SHARE = 0.6;
 const FREE_UP = 'Delete files from the Library or from the device, then try again.';
 
-async function lookAtHeaders(
+async function withOriginal<Result>(
   picked: PickedFile,
-  overrides: LayoutOverrides,
   options: StoreOptions,
-): Promise<void> {
+  use: (original: ByteSource) => Promise<Result>,
+): Promise<Result> {
   const original = await picked.open(options);
-  try {
-    await refuseUnlessSegy(original, overrides, createJob({ signal: options.signal }));
-  } finally {
-    await original.close();
-  }
+  return use(original).finally(() => original.close());
 }
 
 async function requireSpace({ files }: Platform, picked: PickedFile): Promise<void> {
@@ -64,21 +62,38 @@ async function store(
   options: ImportOptions,
 ): Promise<void> {
   const { signal, onProgress, isSample = false, readOptions = {} } = options;
-  const copying: StoreOptions = {
-    signal,
-    onProgress: (done) => onProgress?.({ stage: 'copying', fraction: done * COPY_SHARE }),
-  };
+  const done = { copied: 0, scanned: 0 };
+  let stage: ImportProgress['stage'] = 'copying';
+  function report(news: Partial<typeof done>): void {
+    const { copied, scanned } = Object.assign(done, news);
+    onProgress?.({ stage, fraction: copied * COPY_SHARE + scanned * (1 - COPY_SHARE) });
+  }
+  const copying: StoreOptions = { signal, onProgress: (copied) => report({ copied }) };
+  const job = createJob({ signal });
   // Space first: a file that cannot be read by range is copied before its headers can be looked at.
   await requireSpace(platform, picked);
-  await lookAtHeaders(picked, readOptions.overrides ?? {}, copying);
+  await withOriginal(picked, copying, (original) =>
+    refuseUnlessSegy(original, readOptions.overrides ?? {}, job),
+  );
 
   const copy = { id, localPath: `${folderOf(id)}/data.sgy`, sizeBytes: picked.size };
-  await picked.storeAt(copy.localPath, copying);
+  async function makeCopy(signal: AbortSignal): Promise<ByteSource> {
+    await picked.storeAt(copy.localPath, { ...copying, signal });
+    stage = 'scanning';
+    report({ copied: 1 });
+    return copies.sourceOf(copy);
+  }
+  const scan = (source: ByteSource, signal: AbortSignal) =>
+    prepare(
+      unread(source, readOptions, storedColumns(platform, id)),
+      createJob({ signal, onProgress: (scanned) => report({ scanned }) }),
+    );
+  const scanOriginal = (signal: AbortSignal) =>
+    withOriginal(picked, copying, (original) => scan(original, signal));
+  const prepared = picked.isSnapshot
+    ? (await together(signal, makeCopy, scanOriginal))[1]
+    : await scan(await makeCopy(signal), signal);
 
-  onProgress?.({ stage: 'scanning', fraction: COPY_SHARE });
-  const job = createJob({ signal, onProgress: (fraction) => onProgress?.({ stage: 'scanning', fraction }) });
-  const start = unread(await copies.sourceOf(copy), readOptions, storedColumns(platform, id));
-  const prepared = await prepare(start, job.part(COPY_SHARE, 1));
   const name = uniqueName(
     picked.name,
     (await repository.list()).map((file) => file.name),

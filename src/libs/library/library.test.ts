@@ -68,13 +68,32 @@ test.each([
   expect(await device.owners()).toEqual(NOTHING);
 });
 
-test.each(['copying', 'scanning'])('a cancel while %s keeps nothing', async (when) => {
+test.each([
+  ['copying', false],
+  ['scanning', false],
+  ['copying', true],
+  ['scanning', true],
+])('a cancel while %s keeps nothing (snapshot: %s)', async (when, isSnapshot) => {
   const controller = new AbortController();
   const options = {
     signal: controller.signal,
     onProgress: ({ stage }) => stage === when && controller.abort(),
   };
-  await expect(device.library.importFile(device.picked(), options)).rejects.toBeInstanceOf(CancelledError);
+  const picked = { ...device.picked(), isSnapshot };
+  await expect(device.library.importFile(picked, options)).rejects.toBeInstanceOf(CancelledError);
+  expect([await device.owners(), device.disk.files.openCount]).toEqual([NOTHING, 0]);
+});
+
+test('a snapshot is scanned before its copy is done, and is not kept if that copy then fails', async () => {
+  const { contents } = device.disk.files;
+  async function storeAt() {
+    while (![...contents.keys()].some((path) => path.includes('/columns/'))) await new Promise(setImmediate);
+    throw new Error('The drive was unplugged');
+  }
+  const picked = { ...device.picked(), isSnapshot: true, storeAt };
+  await expect(device.library.importFile(picked, unwatched)).rejects.toMatchObject({
+    failure: { title: 'File could not be read' },
+  });
   expect([await device.owners(), device.disk.files.openCount]).toEqual([NOTHING, 0]);
 });
 

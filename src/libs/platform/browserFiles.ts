@@ -1,7 +1,8 @@
 import { chunksOf } from './chunksOf';
+import { chunkOffsets, copyChunkBytes } from './copiedFile';
 import { OutOfSpaceError } from './OutOfSpaceError';
 import { queuedFile } from './queuedFile';
-import type { FileContent, FileStore, OpenFile } from './types';
+import type { FileStore, OpenFile, PickedFile, StoreOptions } from './types';
 
 /** In the origin's private file system, beside expo-sqlite's own folder. */
 const root = 'store';
@@ -19,7 +20,7 @@ async function readRange(range: Blob): Promise<Uint8Array> {
   return value ?? new Uint8Array(0);
 }
 
-export function openBlob(blob: Blob): OpenFile {
+function openBlob(blob: Blob): OpenFile {
   return {
     ...queuedFile({
       size: blob.size,
@@ -66,16 +67,44 @@ async function sizeOf(folder: FileSystemDirectoryHandle): Promise<number> {
   return total;
 }
 
-async function fill(path: string, content: FileContent): Promise<void> {
+type Parts = AsyncIterable<Uint8Array> | Iterable<Blob>;
+
+async function fill(path: string, parts: Parts): Promise<void> {
   const [folder, name] = await locate(path, true);
   const stream = await (await folder.getFileHandle(name, { create: true })).createWritable();
   try {
-    for await (const chunk of chunksOf(content)) await stream.write(chunk as Uint8Array<ArrayBuffer>);
+    for await (const part of parts) await stream.write(part as Uint8Array<ArrayBuffer> | Blob);
     await stream.close();
   } catch (error) {
     await stream.abort();
     throw error;
   }
+}
+
+async function writeParts(path: string, parts: Parts): Promise<void> {
+  try {
+    await fill(path, parts);
+  } catch (cause) {
+    await browserFiles.remove(path);
+    throw isNamed(cause, 'QuotaExceededError') ? new OutOfSpaceError(undefined, { cause }) : cause;
+  }
+}
+
+/** The browser copies the slices itself, which is far quicker than passing their bytes through the page. */
+export function pickedBlob(blob: Blob, name: string): PickedFile {
+  function* slices(options: StoreOptions): Generator<Blob> {
+    for (const offset of chunkOffsets(blob.size, options)) yield blob.slice(offset, offset + copyChunkBytes);
+  }
+  return {
+    name,
+    size: blob.size,
+    spaceNeeded: blob.size,
+    // Reading a file that has changed since it was picked fails.
+    isSnapshot: true,
+    open: async () => openBlob(blob),
+    storeAt: (path, options) => writeParts(path, slices(options)),
+    async discard() {},
+  };
 }
 
 export async function browserFileAt(path: string): Promise<File> {
@@ -85,14 +114,7 @@ export async function browserFileAt(path: string): Promise<File> {
 
 export const browserFiles: FileStore = {
   open: async (path) => openBlob(await browserFileAt(path)),
-  async write(path, content) {
-    try {
-      await fill(path, content);
-    } catch (cause) {
-      await browserFiles.remove(path);
-      throw isNamed(cause, 'QuotaExceededError') ? new OutOfSpaceError(undefined, { cause }) : cause;
-    }
-  },
+  write: (path, content) => writeParts(path, chunksOf(content)),
   remove: (path) =>
     unlessAbsent(undefined, async () => {
       const [folder, name] = await locate(path);

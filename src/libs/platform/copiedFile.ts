@@ -2,19 +2,24 @@ import type { FileStore, OpenFile, PickedFile, StoreOptions } from './types';
 
 export const copyChunkBytes = 4 * 1024 * 1024;
 
-async function* readThrough(
-  source: OpenFile,
-  { signal, onProgress }: StoreOptions,
-): AsyncGenerator<Uint8Array> {
-  // A source that ends before its stated size makes `read` throw, so a copy that finishes is whole.
-  for (let offset = 0; offset < source.size; offset += copyChunkBytes) {
+/** Where each chunk of a copy starts. It reports the progress, and throws once cancelled. */
+export function* chunkOffsets(size: number, { signal, onProgress }: StoreOptions): Generator<number> {
+  for (let offset = 0; offset < size; offset += copyChunkBytes) {
     signal.throwIfAborted();
-    onProgress(offset / source.size);
+    onProgress(offset / size);
+    yield offset;
+  }
+  signal.throwIfAborted();
+  onProgress(1);
+}
+
+async function* readThrough(source: OpenFile, options: StoreOptions): AsyncGenerator<Uint8Array> {
+  // A source that ends before its stated size makes `read` throw, so a copy that finishes is whole.
+  for (const offset of chunkOffsets(source.size, options)) {
     const chunk = await source.read(offset, copyChunkBytes);
     yield chunk;
     source.release?.(chunk);
   }
-  signal.throwIfAborted();
 }
 
 /** A picked file that is not ours to move: it is stored by copying it a chunk at a time. */
@@ -32,7 +37,6 @@ export function copiedFile(
       } finally {
         await source.close();
       }
-      options.onProgress(1);
     },
     async discard() {},
   };

@@ -1,10 +1,5 @@
-import { browserFiles, openBlob } from './browserFiles';
-import { copiedFile } from './copiedFile';
-import type { PickedFile, Storage } from './types';
-
-function pickedBlob(blob: Blob, name: string): PickedFile {
-  return copiedFile(browserFiles, { name, size: blob.size, open: async () => openBlob(blob) });
-}
+import { browserFiles, pickedBlob } from './browserFiles';
+import type { Storage } from './types';
 
 /** Long enough for a tab that is reloading or closing to let go. */
 const claimWaitMs = 2000;

@@ -19,6 +19,8 @@ export interface PickedFile {
   readonly size: number;
   /** The free space that storing it takes: none where the system has already made us a copy. */
   readonly spaceNeeded: number;
+  /** Its bytes cannot change, and it stays where it is, so it may be read in place of its copy while that is made. */
+  readonly isSnapshot?: boolean;
   /**
    * Ranged reads of the original, for looking at its headers before copying it. A file that has to be fetched
    * whole first, as from a cloud provider, reports that through `options`, and can be cancelled meanwhile.
@@ -27,7 +29,7 @@ export interface PickedFile {
   /**
    * Puts a whole copy at a path of the `FileStore`. On failure nothing is left there, and it rejects with an
    * `OutOfSpaceError`, with the read error, or, once `signal` is aborted, with a cancellation.
-   * Close what `open` gave first, and read the stored copy afterwards: the picked file may have been moved.
+   * Unless it is a snapshot, close what `open` gave first, and read the stored copy afterwards: it may have moved.
    */
   storeAt(path: string, options: StoreOptions): Promise<void>;
   /** Drops any temporary copy. Call it when done with the file, whether or not it was stored. */
