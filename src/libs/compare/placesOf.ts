@@ -8,6 +8,7 @@ import { comparedPart } from './matchTraces';
 export async function placesOf(file: AnalysedFile, marks: Int32Array | Int8Array, job: Job): Promise<Places> {
   const { survey } = file.analysis;
   const collector = collectPlaces(survey.numbering, survey.dataTraces);
+  await job.checkpoint();
   if (marks.includes(-1)) {
     await forEachPlaced(comparedPart(file), survey, [], job, ({ first, count }, cells) => {
       for (let row = 0; row < count; row++)

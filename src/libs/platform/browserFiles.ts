@@ -1,5 +1,5 @@
 import { chunksOf } from './chunksOf';
-import { chunkOffsets, copyChunkBytes } from './copiedFile';
+import { chunkOffsets } from './copiedFile';
 import { OutOfSpaceError } from './OutOfSpaceError';
 import { queuedFile } from './queuedFile';
 import type { FileStore, OpenFile, PickedFile, StoreOptions } from './types';
@@ -90,10 +90,14 @@ async function writeParts(path: string, parts: Parts): Promise<void> {
   }
 }
 
+/** The copy waits for the page between slices, and a cancel waits for the slice. */
+const sliceBytes = 32 * 1024 * 1024;
+
 /** The browser copies the slices itself, which is far quicker than passing their bytes through the page. */
 export function pickedBlob(blob: Blob, name: string): PickedFile {
   function* slices(options: StoreOptions): Generator<Blob> {
-    for (const offset of chunkOffsets(blob.size, options)) yield blob.slice(offset, offset + copyChunkBytes);
+    for (const offset of chunkOffsets(blob.size, sliceBytes, options))
+      yield blob.slice(offset, offset + sliceBytes);
   }
   return {
     name,

@@ -3,8 +3,12 @@ import type { FileStore, OpenFile, PickedFile, StoreOptions } from './types';
 export const copyChunkBytes = 4 * 1024 * 1024;
 
 /** Where each chunk of a copy starts. It reports the progress, and throws once cancelled. */
-export function* chunkOffsets(size: number, { signal, onProgress }: StoreOptions): Generator<number> {
-  for (let offset = 0; offset < size; offset += copyChunkBytes) {
+export function* chunkOffsets(
+  size: number,
+  chunkBytes: number,
+  { signal, onProgress }: StoreOptions,
+): Generator<number> {
+  for (let offset = 0; offset < size; offset += chunkBytes) {
     signal.throwIfAborted();
     onProgress(offset / size);
     yield offset;
@@ -15,7 +19,7 @@ export function* chunkOffsets(size: number, { signal, onProgress }: StoreOptions
 
 async function* readThrough(source: OpenFile, options: StoreOptions): AsyncGenerator<Uint8Array> {
   // A source that ends before its stated size makes `read` throw, so a copy that finishes is whole.
-  for (const offset of chunkOffsets(source.size, options)) {
+  for (const offset of chunkOffsets(source.size, copyChunkBytes, options)) {
     const chunk = await source.read(offset, copyChunkBytes);
     yield chunk;
     source.release?.(chunk);
