@@ -81,6 +81,24 @@ test('iOS excludes the data from backups at launch, and neither shares its folde
   assert.doesNotMatch(ios('SeismicDataViewer.entitlements'), /<key>/);
 });
 
+test('Android offers the app for a file of no known type, in the one activity that is already running', () => {
+  const manifest = android('main/AndroidManifest.xml');
+  const filters = manifest.match(/<intent-filter.*?<\/intent-filter>/gs);
+  const filter = filters.find((one) => one.includes('android:scheme="content"'));
+  for (const part of ['action.VIEW"', 'category.DEFAULT"', 'android:mimeType="application/octet-stream"'])
+    assert.ok(filter.includes(part), part);
+  assert.doesNotMatch(filter, /BROWSABLE|"file"|\*\/\*/);
+  assert.match(manifest, /android:launchMode="singleTask"/);
+});
+
+test('iOS offers the app for SEG-Y files, and hands over a copy', () => {
+  const plist = ios('Info.plist').replace(/\s/g, '');
+  const [, type] = plist.match(/<key>LSItemContentTypes<\/key><array><string>(.*?)</);
+  assert.ok(plist.includes(`<key>UTTypeIdentifier</key><string>${type}</string>`));
+  assert.match(plist, /filename-extension<\/key><array><string>sgy<\/string><string>segy</);
+  assert.match(plist, /<key>LSSupportsOpeningDocumentsInPlace<\/key><false\/>/);
+});
+
 test('the iOS privacy manifest declares no tracking and no collection', () => {
   const manifest = ios('PrivacyInfo.xcprivacy');
   assert.match(manifest, /<key>NSPrivacyTracking<\/key>\s*<false\/>/);

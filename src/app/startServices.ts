@@ -6,6 +6,7 @@ import { openLibrary } from '@/src/libs/library';
 import { createPlatform } from '@/src/libs/platform/createPlatform';
 
 import { createStore } from './createStore';
+import { importArrivals } from './openWith';
 import { preloadAssets } from './preloadAssets';
 
 export interface Started {
@@ -26,6 +27,7 @@ async function start(): Promise<Started> {
     onChange: () => store.dispatch(filesChanged()),
     onWork: (id, work) => store.dispatch(workSlice.actions.workReported({ id, work })),
   });
+  importArrivals(store.dispatch);
   return { services, store };
 }
 

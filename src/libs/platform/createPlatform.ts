@@ -11,10 +11,11 @@ import type { Platform } from './types';
 
 /** The real system, on a phone or in a browser. Call it once, at start-up. */
 export function createPlatform(): Platform {
-  const { files, claim, pickedDocument, pickedAsset } = createStorage();
+  const { files, claim, pickedDocument, pickedAsset, arrivedFile } = createStorage();
   return {
     ...createOutput(),
     files,
+    arrivedFile,
     keyValues: AsyncStorage,
     async pickFiles() {
       // SEG-Y has no MIME type. Either default would duplicate the whole file: in the cache, or as a string.

@@ -1,4 +1,5 @@
 import { File } from 'expo-file-system';
+import { arrivedFile } from './phoneArrivals';
 import { phoneFiles } from './phoneFiles';
 import { borrowedFile, pickedDocument, sweepPicks } from './phonePicks';
 import type { Storage } from './types';
@@ -9,6 +10,7 @@ export function createStorage(): Storage {
     files: phoneFiles,
     claim: async () => {},
     pickedDocument,
+    arrivedFile,
     async pickedAsset(uri, name) {
       const file = new File(uri);
       return borrowedFile(file, name, file.size);

@@ -3,6 +3,7 @@ import type { DocumentPickerAsset } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { untilAborted } from '@/src/utils/untilAborted';
+import { waitingArrivals } from './arrivals';
 import { copiedFile } from './copiedFile';
 import { deleteIfPresent, moveTo, openRanges, writing } from './phoneDisk';
 import { phoneFileAt, phoneFiles } from './phoneFiles';
@@ -18,18 +19,27 @@ const onDevice = /^content:\/\/com\.android\.(externalstorage|providers\.(downlo
 /** Where files that cannot be read by range wait until they are stored or discarded. */
 const spoolFolder = (): Directory => new Directory(Paths.cache, 'incoming');
 
-/** What the iOS picker has copied into `tmp/<bundle id>-Inbox`. */
-function inboxCopies(): (File | Directory)[] {
-  const temporary = new Directory(Paths.document.parentDirectory, 'tmp');
-  return temporary
-    .list()
-    .flatMap((entry) => (entry instanceof Directory && entry.name.endsWith('-Inbox') ? entry.list() : []));
+/** The app's container. Its name is unique, while iOS spells its path both with and without `/private`. */
+const home = (): Directory => Paths.document.parentDirectory;
+
+/** Whether iOS made this copy for the app: the picker in `tmp/<bundle id>-Inbox`, "Open with" in `Documents/Inbox`. */
+export function isInInbox(uri: string): boolean {
+  return uri.includes(`/${home().name}/`) && /[/-]Inbox\/[^/]+$/.test(uri);
+}
+
+/** All such copies, but for one that has just started the app. */
+function inboxLeftovers(): (File | Directory)[] {
+  const waiting = waitingArrivals.map((uri) => Paths.basename(uri));
+  return [new Directory(home(), 'tmp'), Paths.document]
+    .flatMap((folder) => (folder.exists ? folder.list() : []))
+    .flatMap((entry) => (entry instanceof Directory && entry.name.endsWith('Inbox') ? entry.list() : []))
+    .filter(({ name }) => !waiting.includes(name));
 }
 
 /** Removes the copies that a killed import left. */
 export function sweepPicks(): void {
   try {
-    (Platform.OS === 'ios' ? inboxCopies() : [spoolFolder()]).forEach(deleteIfPresent);
+    (Platform.OS === 'ios' ? inboxLeftovers() : [spoolFolder()]).forEach(deleteIfPresent);
   } catch {
     // They only take space, which is no reason not to start.
   }
@@ -41,9 +51,9 @@ export function borrowedFile(file: File, name: string, size: number): PickedFile
 }
 
 /** A private copy at `uri`, ready once `arrival` resolves. Storing it is a move, which needs no more space. */
-function privateCopy(
+export function privateCopy(
   uri: string,
-  name: string,
+  nameOf: () => string,
   statedSize: number,
   arrival?: (options?: StoreOptions) => Promise<void>,
 ): PickedFile {
@@ -61,7 +71,9 @@ function privateCopy(
   }
 
   return {
-    name,
+    get name() {
+      return nameOf();
+    },
     get size() {
       return size;
     },
@@ -80,7 +92,11 @@ function privateCopy(
 }
 
 /** Copied whole by the system, off the JavaScript thread. That starts at the first read, once a sheet is showing. */
-function spooled(original: File, name: string, statedSize: number): PickedFile {
+export function spooled(
+  nameOf: () => string,
+  statedSize: number,
+  copyTo: (spool: File) => Promise<void>,
+): PickedFile {
   const spool = new File(spoolFolder(), randomUUID());
   const drop = (): void => deleteIfPresent(spool);
   let copying: Promise<void> | undefined;
@@ -88,7 +104,7 @@ function spooled(original: File, name: string, statedSize: number): PickedFile {
   async function arrival(options?: StoreOptions): Promise<void> {
     copying ??= writing(() => {
       spoolFolder().create({ intermediates: true, idempotent: true });
-      return original.copy(spool);
+      return copyTo(spool);
     });
     const report = (): void => options?.onProgress(statedSize && Math.min(1, spool.size / statedSize));
     const reporting = setInterval(report, progressEveryMs);
@@ -102,11 +118,12 @@ function spooled(original: File, name: string, statedSize: number): PickedFile {
       clearInterval(reporting);
     }
   }
-  return privateCopy(spool.uri, name, statedSize, arrival);
+  return privateCopy(spool.uri, nameOf, statedSize, arrival);
 }
 
-/** 0 for a file that cannot be read by range. The provider may still stream it; if not, the copy reports why. */
-async function rangedSize(file: File): Promise<number> {
+/** 0 for a file that cannot be read by range where it is. It may still be streamed; if not, the copy reports why. */
+export async function rangedSize(file: File): Promise<number> {
+  if (!onDevice.test(file.uri)) return 0;
   try {
     const probe = openRanges(file);
     await probe.close();
@@ -121,8 +138,13 @@ export async function pickedDocument({ uri, name, size }: DocumentPickerAsset): 
   // The iOS picker hands over a copy that it made for us. Android's names the user's own file.
   if (Platform.OS === 'ios') {
     await new Promise((resume) => setTimeout(resume, pickerLeavingMs));
-    return privateCopy(uri, name, size ?? file.size);
+    return privateCopy(uri, () => name, size ?? file.size);
   }
-  const measured = onDevice.test(uri) ? await rangedSize(file) : 0;
-  return measured > 0 ? borrowedFile(file, name, measured) : spooled(file, name, size ?? 0);
+  const measured = await rangedSize(file);
+  if (measured > 0) return borrowedFile(file, name, measured);
+  return spooled(
+    () => name,
+    size ?? 0,
+    (spool) => file.copy(spool),
+  );
 }

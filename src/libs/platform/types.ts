@@ -14,7 +14,8 @@ export interface StoreOptions {
 
 /** A file that the user chose. The user's original is only ever read. */
 export interface PickedFile {
-  name: string;
+  /** That of a file from "Open with" may be known only once it has been opened. */
+  readonly name: string;
   /** Where a provider states none, 0 until the file has been opened. */
   readonly size: number;
   /** The free space that storing it takes: none where the system has already made us a copy. */
@@ -87,6 +88,8 @@ export interface Platform extends Output {
   pickFiles(): Promise<PickedFile[]>;
   /** A bundled asset, given as `require('….sgy')`, as if the user had picked it. */
   pickAsset(assetModule: number, name: string): Promise<PickedFile>;
+  /** Only on a phone: the file behind a URI that "Open with" gave. */
+  arrivedFile?(uri: string): Promise<PickedFile>;
   openDatabase(): Promise<SqlDatabase>;
   /** Keeps the screen from locking, which would stop the app, until `work` settles. Calls may overlap. */
   stayAwake<T>(work: () => Promise<T>): Promise<T>;
@@ -101,4 +104,5 @@ export interface Storage {
   claim(): Promise<void>;
   pickedDocument(document: DocumentPickerAsset): Promise<PickedFile>;
   pickedAsset(uri: string, name: string): Promise<PickedFile>;
+  arrivedFile?: Platform['arrivedFile'];
 }
