@@ -74,3 +74,18 @@ test('it goes with its file, name and all, and a deleted file takes no new one',
   await device.library.decide([[id, decision]]);
   expect([isReadable(), (await device.owners()).rows]).toEqual([false, []]);
 });
+
+test('it came before a load sheet that is attached or changed, but not one that is only renamed', async () => {
+  const { device, id, label, settle, decide } = await withFile();
+  const attach = (name, traceCount) =>
+    device.library.loadSheets.save({ id: 'sheet', name, expected: { traceCount } }, [id]);
+  await settle();
+  await decide('query');
+  await attach('Block 1', 50);
+  expect(await label()).toBe('Queried before these findings');
+  await decide('query');
+  await attach('Block 2', 50);
+  expect(await label()).toBe('Queried');
+  await attach('Block 2', 60);
+  expect(await label()).toBe('Queried before these findings');
+});

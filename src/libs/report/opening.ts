@@ -29,7 +29,7 @@ function qcStatus(file: AnalysedFile): Markup {
   const { survey, findings } = file.analysis;
   // The places, of which there may be fifty, are left to the table of all findings.
   const raised = findings.filter(isRaised).map((finding) => ({ ...finding, groups: [] }));
-  return markup`<p>${statusBadge(tone === 'neutral' ? 'skipped' : tone, label)} &nbsp; ${raised.length === 0 && 'No check warns or fails.'}</p>
+  return markup`<p>${statusBadge(tone === 'neutral' ? 'skipped' : tone, label)} &nbsp; ${raised.length > 0 ? 'These checks warn or fail:' : 'No check warns or fails.'}</p>
     ${caveat && markup`<p class="box warn">${survey.isPartial && markup`<b>This report is partial.</b> `}${caveat}</p>`}
     ${raised.length > 0 && findingsTable(raised)}${remark(CANNOT_JUDGE)}`;
 }

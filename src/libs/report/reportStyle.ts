@@ -29,8 +29,8 @@ pre, .figure, .bytes, .value { font-family: Menlo, 'Roboto Mono', 'DejaVu Sans M
 .on-pass { border-color: #176b35; }
 .on-warn { border-color: #855200; }
 .on-fail { border-color: #b0211c; }
-.signature { font-size: 1.3em; font-weight: 700; }
 .noted > * { border-bottom: 0; }
+.signature { font-size: 1.3em; font-weight: 700; text-wrap: balance; }
 .note, .value { white-space: pre-wrap; }
 .sides { table-layout: fixed; }
 .sides th:first-child { width: 24%; }
