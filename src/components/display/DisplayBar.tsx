@@ -1,10 +1,16 @@
 import Maximize from 'lucide-react-native/icons/maximize';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { useMemo } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { IconButton, makeStyles, Row, space, Text } from '@/components';
 import type { OpenedFile } from '@/src/components/shared';
-import { describeFilters, describeScan, type DisplaySettings, partsShown } from '@/src/libs/display';
+import {
+  describeFilters,
+  describePairing,
+  describeScan,
+  type DisplaySettings,
+  partsShown,
+} from '@/src/libs/display';
 import { LineSlider } from './LineSlider';
 import type { Pane } from './openPane';
 import { Stepper } from './Stepper';
@@ -24,6 +30,8 @@ interface Props {
   onFit?(): void;
   /** Left out while the controls are open. */
   onOpenControls?(): void;
+  /** Rows of its own on a tall screen, and part of the one row on a wide one. */
+  children?: ReactNode;
 }
 
 /** Under the section: which part of the file it shows, and the way to the rest and to the controls. */
@@ -37,6 +45,7 @@ export function DisplayBar({
   onError,
   onFit,
   onOpenControls,
+  children,
 }: Props) {
   const styles = useStyles();
   const screen = useWindowDimensions();
@@ -45,7 +54,11 @@ export function DisplayBar({
   const { line } = settings;
   const { steps, timeUnit = 'ms' } = sections[0] ?? {};
   const partial = sections.find(({ scannedOnly }) => scannedOnly);
-  const notes = [...describeFilters(settings, timeUnit), ...(partial ? [describeScan(partial)] : [])];
+  const notes = [
+    ...describePairing(sections),
+    ...describeFilters(settings, timeUnit),
+    ...(partial ? [describeScan(partial)] : []),
+  ];
 
   const isWide = screen.width > screen.height;
   const isSameUnit =
@@ -68,6 +81,7 @@ export function DisplayBar({
   );
   return (
     <View aria-hidden={isCovered} style={[styles.bar, isCovered && styles.covered]}>
+      {!isWide && children}
       {!isWide && note}
       {!isWide && slider}
       <Row gap="xs">
@@ -81,6 +95,7 @@ export function DisplayBar({
           ))}
           {isWide && slider}
           {isWide && note}
+          {isWide && children}
         </View>
         {onFit && <IconButton icon={Maximize} label="Fit to screen" onPress={onFit} />}
         {onOpenControls && <IconButton icon={SlidersHorizontal} label="Controls" onPress={onOpenControls} />}

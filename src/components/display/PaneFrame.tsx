@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { makeStyles, space, Text } from '@/components';
 import type { Size } from './drawing/SectionScene';
 import type { Problem } from './openPane';
@@ -11,15 +11,20 @@ interface Props {
   remedy?: ReactNode;
   /** Said over the picture. */
   remark?: string;
+  /** Panes in layers each fill the room, and one is seen. All stay drawn, so a flip is instant. */
+  layer?: 'seen' | 'unseen';
   onSize?(size: Size): void;
   children: ReactNode;
 }
 
 /** One file's share of the screen: its picture, or why it has none. */
-export function PaneFrame({ title, problem, remedy, remark, onSize, children }: Props) {
+export function PaneFrame({ title, problem, remedy, remark, layer, onSize, children }: Props) {
   const styles = useStyles();
   return (
-    <View style={styles.fill}>
+    <View
+      aria-hidden={layer === 'unseen'}
+      style={[layer ? StyleSheet.absoluteFill : styles.fill, layer === 'unseen' && styles.unseen]}
+    >
       {title}
       <View
         testID="pane"
@@ -59,6 +64,7 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: space.sm,
     padding: space.xl,
   },
+  unseen: { opacity: 0, pointerEvents: 'none' },
   passive: { pointerEvents: 'none' },
   remark: { paddingHorizontal: space.md, paddingVertical: space.sm, backgroundColor: colors.surface },
 }));

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { makeStyles, monoAdvance, Row, space, Text, typography } from '@/components';
-import { shorten } from '@/src/libs/display';
+import { formatAmplitude, shorten } from '@/src/libs/display';
 
 interface Props {
   names: string[];
@@ -24,6 +24,22 @@ export function PaneTitle({ names, index, width }: Props) {
       </Text>
       <Text variant="monoSmall" numberOfLines={1} style={styles.name}>
         {shorten(names[index], most, names[1 - index])}
+      </Text>
+    </Row>
+  );
+}
+
+/** Over A minus B, with its largest value once that is known. */
+export function DifferenceTitle({ peak }: { peak?: number }) {
+  const styles = useStyles();
+  const largest = peak ? `, largest ${formatAmplitude(Number(peak.toPrecision(2)))}` : '';
+  return (
+    <Row accessible role="heading" aria-label={`A minus B, on A's scale${largest}`} style={styles.title}>
+      <Text variant="captionStrong" color="accent">
+        A − B
+      </Text>
+      <Text variant="monoSmall" numberOfLines={1} style={styles.name}>
+        {`On A's scale${largest}`}
       </Text>
     </Row>
   );

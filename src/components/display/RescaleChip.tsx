@@ -1,18 +1,17 @@
 import { View } from 'react-native';
 import { makeStyles, radius, space, Text, Touchable } from '@/components';
-import { formatMeasure } from '@/src/utils/formatNumber';
+import { formatTimes } from '@/src/libs/display';
 import type { HeldClip } from './useHeldClip';
 
 /** Over a section that the held clip saturates or fades: says by how much, and rescales. */
 export function RescaleChip({ clip: { contrast, heldFrom, rescale } }: { clip: HeldClip }) {
   const styles = useStyles();
   if (!contrast) return null;
-  const times = formatMeasure(Number(Math.max(contrast, 1 / contrast).toPrecision(2)));
   return (
     <View style={styles.place}>
       <Touchable onPress={rescale} style={styles.chip}>
         <Text variant="caption" style={styles.words}>
-          {`${times}× ${contrast > 1 ? 'stronger' : 'weaker'} than ${heldFrom ?? 'the held clip'}`}
+          {`${formatTimes(contrast)} than ${heldFrom ?? 'the held clip'}`}
         </Text>
         <Text variant="captionStrong" color="accent">
           Rescale

@@ -14,6 +14,7 @@ import {
   lineThrough,
   type LineUnit,
   lineUnitsOf,
+  linkedShadings,
   spacingFor,
   spacingSetting,
   type Viewport,
@@ -29,9 +30,10 @@ import { DisplayBar } from './DisplayBar';
 import { plotWidthIn, type Size } from './drawing/SectionScene';
 import { FullScreen } from './FullScreen';
 import { glideTo } from './glideTo';
+import { DIFFERENCE, LinkedControls, type Solo } from './LinkedControls';
 import { displayProblem } from './openPane';
 import { PaneFrame } from './PaneFrame';
-import { PaneTitle } from './PaneTitle';
+import { DifferenceTitle, PaneTitle } from './PaneTitle';
 import { RescaleChip } from './RescaleChip';
 import { SectionPlot } from './SectionPlot';
 import type { ScreenLook } from './snapshotSection';
@@ -74,9 +76,16 @@ export function SectionViewer(props: Props) {
   const screen = useWindowDimensions();
   const [size, setSize] = useState<Size | null>(null);
   const { store, settings, hasControls, apply } = useViewerState(initial, onSettings);
-  const { loaded, isLoading, failure, fail, retry, checkAmplitudes } = usePanes(files, settings);
-  const { panes, amplitudes } = loaded ?? {};
-  const { marks, tapped, tap, closeTapped } = useTraceMark(panes, markedTrace);
+  const [solo, setSolo] = useState<Solo>(null);
+  const [hasOneScale, setHasOneScale] = useState(false);
+  const { loaded, isLoading, failure, fail, retry, checkAmplitudes } = usePanes(
+    files,
+    settings,
+    solo === DIFFERENCE,
+  );
+  const { panes: allPanes, amplitudes } = loaded ?? {};
+  const panes = useMemo(() => allPanes?.slice(0, DIFFERENCE), [allPanes]);
+  const { marks, tapped, tap, closeTapped } = useTraceMark(allPanes, markedTrace);
 
   const { mode } = settings;
   const width = size?.width;
@@ -87,6 +96,10 @@ export function SectionViewer(props: Props) {
   );
   const clip = useHeldClip(settings, panes, amplitudes);
   const { shading, heldFrom } = clip;
+  const { shadings, apart } = useMemo(
+    () => linkedShadings(settings, clip.amplitudes, hasOneScale),
+    [settings, clip.amplitudes, hasOneScale],
+  );
   const { onLook, onLeaveFullScreen } = props;
   useEffect(() => {
     if (width) onLook?.({ shading, heldFrom, mark: marks[0], width });
@@ -126,50 +139,66 @@ export function SectionViewer(props: Props) {
     return lineThrough(file, unit, middle ?? 0);
   }
 
-  if (failure || !loaded)
+  if (failure || !loaded || !panes)
     return <TaskPending title="Reading traces" task={{ failure, progress: 0, retry }} />;
 
   const controls = { settings, onChange: change };
   const totalColumns = Math.max(
     0,
-    ...(settings.line
+    ...(settings.line || settings.matchedBy
       ? sections.map((section) => section.totalColumns)
       : files.map(({ segy }) => segy.layout.traceCount)),
   );
+  // Until the difference is ready, A stands in for it.
+  const seen = solo === DIFFERENCE && !loaded.panes[solo] ? 0 : solo;
+  const drawn = seen === DIFFERENCE ? [seen] : [...panes.keys()];
+  const fileOf = (index: number): OpenedFile => files[index] ?? files[0];
   return (
     <View style={[styles.viewer, beside && styles.row]}>
       <View style={styles.fill}>
         <View style={[styles.fill, beside && styles.row]}>
-          {loaded.panes.map(({ picture, section, problem }, index) => (
-            <PaneFrame
-              key={index}
-              title={names && <PaneTitle {...{ names, index }} width={width ?? 0} />}
-              problem={problem}
-              remedy={
-                section?.scannedOnly && section.totalColumns === 0 ? (
-                  <FileWork file={files[index]} />
-                ) : (
-                  <DecodeOffer file={files[index]} />
-                )
-              }
-              remark={isLoading ? 'Reading traces…' : loaded.amplitudes[index]?.blank}
-              onSize={index === 0 ? setSize : undefined}
-            >
-              {picture && limits && size && (
-                <SectionPlot
-                  {...{ picture, shading, viewport, limits, size }}
-                  file={files[index]}
-                  stripChoice={settings.strip}
-                  tools={loaded.tools}
-                  labelRows={Math.max(...sections.map(({ labels }) => labels.length))}
-                  mark={marks[index]}
-                  onTap={(touch) => tap(index, touch, shading).catch(fail)}
-                  onRefined={checkAmplitudes}
-                  onError={fail}
-                />
-              )}
-            </PaneFrame>
-          ))}
+          {drawn.map((index) => {
+            const { picture, section, problem } = loaded.panes[index];
+            const isDifference = index === DIFFERENCE;
+            return (
+              <PaneFrame
+                key={index}
+                title={
+                  isDifference ? (
+                    <DifferenceTitle peak={loaded.amplitudes[index]?.peak} />
+                  ) : (
+                    names && <PaneTitle {...{ names, index }} width={width ?? 0} />
+                  )
+                }
+                layer={seen === null ? undefined : index === seen ? 'seen' : 'unseen'}
+                problem={problem}
+                remedy={
+                  isDifference ? null : section?.scannedOnly && section.totalColumns === 0 ? (
+                    <FileWork file={files[index]} />
+                  ) : (
+                    <DecodeOffer file={files[index]} />
+                  )
+                }
+                remark={isLoading ? 'Reading traces…' : loaded.amplitudes[index]?.blank}
+                onSize={index === drawn[0] ? setSize : undefined}
+              >
+                {picture && limits && size && (
+                  <SectionPlot
+                    {...{ picture, viewport, limits, size }}
+                    shading={shadings[index]}
+                    file={fileOf(index)}
+                    stripChoice={isDifference ? null : settings.strip}
+                    tools={loaded.tools}
+                    labelRows={Math.max(...sections.map(({ labels }) => labels.length))}
+                    mark={marks[index]}
+                    onTap={(touch) => tap(index, touch, shadings[index]).catch(fail)}
+                    onRefined={checkAmplitudes}
+                    onError={fail}
+                  />
+                )}
+              </PaneFrame>
+            );
+          })}
           <RescaleChip clip={clip} />
           {onLeaveFullScreen && (
             <FullScreen
@@ -181,15 +210,23 @@ export function SectionViewer(props: Props) {
         {!isCramped && !onLeaveFullScreen && !files.every(displayProblem) && (
           <DisplayBar
             {...{ files, settings, store }}
-            panes={loaded.panes}
+            panes={panes}
             isCovered={!!tapped}
             onError={fail}
             onChange={change}
             onFit={limits ? () => glideTo(viewport, fit(limits)) : undefined}
             onOpenControls={hasControls ? undefined : () => store.dispatch({ type: 'controlsOpened' })}
-          />
+          >
+            {files.length > 1 && (
+              <LinkedControls
+                {...{ solo, apart, hasOneScale }}
+                onSolo={hasControls ? undefined : setSolo}
+                onOneScale={setHasOneScale}
+              />
+            )}
+          </DisplayBar>
         )}
-        {tapped && <TappedTraceSheet file={files[tapped.pane]} tapped={tapped} onClose={closeTapped} />}
+        {tapped && <TappedTraceSheet file={fileOf(tapped.pane)} tapped={tapped} onClose={closeTapped} />}
       </View>
       {hasControls && (
         <ControlsSheet
@@ -202,8 +239,14 @@ export function SectionViewer(props: Props) {
                 <ClipControls {...controls} clip={clip} />
               </GainControls>
             ),
-            Spectrum: <SpectrumControls {...controls} panes={loaded.panes} store={store} />,
-            Traces: <TraceControls {...controls} {...{ files, totalColumns, lineInView }} />,
+            Spectrum: <SpectrumControls {...controls} panes={panes} store={store} />,
+            Traces: (
+              <TraceControls
+                {...controls}
+                {...{ files, totalColumns, lineInView }}
+                matchingKeys={initial.matchedBy}
+              />
+            ),
             Axes: (
               <>
                 {sections[0] && (

@@ -24,13 +24,13 @@ const PULL = 16;
 const formatStored = (value: number): string =>
   String(Number.isSafeInteger(value) ? value : Number(value.toPrecision(7)));
 
-function readingsOf({ sample, timeUnit }: TappedTrace): { label: string; value: string }[] {
+function readingsOf({ sample, timeUnit, isDifference }: TappedTrace): { label: string; value: string }[] {
   if (!sample) return [{ label: 'Sample', value: 'None at this time' }];
   return [
     timeUnit === 'sample'
       ? { label: 'Sample', value: formatCount(sample.index + 1) }
       : { label: VERTICAL_UNITS[timeUnit].quantity, value: `${formatMeasure(sample.time, 4)} ${timeUnit}` },
-    { label: 'Amplitude', value: formatStored(sample.amplitude) },
+    { label: isDifference ? 'A − B' : 'Amplitude', value: formatStored(sample.amplitude) },
   ];
 }
 
@@ -66,7 +66,10 @@ export function TappedTraceSheet({ file, tapped, onClose }: Props) {
         <Row gap="xs">
           <View style={styles.fill}>
             <Row wrap style={styles.readings}>
-              <Text role="heading" variant="strong">{`Trace ${formatCount(tapped.trace + 1)}`}</Text>
+              <Text
+                role="heading"
+                variant="strong"
+              >{`Trace ${formatCount(tapped.trace + 1)}${tapped.isDifference ? ' of A' : ''}`}</Text>
               {tapped.line && (
                 <Text variant="caption" color="inkMuted">
                   {describeLine(tapped.line)}

@@ -9,6 +9,7 @@ import {
   type SectionFile,
   type SectionPicture,
   type Selection,
+  subtractSections,
   type Textures,
 } from '@/src/libs/display';
 import { isDecoded, notDecodedMessage } from '@/src/libs/segy';
@@ -62,5 +63,27 @@ export async function openPane(
   if (section.rows === 0 || section.traces.every((trace) => trace === GAP))
     return { section, problem: whyEmpty(section) };
   const { agcWindowMs, bandPass, balanced } = request;
-  return { section, picture: await loadPicture({ section, agcWindowMs, bandPass, balanced }, textures, job) };
+  return {
+    section,
+    picture: await loadPicture({ section, agcWindowMs, bandPass, balanced }, textures, job, linked.length),
+  };
+}
+
+/** A minus B, each treated as it is in its own pane. */
+export async function openDifference([a, b]: Pane[], textures: Textures<SkImage>, job: Job): Promise<Pane> {
+  if (!a.picture || !b.picture) {
+    const title = `File ${a.picture ? 'B' : 'A'} has nothing to subtract`;
+    return { problem: { title, message: `${(a.problem ?? b.problem)!.title}.` } };
+  }
+  const section = subtractSections(a.picture.section, b.picture.section);
+  if (!section) {
+    const message = 'No trace here is in both files at the same times.';
+    return { problem: { title: 'Nothing to subtract', message } };
+  }
+  const { agcWindowMs, bandPass, balanced } = a.picture;
+  // The two files' own first pictures are kept beside it.
+  return {
+    section,
+    picture: await loadPicture({ section, agcWindowMs, bandPass, balanced }, textures, job, 2),
+  };
 }

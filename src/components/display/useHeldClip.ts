@@ -18,7 +18,7 @@ function sourceOf(panes: Pane[] = [], amplitudes: (Amplitudes | null)[] = []): C
     // Besides its section and its methods, a picture holds only what was done to its samples.
     treatment: JSON.stringify(treatment),
     name: !section ? '' : section.line ? describeLine(section.line) : describeColumns(section),
-    amplitudes: amplitudes.flatMap((found) => found ?? []),
+    amplitudes: panes.flatMap((_, index) => amplitudes[index] ?? []),
   };
 }
 
@@ -34,6 +34,7 @@ export function useHeldClip(settings: DisplaySettings, panes?: Pane[], amplitude
   const isHeld = source !== shown && !shading.isTyped;
   return {
     shading,
+    amplitudes: source.amplitudes,
     /** Where the level comes from, if not from what is on screen. */
     heldFrom: isHeld && source.name !== shown.name ? source.name : undefined,
     contrast: isHeld ? contrastOf(source, shown, shading.clipPct) : null,

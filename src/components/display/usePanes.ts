@@ -14,7 +14,7 @@ import { CancelledError, createJob } from '@/src/utils/job';
 import { loadDrawingTools } from './drawing/loadDrawingTools';
 import type { DrawingTools } from './drawing/SectionScene';
 import { uploadTile } from './drawing/uploadTile';
-import { displayProblem, openPane, type Pane, type PaneRequest } from './openPane';
+import { displayProblem, openDifference, openPane, type Pane, type PaneRequest } from './openPane';
 
 interface LoadedPanes {
   request: PaneRequest;
@@ -40,13 +40,35 @@ const textures: Textures<SkImage> = {
 const amplitudesOf = (panes: Pane[]) => panes.map(({ picture }) => picture?.amplitudes() ?? null);
 const dispose = (panes: Pane[]): void => panes.forEach(({ picture }) => picture?.dispose());
 
-/** Loads a picture of each file. The old pictures stay until all the new ones are ready. */
-export function usePanes(files: SectionFile[], settings: DisplaySettings) {
-  const { line, firstTrace, traceWindow, everyNth, firstTime, bandPass, balanced } = settings;
+/** Loads a picture of each file, and after them one of their difference if asked. The old pictures stay until all the new ones are ready. */
+export function usePanes(files: SectionFile[], settings: DisplaySettings, hasDifference = false) {
+  const { line, matchedBy, firstTrace, traceWindow, everyNth, firstTime, bandPass, balanced } = settings;
   const agcWindowMs = agcWindowOf(settings);
   const wanted = useMemo(
-    () => ({ line, firstTrace, traceWindow, everyNth, firstTime, agcWindowMs, bandPass, balanced }),
-    [line, firstTrace, traceWindow, everyNth, firstTime, agcWindowMs, bandPass, balanced],
+    () => ({
+      line,
+      matchedBy,
+      firstTrace,
+      traceWindow,
+      everyNth,
+      firstTime,
+      agcWindowMs,
+      bandPass,
+      balanced,
+      hasDifference,
+    }),
+    [
+      line,
+      matchedBy,
+      firstTrace,
+      traceWindow,
+      everyNth,
+      firstTime,
+      agcWindowMs,
+      bandPass,
+      balanced,
+      hasDifference,
+    ],
   );
   const [request] = useDebounce(wanted, SLIDER_PAUSE_MS, { leading: true, maxWait: SLIDER_SHOWS_EVERY_MS });
   const [loaded, setLoaded] = useState<LoadedPanes | null>(null);
@@ -68,6 +90,7 @@ export function usePanes(files: SectionFile[], settings: DisplaySettings) {
       const tools = await loadDrawingTools();
       const linked = files.filter((file) => !displayProblem(file));
       for (const file of files) panes.push(await openPane(file, request, textures, job, linked));
+      if (request.hasDifference) panes.push(await openDifference(panes, textures, job));
       await job.checkpoint();
       setLoaded({ request, tools, panes, amplitudes: amplitudesOf(panes) });
     }

@@ -14,6 +14,8 @@ import type { Pane } from './openPane';
 export interface TappedTrace {
   pane: number;
   trace: number;
+  /** The amplitude is A minus B, and the trace is A's. */
+  isDifference: boolean;
   line: Section['line'];
   /** Null beyond the trace's ends. */
   sample: ProbedSample | null;
@@ -44,7 +46,14 @@ export function useTraceMark(panes: Pane[] | undefined, markedTrace: number | un
     if (trace === GAP) return;
     const sample = await probeSample(section, column, touch.time);
     setOpening(undefined);
-    setTapped({ pane, trace, line: section.line, sample, timeUnit: section.timeUnit });
+    setTapped({
+      pane,
+      trace,
+      isDifference: !!section.minus,
+      line: section.line,
+      sample,
+      timeUnit: section.timeUnit,
+    });
   }
 
   return { marks, tapped, tap, closeTapped: () => setTapped(null) };

@@ -14,6 +14,12 @@ export function formatAmplitude(value: number): string {
   return isPlain ? String(rounded) : rounded.toExponential().replace('e+', 'e');
 }
 
+/** "500× weaker", of a ratio of amplitudes. */
+export function formatTimes(ratio: number): string {
+  const times = formatMeasure(Number(Math.max(ratio, 1 / ratio).toPrecision(2)));
+  return `${times}× ${ratio > 1 ? 'stronger' : 'weaker'}`;
+}
+
 function partOf(name: string, first: number, last: number, total: string): string {
   if (first >= last) return `${name} ${formatCount(first + 1)} of ${total}`;
   return `${name}s ${formatCount(first + 1)}–${formatCount(last + 1)} of ${total}`;
@@ -21,12 +27,12 @@ function partOf(name: string, first: number, last: number, total: string): strin
 
 /** "Traces 1–2,000 of 250,000", of those in view if one is given. Along a line, empty bins are counted too. */
 export function describeColumns(section: Section, view?: Viewport): string {
-  const { segy, line, firstColumn, columnStep, totalColumns } = section;
+  const { segy, line, along, firstColumn, columnStep, totalColumns } = section;
   const { fromColumn, toColumn } = cellsInView(section, view);
   const total = `${!line && segy.layout.traceCountIsLowerBound ? 'at least ' : ''}${formatCount(totalColumns)}`;
   const [first, last] = [fromColumn, toColumn - 1].map((column) => firstColumn + column * columnStep);
   const thinning = columnStep > 1 ? `, 1 in ${formatCount(columnStep)}` : '';
-  return partOf(line ? 'Position' : 'Trace', first, last, total) + thinning;
+  return partOf(line || along ? 'Position' : 'Trace', first, last, total) + thinning;
 }
 
 /** "512 to 856 ms of 0 to 1,376". Rows are not samples where delays differ, so it gives times. */
@@ -43,6 +49,13 @@ export function describeRows(section: Section, view?: Viewport): string {
 export function describeLine({ axis, number, bin }: Line): string {
   const line = `${KEYS[axis].title} ${formatValue(number)}`;
   return bin === undefined ? line : `${line}, ${KEYS[binKeyOf(axis)].noun} ${formatValue(bin)}`;
+}
+
+/** How two sections that are not on a chosen line have their traces side by side. */
+export function describePairing(sections: Section[]): string[] {
+  if (sections.length < 2 || sections[0].line) return [];
+  const nouns = new Set(sections.flatMap(({ along }) => (along ? KEYS[along].noun : [])));
+  return [nouns.size > 0 ? `Matched by ${[...nouns].join(' and ')}` : 'Paired in file order'];
 }
 
 export function describeScan({ scannedOnly }: Section): string {

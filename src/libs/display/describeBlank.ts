@@ -11,6 +11,7 @@ const SMALLEST_DRAWN = 2 ** -133;
 
 /** What the samples of a section are, when none of them can be drawn. */
 export async function describeBlank({ section, bandPass }: GainedSection, job: Job): Promise<string> {
+  if (section.minus) return 'A and B are the same here';
   const { segy, locations, startRows, rowsPerSample, rows } = section;
   const size = segy.layout.bytesPerSample;
   const ranges = startRows.map((startRow, column) => {

@@ -31,6 +31,8 @@ export interface DisplaySettings {
   traceSpacingPx: number | 'fit' | null;
   /** Null shows the traces in file order. */
   line: Line | null;
+  /** With no line chosen, two single lines are matched by one number of each. Null pairs them in file order. */
+  matchedBy: Key[] | null;
   /** The window that is loaded, counted from 0 through the file or along the line. */
   firstTrace: number;
   traceWindow: number;
@@ -69,6 +71,7 @@ export const DEFAULT_DISPLAY_SETTINGS: DisplaySettings = {
   reversed: false,
   traceSpacingPx: null,
   line: null,
+  matchedBy: null,
   firstTrace: 0,
   traceWindow: MAX_TRACES,
   everyNth: null,

@@ -14,7 +14,10 @@ export interface ClipSource {
 /** The sections to take the clip level from, now that `shown` are on screen. Zeros have no level to hold. */
 export function holdClip(held: ClipSource | null, shown: ClipSource): ClipSource {
   const isUseful = held?.treatment === shown.treatment && held.amplitudes.some(({ peak }) => peak > 0);
-  return isUseful && held.load !== shown.load ? held : shown;
+  // A level from one of two files says nothing about the other.
+  return isUseful && held.amplitudes.length >= shown.amplitudes.length && held.load !== shown.load
+    ? held
+    : shown;
 }
 
 const NOTABLE_RATIO = 3;

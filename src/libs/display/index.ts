@@ -23,3 +23,5 @@ export { colorsAlong } from './colorMaps';
 export { type ClipSource, contrastOf, holdClip } from './holdClip';
 export { listStripFields, readStrip, type Strip } from './readStrip';
 export { NATIVE_FLOAT } from './sampleCodes';
+export { linkedShadings } from './linkedShadings';
+export { subtractSections } from './subtractSections';

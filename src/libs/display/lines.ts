@@ -39,6 +39,8 @@ export interface FoundLine {
   /** In order along the line, with the number that each has there. */
   traces: number[];
   numbers: number[];
+  /** Given where a gather's traces are matched with another file's by them. They rise within each gather. */
+  offsets?: number[];
 }
 
 export async function findLine(
@@ -49,17 +51,22 @@ export async function findLine(
   const keys = lineKeysOf(file);
   if (!keys.includes(axis)) return null;
   const key = keys.find((other) => other !== axis);
-  const indexOf = (of: Key, part: Job) => numberIndex(file.inventory, KEYS[of].column, part);
   const gather = (traces: number[]): FoundLine => ({
     along: { first: 0, last: 0, step: 1, key: null },
     traces,
     numbers: traces.map(() => 0),
   });
 
-  let traces = await (await indexOf(axis, job.part(0, 0.5))).tracesWith(number, job);
+  const index = await numberIndex(file.inventory, KEYS[axis].column, job.part(0, 0.5));
+  const traces = await index.tracesWith(number, job);
   if (!key) return gather(traces);
-  let numbers = await (await indexOf(key, job.part(0.5, 1))).numbersOf(traces, job);
-  if (bin !== undefined) return gather(traces.filter((_, at) => numbers[at] === bin));
+  const line = await lineAlong(file, key, traces, job.part(0.5, 1));
+  return bin === undefined ? line : gather(line.traces.filter((_, at) => line.numbers[at] === bin));
+}
+
+/** Puts some traces in the order of a key. */
+export async function lineAlong(file: SectionFile, key: Key, traces: number[], job: Job): Promise<FoundLine> {
+  let numbers = await (await numberIndex(file.inventory, KEYS[key].column, job)).numbersOf(traces, job);
   if (numbers.some((value, at) => value < numbers[at - 1])) {
     const order = [...numbers.keys()].sort((a, b) => numbers[a] - numbers[b] || a - b);
     [traces, numbers] = [traces, numbers].map((values) => order.map((at) => values[at]));
@@ -71,7 +78,7 @@ export async function findLine(
 
 /**
  * A line's traces from one side of the survey to the other, with a `GAP` for each empty bin. The `linked` lines, of
- * which this is one, get the same bin in every column: a bin is as wide as the largest of their gathers there.
+ * which this is one, get the same bin in every column: a bin has room for each of their offsets, or with none for the largest of their gathers.
  */
 export function columnsOfLine(own: FoundLine | null, linked = [own]): number[] {
   if (!own || own.traces.length === 0) return [];
@@ -94,12 +101,19 @@ export function columnsOfLine(own: FoundLine | null, linked = [own]): number[] {
   }
   for (;;) {
     let position = Infinity;
-    for (const { numbers, at } of walks) if (numbers[at] < position) position = numbers[at];
+    let offset = 0;
+    for (const { numbers, offsets, at } of walks) {
+      const itsOffset = offsets?.[at] ?? 0;
+      if (numbers[at] < position || (numbers[at] === position && itsOffset < offset)) {
+        position = numbers[at];
+        offset = itsOffset;
+      }
+    }
     if (position === Infinity) break;
     advanceTo(position);
     let trace = GAP;
     for (const walk of walks) {
-      if (walk.numbers[walk.at] !== position) continue;
+      if (walk.numbers[walk.at] !== position || (walk.offsets?.[walk.at] ?? 0) !== offset) continue;
       if (walk.line === own) trace = walk.traces[walk.at];
       walk.at += 1;
     }

@@ -1,3 +1,4 @@
+import { sum } from 'd3-array';
 import { LRUCache } from 'lru-cache';
 
 import type { Job } from '@/src/utils/job';
@@ -7,7 +8,15 @@ import { buildTile, type Tile, type TileGeometry } from './buildTile';
 import { createAmplitudeCorrector } from './createAmplitudeCorrector';
 import { describeBlank } from './describeBlank';
 import { type GainedSection, runFormat } from './readRuns';
-import { type Area, bucketFor, cellsOf, overlaps, previewRegion, regionOf } from './tileGrid';
+import {
+  type Area,
+  bucketFor,
+  cellsOf,
+  overlaps,
+  previewRegion,
+  regionOf,
+  SMALLEST_BUCKET,
+} from './tileGrid';
 
 export interface Textures<Texture> {
   upload(tile: Tile): Texture;
@@ -50,11 +59,15 @@ const PEAK_BUCKET = 256;
 /** A redraw costs a slow GPU more than a tile costs to build. */
 const TILES_PER_REDRAW = 4;
 
-/** Reads a first, coarse picture of a section and its amplitudes. The job also serves all later refining. */
+/**
+ * Reads a first, coarse picture of a section and its amplitudes. The job also serves all later refining.
+ * The ceilings are divided among the `sharers`, which are the pictures that are refined together.
+ */
 export async function loadPicture<Texture>(
   gained: GainedSection,
   textures: Textures<Texture>,
   job: Job,
+  sharers = 1,
 ): Promise<SectionPicture<Texture>> {
   type Stored = Pick<Patch<Texture>, 'tile' | 'texture'>;
   function store(built: Tile): Stored {
@@ -63,7 +76,7 @@ export async function loadPicture<Texture>(
   }
 
   const { section } = gained;
-  const cells = cellsOf(section);
+  const cells = cellsOf(section, sharers);
   const whole = previewRegion(section);
   const tally = createTally(runFormat(gained, whole.rowStep));
   const coarse = await buildTile(gained, whole, 1, job, tally.add);
@@ -109,7 +122,7 @@ export async function loadPicture<Texture>(
   function dropOutOfSight(): void {
     const wanted = new Set(inSight.map((cell) => keyOf(cell, bucket)));
     for (const key of [...cache.rkeys()]) {
-      if (cache.calculatedSize > OUT_OF_SIGHT_CEILING_BYTES && !wanted.has(key)) cache.delete(key);
+      if (cache.calculatedSize > OUT_OF_SIGHT_CEILING_BYTES / sharers && !wanted.has(key)) cache.delete(key);
     }
   }
 
@@ -144,9 +157,14 @@ export async function loadPicture<Texture>(
     },
     refine(visible, onChange) {
       const before = { bucket, isSharp: !missing() };
-      bucket = bucketFor(visible.rowsPerPixel);
-      buckets.add(bucket);
       inSight = cells.filter((cell) => overlaps(cell, visible));
+      const bytes =
+        4 * sum(inSight, (cell) => (cell.toColumn - cell.fromColumn) * (cell.toRow - cell.fromRow));
+      bucket = Math.max(
+        bucketFor(visible.rowsPerPixel),
+        bytes > TILE_CEILING_BYTES / sharers ? SMALLEST_BUCKET : 1,
+      );
+      buckets.add(bucket);
       for (const cell of inSight) cache.get(keyOf(cell, bucket));
       notify = onChange;
       if (bucket !== before.bucket || !missing() !== before.isSharp) notify();

@@ -43,6 +43,10 @@ export interface Section extends SelectedTraces, ColumnLabels {
   timeUnit: VerticalUnit | 'sample';
   topTime: number;
   interval: number;
+  /** In a difference: the rows that each trace shares with its partner, and the place among its samples of the first. */
+  overlaps?: { firstSample: number; rows: number }[];
+  /** What is subtracted from it. That has the same rows and the same gaps. */
+  minus?: Section;
 }
 
 /** What most traces state is not a trace's own: the file's interval, which the user can set, stands for it. */

@@ -64,5 +64,7 @@ export async function openingLine(files: SectionFile[], job: Job): Promise<Line 
     if (gather) return gather;
   }
   const areGrids = surveys.every(({ numbering }) => numbering && isGrid(numbering));
-  return areGrids ? firstLive(files, linesNear(0.5), SHORTEST_LINE, rest) : null;
+  // Two files need even a short line, since file order would not match their traces.
+  const shortest = files.length > 1 ? 2 : SHORTEST_LINE;
+  return areGrids ? firstLive(files, linesNear(0.5), shortest, rest) : null;
 }

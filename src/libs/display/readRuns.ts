@@ -1,5 +1,13 @@
 import { decodeSamples, locationAt } from '@/src/libs/segy';
-import { balance, type Band, bandPass, resample, settlingSamples } from '@/src/libs/signal';
+import {
+  balance,
+  type Band,
+  bandPass,
+  interpolate,
+  resample,
+  settlingSamples,
+  SINC_REACH,
+} from '@/src/libs/signal';
 import { viewOf } from '@/src/utils/byteSource';
 import type { Job } from '@/src/utils/job';
 import { type ByteRange, forEachListedRange } from '@/src/utils/readBlocks';
@@ -32,8 +40,9 @@ export interface GainedSection extends Processing {
 
 /** Samples that need no work are handed on as they are stored. */
 export function runFormat(gained: GainedSection, rowStep: number): SampleFormat {
-  const { segy, rowsPerSample } = gained.section;
-  const needsWork = gained.agcWindowMs !== null || gained.bandPass || gained.balanced || rowStep > 1;
+  const { segy, rowsPerSample, overlaps } = gained.section;
+  const needsWork =
+    gained.agcWindowMs !== null || gained.bandPass || gained.balanced || rowStep > 1 || overlaps;
   const isStored = !needsWork && hasCodes(segy.layout) && rowsPerSample.every((rows) => rows === 1);
   return isStored ? segy.layout : NATIVE_FLOAT;
 }
@@ -77,14 +86,16 @@ function processedReading(
 ): Reading {
   const { section, bandPass: band, balanced, agcWindowMs } = gained;
   const stretch = section.rowsPerSample[column];
+  const overlap = section.overlaps?.[column];
+  const firstSample = overlap?.firstSample ?? 0;
   const interval = section.interval * stretch;
-  const reach = Math.min(MAX_SAMPLES, band ? settlingSamples(band, interval) : 0) + 2;
+  const reach = Math.min(MAX_SAMPLES, band ? settlingSamples(band, interval) : 0) + SINC_REACH;
   // AGC's rows beyond the section's ends are asked for too.
   const agcRows =
     agcWindowMs === null ? 0 : agcWindowMs / section.interval + 2 * Math.ceil(section.rows / 500);
   const top = -section.startRows[column];
-  const from = Math.max(0, Math.floor((top - agcRows) / stretch) - reach);
-  const to = Math.ceil((top + section.rows + agcRows) / stretch) + reach;
+  const from = Math.max(0, Math.floor(firstSample + (top - agcRows) / stretch) - reach);
+  const to = Math.ceil(firstSample + (top + section.rows + agcRows) / stretch) + reach;
   const length = Math.min(section.locations.sampleCount[column], to) - from;
   const stored = plainReading(gained, column, from, length, 1);
   return {
@@ -94,6 +105,7 @@ function processedReading(
       for (let index = 0; index < length; index++) if (samples[index] * 0 !== 0) samples[index] = 0;
       if (band) bandPass(samples, band, interval);
       if (balanced) balance(samples);
+      if (overlap) return interpolate(samples, firstSample + first / stretch - from, step / stretch, count);
       if (stretch !== 1) return resample(samples, first / stretch - from, step / stretch, count);
       if (step === 1) return samples.subarray(first - from, first - from + count);
       const picked = new Float32Array(count);
@@ -106,24 +118,28 @@ function processedReading(
 /** Visits each trace's processed samples in a region, with the trace's place in the region and their first row. */
 export async function readRuns(
   gained: GainedSection,
-  { fromColumn, toColumn, columnStep, fromRow, toRow, rowStep }: Region,
+  region: Region,
   job: Job,
   visit: (place: number, run: SampleRun, firstRow: number) => void,
 ): Promise<void> {
   const { section, agcWindowMs } = gained;
-  const { segy, locations, startRows, rowsPerSample, interval } = section;
+  const { fromColumn, toColumn, columnStep, fromRow, toRow, rowStep } = region;
+  const { segy, locations, startRows, rowsPerSample, interval, overlaps, minus } = section;
+  const subtracted = minus && (await readSamples({ ...gained, section: minus }, region, job));
   const format = runFormat(gained, rowStep);
   const half = agcWindowMs === null ? 0 : Math.max(1, Math.round(agcWindowMs / interval / rowStep / 2));
 
   function pieceOf(column: number) {
-    const rows = rowsOfTrace(locationAt(locations, column).sampleCount, rowsPerSample[column]);
+    const rows =
+      overlaps?.[column].rows ??
+      rowsOfTrace(locationAt(locations, column).sampleCount, rowsPerSample[column]);
     const shift = Math.round(startRows[column]);
     const from = Math.max(0, fromRow - shift);
     const count = Math.ceil((Math.min(rows, toRow - shift) - from) / rowStep);
     // AGC looks beyond the region, so that a sample has the same value wherever the trace is cut.
     const before = Math.min(half, Math.floor(from / rowStep));
     const total = before + Math.min(count + half, Math.ceil((rows - from) / rowStep));
-    const isPlain = !gained.bandPass && !gained.balanced && rowsPerSample[column] === 1;
+    const isPlain = !gained.bandPass && !gained.balanced && !overlaps && rowsPerSample[column] === 1;
     const read = isPlain ? plainReading : processedReading;
     const { start, end, decode } = read(gained, column, from - before * rowStep, total, rowStep);
     return { start, end: count > 0 ? end : start, decode, before, count, firstRow: startRows[column] + from };
@@ -140,7 +156,10 @@ export async function readRuns(
         firstRow,
       );
     const samples = decode(viewOf(block), at);
-    const { buffer, byteOffset } = half > 0 ? applyAgc(samples, half) : samples;
+    const values = half > 0 ? applyAgc(samples, half) : samples;
+    if (subtracted)
+      for (let row = 0, other = subtracted[place]; row < count; row++) values[before + row] -= other[row];
+    const { buffer, byteOffset } = values;
     visit(place, { bytes: new Uint8Array(buffer, byteOffset + 4 * before, 4 * count), format }, firstRow);
   });
 }

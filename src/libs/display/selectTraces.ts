@@ -2,15 +2,19 @@ import type { Key } from '@/src/libs/geometry';
 import type { Job } from '@/src/utils/job';
 
 import { type DisplaySettings, type Line, MAX_TRACES } from './displaySettings';
-import { columnsOfLine, findLine, type FoundLine } from './lines';
+import { columnsOfLine, findLine, type FoundLine, GAP } from './lines';
+import { byOffset, wholeLine } from './matchLines';
 import type { SectionFile } from './SectionFile';
 import { type LineSteps, stepsFrom } from './stepLine';
 
-export type TraceSelection = Pick<DisplaySettings, 'line' | 'firstTrace' | 'traceWindow' | 'everyNth'>;
+export type TraceSelection = Pick<
+  DisplaySettings,
+  'line' | 'matchedBy' | 'firstTrace' | 'traceWindow' | 'everyNth'
+>;
 
 export interface SelectedTraces {
   line: Line | null;
-  /** The key that changes along the line. A gather has none. */
+  /** The key that changes along the line. A gather has none, nor has file order. */
   along: Key | null;
   steps: LineSteps | null;
   /** How many traces the line was looked for among, if the file has more. */
@@ -30,6 +34,23 @@ export function isThinned(files: SectionFile[], selection: TraceSelection): bool
   return everyNth ?? files.every(({ analysis }) => analysis.survey.kind === (line ? 'volume' : 'line'));
 }
 
+/** The line that is asked for, in each file. There is none in file order. */
+async function findLines(files: SectionFile[], { line, matchedBy }: TraceSelection, job: Job) {
+  const lines: (FoundLine | null)[] = [];
+  for (const [side, file] of files.entries()) {
+    if (line) lines.push(await findLine(file, line, job));
+    else if (matchedBy?.length === files.length) lines.push(await wholeLine(file, matchedBy[side], job));
+  }
+  return byOffset(files, lines);
+}
+
+/** Of `step` places, the first that every file fills. Every Nth place could miss all the traces of the coarser file. */
+function bestPlace(columns: number[][], from: number, step: number): number {
+  for (let place = from; place < from + step; place++)
+    if (columns.every((traces) => (traces[place] ?? GAP) !== GAP)) return place;
+  return from;
+}
+
 export async function selectTraces(
   file: SectionFile,
   selection: TraceSelection,
@@ -37,10 +58,10 @@ export async function selectTraces(
   job: Job,
 ): Promise<SelectedTraces> {
   const { line, firstTrace, traceWindow } = selection;
-  const lines: (FoundLine | null)[] = [];
-  for (const each of line ? linked : []) lines.push(await findLine(each, line!, job));
-  const own = lines[linked.indexOf(file)] ?? null;
-  const all = line && columnsOfLine(own, lines);
+  const lines = await findLines(linked, selection, job);
+  const side = linked.indexOf(file);
+  const columns = lines.map((each) => columnsOfLine(each, lines));
+  const all: number[] | undefined = columns[side];
   const totalColumns = all ? all.length : file.segy.layout.traceCount;
 
   const longest = all ? all.length : Math.max(...linked.map(({ segy }) => segy.layout.traceCount));
@@ -52,10 +73,12 @@ export async function selectTraces(
   const places = Array.from({ length }, (_, column) => firstColumn + column * columnStep);
   return {
     line,
-    along: own?.along.key ?? null,
+    along: lines[side]?.along.key ?? null,
     steps: line && (await stepsFrom(linked, line, job)),
     scannedOnly: line && file.analysis.survey.isPartial ? file.inventory.count : null,
-    traces: all ? places.map((place) => all[place]) : places,
+    traces: all
+      ? places.map((place) => all[columns.length > 1 ? bestPlace(columns, place, columnStep) : place])
+      : places,
     firstColumn,
     columnStep,
     totalColumns,

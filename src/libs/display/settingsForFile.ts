@@ -2,6 +2,7 @@ import { type Job } from '@/src/utils/job';
 
 import { DEFAULT_DISPLAY_SETTINGS, type DisplaySettings, MAX_TRACES } from './displaySettings';
 import { columnsOfLine, findLine, lineKeysOf } from './lines';
+import { keysToMatch } from './matchLines';
 import { openingLine } from './openingLine';
 import type { SectionFile } from './SectionFile';
 
@@ -11,7 +12,9 @@ export async function openingSettings(
   { mode, colorMap }: Pick<DisplaySettings, 'mode' | 'colorMap'>,
   job: Job,
 ): Promise<DisplaySettings> {
-  return { ...DEFAULT_DISPLAY_SETTINGS, mode, colorMap, line: await openingLine(files, job) };
+  const line = await openingLine(files, job);
+  const matchedBy = files.length > 1 ? await keysToMatch(files, job) : null;
+  return { ...DEFAULT_DISPLAY_SETTINGS, mode, colorMap, line, matchedBy };
 }
 
 /** Saved settings made to fit the file as it is now: a new byte mapping may have taken their line away. */

@@ -12,19 +12,20 @@ const APRON_COLUMNS = 4;
 const APRON_ROWS = 8;
 
 const MOST_TEXELS_PER_PIXEL = 3;
-const SMALLEST_BUCKET = 4;
+export const SMALLEST_BUCKET = 4;
 
 const WHOLE_PREVIEW_SAMPLES = 800_000;
 const PREVIEW_COLUMNS = 512;
 const PREVIEW_ROWS = 1024;
 
-/** The rectangles that are each drawn from one texture. */
-export function cellsOf({ traces, rows }: Section): Area[] {
+/** The rectangles that are each drawn from one texture. They are lower where several pictures share the memory. */
+export function cellsOf({ traces, rows }: Section, sharers = 1): Area[] {
+  const height = Math.ceil(CELL_ROWS / sharers);
   const cells: Area[] = [];
   for (let fromColumn = 0; fromColumn < traces.length; fromColumn += CELL_COLUMNS) {
     const toColumn = Math.min(traces.length, fromColumn + CELL_COLUMNS);
-    for (let fromRow = 0; fromRow < rows; fromRow += CELL_ROWS) {
-      cells.push({ fromColumn, toColumn, fromRow, toRow: Math.min(rows, fromRow + CELL_ROWS) });
+    for (let fromRow = 0; fromRow < rows; fromRow += height) {
+      cells.push({ fromColumn, toColumn, fromRow, toRow: Math.min(rows, fromRow + height) });
     }
   }
   return cells;

@@ -18,23 +18,33 @@ import { NumberSetting } from './NumberSetting';
 interface Props extends ControlsProps {
   files: SectionFile[];
   totalColumns: number;
+  /** The numbers by which two single lines can be matched. */
+  matchingKeys: Key[] | null;
   /** The line through the trace in the middle of the screen. */
   lineInView(unit: LineUnit): Promise<Line>;
 }
 
 const ANY_NUMBER = { first: -(2 ** 31), last: 2 ** 32 };
 
-type Order = 'file' | LineUnit;
+type Order = 'file' | 'matched' | LineUnit;
 
-export function TraceControls({ settings, onChange, files, totalColumns, lineInView }: Props) {
-  const { line } = settings;
+export function TraceControls({ settings, onChange, files, totalColumns, matchingKeys, lineInView }: Props) {
+  const { line, matchedBy } = settings;
   const units = [...new Set(files.flatMap(lineUnitsOf))];
-  const orders = units.map((unit) => ({
+  const orders: { value: Order; label: string }[] = units.map((unit) => ({
     value: unit,
     label: unit === 'gather' ? 'Gather' : KEYS[unit].title,
   }));
-  const show = (chosen: Line | null): void =>
-    onChange({ line: chosen, firstTrace: 0, traceSpacingPx: null, everyNth: null });
+  if (matchingKeys) orders.unshift({ value: 'matched', label: 'Matched' });
+  async function show(order: Order): Promise<void> {
+    onChange({
+      line: order === 'file' || order === 'matched' ? null : await lineInView(order),
+      ...(matchingKeys && { matchedBy: order === 'file' ? null : matchingKeys }),
+      firstTrace: 0,
+      traceSpacingPx: null,
+      everyNth: null,
+    });
+  }
 
   function numberField(key: Key, value: number, lineWith: (number: number) => Line) {
     // A partly scanned file may have any number further on.
@@ -54,12 +64,12 @@ export function TraceControls({ settings, onChange, files, totalColumns, lineInV
   const lineField = line && numberField(line.axis, line.number, (number) => ({ ...line, number }));
   return (
     <>
-      {units.length > 0 ? (
+      {orders.length > 0 ? (
         <SegmentedControl<Order>
           label="Show"
           options={[{ value: 'file', label: 'File order' }, ...orders]}
-          value={line?.bin === undefined ? (line?.axis ?? 'file') : 'gather'}
-          onChange={async (order) => show(order === 'file' ? null : await lineInView(order))}
+          value={line?.bin === undefined ? (line?.axis ?? (matchedBy ? 'matched' : 'file')) : 'gather'}
+          onChange={show}
         />
       ) : (
         <Text variant="caption" color="inkMuted">
@@ -104,7 +114,7 @@ export function TraceControls({ settings, onChange, files, totalColumns, lineInV
           />
         </Row>
       )}
-      {line && totalColumns > 0 && (
+      {(line || matchedBy) && totalColumns > 0 && (
         <Text variant="caption" color="inkMuted">
           First trace is a position here, 1 to {formatCount(totalColumns)}, not a trace number.
         </Text>
