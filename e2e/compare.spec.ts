@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { binHeader, surveyBins, writeSegy } from '../src/libs/synthetic';
 import { share } from './support/downloads';
 import { importFile, libraryRow, shown, stackFile } from './support/files';
-import { eventIn, expectNear, expectPlot, range, SCALE, wheel } from './support/plot';
+import { eventIn, expectNear, expectPlot, range, SCALE, sections, wheel } from './support/plot';
 import { expect, test } from './support/test';
 
 async function choose(page: Page, side: string, name: string) {
@@ -123,6 +123,81 @@ test.describe('the two displays', () => {
         );
       }
     }
+  });
+
+  /** CDPs from `first` to 40, with an event on CDP 30 from 40 ms down. */
+  function lineFile(first: number, amplitude: number) {
+    const traces = range(41 - first).map((at) => ({
+      header: { 21: first + at },
+      samples: range(20).map((row) => (first + at === 30 && row >= 10 ? amplitude : 0)),
+    }));
+    return writeSegy({ samplesPerTrace: 20, traces });
+  }
+  const greyAt = (page: Page, cdp: number, grey: number, pane = 0) =>
+    expectPlot(
+      page,
+      (plot) => expectNear(plot.grey(((cdp - 0.5) / 40) * plot.width, 0.8 * plot.height), grey, 2),
+      pane,
+    );
+  const pick = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
+
+  test('match a trimmed line by CDP, and scale a much weaker one by itself', async ({ page }) => {
+    await compare(page, lineFile(1, -8), lineFile(13, -1));
+    await pick(page, 'Displays');
+    await expect(shown(page, 'Matched by CDP')).toBeVisible();
+    await expect(shown(page, 'Scaled separately: B is 8× weaker')).toBeVisible();
+    for (const pane of [0, 1]) await greyAt(page, 30, 255, pane);
+    await page.getByRole('button', { name: 'Use one scale' }).click();
+    await greyAt(page, 30, 127.5 * (1 + 1 / 8), 1);
+  });
+
+  test('flip in one pane, and show A minus B on the scale of A', async ({ page }) => {
+    await compare(page, lineFile(1, -8), lineFile(13, -6));
+    await pick(page, 'Displays');
+    for (const [name, level] of [
+      ['B', 0.75],
+      ['A', 1],
+      ['A − B', 0.25],
+    ] as const) {
+      await pick(page, name);
+      await expect(sections(page)).toHaveCount(1);
+      await greyAt(page, 30, 127.5 * (1 + level));
+    }
+    await expect(page.getByRole('heading', { name: "A minus B, on A's scale, largest 2" })).toBeVisible();
+    await greyAt(page, 20, 127.5);
+    const plot = await greyAt(page, 5, 0xda);
+    await page.touchscreen.tap(...plot.onPage((29.5 / 40) * plot.width, 0.8 * plot.height));
+    await expect(page.getByTestId('tapped')).toContainText('A − B -2');
+  });
+
+  test('keep their line, zoom and controls through a glance at Differences', async ({ page }) => {
+    const traces = surveyBins({ crosslines: 40 }).map((bin) => ({
+      header: binHeader(bin),
+      samples: range(101).map((row) => (Math.abs(row - 50) <= 5 ? -1 : 0)),
+    }));
+    const volume = (job: number) => writeSegy({ samplesPerTrace: 101, binary: { 3201: job }, traces });
+    await compare(page, volume(1), volume(2));
+    await pick(page, 'Displays');
+    await page.getByRole('button', { name: 'Next inline' }).click();
+    await expect(sections(page).first()).toHaveAccessibleName(/Inline 103/);
+    await page.getByRole('button', { name: 'Controls' }).click();
+    await pick(page, 'Reversed polarity');
+    const eventIs = (share: number) =>
+      expectPlot(page, (plot) => {
+        const { top, bottom } = eventIn(plot);
+        expectNear((bottom - top) / plot.height, share, share / 8);
+        expectNear(plot.grey(50, plot.height / 2), 0, 2);
+      });
+    const plot = await eventIs(0.11);
+    await wheel(page, plot.onPage(0, plot.height / 2), 1, 'Alt');
+    await eventIs(0.22);
+
+    await pick(page, 'Differences');
+    await expect(page.getByRole('group', { name: 'Job number differs' })).toBeVisible();
+    await pick(page, 'Displays');
+    await expect(sections(page).first()).toHaveAccessibleName(/Inline 103/);
+    await expect(page.getByRole('radio', { name: 'Reversed polarity' })).toBeChecked();
+    await eventIs(0.22);
   });
 
   test('are aligned by time, share a clip level and zoom in step', async ({ page }) => {
