@@ -162,7 +162,8 @@ export function SectionViewer(props: Props) {
             const isDifference = index === DIFFERENCE;
             return (
               <PaneFrame
-                key={index}
+                // The difference takes over A's canvas, which saves making a third.
+                key={isDifference ? 0 : index}
                 title={
                   isDifference ? (
                     <DifferenceTitle peak={loaded.amplitudes[index]?.peak} />

@@ -119,10 +119,12 @@ export async function loadPicture<Texture>(
     return tile;
   }
 
+  // Each further canvas takes most of the room that there was for tiles out of sight.
+  const spare = OUT_OF_SIGHT_CEILING_BYTES / sharers ** 3;
   function dropOutOfSight(): void {
     const wanted = new Set(inSight.map((cell) => keyOf(cell, bucket)));
     for (const key of [...cache.rkeys()]) {
-      if (cache.calculatedSize > OUT_OF_SIGHT_CEILING_BYTES / sharers && !wanted.has(key)) cache.delete(key);
+      if (cache.calculatedSize > spare && !wanted.has(key)) cache.delete(key);
     }
   }
 

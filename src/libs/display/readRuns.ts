@@ -94,8 +94,13 @@ function processedReading(
   const agcRows =
     agcWindowMs === null ? 0 : agcWindowMs / section.interval + 2 * Math.ceil(section.rows / 500);
   const top = -section.startRows[column];
-  const from = Math.max(0, Math.floor(firstSample + (top - agcRows) / stretch) - reach);
-  const to = Math.ceil(firstSample + (top + section.rows + agcRows) / stretch) + reach;
+  // An unfiltered difference needs no more than the rows that are asked for.
+  const [fromRow, toRow] =
+    overlap && !band && !balanced
+      ? [first, first + count * step]
+      : [top - agcRows, top + section.rows + agcRows];
+  const from = Math.max(0, Math.floor(firstSample + fromRow / stretch) - reach);
+  const to = Math.ceil(firstSample + toRow / stretch) + reach;
   const length = Math.min(section.locations.sampleCount[column], to) - from;
   const stored = plainReading(gained, column, from, length, 1);
   return {
