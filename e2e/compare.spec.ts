@@ -3,7 +3,16 @@ import type { Page } from '@playwright/test';
 import { binHeader, surveyBins, writeSegy } from '../src/libs/synthetic';
 import { share } from './support/downloads';
 import { importFile, libraryRow, shown, stackFile } from './support/files';
-import { eventIn, expectNear, expectPlot, range, SCALE, sections, wheel } from './support/plot';
+import {
+  choose as chooseControl,
+  eventIn,
+  expectNear,
+  expectPlot,
+  range,
+  SCALE,
+  sections,
+  wheel,
+} from './support/plot';
 import { expect, test } from './support/test';
 
 async function choose(page: Page, side: string, name: string) {
@@ -180,8 +189,7 @@ test.describe('the two displays', () => {
     await pick(page, 'Displays');
     await page.getByRole('button', { name: 'Next inline' }).click();
     await expect(sections(page).first()).toHaveAccessibleName(/Inline 103/);
-    await page.getByRole('button', { name: 'Controls' }).click();
-    await pick(page, 'Reversed polarity');
+    await chooseControl(page, 'Picture', 'Reversed polarity');
     const eventIs = (share: number) =>
       expectPlot(page, (plot) => {
         const { top, bottom } = eventIn(plot);
@@ -192,11 +200,13 @@ test.describe('the two displays', () => {
     await wheel(page, plot.onPage(0, plot.height / 2), 1, 'Alt');
     await eventIs(0.22);
 
+    await page.getByRole('button', { name: 'Controls' }).click();
     await pick(page, 'Differences');
     await expect(page.getByRole('group', { name: 'Job number differs' })).toBeVisible();
     await pick(page, 'Displays');
     await expect(sections(page).first()).toHaveAccessibleName(/Inline 103/);
     await expect(page.getByRole('radio', { name: 'Reversed polarity' })).toBeChecked();
+    await page.getByRole('button', { name: 'Close controls' }).click();
     await eventIs(0.22);
   });
 
