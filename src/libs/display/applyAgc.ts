@@ -1,51 +1,55 @@
+import type { Extent } from '@/src/utils/extentOf';
+
+/**
+ * Divides values, in place, by the root of the mean of their own power and the `half` powers on either side. A power
+ * belongs to one value, or to two if there are twice as many. Gives a range that spans zero and the results.
+ */
+export function divideByRms(values: Float32Array, powers: Float64Array, half: number): Extent {
+  const count = powers.length;
+  const reach = Math.min(half, count);
+  const width = 2 * reach + 1;
+  const isPaired = values.length > count;
+  const lastWhole = count - 1 - reach;
+  const { max, min, sqrt } = Math;
+  const padded = new Float64Array(count + 2 * width);
+  padded.set(powers, reach);
+
+  // A running sum would have to subtract, and a huge spike would leave rounding noise greater than the tiny
+  // samples after it. So the trace is cut into blocks one window wide: any window is then the tail of one
+  // block plus the head of the next, and both are sums without a subtraction.
+  const range = { min: 0, max: 0 };
+  for (let start = 0; start < count; start += width) {
+    for (let index = start + width - 1, tail = 0; index >= start; index--)
+      padded[index] = tail += padded[index];
+    for (let index = start, end = min(count, start + width), head = 0; index < end; index++) {
+      const sum = padded[index] + head;
+      head += padded[index + width];
+      const size =
+        index >= reach && index <= lastWhole ? width : min(count, index + reach + 1) - max(0, index - reach);
+      const gain = sum > 0 ? sqrt(size / sum) : 0;
+      const at = isPaired ? index + index : index;
+      const value = (values[at] *= gain);
+      const other = isPaired ? (values[at + 1] *= gain) : value;
+      const { min: least, max: greatest } = range;
+      if (value > greatest || other > greatest) range.max = max(value, other);
+      if (value < least || other < least) range.min = min(value, other);
+    }
+  }
+  return range;
+}
+
 /**
  * Divides each sample by the RMS of the `half` samples on either side and itself. The window shrinks at the
  * ends, and samples that are not finite count as zero.
  */
 export function applyAgc(samples: Float32Array, half: number): Float32Array {
-  const count = samples.length;
-  const width = 2 * half + 1;
-  const { sqrt } = Math;
-
-  // A running sum would have to subtract, and a huge spike would leave rounding noise greater than the tiny
-  // samples after it. So the trace is cut into blocks one window wide: any window is then the tail of one
-  // block plus the head of the next, and both are sums without a subtraction.
-  const tails = new Float64Array(count);
-  for (let start = 0; start < count; start += width) {
-    let sum = 0;
-    for (let index = Math.min(count, start + width) - 1; index >= start; index--) {
-      const value = samples[index];
-      if (value - value === 0) sum += value * value;
-      else samples[index] = 0;
-      tails[index] = sum;
-    }
+  const gained = samples.slice();
+  const powers = new Float64Array(samples.length);
+  for (let index = 0, count = samples.length; index < count; index++) {
+    const value = samples[index];
+    if (value - value === 0) powers[index] = value * value;
+    else gained[index] = 0;
   }
-
-  const gained = new Float32Array(count);
-  let head = 0;
-  for (let index = 0; index < half && index < count; index++) head += samples[index] * samples[index];
-  let index = 0;
-  for (; index <= half && index < count; index++) {
-    const last = index + half;
-    if (last < count) head += samples[last] * samples[last];
-    if (head > 0) gained[index] = samples[index] * sqrt((last < count ? last + 1 : count) / head);
-  }
-  while (index < count) {
-    // The windows that begin after a block's first sample, up to the one that is the whole next block.
-    const nextBlock = index + width - 1;
-    const end = Math.min(count, nextBlock + 1);
-    head = 0;
-    for (; index < end; index++) {
-      const first = index - half;
-      const last = index + half;
-      let size = width;
-      if (last < count) {
-        const value = samples[last];
-        head += value * value;
-      } else size = count - first;
-      const sum = index < nextBlock ? tails[first] + head : head;
-      if (sum > 0) gained[index] = samples[index] * sqrt(size / sum);
-    }
-  }
+  divideByRms(gained, powers, half);
   return gained;
 }

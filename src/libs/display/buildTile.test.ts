@@ -1,11 +1,14 @@
+import { extent, range } from 'd3-array';
 import fc from 'fast-check';
 
 import { createJob } from '@/src/utils/job';
 
 import { applyAgc } from './applyAgc';
 import { buildTile } from './buildTile';
+import { keepExtremes } from './keepExtremes';
 import type { Section } from './openSection';
 import { probeSample } from './probeSample';
+import { subtractSections } from './subtractSections';
 import { sectionOf, traceIn } from './testing/sectionFile';
 
 function tileOf(section: Section, { bucket = 1, agcWindowMs = null as number | null, ...part } = {}) {
@@ -108,4 +111,87 @@ test('AGC gives a sample the same value wherever the tile cuts its trace', async
     expect(values).toHaveLength(toRow - fromRow);
     values.forEach((value, index) => expect(value).toBeCloseTo(whole[fromRow + index], 3));
   }
+});
+
+test('extremes of any length of trace are those of a direct search, in their order', async () => {
+  const cases = fc.record({
+    // Eight bits, which every format holds exactly.
+    samples: fc.uniqueArray(fc.integer({ min: -128, max: 127 }), {
+      minLength: 1,
+      maxLength: 70,
+      size: 'max',
+    }),
+    bucket: fc.constantFrom(4, 8, 32),
+    formatCode: fc.constantFrom(1, 2, 3, 5),
+  });
+  await fc.assert(
+    fc.asyncProperty(cases, async ({ samples, bucket, formatCode }) => {
+      const expected = range(0, samples.length, bucket).flatMap((start) => {
+        const part = samples.slice(start, start + bucket);
+        return extent(part).sort((a, b) => part.indexOf(a) - part.indexOf(b));
+      });
+      const section = await sectionOf({ formatCode, samplesPerTrace: samples.length, traces: [{ samples }] });
+      expect(traceIn(await tileOf(section, { bucket }), 0).values).toEqual(expected);
+    }),
+    { seed: 3, numRuns: 80 },
+  );
+});
+
+test.each([
+  [
+    'IBM floats whose top 16 bits are the same',
+    [0x41100000, 0x4110f000, 0x41108000, 0x41100800],
+    [1, 1 + 15 / 256],
+  ],
+  ['unnormalised IBM floats', [0x46000003, 0xc6000105, 0x46000002, 0], [3, -261]],
+  ['IBM floats too large for a texel', [0x7f123456, 0x41200000, 0xff123456, 0], [2, 0]],
+])('extremes are found among %s', (_, words, expected) => {
+  const bytes = Uint8Array.from(words.flatMap((word) => [word >>> 24, word >>> 16, word >>> 8, word]));
+  const { extremes } = keepExtremes(
+    { bytes, format: { decodedAs: 1, byteOrder: 'big', bytesPerSample: 4 } },
+    4,
+  );
+  expect([...extremes].sort()).toEqual(expected.sort());
+});
+
+test.each([
+  [100, 4],
+  [1000, 4],
+  [1000, 16],
+])(
+  'with a %i ms AGC, nearly all extremes of %i samples are within 2%% of exact ones',
+  async (agcWindowMs, bucket) => {
+    const samples = range(2001).map((row) =>
+      Math.round(2e4 * (Math.cos(row / 3) + 0.5 * Math.sin(row * row)) * Math.exp(-row / 400)),
+    );
+    const exact = applyAgc(Float32Array.from(samples), Math.round(agcWindowMs / 8));
+    const tile = await tileOf(
+      await sectionOf({ formatCode: 3, samplesPerTrace: 2001, traces: [{ samples }] }),
+      {
+        bucket,
+        agcWindowMs,
+      },
+    );
+    const { values } = traceIn(tile, 0);
+    const errors = range(0, 2001, bucket).flatMap((start, pair) => {
+      const found = extent(values.slice(2 * pair, 2 * pair + 2));
+      return extent(exact.subarray(start, start + bucket)).map((expected, side) =>
+        found[side] === expected ? 0 : Math.abs(found[side] / expected - 1),
+      );
+    });
+    expect(errors.filter((error) => error > 0.02).length).toBeLessThan(errors.length / 100);
+    expect(Math.max(...errors)).toBeLessThan(0.03);
+    expect(tile.range.max / Math.max(...values)).toBeCloseTo(1, 3);
+    expect(tile.range.min / Math.min(...values)).toBeCloseTo(1, 3);
+  },
+);
+
+test('a zoomed-out difference applies AGC to each side, so a trace cancels its double', async () => {
+  const scaled = (scale: number) =>
+    sectionOf({
+      samplesPerTrace: 600,
+      traces: [{ samples: range(600).map((row) => scale * Math.sin(row)) }],
+    });
+  const difference = subtractSections(await scaled(1), await scaled(2));
+  expect((await tileOf(difference, { bucket: 4, agcWindowMs: 1000 })).range).toEqual({ min: 0, max: 0 });
 });

@@ -3,9 +3,9 @@ import { viewOf } from '@/src/utils/byteSource';
 import type { Extent } from '@/src/utils/extentOf';
 import type { Job } from '@/src/utils/job';
 
-import { keepExtremes } from './keepExtremes';
-import { type GainedSection, readRuns, type Region, runFormat } from './readRuns';
-import type { SampleRun } from './sampleCodes';
+import { keepExtremes, SHORTEST_AGC_HALF } from './keepExtremes';
+import { agcHalfOf, type GainedSection, readRuns, type Region, runFormat } from './readRuns';
+import { hasCodes, hasTables, type SampleRun } from './sampleCodes';
 
 /** Texels before each trace's samples: where its first sample lies, in texels, and how many there are. */
 export const TRACE_PREFIX = 2;
@@ -28,7 +28,17 @@ export interface Tile extends TileGeometry {
   range: Extent;
 }
 
-/** A `bucket` of 1 keeps the samples; a larger one keeps the extremes of that many. `onRun` sees them all. */
+/**
+ * A long AGC window over whole traces changes so slowly that it can be applied to their extremes. That will not do for
+ * a difference, whose two sides are gained before they are subtracted.
+ */
+function agcHalfOfExtremes(gained: GainedSection): number {
+  const { rows, totalRows, minus } = gained.section;
+  const half = agcHalfOf(gained, 1);
+  return half >= SHORTEST_AGC_HALF && rows === totalRows && !minus ? half : 0;
+}
+
+/** A `bucket` of 1 keeps the samples; a larger one keeps the extremes of that many. `onRun` sees what is read. */
 export async function buildTile(
   gained: GainedSection,
   region: Region,
@@ -36,7 +46,9 @@ export async function buildTile(
   job: Job,
   onRun?: (run: SampleRun) => void,
 ): Promise<Tile> {
-  const format = runFormat(gained, region.rowStep);
+  const agcHalf = bucket === 1 ? 0 : agcHalfOfExtremes(gained);
+  const read = agcHalf > 0 ? { ...gained, agcWindowMs: null } : gained;
+  const format = runFormat(read, region.rowStep, bucket === 1 ? hasCodes : hasTables);
   const isCopied = bucket === 1 && format.decodedAs === 5;
   const bigEndian = isCopied && format.byteOrder === 'big';
   const texelsFor = (samples: number): number => (bucket === 1 ? samples : 2 * Math.ceil(samples / bucket));
@@ -44,23 +56,35 @@ export async function buildTile(
   const width = TRACE_PREFIX + texelsFor(Math.ceil((region.toRow - region.fromRow) / region.rowStep));
   const height = Math.ceil((region.toColumn - region.fromColumn) / region.columnStep);
 
-  const floats = new Float32Array(width * height);
-  const texels = new Uint8Array(floats.buffer);
-  const view = viewOf(texels);
+  const texels = new Uint8Array(4 * width * height);
+  const prefix = viewOf(new Uint8Array(4 * TRACE_PREFIX));
   const range = { min: 0, max: 0 };
-  await readRuns(gained, region, job, (place, run, firstRow) => {
-    const line = place * width;
-    const first = line + TRACE_PREFIX;
-    const count = run.bytes.length / format.bytesPerSample;
-    view.setFloat32(4 * line, (firstRow - region.fromRow) / rowsPerTexel, !bigEndian);
-    view.setFloat32(4 * line + 4, texelsFor(count), !bigEndian);
-    if (isCopied) texels.set(run.bytes, 4 * first);
-    else if (bucket === 1) decodeSamples(viewOf(run.bytes), 0, count, format, floats.subarray(first));
-    else keepExtremes(run, bucket, floats.subarray(first), range);
-    onRun?.(run);
-  });
   // Alpha does not survive the upload, so it has to hold each float's least significant byte.
-  if (!bigEndian) texels.set(texels.subarray(1));
+  const write = ({ buffer, byteOffset, byteLength }: ArrayBufferView, texel: number): void =>
+    texels.set(new Uint8Array(buffer, byteOffset, byteLength).subarray(bigEndian ? 0 : 1), 4 * texel);
+
+  function floatsOf(run: SampleRun, count: number): ArrayBufferView {
+    if (isCopied) return run.bytes;
+    if (bucket === 1) {
+      const samples = new Float32Array(count);
+      decodeSamples(viewOf(run.bytes), 0, count, format, samples);
+      return samples;
+    }
+    const kept = keepExtremes(run, bucket, agcHalf);
+    range.min = Math.min(range.min, kept.range.min);
+    range.max = Math.max(range.max, kept.range.max);
+    return kept.extremes;
+  }
+
+  function writeLine(place: number, run: SampleRun, firstRow: number): void {
+    const count = run.bytes.length / format.bytesPerSample;
+    prefix.setFloat32(0, (firstRow - region.fromRow) / rowsPerTexel, !bigEndian);
+    prefix.setFloat32(4, texelsFor(count), !bigEndian);
+    write(prefix, place * width);
+    write(floatsOf(run, count), place * width + TRACE_PREFIX);
+    onRun?.(run);
+  }
+  await readRuns(read, region, job, writeLine, format);
 
   return {
     texels,

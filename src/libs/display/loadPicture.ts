@@ -54,8 +54,6 @@ export const TILE_CEILING_BYTES = 70_000_000;
 /** Tiles out of sight go well before that, since each is held twice: in memory and on the GPU. */
 export const OUT_OF_SIGHT_CEILING_BYTES = 40_000_000;
 
-/** Cells out of sight are read only for their peak, and a wide bucket is the quickest way to it. */
-const PEAK_BUCKET = 256;
 /** A redraw costs a slow GPU more than a tile costs to build. */
 const TILES_PER_REDRAW = 4;
 
@@ -110,11 +108,10 @@ export async function loadPicture<Texture>(
   const missing = (): Area | undefined => inSight.find((cell) => !tileOf(cell, bucket));
 
   async function build(cell: Area, size: number): Promise<Tile> {
-    const region = regionOf(section, cell, size);
-    if (size === 1) return buildTile(gained, region, size, job);
-    const tile = await buildTile(gained, region, size, job, (run) => corrector.addRun(cell, run));
+    const tile = await buildTile(gained, regionOf(section, cell, size), size, job);
+    if (size === 1) return tile;
     const before = corrector.amplitudes();
-    corrector.finishCell(cell, tile.range);
+    await corrector.finishCell(cell, tile.range, job);
     if (corrector.amplitudes() !== before) await takeAmplitudes();
     return tile;
   }
@@ -134,7 +131,7 @@ export async function loadPicture<Texture>(
       const cell = missing();
       const unseen = corrector.nextUnseen();
       if (cell) cache.set(keyOf(cell, size), store(await build(cell, size)));
-      else if (unseen) await build(unseen, PEAK_BUCKET);
+      else if (unseen) await build(unseen, SMALLEST_BUCKET);
       else return;
       const isDue = cell ? !missing() || done % TILES_PER_REDRAW === 0 : !corrector.nextUnseen();
       if (!isDue) continue;

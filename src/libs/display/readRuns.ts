@@ -38,12 +38,12 @@ export interface GainedSection extends Processing {
   section: Section;
 }
 
-/** Samples that need no work are handed on as they are stored. */
-export function runFormat(gained: GainedSection, rowStep: number): SampleFormat {
+/** Samples that need no work are handed on as they are stored, if the reader `takes` that format. */
+export function runFormat(gained: GainedSection, rowStep: number, takes = hasCodes): SampleFormat {
   const { segy, rowsPerSample, overlaps } = gained.section;
   const needsWork =
     gained.agcWindowMs !== null || gained.bandPass || gained.balanced || rowStep > 1 || overlaps;
-  const isStored = !needsWork && hasCodes(segy.layout) && rowsPerSample.every((rows) => rows === 1);
+  const isStored = !needsWork && takes(segy.layout) && rowsPerSample.every((rows) => rows === 1);
   return isStored ? segy.layout : NATIVE_FLOAT;
 }
 
@@ -120,19 +120,24 @@ function processedReading(
   };
 }
 
+/** How many of every `rowStep`th row AGC takes on either side of a sample: none if it is off. */
+export function agcHalfOf({ section, agcWindowMs }: GainedSection, rowStep: number): number {
+  return agcWindowMs === null ? 0 : Math.max(1, Math.round(agcWindowMs / section.interval / rowStep / 2));
+}
+
 /** Visits each trace's processed samples in a region, with the trace's place in the region and their first row. */
 export async function readRuns(
   gained: GainedSection,
   region: Region,
   job: Job,
   visit: (place: number, run: SampleRun, firstRow: number) => void,
+  format: SampleFormat = runFormat(gained, region.rowStep),
 ): Promise<void> {
-  const { section, agcWindowMs } = gained;
+  const { section } = gained;
   const { fromColumn, toColumn, columnStep, fromRow, toRow, rowStep } = region;
-  const { segy, locations, startRows, rowsPerSample, interval, overlaps, minus } = section;
+  const { segy, locations, startRows, rowsPerSample, overlaps, minus } = section;
   const subtracted = minus && (await readSamples({ ...gained, section: minus }, region, job));
-  const format = runFormat(gained, rowStep);
-  const half = agcWindowMs === null ? 0 : Math.max(1, Math.round(agcWindowMs / interval / rowStep / 2));
+  const half = agcHalfOf(gained, rowStep);
 
   function pieceOf(column: number) {
     const rows =
