@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { createJob } from './job';
-import { BLOCK_BYTES, forEachListedRange } from './readBlocks';
+import { BLOCK_BYTES, forEachListedRange, WIDEST_GAP } from './readBlocks';
 
 /** Each byte is its own offset, modulo 251. */
 function countingSource(reads) {
@@ -48,5 +48,6 @@ test('near neighbours share a read, and far ones do not', async () => {
     return reads;
   };
   expect(await readsAt(2000)).toEqual([99 * 2000 + 240]);
+  expect(await readsAt(1.5 * WIDEST_GAP)).toEqual(Array(100).fill(240));
   expect(await readsAt(1_000_000)).toEqual(Array(100).fill(240));
 });

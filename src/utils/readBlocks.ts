@@ -33,7 +33,7 @@ export function* planBlocks({ count, startOf, endOf }: Ranges): Generator<Block>
     const start = startOf(from);
     const room = endOf(from) - start + WIDEST_GAP;
     const fits = (taken: number): boolean =>
-      endOf(from + taken - 1) - start <= Math.min(BLOCK_BYTES, taken * room);
+      endOf(from + taken - 1) - start <= Math.min(BLOCK_BYTES, taken * room - WIDEST_GAP);
     let [taken, tooMany] = [1, Math.min(MOST_RANGES, count - from) + 1];
     while (tooMany - taken > 1) {
       const tried = Math.min(2 * taken, (taken + tooMany) >> 1);
