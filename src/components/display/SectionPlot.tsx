@@ -79,6 +79,7 @@ export function SectionPlot(props: Props) {
     refine(viewport.get() ?? limits.bounds);
     show();
   }, [refine, show, viewport, limits]);
+  useEffect(() => picture.rest, [picture]);
   useViewportPause(viewport, refine, REFINE_EVERY_MS);
 
   const frame = useRef<ComponentRef<typeof View>>(null);

@@ -158,7 +158,7 @@ test('clip levels that are far apart are each used, unless one is asked for, and
   expect(shadings[2].ends).toEqual([-3, 3]);
 });
 
-test('one of two pictures keeps to half of the memory, and is still in full detail close up', async () => {
+test('one of two pictures keeps to its share of the memory, is in full detail close up, and rests', async () => {
   const section = await sectionOf({
     formatCode: 3,
     samplesPerTrace: 8000,
@@ -170,11 +170,14 @@ test('one of two pictures keeps to half of the memory, and is still in full deta
     release: (bytes) => void (held -= bytes),
   };
   const picture = await loadPicture({ section, agcWindowMs: null }, textures, createJob(), 2);
+  const first = held;
   const look = (fromRow, toRow) =>
     picture.refine({ fromColumn: 0, toColumn: 1200, fromRow, toRow, rowsPerPixel: 3 }, () => {});
   await look(1500, 6500);
-  expect(held).toBeLessThan(TILE_CEILING_BYTES / 2);
+  expect(held).toBeLessThan(TILE_CEILING_BYTES / 3);
   await look(3900, 4100);
-  expect(held).toBeLessThan(TILE_CEILING_BYTES / 2);
+  expect(held).toBeLessThan(TILE_CEILING_BYTES / 3);
   expect(picture.patches().find(({ fromRow }) => fromRow === 4000).tile.rowsPerTexel).toBe(1);
+  picture.rest();
+  expect(held).toBe(first);
 }, 60_000);

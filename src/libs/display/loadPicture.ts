@@ -45,6 +45,8 @@ export interface SectionPicture<Texture> extends GainedSection {
    * A later call redirects the same work, and both resolve when it is done.
    */
   refine(visible: VisibleArea, onChange: () => void): Promise<void>;
+  /** Releases all but the first picture, for while none of it is on screen. */
+  rest(): void;
   /** Releases every texture. Cancel the job first. */
   dispose(): void;
 }
@@ -59,7 +61,7 @@ const TILES_PER_REDRAW = 4;
 
 /**
  * Reads a first, coarse picture of a section and its amplitudes. The job also serves all later refining.
- * The ceilings are divided among the `sharers`, which are the pictures that are refined together.
+ * The ceilings fall steeply with the `sharers`, the pictures that are refined together, since each has its own canvas.
  */
 export async function loadPicture<Texture>(
   gained: GainedSection,
@@ -161,13 +163,19 @@ export async function loadPicture<Texture>(
         4 * sum(inSight, (cell) => (cell.toColumn - cell.fromColumn) * (cell.toRow - cell.fromRow));
       bucket = Math.max(
         bucketFor(visible.rowsPerPixel),
-        bytes > TILE_CEILING_BYTES / sharers ? SMALLEST_BUCKET : 1,
+        bytes > TILE_CEILING_BYTES / sharers ** 2 ? SMALLEST_BUCKET : 1,
       );
       buckets.add(bucket);
       for (const cell of inSight) cache.get(keyOf(cell, bucket));
       notify = onChange;
       if (bucket !== before.bucket || !missing() !== before.isSharp) notify();
       return (working ??= work().finally(() => (working = null)));
+    },
+    rest() {
+      inSight = [];
+      notify = () => {};
+      cache.clear();
+      releaseEvicted();
     },
     dispose() {
       cache.clear();

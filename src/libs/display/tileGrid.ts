@@ -20,7 +20,7 @@ const PREVIEW_ROWS = 1024;
 
 /** The rectangles that are each drawn from one texture. They are lower where several pictures share the memory. */
 export function cellsOf({ traces, rows }: Section, sharers = 1): Area[] {
-  const height = Math.ceil(CELL_ROWS / sharers);
+  const height = Math.ceil(CELL_ROWS / sharers ** 2);
   const cells: Area[] = [];
   for (let fromColumn = 0; fromColumn < traces.length; fromColumn += CELL_COLUMNS) {
     const toColumn = Math.min(traces.length, fromColumn + CELL_COLUMNS);
