@@ -32,6 +32,8 @@ interface Identities {
 const RADIX = 1_048_583;
 const MODULUS = 4_294_967_291;
 
+const LOOKUPS_PER_STEP = 2048;
+
 /** The part of a file's inventory that is compared. */
 export function comparedPart({ inventory }: AnalysedFile): Inventory {
   return { ...inventory, count: Math.min(inventory.count, MOST_COMPARED) };
@@ -90,14 +92,15 @@ async function pairUp([a, b]: Identities[], [ofA, ofB]: Pair<Int32Array>, job: J
   });
   let trace = 0;
   const isTrace = (item: number): boolean => isSame(a, trace, item);
-  await inSlices(job, singleA.length, (from, to) => {
+  const findPartners = (from: number, to: number): void => {
     for (let at = from; at < to; at++) {
       const group = groups.find(hashOf(a, (trace = singleA[at])), isTrace);
       if (group < 0 || waiting[group] < 0) continue;
       ofB[(ofA[trace] = singleB[waiting[group]])] = trace;
       waiting[group] = next[waiting[group]];
     }
-  });
+  };
+  await inSlices(job, singleA.length, findPartners, LOOKUPS_PER_STEP);
 }
 
 async function indexesWhere(partners: Int32Array, isPaired: boolean, job: Job): Promise<Int32Array> {
