@@ -29,6 +29,7 @@ export default function RootLayout() {
           <Stack.Screen name="file/[id]/slice" options={fileScreenOptions('Time slice')} />
           <Stack.Screen name="file/[id]/notes" options={{ title: 'Notes' }} />
           <Stack.Screen name="file/[id]/report" options={{ title: 'Report' }} />
+          <Stack.Screen name="delivery" options={{ title: 'Delivery' }} />
           <Stack.Screen name="comparison" options={{ title: 'Comparison' }} />
           <Stack.Screen name="about" options={{ title: 'About' }} />
           <Stack.Screen name="+not-found" options={{ title: 'Not found' }} />

@@ -1,5 +1,5 @@
 import { useImperativeHandle, useMemo, useRef, useState, type Ref } from 'react';
-import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Animated, FlatList, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DataTableHead, DataTableRow, type Column } from './DataTableRow';
 import { touchTarget } from './theme';
 import type { Tone } from './tones';
@@ -18,6 +18,9 @@ interface Props {
   /** Asked only for the rows in view. Keep it, `columns` and `onRowPress` stable, and rows are not redrawn. */
   cell(row: number, column: number): string;
   rowTone?(row: number): Tone | undefined;
+  cellTone?(row: number, column: number): Tone | undefined;
+  /** Keeps the first column in view while the others scroll sideways. */
+  pinsFirst?: boolean;
   onRowPress?(row: number): void;
   /** Told the topmost row as the table scrolls, for rows that are loaded on demand. */
   onTopRow?(row: number): void;
@@ -25,21 +28,31 @@ interface Props {
 }
 
 /** A virtualised table that fills its parent, which must have a height: not a scrolling screen or sheet. */
-export function DataTable({ label, columns, rowCount, cell, rowTone, onRowPress, onTopRow, ref }: Props) {
+export function DataTable(props: Props) {
+  const { label, columns, rowCount, cell, rowTone, cellTone, pinsFirst, onRowPress, onTopRow, ref } = props;
   const list = useRef<FlatList<undefined>>(null);
   const { fontScale, width: windowWidth } = useWindowDimensions();
   const height = Math.ceil(touchTarget * Math.max(1, fontScale));
   const [room, setRoom] = useState(windowWidth);
   const { sized, width, widen } = useColumnWidths(columns, room);
   const rows = useMemo<ArrayLike<undefined>>(() => ({ length: rowCount }), [rowCount]);
+  const [scrolled] = useState(() => new Animated.Value(0));
+  const pin = pinsFirst ? scrolled : undefined;
 
   useImperativeHandle(ref, () => ({
     scrollToRow: (row) => list.current?.scrollToOffset({ offset: row * height, animated: false }),
   }));
 
   return (
-    <ScrollView
+    <Animated.ScrollView
       horizontal
+      scrollEventThrottle={1}
+      onScroll={
+        pin &&
+        Animated.event([{ nativeEvent: { contentOffset: { x: pin } } }], {
+          useNativeDriver: Platform.OS !== 'web',
+        })
+      }
       bounces={false}
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.width)}
       keyboardShouldPersistTaps="handled"
@@ -47,7 +60,7 @@ export function DataTable({ label, columns, rowCount, cell, rowTone, onRowPress,
       contentContainerStyle={styles.grow}
     >
       <View aria-label={label} style={[styles.grow, { width }]}>
-        <DataTableHead columns={sized} />
+        <DataTableHead columns={sized} pin={pin} />
         <FlatList
           ref={list}
           data={rows}
@@ -60,6 +73,8 @@ export function DataTable({ label, columns, rowCount, cell, rowTone, onRowPress,
               columns={sized}
               cell={cell}
               tone={rowTone?.(index)}
+              cellTone={cellTone}
+              pin={pin}
               onPress={onRowPress}
               onOverflow={widen}
             />
@@ -74,7 +89,7 @@ export function DataTable({ label, columns, rowCount, cell, rowTone, onRowPress,
           style={styles.fill}
         />
       </View>
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }
 

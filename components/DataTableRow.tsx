@@ -1,5 +1,5 @@
-import { memo, useLayoutEffect } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactNode, useLayoutEffect } from 'react';
+import { Animated, View } from 'react-native';
 import { Text } from './Text';
 import { makeStyles, space, useTheme } from './theme';
 import { tones, type Tone } from './tones';
@@ -29,6 +29,9 @@ interface Props {
   columns: SizedColumn[];
   cell(row: number, column: number): string;
   tone?: Tone;
+  cellTone?(row: number, column: number): Tone | undefined;
+  /** How far the table has scrolled sideways, where its first column stays in view. */
+  pin?: Animated.Value;
   onPress?(row: number): void;
   onOverflow(column: number, chars: number): void;
 }
@@ -51,24 +54,41 @@ function cellsOf(columns: SizedColumn[], texts: string[]) {
   );
 }
 
-export function DataTableHead({ columns }: { columns: SizedColumn[] }) {
+/** A row's cells, with the first moving against the scroll and over the others. */
+function Cells({ pin, fill, children }: { pin?: Animated.Value; fill: string; children: ReactNode[] }) {
+  const styles = useStyles();
+  if (!pin) return children;
+  return (
+    <>
+      <Animated.View style={[styles.pinned, { backgroundColor: fill, transform: [{ translateX: pin }] }]}>
+        {children[0]}
+      </Animated.View>
+      {children.slice(1)}
+    </>
+  );
+}
+
+export function DataTableHead({ columns, pin }: Pick<Props, 'columns' | 'pin'>) {
+  const { colors } = useTheme();
   const styles = useStyles();
   return (
     <View style={[styles.row, styles.head]}>
-      {cellsOf(
-        columns,
-        columns.map(({ heading }) => heading),
-      ).map(({ column, lines }, index) => (
-        <Text key={index} variant="captionStrong" color="inkMuted" style={cellLayout(column)}>
-          {lines.join('\n')}
-        </Text>
-      ))}
+      <Cells pin={pin} fill={colors.sunken}>
+        {cellsOf(
+          columns,
+          columns.map(({ heading }) => heading),
+        ).map(({ column, lines }, index) => (
+          <Text key={index} variant="captionStrong" color="inkMuted" style={cellLayout(column)}>
+            {lines.join('\n')}
+          </Text>
+        ))}
+      </Cells>
     </View>
   );
 }
 
 export const DataTableRow = memo(function DataTableRow(props: Props) {
-  const { row, height, columns, cell, tone, onPress, onOverflow } = props;
+  const { row, height, columns, cell, tone, cellTone, pin, onPress, onOverflow } = props;
   const styles = useStyles();
   const { colors } = useTheme();
   const texts = columns.map((_, index) => cell(row, index));
@@ -77,6 +97,16 @@ export const DataTableRow = memo(function DataTableRow(props: Props) {
       if (!words && texts[index].length > chars) onOverflow(index, texts[index].length);
     });
   });
+  const highlight = (index: number) => {
+    const own = cellTone?.(row, index);
+    return (
+      own && {
+        color: colors[tones[own].color],
+        backgroundColor: colors[tones[own].tint],
+        paddingVertical: space.xs,
+      }
+    );
+  };
   const shared = {
     accessible: true,
     'aria-label': columns.map(({ title }, index) => `${title} ${texts[index]}`).join(', '),
@@ -84,17 +114,19 @@ export const DataTableRow = memo(function DataTableRow(props: Props) {
     children: (
       <>
         {tone && <View style={[styles.mark, { backgroundColor: colors[tones[tone].color] }]} />}
-        {cellsOf(columns, texts).map(({ column, lines }, index) => (
-          <Text
-            key={index}
-            variant={column.words ? 'caption' : 'monoSmall'}
-            color={column.muted ? 'inkMuted' : 'ink'}
-            numberOfLines={column.words ? 2 : lines.length}
-            style={cellLayout(column)}
-          >
-            {lines.join('\n')}
-          </Text>
-        ))}
+        <Cells pin={pin} fill={colors.surface}>
+          {cellsOf(columns, texts).map(({ column, lines }, index) => (
+            <Text
+              key={index}
+              variant={column.words ? 'caption' : 'monoSmall'}
+              color={column.muted ? 'inkMuted' : 'ink'}
+              numberOfLines={column.words ? 2 : lines.length}
+              style={[cellLayout(column), highlight(index)]}
+            >
+              {lines.join('\n')}
+            </Text>
+          ))}
+        </Cells>
       </>
     ),
   };
@@ -111,5 +143,15 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   head: { alignItems: 'flex-end', paddingVertical: space.sm, backgroundColor: colors.sunken },
+  pinned: {
+    zIndex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginLeft: -rowPadding,
+    paddingLeft: rowPadding,
+    borderRightWidth: 1,
+    borderColor: colors.rule,
+  },
   mark: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 3 },
 }));

@@ -1,5 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
@@ -22,10 +24,14 @@ interface Props {
   /** Disables the row, and says why in place of its detail. */
   disabledReason?: string;
   danger?: boolean;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
 }
 
 export function ListRow(props: Props) {
-  const { title, icon, trailing, action, onPress, chevron = !action, disabledReason, danger } = props;
+  const { title, trailing, action, onPress, disabledReason, danger, checked } = props;
+  const isCheckbox = checked !== undefined;
+  const { chevron = !action && !isCheckbox, icon = isCheckbox && (checked ? SquareCheck : Square) } = props;
   const styles = useStyles();
   const disabled = !!disabledReason;
   const detail = disabledReason || props.detail;
@@ -53,9 +59,15 @@ export function ListRow(props: Props) {
   );
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, checked && styles.checked]}>
       {onPress ? (
-        <Touchable disabled={disabled} onPress={() => onPress()} style={body}>
+        <Touchable
+          role={isCheckbox ? 'checkbox' : 'button'}
+          aria-checked={checked}
+          disabled={disabled}
+          onPress={() => onPress()}
+          style={body}
+        >
           {content}
         </Touchable>
       ) : (
@@ -68,6 +80,7 @@ export function ListRow(props: Props) {
 
 const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', backgroundColor: colors.surface },
+  checked: { backgroundColor: colors.accentTint },
   body: {
     flex: 1,
     minHeight: 52,

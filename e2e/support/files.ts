@@ -24,6 +24,20 @@ export async function pickFile(page: Page, name: string, content: Uint8Array | s
   ).setFiles(typeof content === 'string' ? content : { name, mimeType, buffer: Buffer.from(content) });
 }
 
+export async function pickFiles(page: Page, files: Record<string, Uint8Array>) {
+  const choosing = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Open a SEG-Y file' }).click();
+  await (
+    await choosing
+  ).setFiles(
+    Object.entries(files).map(([name, bytes]) => ({
+      name,
+      mimeType: 'application/octet-stream',
+      buffer: Buffer.from(bytes),
+    })),
+  );
+}
+
 export function libraryRow(page: Page, name: string) {
   return page.getByRole('button').filter({ has: page.getByText(name, { exact: true }) });
 }

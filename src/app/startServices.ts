@@ -1,6 +1,7 @@
 import type { Store } from '@reduxjs/toolkit';
 
-import { filesChanged, type Services, workSlice } from '@/src/components/shared';
+import { filesChangedUnlessImporting, type ImportDispatch } from '@/src/components/library';
+import { type Services, workSlice } from '@/src/components/shared';
 import { settingsRepository } from '@/src/libs/db';
 import { openLibrary } from '@/src/libs/library';
 import { createPlatform } from '@/src/libs/platform/createPlatform';
@@ -24,7 +25,7 @@ async function start(): Promise<Started> {
   await preloadAssets(platform);
   const store = createStore(services, await services.settings.load());
   services.library.startWork({
-    onChange: () => store.dispatch(filesChanged()),
+    onChange: () => (store.dispatch as ImportDispatch)(filesChangedUnlessImporting()),
     onWork: (id, work) => store.dispatch(workSlice.actions.workReported({ id, work })),
   });
   importArrivals(store.dispatch);

@@ -22,7 +22,7 @@ export function FileActions({ file, action, onAction, onDelete, onClose }: Props
       <ConfirmDialog
         open
         title={`Delete ${file.name}?`}
-        message="The app’s copy goes, with its notes, reports and saved comparisons. Your original file is not touched."
+        message="The app’s copy goes, with its notes, decision, reports and saved comparisons. Your original file is not touched."
         confirmLabel="Delete"
         onConfirm={onDelete}
         onCancel={onClose}

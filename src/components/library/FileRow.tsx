@@ -4,8 +4,11 @@ import prettyBytes from 'pretty-bytes';
 import { memo, useRef } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useDispatch } from 'react-redux';
 
 import { IconButton, ListRow, makeStyles, Row, space, Text, Touchable, useTheme } from '@/components';
+import { DecisionBadge } from '@/src/components/decision';
+import { toggled } from '@/src/components/selection';
 import { VerdictBadge } from '@/src/components/shared';
 import { WorkLine } from '@/src/components/work';
 import { formatTraceCount } from '@/src/libs/analysis';
@@ -24,13 +27,53 @@ const SWIPE_ACTIONS = [
   { action: 'delete', label: 'Delete', fill: 'fail' },
 ] as const;
 
+function FileDetail({ file }: { file: FileRecord }) {
+  const styles = useStyles();
+  const traces = `${formatTraceCount(file.summary)} ${file.summary.traceCount === 1 ? 'trace' : 'traces'}`;
+  return (
+    <View style={styles.detail}>
+      <Text variant="monoSmall" color="inkMuted">
+        {[prettyBytes(file.sizeBytes), `Rev ${file.summary.revision}`, traces].join(' · ')}
+      </Text>
+      <Row wrap>
+        <VerdictBadge summary={file.isPending ? null : file.summary} />
+        <DecisionBadge record={file} />
+        <Text variant="caption" color="inkMuted">
+          {[file.summary.kind, `Imported ${formatDate(file.importedAt)}`].filter(Boolean).join(' · ')}
+        </Text>
+      </Row>
+      <WorkLine file={file} />
+    </View>
+  );
+}
+
+export const SelectableRow = memo(function SelectableRow({
+  file,
+  checked,
+}: {
+  file: FileRecord;
+  checked: boolean;
+}) {
+  const styles = useStyles();
+  const dispatch = useDispatch();
+  return (
+    <View style={styles.card}>
+      <ListRow
+        title={file.name}
+        checked={checked}
+        onPress={() => dispatch(toggled(file.id))}
+        detail={<FileDetail file={file} />}
+      />
+    </View>
+  );
+});
+
 export const FileRow = memo(function FileRow({ file, onAction }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const swipeable = useRef<SwipeableMethods>(null);
   // In a browser, the release that ends a drag also counts as a click on the row.
   const isSwiped = useRef(false);
-  const traces = `${formatTraceCount(file.summary)} ${file.summary.traceCount === 1 ? 'trace' : 'traces'}`;
 
   return (
     <Swipeable
@@ -71,20 +114,7 @@ export const FileRow = memo(function FileRow({ file, onAction }: Props) {
             onPress={() => onAction(file, 'menu')}
           />
         }
-        detail={
-          <View style={styles.detail}>
-            <Text variant="monoSmall" color="inkMuted">
-              {[prettyBytes(file.sizeBytes), `Rev ${file.summary.revision}`, traces].join(' · ')}
-            </Text>
-            <Row wrap>
-              <VerdictBadge summary={file.isPending ? null : file.summary} />
-              <Text variant="caption" color="inkMuted">
-                {[file.summary.kind, `Imported ${formatDate(file.importedAt)}`].filter(Boolean).join(' · ')}
-              </Text>
-            </Row>
-            <WorkLine file={file} />
-          </View>
-        }
+        detail={<FileDetail file={file} />}
       />
     </Swipeable>
   );

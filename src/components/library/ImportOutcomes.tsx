@@ -1,4 +1,8 @@
+import { router } from 'expo-router';
+import { useDispatch } from 'react-redux';
+
 import { Button, Notice, Row, Sheet, Text } from '@/components';
+import { selected } from '@/src/components/selection';
 import type { PickedFile } from '@/src/libs/platform';
 import { countOf } from '@/src/utils/formatNumber';
 
@@ -15,6 +19,13 @@ export function ImportOutcomes({ state, onReadAs, onClose }: Props) {
   const { importedIds, refusals, cancelledCount } = state;
   const count = countDone(state);
   const isWhole = importedIds.length === count;
+  const dispatch = useDispatch();
+  function openTable(): void {
+    onClose();
+    dispatch(selected(importedIds));
+    router.navigate('/delivery');
+  }
+
   return (
     <Sheet
       open
@@ -22,7 +33,8 @@ export function ImportOutcomes({ state, onReadAs, onClose }: Props) {
       onClose={onClose}
       footer={
         <Row>
-          <Button grow variant="secondary" label="OK" onPress={onClose} />
+          <Button grow={importedIds.length < 2} variant="secondary" label="OK" onPress={onClose} />
+          {importedIds.length > 1 && <Button grow label="Table and report" onPress={openTable} />}
         </Row>
       }
     >
@@ -40,8 +52,8 @@ export function ImportOutcomes({ state, onReadAs, onClose }: Props) {
       )}
       <Text variant="caption" color="inkMuted">
         {isWhole
-          ? 'They are all in the Library.'
-          : 'Nothing was saved of those, and your files are unchanged.'}
+          ? 'They are all in the Library. Their table shows which need attention.'
+          : 'Nothing was saved of a file that was not imported. Your originals are unchanged.'}
       </Text>
     </Sheet>
   );

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import { Button, EmptyState, Row, Screen } from '@/components';
+import { useSelection } from '@/src/components/selection';
 import { failureIn, TaskPending, useFilesQuery } from '@/src/components/shared';
 
 import { FileList } from './FileList';
@@ -10,11 +11,13 @@ import { type ImportDispatch, pickAndImport } from './importFiles';
 import { ImportSheet } from './ImportSheet';
 import { type Sample, SAMPLES } from './samples';
 import { SamplesSheet } from './SamplesSheet';
+import { SelectionFooter } from './SelectionFooter';
 
 export function LibraryScreen() {
   const { data: files, error, refetch } = useFilesQuery();
   const dispatch = useDispatch<ImportDispatch>();
   const start = (sample?: Sample): void => void dispatch(pickAndImport(sample));
+  const selection = useSelection();
   const [showsSamples, setShowsSamples] = useState(false);
   const openFile = { label: 'Open a SEG-Y file', icon: FolderOpen, onPress: () => start() };
   const showSamples = (): void => setShowsSamples(true);
@@ -25,13 +28,17 @@ export function LibraryScreen() {
         <Screen
           layout="fill"
           footer={
-            <Row>
-              <Button variant="secondary" label="Samples" onPress={showSamples} />
-              <Button grow {...openFile} />
-            </Row>
+            selection ? (
+              <SelectionFooter files={selection} />
+            ) : (
+              <Row>
+                <Button variant="secondary" label="Samples" onPress={showSamples} />
+                <Button grow {...openFile} />
+              </Row>
+            )
           }
         >
-          <FileList files={files} />
+          <FileList files={files} selection={selection} />
         </Screen>
       ) : (
         <Screen>

@@ -30,7 +30,6 @@ function importOne({ picked, isSample, overrides = {} }: Queued, signal: AbortSi
         onMightBeSegy: (file) => (held = file),
       });
       dispatch(finished({ id }));
-      dispatch(filesChanged());
     } catch (error) {
       dispatch(
         finished(signal.aborted ? {} : { refusal: { name: picked.name, failure: failureOf(error), held } }),
@@ -52,6 +51,7 @@ function enqueue(files: Queued[]): Thunk {
       if (stop.signal.aborted) await drop(next.picked).then(() => dispatch(finished({})));
       else await dispatch(importOne(next, stop.signal));
     }
+    dispatch(filesChanged());
     const { refusals, importedIds } = now();
     const needsTelling = refusals.length > 0 || (importedIds.length > 0 && countDone(now()) > 1);
     dispatch(needsTelling ? changed({ stop: null }) : dismissed());
@@ -112,4 +112,9 @@ export function dismissImport(): Thunk {
     dispatch(dismissed());
     await Promise.all(refusals.map(({ held }) => drop(held)));
   };
+}
+
+/** An import lists the files once, at its end. Doing so at every change would slow a long queue more with each file. */
+export function filesChangedUnlessImporting(): Thunk {
+  return async (dispatch, getState) => void (getState().import.stop || dispatch(filesChanged()));
 }

@@ -1,4 +1,4 @@
-export { type ImportDispatch, importFiles } from './importFiles';
+export { filesChangedUnlessImporting, type ImportDispatch, importFiles } from './importFiles';
 export { importSlice } from './importSlice';
 export { LibraryScreen } from './LibraryScreen';
 export { SAMPLES } from './samples';

@@ -4,3 +4,4 @@ export { type Library, openLibrary } from './openLibrary';
 export type { Work } from './workQueue';
 export { VIEW_NOT_ADDED } from './storedViews';
 export { JOINT } from './storedOutputs';
+export { changeEach, type ChangeOf, type Changes } from './changeEach';

@@ -4,7 +4,7 @@ export { drawPlot } from './drawPlot';
 export { foldChart } from './foldChart';
 export { type GeometryPicture, geometrySvg, plotSvg } from './geometrySvg';
 export { headerChart } from './headerChart';
-export { partialCaveats, SWATCH } from './legend';
+export { lineEntry, partialCaveats, SWATCH } from './legend';
 export { defaultLayers } from './mapPlot';
 export { markFinding } from './markFinding';
 export { moveView, type ViewLimits, viewLimits } from './moveView';

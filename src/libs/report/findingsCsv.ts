@@ -1,8 +1,8 @@
-import { unparse } from 'papaparse';
-
 import { type AnalysedFile } from '@/src/libs/analysis';
 import { type Cell, KEYS, MOST_LISTED } from '@/src/libs/geometry';
 import { findCheck, SEVERITY_NAMES } from '@/src/libs/qc';
+
+import { csv } from './csv';
 
 const FIELDS = [
   'File',
@@ -18,11 +18,6 @@ const FIELDS = [
   'Measure',
   'Measure of each trace',
 ];
-
-// papaparse's own pattern lets a formula through when it holds a line break.
-const FORMULA = /^[=+\-@\t\r]/;
-// Without it, Excel reads "µs" in the wrong character set.
-const BYTE_ORDER_MARK = '\uFEFF';
 
 /** A row for each check. Traces count from 1, as on screen. */
 export function findingsCsv(fileName: string, { analysis }: Pick<AnalysedFile, 'analysis'>): string {
@@ -57,5 +52,5 @@ export function findingsCsv(fileName: string, { analysis }: Pick<AnalysedFile, '
         : []),
     ];
   });
-  return `${BYTE_ORDER_MARK}${unparse({ fields: FIELDS, data }, { escapeFormulae: FORMULA })}\r\n`;
+  return csv(FIELDS, data);
 }

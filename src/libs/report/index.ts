@@ -1,3 +1,4 @@
+export { csv } from './csv';
 export { boundNotice, describeFile } from './describeFile';
 export { CANNOT_JUDGE, describeGroups, describeInapplicable, describeListed } from './describeFindings';
 export { describeSamples } from './describeSamples';
@@ -7,6 +8,6 @@ export { STATED_CHANGES_NOTHING } from './expectedSections';
 export { findingsCsv } from './findingsCsv';
 export { inventoryCsv } from './inventoryCsv';
 export { type Markup, markup } from './markup';
-export { longSection, page, remark } from './page';
+export { longSection, page, remark, section } from './page';
 export { reportHtml } from './reportHtml';
 export { statusBadge, valueTable } from './reportTables';

@@ -1,0 +1,2 @@
+export { SelectionActions } from './SelectionActions';
+export { selected, selectionSlice, toggled, useSelection } from './selectionSlice';
