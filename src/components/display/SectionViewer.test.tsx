@@ -8,6 +8,7 @@ import { serveFont } from './testing/serveFont';
 
 // The offer needs the Library, which these files are not in. The browser tests take it up.
 jest.mock('@/src/components/reading', () => ({ DecodeOffer: () => null }));
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 beforeAll(serveFont);
 
 const spec = { samplesPerTrace: 3, traces: [{ samples: [1, -2, 3] }, { samples: [0, 5, 0] }] };
