@@ -15,6 +15,23 @@ test('on iOS a dialog that takes the place of a sheet waits for it to leave', as
   expect(screen.getByText('Delete?')).toBeOnTheScreen();
 });
 
+test('on iOS a sheet that opens by itself waits for as long as another is open', async () => {
+  const sheets = (isRenaming, isImporting) => (
+    <>
+      <Sheet open={isRenaming} title="Rename" />
+      <Sheet open={isImporting} title="Importing" />
+    </>
+  );
+  await render(sheets(true, false));
+  await screen.rerender(sheets(true, true));
+  await act(() => jest.advanceTimersByTime(1000));
+  expect(screen.getByText('Rename')).toBeOnTheScreen();
+  expect(screen.queryAllByText('Importing')).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+  await screen.rerender(sheets(false, true));
+  await act(() => jest.advanceTimersByTime(100));
+  expect(screen.getByText('Importing')).toBeOnTheScreen();
+});
+
 test('a sheet measures its own safe area, whatever its screen was given', async () => {
   await render(
     <SafeAreaInsetsContext value={{ top: 0, left: 0, right: 0, bottom: 99 }}>
