@@ -1,6 +1,6 @@
 import { DEFAULT_DISPLAY_SETTINGS, shadingOf } from '@/src/libs/display';
 import { sectionOf } from '@/src/libs/display/testing/sectionFile';
-import { plotIn, sceneOf } from './SectionScene';
+import { plotIn, sceneOf, stripScene } from './SectionScene';
 
 test.each([
   ['wiggle', '40'],
@@ -12,4 +12,8 @@ test.each([
   const plot = plotIn({ width: 360, height: 300 }, 1);
   const { endLabels } = sceneOf({ section, patches: () => [], isSharp: () => true }, { plot, shading });
   expect(endLabels[1]).toBe(expected);
+});
+
+test('a height that is no number, as from an infinite header value, leaves the outline a valid path', () => {
+  expect(stripScene({ name: '', span: '', heights: [0.5, NaN, 1] }).outline).toBe('M0 0V0.5H1V0H2V1H3V0');
 });

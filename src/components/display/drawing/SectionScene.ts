@@ -100,7 +100,10 @@ const NO_BARS: Strip = { name: '', span: '', heights: [] };
 /** A strip that is still being read keeps its room, and is given as `undefined`. Null is no strip. */
 export function stripScene(strip: Strip | null = NO_BARS): Stage['strip'] {
   if (!strip) return undefined;
-  const steps = strip.heights.map((height, column) => `V${Math.round(100 * height) / 100}H${column + 1}`);
+  // On a phone, Skia throws on a path that it cannot parse.
+  const steps = strip.heights.map(
+    (height, column) => `V${Math.round(100 * height) / 100 || 0}H${column + 1}`,
+  );
   return { name: strip.name, span: strip.span, outline: `M0 0${steps.join('')}V0` };
 }
 
