@@ -1,6 +1,6 @@
 import type { Store } from '@reduxjs/toolkit';
 
-import { filesChangedUnlessImporting, type ImportDispatch } from '@/src/components/library';
+import { type ImportDispatch, showChanges } from '@/src/components/library';
 import { type Services, workSlice } from '@/src/components/shared';
 import { settingsRepository } from '@/src/libs/db';
 import { openLibrary } from '@/src/libs/library';
@@ -25,7 +25,7 @@ async function start(): Promise<Started> {
   await preloadAssets(platform);
   const store = createStore(services, await services.settings.load());
   services.library.startWork({
-    onChange: () => (store.dispatch as ImportDispatch)(filesChangedUnlessImporting()),
+    onChange: () => (store.dispatch as ImportDispatch)(showChanges()),
     onWork: (id, work) => store.dispatch(workSlice.actions.workReported({ id, work })),
   });
   importArrivals(store.dispatch);

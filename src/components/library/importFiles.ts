@@ -1,6 +1,6 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 
-import { filesChanged, type Services } from '@/src/components/shared';
+import { filesChanged, type Services, type storedApi } from '@/src/components/shared';
 import type { Settings } from '@/src/libs/db';
 import { failureOf } from '@/src/libs/library';
 import type { PickedFile } from '@/src/libs/platform';
@@ -9,7 +9,7 @@ import type { LayoutOverrides } from '@/src/libs/segy';
 import { countDone, importSlice, type ImportState, type Queued } from './importSlice';
 import type { Sample } from './samples';
 
-type State = { import: ImportState; settings: Settings };
+export type State = { import: ImportState; settings: Settings; stored: ReturnType<typeof storedApi.reducer> };
 type Thunk = ThunkAction<Promise<void>, State, Services, UnknownAction>;
 export type ImportDispatch = ThunkDispatch<State, Services, UnknownAction>;
 
@@ -112,9 +112,4 @@ export function dismissImport(): Thunk {
     dispatch(dismissed());
     await Promise.all(refusals.map(({ held }) => drop(held)));
   };
-}
-
-/** An import lists the files once, at its end. Doing so at every change would slow a long queue more with each file. */
-export function filesChangedUnlessImporting(): Thunk {
-  return async (dispatch, getState) => void (getState().import.stop || dispatch(filesChanged()));
 }
