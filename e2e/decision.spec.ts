@@ -27,7 +27,7 @@ test('a decision heads the report, and says so when the findings change after it
   await expect(shown(page, /^This file fails QC and is only partly checked\./)).toBeVisible();
   await press(page, 'Sign');
   await expect(shown(page, 'Enter your name.')).toBeVisible();
-  await page.getByRole('textbox', { name: 'Reviewer' }).fill('<b>A. Okafor');
+  await page.getByRole('textbox', { name: 'Reviewer' }).fill('<b>Night shift');
   await press(page, 'Sign');
   await expect(shown(page, /Accepted although this file fails QC/)).toBeVisible();
 
@@ -40,7 +40,7 @@ test('a decision heads the report, and says so when the findings change after it
   );
 
   await press(page, 'Change the decision');
-  await expect(page.getByRole('textbox', { name: 'Reviewer' })).toHaveValue('<b>A. Okafor');
+  await expect(page.getByRole('textbox', { name: 'Reviewer' })).toHaveValue('<b>Night shift');
   await press(page, 'Withdraw');
   await expect(page.getByTitle('Report preview')).toHaveAttribute('srcdoc', /No decision has been made/);
 });

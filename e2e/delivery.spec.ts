@@ -77,10 +77,10 @@ test('a refusal is reported, and the rest are decoded and decided together', asy
 
   await act(page, /^Decide/);
   await page.getByRole('radio', { name: 'Accept' }).click();
-  await page.getByRole('textbox', { name: 'Reviewer' }).fill('A. Okafor');
+  await page.getByRole('textbox', { name: 'Reviewer' }).fill('Night shift');
   await button(page, 'Sign').click();
   await expect(shown(page, 'Decisions: 2 accepted.')).toBeVisible();
-  expect(String((await share(page)).bytes)).toContain('Accepted by A. Okafor');
+  expect(String((await share(page)).bytes)).toContain('Accepted by Night shift');
   await page.goBack();
   await button(page, 'Done').click();
   await expect(libraryRow(page, 'line 2.sgy')).toContainText(/Pass.*Accepted/);

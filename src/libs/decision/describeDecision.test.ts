@@ -1,6 +1,6 @@
 import { againstAccepting, decisionOn, describeDecision } from '.';
 
-const SIGNED = { choice: 'accept', reviewer: 'A. Okafor', decidedAt: '2027-01-06T12:00:00Z' };
+const SIGNED = { choice: 'accept', reviewer: 'Night shift', decidedAt: '2027-01-06T12:00:00Z' };
 
 function fileWith(summary = {}, rest = {}) {
   const sound = {
@@ -19,7 +19,7 @@ test('names the choice, the reviewer and the date', () => {
   expect(describeDecision(decided(fileWith(failing), 'reject'))).toEqual({
     tone: 'fail',
     label: 'Rejected',
-    signature: 'Rejected by A. Okafor on 6 Jan 2027',
+    signature: 'Rejected by Night shift on 6 Jan 2027',
     caution: null,
   });
 });

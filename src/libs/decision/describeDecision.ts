@@ -11,7 +11,7 @@ export interface DecisionWords {
   tone: QcStatus | 'neutral';
   /** For a badge or a table: "Accepted", or "Accepted before these findings". */
   label: string;
-  /** "Accepted by A. Reviewer on 6 Jan 2027". */
+  /** "Accepted by Night shift on 6 Jan 2027". */
   signature: string;
   /** That the findings have changed since, or what an acceptance was given in spite of. */
   caution: string | null;

@@ -121,13 +121,13 @@ test('names and signatures stay text in the report and the CSV', async () => {
   const file = await delivered(name, lineFile(2, { jumpsAt: 60 }));
   const decision = decisionOn(file, {
     choice: 'reject',
-    reviewer: '<i>Ann',
+    reviewer: '<i>Crew 2',
     decidedAt: '2027-01-06T12:00:00Z',
   });
   const delivery = deliveryOf([{ ...file, decision }, ...(await lines(1))]);
   const html = await htmlOf(delivery);
   expect(html).not.toMatch(/1 <b>|<i>/);
-  expect(html).toContain('Rejected by &lt;i&gt;Ann on 6 Jan 2027');
+  expect(html).toContain('Rejected by &lt;i&gt;Crew 2 on 6 Jan 2027');
   expect(html).toContain('1 rejected, 1 without a decision');
   expect(parse(deliveryCsv(delivery), { header: true }).data[0]).toMatchObject({
     File: `'${name}`,
