@@ -36,7 +36,7 @@ test('a decision heads the report, and says so when the findings change after it
   await page.reload();
   await openScreen(page, 'Report');
   expect((await printedPages(page))[0]).toMatch(
-    /DECISION Accepted by <b>A\. Okafor on \d+ \w+ \d{4} This decision came before the present findings\. QC then read “Fail”\..*QC STATUS/,
+    /DECISION Accepted by <b>Night shift on \d+ \w+ \d{4} This decision came before the present findings\. QC then read “Fail”\..*QC STATUS/,
   );
 
   await press(page, 'Change the decision');
