@@ -16,6 +16,8 @@ test('acceptance 8: a saved mapping updates the inventory and the QC grid', asyn
   await expect(shown(page, '100 · 100 · 103 · 105')).toBeVisible();
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(firstRow(page)).toHaveAccessibleName(/Inline 100,/);
+  // The row can change before the sheet has closed.
+  await expect(page.getByLabel('Inline start byte')).toBeHidden();
 
   await page.goBack();
   await expect(page.getByRole('button', { name: /^QC/ })).toContainText('Pass');
