@@ -22,7 +22,7 @@ export class CancelledError extends Error {
 }
 
 // A slice ends at the first checkpoint past this, which leaves room for one more step under 50 ms.
-const SLICE_MS = 24;
+const SLICE_MS = 12;
 const ITEMS_PER_STEP = 8192;
 
 const GIVE_WAY_MS = 120;

@@ -1,6 +1,6 @@
 import { isUniform, type Table } from '@/src/libs/columns';
 import type { Inventory, InventoryColumn } from '@/src/libs/segy';
-import type { Job } from '@/src/utils/job';
+import { inSlices, type Job } from '@/src/utils/job';
 
 import { keyColumns } from '../kinds/keys';
 import type { Survey } from '../Survey';
@@ -17,6 +17,7 @@ export interface Repeats {
 const WEIGHTS = [2, 3, 5, 7, 11, 13, 17, 19].map(Math.sqrt);
 const CELL_WEIGHT = Math.PI / 1e4;
 const SLOTS_PER_TRACE = 1.2;
+const SLOTS_PER_STEP = 2 ** 16;
 
 /**
  * Traces are twins when they share a cell and all that tells traces in a cell apart. Each is summed up in one double,
@@ -46,8 +47,9 @@ export async function findRepeats(
   const middle = await inventory.chunk(Math.floor(inventory.count / 2 / inventory.chunkRows), columns);
   const origins = columns.map((name) => middle[name][middle.count >> 1]);
   const size = Math.ceil(SLOTS_PER_TRACE * Math.min(bins.dataTraces, 2 * (bins.dataTraces - bins.count))) + 1;
-  // 0 marks a free slot, since filling so large a table would hold the thread.
+  // 0 marks a free slot. New memory is slow at its first touch, and the first chunk would touch all of it in one step.
   const table = new Float64Array(size);
+  await inSlices(job, size, (from, to) => table.fill(0, from, to), SLOTS_PER_STEP);
   let isRepeated: Uint8Array | null = null;
 
   /** Of the traces that share a cell, visits those whose sum is in the table, and enters the others. */
